@@ -1,0 +1,127 @@
+// Imports point one way. Each layer may use only those listed after it.
+const LAYERS = [
+  'navigation',
+  'screens',
+  'hooks',
+  'store',
+  'services',
+  'domain',
+];
+
+const NATIVE_LIBRARIES = [
+  '@dr.pogodin/react-native-fs',
+  '@notifee/react-native',
+  '@react-native-community/datetimepicker',
+  'react-native-capture-protection',
+  'react-native-get-random-values',
+  'react-native-html-to-pdf',
+  'react-native-image-picker',
+  'react-native-keychain',
+  'react-native-localize',
+  'react-native-mmkv',
+  'react-native-permissions',
+  'react-native-rate-app',
+  'react-native-share',
+  'react-native-sqlite-storage',
+  'react-native-zip-archive',
+];
+
+const barrels = ['date-fns', 'lucide-react-native'].map(name => ({
+  name,
+  message: 'Metro does not tree-shake: import the one file you need.',
+}));
+const standIns = {
+  group: ['**/dev/**', '**/test/**'],
+  message: 'Only an entry point hands stand-ins in.',
+};
+const nativeCode = {
+  group: [...NATIVE_LIBRARIES, '**/services/device', '**/services/database'],
+  message: 'Use the service interface; only src/services/device goes native.',
+};
+const layersAbove = layer => ({
+  group: [
+    '**/App',
+    ...LAYERS.slice(0, LAYERS.indexOf(layer)).flatMap(name => [
+      `@/${name}`,
+      `../**/${name}`,
+    ]),
+  ],
+  message: `Imports point one way: ${LAYERS.join(' → ')}.`,
+});
+const views = {
+  group: ['react', 'react-native', '@/theme', '@/i18n', '@/images'],
+  message: 'The domain is plain TypeScript.',
+};
+
+const restrictImports = (files, ...patterns) => ({
+  files,
+  excludedFiles: '*.test.*',
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { paths: barrels, patterns: [standIns, ...patterns] },
+    ],
+  },
+});
+
+// Node and Chromium have these, so tests would pass and the phone would crash.
+const message = 'Hermes lacks this on at least one platform.';
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...['TextDecoder', 'structuredClone', 'Buffer'].map(name => ({
+      name,
+      message,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...['toSorted', 'formatToParts', 'formatRange', 'throwIfAborted'].map(
+      property => ({ property, message }),
+    ),
+    ...[
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ].map(property => ({ object: 'Intl', property, message })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message },
+  ],
+};
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['android', 'ios', 'build', 'coverage', '!.eslintrc.js'],
+  rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  plugins: ['@typescript-eslint'],
+  overrides: [
+    {
+      files: ['*.mjs', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      parserOptions: { sourceType: 'module' },
+    },
+    {
+      files: ['dev/**', 'test/**', 'scripts/**', 'bench/**'],
+      env: { node: true, browser: true, es2022: true },
+    },
+    {
+      files: ['App.tsx', 'index.js', 'src/**/*.{ts,tsx}'],
+      excludedFiles: '*.test.*',
+      rules: hermesRules,
+    },
+    restrictImports(['App.tsx', 'src/**/*.{ts,tsx}'], nativeCode),
+    ...LAYERS.map(layer =>
+      restrictImports(`src/${layer}/**`, nativeCode, layersAbove(layer)),
+    ),
+    restrictImports('src/domain/**', nativeCode, layersAbove('domain'), views),
+    restrictImports('src/services/device/**', layersAbove('services')),
+    restrictImports('index.js'),
+  ],
+};

@@ -1,0 +1,59 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isExists } from 'date-fns/isExists';
+import { LIMITS } from './limits';
+
+/** A calendar day as `YYYY-MM-DD`. It has no time zone, and compares as a string. */
+export type Day = string;
+
+/** A moment, in milliseconds since 1970. */
+export type Instant = number;
+
+const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+export const FIRST_DAY: Day = `${LIMITS.firstYear}-01-01`;
+export const LAST_DAY: Day = `${LIMITS.lastYear}-12-31`;
+
+/** Year, zero-based month and day of the month, as `Date` takes them. */
+export function partsOf(day: Day): [number, number, number] {
+  return [
+    Number(day.slice(0, 4)),
+    Number(day.slice(5, 7)) - 1,
+    Number(day.slice(8)),
+  ];
+}
+
+export function isDay(value: unknown): value is Day {
+  return (
+    typeof value === 'string' &&
+    DAY_PATTERN.test(value) &&
+    isExists(...partsOf(value))
+  );
+}
+
+export function isWithinDayLimits(day: Day): boolean {
+  return day >= FIRST_DAY && day <= LAST_DAY;
+}
+
+/** The day on the phone's calendar at that moment. */
+export function dayOf(instant: Instant | Date): Day {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** The moment at which the phone's clock shows `hour` on `day`. */
+export function atHour(day: Day, hour: number): Instant {
+  return new Date(...partsOf(day), hour).getTime();
+}
+
+// Arithmetic runs at noon, which exists even where clocks skip midnight.
+const NOON = 12;
+
+export function plusDays(day: Day, days: number): Day {
+  return dayOf(addDays(atHour(day, NOON), days));
+}
+
+/** Calendar days from `from` to `to`; negative when `to` is earlier. */
+export function daysBetween(from: Day, to: Day): number {
+  return differenceInCalendarDays(atHour(to, NOON), atHour(from, NOON));
+}

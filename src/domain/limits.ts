@@ -1,0 +1,23 @@
+/** Past a limit the field or action refuses and names it. docs/data.md lists them for users. */
+export const LIMITS = {
+  amount: 999_999_999_999,
+  debts: 2_000,
+  name: 80,
+  title: 120,
+  rule: 300,
+  response: 2_000,
+  notes: 5_000,
+  evidenceText: 20_000,
+  photoPixels: 2_560,
+  photoBytes: 20_000_000,
+  firstYear: 1900,
+  lastYear: 2100,
+  pauseDays: 90,
+  reminderLeadDays: 14,
+  reminders: 50,
+  pressure: 5,
+  planCosts: 30,
+  importBytes: 5_000_000,
+  backupEntries: 50_000,
+  backupJsonBytes: 200_000_000,
+} as const;

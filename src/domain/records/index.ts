@@ -1,0 +1,10 @@
+export * from './changes';
+export * from './debt';
+export * from './decision';
+export * from './history';
+export * from './plan';
+export * from './rule';
+export * from './settings';
+export { faultIn, type Minor, type Shape, type Storage } from './shape';
+export * from './tables';
+export * from './working';

@@ -1,0 +1,45 @@
+import type { Day } from '@/domain/days';
+import type { Change, Minor, Rows, Table, Tables } from '@/domain/records';
+
+export type OpenFailure = 'damaged' | 'newer' | 'unavailable';
+
+/** The database would not open. Its file is as it was found. */
+export class DatabaseOpenError extends Error {
+  readonly failure: OpenFailure;
+
+  constructor(failure: OpenFailure, cause?: unknown) {
+    super(`The database is ${failure}`, { cause });
+    this.failure = failure;
+  }
+}
+
+export type RowFilter = { id: string } | { debtId: string };
+
+export interface Repository {
+  /**
+   * Opens or creates the database and migrates it; `created` says that there was
+   * none. Rejects with a DatabaseOpenError, and may be called again.
+   */
+  open(): Promise<{ created: boolean }>;
+
+  /** Rows in the order they were inserted. A row that fits no shape is counted and stays. */
+  read<T extends Table>(table: T, filter?: RowFilter): Promise<Rows<Tables[T]>>;
+
+  /** Applies every change in order, or none. */
+  write(changes: readonly Change[]): Promise<void>;
+
+  /** The sum of payments dated `day` or later, and how many payments it could not count. */
+  paidSince(day: Day): Promise<{ total: Minor; unreadable: number }>;
+
+  /** Ids of debts with a contact or evidence whose folded text contains `folded`. */
+  searchHistory(folded: string): Promise<string[]>;
+
+  /** Every photo name on an evidence row, readable or not, of one debt or of all. */
+  photoNames(debtId?: string): Promise<string[]>;
+
+  /** Closes the database and renames its file, so that the next `open` starts empty. */
+  setAside(): Promise<void>;
+
+  /** Closes the database and deletes its file, with any that were set aside. */
+  destroy(): Promise<void>;
+}
