@@ -1,0 +1,26 @@
+/** Named bytes that outlive the app: what the stand-ins have in place of a phone's storage. */
+export interface Disk {
+  get(name: string): Promise<Uint8Array | undefined>;
+  set(name: string, bytes: Uint8Array): Promise<void>;
+  remove(name: string): Promise<void>;
+  names(): Promise<string[]>;
+}
+
+/** Copies on the way in and out, as a real disk does. */
+export function createMemoryDisk(): Disk {
+  const files = new Map<string, Uint8Array>();
+  return {
+    async get(name) {
+      return files.get(name)?.slice();
+    },
+    async set(name, bytes) {
+      files.set(name, new Uint8Array(bytes));
+    },
+    async remove(name) {
+      files.delete(name);
+    },
+    async names() {
+      return [...files.keys()];
+    },
+  };
+}
