@@ -10,7 +10,6 @@ const LAYERS = [
 
 const NATIVE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
-  '@notifee/react-native',
   '@react-native-community/datetimepicker',
   'react-native-capture-protection',
   'react-native-get-random-values',
@@ -19,6 +18,7 @@ const NATIVE_LIBRARIES = [
   'react-native-keychain',
   'react-native-localize',
   'react-native-mmkv',
+  'react-native-notify-kit',
   'react-native-permissions',
   'react-native-rate-app',
   'react-native-share',

@@ -5,7 +5,6 @@ const ESM_PACKAGES = [
   '@dr\\.pogodin',
   '@legendapp',
   '@noble',
-  '@notifee',
   '@reduxjs',
   '@hookform',
   'dinero\\.js',
