@@ -1,5 +1,6 @@
 import { dayOf, partsOf, type Day, type Instant } from './days';
 import { createMoneyFormat, type MoneyFormat } from './money/format';
+import { once } from './once';
 import type { Minor, MoneyUnit } from './records';
 import type { Region } from './region';
 
@@ -15,12 +16,6 @@ export interface Formatter {
   shortDay(day: Day, today: Day): string;
   time(instant: Instant): string;
   moment(instant: Instant): string;
-}
-
-/** `Intl` formatters are slow to construct on Android, so each is made once, on first use. */
-function once<T>(make: () => T): () => T {
-  let made: T | undefined;
-  return () => (made ??= make());
 }
 
 export function createFormatter(region: Region, chosen: MoneyUnit): Formatter {

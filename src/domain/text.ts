@@ -29,3 +29,8 @@ export function fold(text: string): string {
 export function characterCount(text: string): number {
   return Array.from(text).length;
 }
+
+/** Keeps text on one line. It also replaces U+202F, a space that Montserrat lacks. */
+export function unbroken(text: string): string {
+  return text.replace(/\s/g, '\u00a0');
+}
