@@ -1,0 +1,1 @@
+export { createSqlRepository } from './sqlRepository';

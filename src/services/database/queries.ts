@@ -1,0 +1,60 @@
+// Every parameter here is text: Android binds nothing else in a SELECT.
+import { FIRST_DAY, type Day } from '@/domain/days';
+import { LIMITS } from '@/domain/limits';
+import type { Table } from '@/domain/records';
+import type { RowFilter } from '../repository';
+import type { Statement } from './driver';
+import { foldedColumn, SEARCHED } from './rows';
+import { toStoredText } from './storedText';
+
+export function selectRows(
+  table: Table,
+  columns: readonly string[],
+  filter?: RowFilter,
+): Statement {
+  const select = `SELECT ${columns.join(', ')} FROM ${table}`;
+  if (!filter) {
+    return { sql: `${select} ORDER BY rowid` };
+  }
+  const [column, value] =
+    'id' in filter ? ['id', filter.id] : ['debtId', filter.debtId];
+  return {
+    sql: `${select} WHERE ${column} = ? ORDER BY rowid`,
+    params: [value],
+  };
+}
+
+export function selectPhotoNames(debtId?: string): Statement {
+  const sql = 'SELECT photoPath FROM evidence WHERE photoPath IS NOT NULL';
+  return debtId === undefined
+    ? { sql }
+    : { sql: `${sql} AND debtId = ?`, params: [debtId] };
+}
+
+/**
+ * Reads two ends of an index: from `day` on, and before the first year, where
+ * damaged dates sort too. `total` adds in floating point, so unlike `sum` it
+ * cannot overflow; it is exact as far as JavaScript's numbers are.
+ */
+export function selectPaidSince(day: Day): Statement {
+  const dated = "paidOn IS date(paidOn, '+0 days')";
+  const valid = `typeof(amount) = 'integer' AND amount BETWEEN 0 AND ${LIMITS.amount}`;
+  return {
+    sql: `SELECT total(counted) AS total, count(*) - count(counted) AS unreadable FROM (
+      SELECT CASE WHEN ${dated} AND ${valid} THEN amount END AS counted
+        FROM payments WHERE paidOn >= ?
+      UNION ALL
+      SELECT NULL FROM payments WHERE paidOn < min(?, ?) AND NOT ${dated}
+    )`,
+    params: [day, day, FIRST_DAY],
+  };
+}
+
+/** `instr` has no wildcards, so `%` and `_` are text. */
+export function selectDebtsMentioning(folded: string): Statement {
+  const selects = Object.entries(SEARCHED).map(([table, names]) => {
+    const tests = names.map(name => `instr(${foldedColumn(name)}, ?1)`);
+    return `SELECT debtId FROM ${table} WHERE ${tests.join(' OR ')}`;
+  });
+  return { sql: selects.join(' UNION '), params: [toStoredText(folded)] };
+}

@@ -1,0 +1,4 @@
+import { repositoryContract } from './contract';
+import { createMemoryRepository } from './memoryRepository';
+
+repositoryContract(createMemoryRepository);
