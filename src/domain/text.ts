@@ -1,3 +1,10 @@
+/** Direction marks and zero-width characters, which come along with pasted text. */
+const INVISIBLE =
+  /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+/** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel marks. */
+const ACCENTS = /[\u0300-\u036f\u05b0-\u05bd\u05c1\u05c2\u064b-\u065f]/g;
+
 // Letters whose stroke or ligature Unicode does not split off as an accent.
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -6,22 +13,32 @@ const PLAIN_LETTERS: Record<string, string> = {
   ø: 'o',
   ł: 'l',
   đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
   ı: 'i',
   ς: 'σ',
-  '’': "'",
-  '‘': "'",
 };
 const SPECIAL_LETTERS = new RegExp(
   `[${Object.keys(PLAIN_LETTERS).join('')}]`,
   'g',
 );
 
-/** Text as search compares it: without case, accents or curly apostrophes. */
-export function fold(text: string): string {
+/** Drops what cannot be seen, and gives quotes and dashes their keyboard forms. */
+export function plainPunctuation(text: string): string {
   return text
+    .replace(INVISIBLE, '')
+    .replace(/[‘’ʻʼ´`′]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
+}
+
+/** Text as search compares it: without case, accents or typographic punctuation. */
+export function fold(text: string): string {
+  return plainPunctuation(text)
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(ACCENTS, '')
     .replace(SPECIAL_LETTERS, letter => PLAIN_LETTERS[letter]);
 }
 

@@ -1,10 +1,8 @@
+import { plainPunctuation } from '../text';
+
 // Babel spells a Unicode property out in full (1 kB here), so it is written once.
 const DIGIT = /\p{Nd}/u;
 const DIGITS = new RegExp(DIGIT, `${DIGIT.flags}g`);
-
-/** Direction marks and zero-width characters, which come along with pasted text. */
-const INVISIBLE =
-  /[\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 /** Unicode keeps each script's digits in a run from 0 to 9. Some runs adjoin. */
 function plainDigit(digit: string): string {
@@ -24,16 +22,14 @@ export function splitAtDigits(text: string): {
   return { digits: text.match(DIGITS) ?? [], gaps: text.split(DIGIT) };
 }
 
-/** Gives each digit, space, apostrophe and comma its ASCII form. */
+/** Gives each digit, space, dash, apostrophe and comma its ASCII form. */
 export function plainCharacters(text: string): string {
   return (
-    text
-      .replace(INVISIBLE, '')
+    plainPunctuation(text)
       // Full-width forms only: NFKC on everything would turn 5² into 52.
       .replace(/[\uff01-\uff5e]/g, wide => wide.normalize('NFKC'))
       .replace(/[^ -~]+/g, foreign => foreign.replace(DIGITS, plainDigit))
       .replace(/\s+/g, ' ')
-      .replace(/[‘’ʼ´`′]/g, "'")
       .replace(/[\u060c\u2e41]/g, ',')
   );
 }

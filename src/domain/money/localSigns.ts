@@ -145,7 +145,7 @@ export const LOCAL_SIGNS: Record<string, string | undefined> = {
   UGX: 'USh. Sh.',
   USD: '$ U$S',
   UYU: '$ $U',
-  UZS: "soʻm so'm сум",
+  UZS: 'soʻm сум',
   VED: 'Bs.',
   VES: 'Bs. Bs.S',
   VND: '₫ đ',

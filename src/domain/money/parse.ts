@@ -32,7 +32,6 @@ const FIGURE_CHARACTERS = /^[\d.,' \u066b\u066c]+$/;
 const PARTS = /^(\D*)(\d(?:.*\d)?[.,\u066b]?)(\D*)$/;
 /** Threes, or Indian twos before a last three. */
 const GROUPS = /^[1-9](\d{0,2}(_\d{3})+|\d?(_\d\d)+_\d{3})$/;
-const MINUS = /[-\u2010-\u2015\u2212\ufe63]/;
 /** 5k and 5M mean thousands and millions, even where K or M is the currency. */
 const MULTIPLIER = /^( ?[km]|[KM])$/;
 
@@ -45,8 +44,8 @@ function isNegative(before: string, figure: string, after: string): boolean {
   // The dash of 500,- and 500/- is refused too, but it is no minus.
   const standsForCents = /\D$/.test(figure) || after.includes('/');
   return (
-    MINUS.test(before) ||
-    (MINUS.test(after) && !standsForCents) ||
+    before.includes('-') ||
+    (after.includes('-') && !standsForCents) ||
     (before.includes('(') && after.includes(')'))
   );
 }
@@ -60,6 +59,7 @@ function problemBeside(
   if (written.length === 0) {
     return null;
   }
+  // A dot that follows no sign is a stray decimal mark.
   if (written.some(side => /(^|[. ])\./.test(side))) {
     return 'notANumber';
   }
