@@ -1,7 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { isExists } from 'date-fns/isExists';
 import { LIMITS } from './limits';
 
 /** A calendar day as `YYYY-MM-DD`. It has no time zone, and compares as a string. */
@@ -11,6 +8,7 @@ export type Day = string;
 export type Instant = number;
 
 const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const UTC_DAY_MS = 86_400_000;
 
 export const FIRST_DAY: Day = `${LIMITS.firstYear}-01-01`;
 export const LAST_DAY: Day = `${LIMITS.lastYear}-12-31`;
@@ -24,11 +22,20 @@ export function partsOf(day: Day): [number, number, number] {
   ];
 }
 
+/** Calendar work is done in UTC, since other zones skip hours and even whole days. */
+export function utcMidnight(day: Day): number {
+  return Date.UTC(...partsOf(day));
+}
+
+function utcDay(time: number): Day {
+  return new Date(time).toISOString().slice(0, 10);
+}
+
 export function isDay(value: unknown): value is Day {
   return (
     typeof value === 'string' &&
     DAY_PATTERN.test(value) &&
-    isExists(...partsOf(value))
+    utcDay(utcMidnight(value)) === value
   );
 }
 
@@ -46,14 +53,11 @@ export function atHour(day: Day, hour: number): Instant {
   return new Date(...partsOf(day), hour).getTime();
 }
 
-// Arithmetic runs at noon, which exists even where clocks skip midnight.
-const NOON = 12;
-
 export function plusDays(day: Day, days: number): Day {
-  return dayOf(addDays(atHour(day, NOON), days));
+  return utcDay(utcMidnight(day) + days * UTC_DAY_MS);
 }
 
 /** Calendar days from `from` to `to`; negative when `to` is earlier. */
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(atHour(to, NOON), atHour(from, NOON));
+  return (utcMidnight(to) - utcMidnight(from)) / UTC_DAY_MS;
 }

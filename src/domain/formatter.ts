@@ -1,8 +1,9 @@
-import { dayOf, partsOf, type Day, type Instant } from './days';
+import { dayOf, utcMidnight, type Day, type Instant } from './days';
 import { createMoneyFormat, type MoneyFormat } from './money/format';
 import { once } from './once';
 import type { Minor, MoneyUnit } from './records';
 import type { Region } from './region';
+import { unbroken } from './text';
 
 /** Writes figures and dates the way the phone's region does. */
 export interface Formatter {
@@ -19,13 +20,23 @@ export interface Formatter {
 }
 
 export function createFormatter(region: Region, chosen: MoneyUnit): Formatter {
-  const dates = (options: Intl.DateTimeFormatOptions) =>
-    once(() => new Intl.DateTimeFormat(region.locale, options));
-  const monthDay = { timeZone: 'UTC', month: 'short', day: 'numeric' } as const;
-  const short = dates(monthDay);
-  const long = dates({ ...monthDay, year: 'numeric' });
+  // All in UTC: a formatter keeps the zone it was made in, and the phone may travel.
+  const dates = (options: Intl.DateTimeFormatOptions) => {
+    const intl = once(
+      () =>
+        new Intl.DateTimeFormat(region.locale, { ...options, timeZone: 'UTC' }),
+    );
+    // Montserrat has no narrow no-break space.
+    return (utc: number): string =>
+      intl()
+        .format(utc)
+        .replace(/\u202f/g, '\u00a0');
+  };
+  const short = dates({ month: 'short', day: 'numeric' });
+  const long = dates({ year: 'numeric', month: 'short', day: 'numeric' });
+  const year = dates({ year: 'numeric' });
   const clock = dates({
-    hour: 'numeric',
+    hour: region.uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: region.uses24HourClock ? 'h23' : 'h12',
   });
@@ -38,23 +49,25 @@ export function createFormatter(region: Region, chosen: MoneyUnit): Formatter {
       exponent,
     }));
 
-  const utc = (value: Day): number => Date.UTC(...partsOf(value));
-  const day = (value: Day): string => long().format(utc(value));
-  // Montserrat has no narrow no-break space, which English puts before "PM".
-  const time = (instant: Instant): string =>
-    clock()
-      .format(instant)
-      .replace(/\u202f/g, '\u00a0');
+  // The region's calendar may not start its year in January.
+  const years: Record<Day, string> = {};
+  const yearOf = (value: Day): string =>
+    (years[value] ??= year(utcMidnight(value)));
+  const day = (value: Day): string => long(utcMidnight(value));
+  const time = (instant: Instant): string => {
+    const local = new Date(instant);
+    return unbroken(
+      clock(Date.UTC(1970, 0, 1, local.getHours(), local.getMinutes())),
+    );
+  };
 
   return {
     amounts: moneyIn(chosen),
     money: (amount, unit = chosen) => moneyIn(unit).format(amount),
-    count: value => numbers().format(value),
+    count: value => unbroken(numbers().format(value)),
     day,
     shortDay: (value, today) =>
-      value.startsWith(today.slice(0, 4))
-        ? short().format(utc(value))
-        : day(value),
+      yearOf(value) === yearOf(today) ? short(utcMidnight(value)) : day(value),
     time,
     moment: instant => `${day(dayOf(instant))}, ${time(instant)}`,
   };
