@@ -1,0 +1,30 @@
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type { Table } from '@/domain/records';
+import { createSqlRepository } from '@/services/database';
+import type { Repository } from '@/services/repository';
+import type { Disk } from '../standIns/disk';
+import { createSqlJsDriver } from '../standIns/sqlJsDriver';
+import { choices } from './state';
+
+// The app writes these by itself, which would use up the failure before the user saves.
+const HOUSEKEEPING: Table[] = ['drafts', 'reminders', 'device'];
+
+/** The phone's SQL on sql.js, with the panel's "Fail the next write". */
+export function createRepository(disk: Disk): Repository {
+  const sql = initSqlJs({ locateFile: () => wasmUrl });
+  const repository = createSqlRepository(createSqlJsDriver(() => sql, disk));
+  return {
+    ...repository,
+    async write(changes) {
+      if (
+        choices.failNextWrite.get() &&
+        changes.some(({ table }) => !HOUSEKEEPING.includes(table))
+      ) {
+        choices.failNextWrite.set(false);
+        throw new Error('The panel failed this write');
+      }
+      await repository.write(changes);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import type { Printer, Sharing } from '@/services';
+import type { Sandbox } from '../standIns/sandbox';
+import { element, showDialog } from './dialog';
+
+const SHOWN_CHARACTERS = 50_000;
+
+/** A page makes a PDF only by printing, so the file holds the HTML until it is shared. */
+export function createPrinter(sandbox: Sandbox): Printer {
+  return {
+    toPdf: (html, path, paper) =>
+      sandbox.write(path, `${html}<style>@page { size: ${paper} }</style>`),
+  };
+}
+
+function printable(html: string): Node[] {
+  const frame = element('iframe', { title: 'Shared report', srcdoc: html });
+  frame.sandbox.add('allow-same-origin', 'allow-modals');
+  const print = () => frame.contentWindow?.print();
+  frame.onload = print;
+  return [frame, element('button', { onclick: print }, 'Print or save as PDF')];
+}
+
+function readable(text: string): Node {
+  return element(
+    'pre',
+    { role: 'region', ariaLabel: 'Shared text', tabIndex: 0 },
+    text.slice(0, SHOWN_CHARACTERS),
+    text.length > SHOWN_CHARACTERS ? '\n… The download holds the rest.' : '',
+  );
+}
+
+export function createSharing(sandbox: Sandbox): Sharing {
+  return {
+    async share({ path, mimeType, title }) {
+      const name = path.slice(path.lastIndexOf('/') + 1);
+      const file = new Blob([await sandbox.read(path)], { type: mimeType });
+      const show = (summary: string, content: Node[]) =>
+        showDialog({
+          title: 'Share sheet',
+          content: [element('p', {}, `${title}: ${summary}`), ...content],
+        });
+
+      if (mimeType === 'application/pdf') {
+        show(name, printable(await file.text()));
+      } else {
+        const href = URL.createObjectURL(file);
+        element('a', { href, download: name }).click();
+        show(
+          `${name} (${file.size.toLocaleString()} bytes) was downloaded.`,
+          mimeType.startsWith('text/') ? [readable(await file.text())] : [],
+        ).then(() => URL.revokeObjectURL(href));
+      }
+      return 'finished';
+    },
+  };
+}

@@ -1,0 +1,190 @@
+// A made-up person's record, dated from `now`.
+import { atHour, dayOf, plusDays, type Instant } from '@/domain/days';
+import { BLANK_DEBT, newDebt } from '@/domain/debts';
+import type { Change, Contact, Debt, Evidence, Minor } from '@/domain/records';
+import { emptyRecord, toChanges } from './record';
+
+const MINUTE = 60_000;
+
+export function sampleRecord(now: Instant): Change[] {
+  const record = emptyRecord(now, 55);
+  const day = (offset: number) => plusDays(dayOf(now), offset);
+  const at = (offset: number, hour = 18) =>
+    atHour(day(offset), hour) + 40 * MINUTE;
+  let serial = 0;
+  const entryOf = ({ id }: Debt) => ({ id: `sample-${++serial}`, debtId: id });
+
+  function debt(id: string, offset: number, fields: Partial<Debt>) {
+    const row = newDebt(id, { ...BLANK_DEBT, ...fields }, at(offset));
+    record.debts.push(row);
+    return row;
+  }
+  function contact(of: Debt, offset: number, fields: Partial<Contact>) {
+    record.contacts.push({
+      ...entryOf(of),
+      at: at(offset),
+      channel: 'call',
+      person: '',
+      amountMentioned: null,
+      tone: 'neutral',
+      confirmedResponse: '',
+      pressure: 1,
+      ...fields,
+    });
+  }
+  function evidence(
+    of: Debt,
+    offset: number,
+    fields: Pick<Evidence, 'type' | 'title' | 'body'>,
+  ) {
+    record.evidence.push({
+      ...entryOf(of),
+      ...fields,
+      photoPath: null,
+      createdAt: at(offset),
+    });
+  }
+  function payment(of: Debt, offset: number, amount: Minor, note: string) {
+    record.payments.push({
+      ...entryOf(of),
+      amount,
+      applied: amount,
+      disputedApplied: 0,
+      lowersBalance: true,
+      balanceRevision: of.balanceRevision,
+      paidOn: day(offset),
+      note,
+      createdAt: at(offset, 20),
+    });
+  }
+
+  const alder = debt('alder', -15, {
+    creditor: 'Alder Energy',
+    reference: 'AE-40418-22',
+    priority: true,
+    receivedDate: day(-58),
+    dueDate: day(17),
+    originalAmount: 148000,
+    confirmedBalance: 124050,
+    disputedAmount: 50000,
+    desiredMinPayment: 6000,
+    reviewFlags: ['dueDate', 'originalAmount'],
+    notes: 'The bill uses an estimated reading from before I moved in.',
+  });
+  contact(alder, -16, { channel: 'letter' });
+  contact(alder, -1, {
+    person: 'Billing team',
+    amountMentioned: 145000,
+    tone: 'insistent',
+    confirmedResponse: 'I asked for it in writing',
+    pressure: 4,
+  });
+  evidence(alder, -15, {
+    type: 'receipt',
+    title: 'Latest statement',
+    body: 'Shows $1,240.50, of which $500.00 is for the estimated period.',
+  });
+
+  const harbor = debt('harbor', -40, {
+    creditor: 'Harbor Dental',
+    receivedDate: day(-44),
+    dueDate: day(25),
+    repeat: 'monthly',
+    originalAmount: 13600,
+    confirmedBalance: 8600,
+    desiredMinPayment: 2500,
+  });
+  contact(harbor, -36, {
+    channel: 'inPerson',
+    person: 'Mara at reception',
+    tone: 'calm',
+    confirmedResponse: 'We agreed on $25 a month',
+    pressure: 0,
+  });
+  evidence(harbor, -36, {
+    type: 'contract',
+    title: 'Payment agreement',
+    body: '$25 a month, with no interest or fees.',
+  });
+  payment(harbor, -34, 2500, 'Bank transfer');
+  payment(harbor, -6, 2500, 'Bank transfer');
+
+  const pine = debt('pine', -50, {
+    creditor: 'Pine Lettings',
+    reference: 'Flat 3B',
+    priority: true,
+    receivedDate: day(-52),
+    dueDate: day(38),
+    originalAmount: 245000,
+    confirmedBalance: 230000,
+    desiredMinPayment: 15000,
+  });
+  contact(pine, -24, { channel: 'message', person: 'Mr Okafor', tone: 'calm' });
+  evidence(pine, -48, {
+    type: 'calculation',
+    title: 'Missed rent',
+    body: 'Two months at $1,225.',
+  });
+  payment(pine, -21, 15000, '');
+
+  const orbit = debt('orbit', -30, {
+    creditor: 'Orbit Card',
+    confirmedBalance: 100000,
+    desiredMinPayment: 4000,
+    pausedUntil: day(12),
+  });
+  contact(orbit, -2, {
+    amountMentioned: 100000,
+    tone: 'hostile',
+    confirmedResponse: 'I said that I would not agree to anything on the call',
+    pressure: 5,
+  });
+  record.balanceChanges.push({
+    ...entryOf(orbit),
+    oldBalance: 96500,
+    newBalance: 100000,
+    createdAt: orbit.updatedAt,
+  });
+
+  const northgate = debt('northgate', -9, {
+    creditor: 'Northgate Recovery',
+    receivedDate: day(-10),
+    confirmedBalance: 110000,
+    reviewFlags: ['confirmedBalance'],
+    notes: 'I do not recognise this. It may be an old phone contract.',
+  });
+  contact(northgate, -10, {
+    channel: 'letter',
+    amountMentioned: 110000,
+    tone: 'insistent',
+    pressure: 3,
+  });
+
+  const library = debt('library', -54, {
+    creditor: 'City Library',
+    originalAmount: 1850,
+    confirmedBalance: 0,
+    settled: true,
+  });
+  payment(library, -45, 1850, 'Paid at the desk');
+
+  record.rules.push({
+    id: 'sample-rule',
+    kind: 'custom',
+    text: 'Talk to my sister before paying more than $200',
+    enabled: true,
+    createdAt: at(-30),
+  });
+  const costs = { Rent: 122500, Food: 38000, Utilities: 16500, Travel: 9000 };
+  record.planLines.push(
+    { id: 'income', kind: 'income', label: '', amount: 215000, position: 0 },
+    ...Object.entries(costs).map(([label, amount], index) => ({
+      id: `sample-cost-${index}`,
+      kind: 'cost' as const,
+      label,
+      amount,
+      position: index + 1,
+    })),
+  );
+  return toChanges(record);
+}

@@ -1,0 +1,105 @@
+import path from 'node:path';
+import react from '@vitejs/plugin-react';
+import { defineConfig, normalizePath, type Plugin } from 'vite';
+
+const fromProject = (file: string) =>
+  normalizePath(path.join(import.meta.dirname, '..', file));
+
+// Libraries ship their web builds as `.web.js`, some with JSX still in them.
+const extensions = ['.mjs', '.js', '.ts', '.tsx'];
+const resolve = {
+  extensions: [...extensions.map(end => `.web${end}`), ...extensions, '.json'],
+};
+const moduleTypes = { '.js': 'jsx' } as const;
+
+// Bundled once at start, so that opening a screen never reloads the page.
+// A package that is not listed is served as it is, which needs ES modules.
+const PREBUNDLED = [
+  '@hookform/resolvers/yup',
+  '@legendapp/list/react-native',
+  '@react-navigation/bottom-tabs',
+  '@react-navigation/native',
+  '@react-navigation/native-stack',
+  '@reduxjs/toolkit',
+  '@zip.js/zip.js',
+  'dinero.js/currencies',
+  'i18next',
+  'intl-pluralrules',
+  'papaparse',
+  'react-dom/client',
+  'react-hook-form',
+  'react-i18next',
+  'react-native-localize',
+  'react-native-safe-area-context',
+  'react-native-screens',
+  'react-native-svg',
+  'react-native-toast-message',
+  'react-native-web',
+  'react-redux',
+  'sql.js',
+  'uuid',
+  'yup',
+];
+
+const NEEDED_AT_START = {
+  'node_modules/sql.js/dist/sql-wasm-browser.wasm': 'fetch',
+  'assets/fonts/Montserrat-Medium.ttf': 'font',
+  'assets/fonts/Montserrat-Bold.ttf': 'font',
+};
+
+/** Starts these downloads beside the JavaScript's, not after it has run. */
+const preload: Plugin = {
+  name: 'preload',
+  transformIndexHtml: {
+    order: 'pre',
+    handler: (_html, { server }) =>
+      Object.entries(NEEDED_AT_START).map(([file, as]) => ({
+        tag: 'link',
+        injectTo: 'head',
+        attrs: {
+          rel: 'preload',
+          as,
+          crossorigin: true,
+          href: server
+            ? path.posix.join('/@fs', fromProject(file))
+            : `../${file}`,
+        },
+      })),
+  },
+};
+
+/** A built asset's name holds its hash, so the browser need never ask for it twice. */
+const cacheAssets: Plugin = {
+  name: 'cache-assets',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use('/assets', (_request, response, next) => {
+      response.setHeader('Cache-Control', 'max-age=31536000, immutable');
+      next();
+    });
+  },
+};
+
+export default defineConfig(({ mode }) => ({
+  root: import.meta.dirname,
+  // One page with no routes: any other address is a 404.
+  appType: 'mpa',
+  plugins: [react(), preload, cacheAssets],
+  define: { global: 'globalThis', __DEV__: mode === 'development' },
+  resolve: {
+    ...resolve,
+    alias: { '@': fromProject('src'), 'react-native': 'react-native-web' },
+  },
+  optimizeDeps: {
+    noDiscovery: true,
+    include: PREBUNDLED,
+    rolldownOptions: { resolve, moduleTypes },
+  },
+  server: { host: '127.0.0.1' },
+  build: {
+    outDir: fromProject('build/preview'),
+    emptyOutDir: true,
+    target: 'esnext',
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: { moduleTypes },
+  },
+}));
