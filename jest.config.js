@@ -18,6 +18,7 @@ const ESM_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   testEnvironment: '<rootDir>/test/support/environment.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   testMatch: ['**/*.test.{ts,tsx,js}'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transform: { '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest' },
