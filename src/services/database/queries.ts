@@ -4,15 +4,11 @@ import { LIMITS } from '@/domain/limits';
 import type { Table } from '@/domain/records';
 import type { RowFilter } from '../repository';
 import type { Statement } from './driver';
-import { foldedColumn, SEARCHED } from './rows';
+import { fieldNames, foldedColumn, SEARCHED } from './rows';
 import { toStoredText } from './storedText';
 
-export function selectRows(
-  table: Table,
-  columns: readonly string[],
-  filter?: RowFilter,
-): Statement {
-  const select = `SELECT ${columns.join(', ')} FROM ${table}`;
+export function selectRows(table: Table, filter?: RowFilter): Statement {
+  const select = `SELECT ${fieldNames(table).join(', ')} FROM ${table}`;
   if (!filter) {
     return { sql: `${select} ORDER BY rowid` };
   }

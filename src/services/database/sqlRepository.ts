@@ -9,11 +9,19 @@ import {
   selectPhotoNames,
   selectRows,
 } from './queries';
-import { fieldNames, toRecords } from './rows';
+import { toRecords } from './rows';
 import { statementsFor } from './writes';
 
 /** SQLite forgets these when a connection closes. */
-const PRAGMAS = ['PRAGMA foreign_keys = ON', 'PRAGMA secure_delete = ON'];
+const PRAGMAS = [
+  'PRAGMA foreign_keys = ON',
+  'PRAGMA secure_delete = ON',
+  // Without it iOS may reorder writes, and a flat battery could damage the file.
+  'PRAGMA fullfsync = ON',
+];
+
+/** A journal that outlives its write would keep deleted text. Changing it can write to the file. */
+const JOURNAL_MODE = 'PRAGMA journal_mode = DELETE';
 
 /** SQLite's words for a bad file. The phone's library passes on no result code. */
 const DAMAGE = /malformed|not a database|unsupported file format/;
@@ -49,7 +57,9 @@ export function createSqlRepository(driver: SqlDriver): Repository {
     try {
       await driver.close();
       await driver.open(PRAGMAS);
-      return await migrate(driver, MIGRATIONS);
+      const result = await migrate(driver, MIGRATIONS);
+      await driver.query({ sql: JOURNAL_MODE });
+      return result;
     } catch (error) {
       // Closed, a refused file cannot be written to. The first error is the one to report.
       await driver.close().catch(() => {});
@@ -61,7 +71,7 @@ export function createSqlRepository(driver: SqlDriver): Repository {
     open: () => inTurn(connect),
 
     async read(table, filter) {
-      const rows = await query(selectRows(table, fieldNames(table), filter));
+      const rows = await query(selectRows(table, filter));
       return toRecords(table, rows);
     },
 

@@ -1,0 +1,67 @@
+import { SHAPES, TABLES } from '@/domain/records';
+import { createMemoryDisk } from '../../../dev/standIns/disk';
+import { createSqlJsDriver } from '../../../dev/standIns/sqlJsDriver';
+import { loadSql } from '../../../test/repository/fixtures';
+import { migrate } from './migrate';
+import { MIGRATIONS } from './migrations';
+import { selectPaidSince, selectRows } from './queries';
+import { foldedColumn, SEARCHED } from './rows';
+
+const driver = createSqlJsDriver(loadSql, createMemoryDisk());
+const query = sql => driver.query({ sql });
+
+async function planOf({ sql, params }) {
+  const steps = await driver.query({
+    sql: `EXPLAIN QUERY PLAN ${sql}`,
+    params,
+  });
+  return steps.map(({ detail }) => detail);
+}
+
+beforeAll(async () => {
+  await driver.open([]);
+  await migrate(driver, MIGRATIONS);
+});
+
+it('has a table for each kind of record, and no other', async () => {
+  const tables = await query(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+  );
+  expect(tables.map(({ name }) => name).sort()).toEqual([...TABLES].sort());
+});
+
+it.each(TABLES)('gives %s the columns of its shape', async table => {
+  const expected = {};
+  for (const [name, { storage, accepts }] of Object.entries(SHAPES[table])) {
+    const type = ['text', 'json'].includes(storage) ? 'TEXT' : 'INTEGER';
+    expected[name] = { type, optional: accepts(null), key: name === 'id' };
+  }
+  for (const name of SEARCHED[table] ?? []) {
+    expected[foldedColumn(name)] = expected[name];
+  }
+  const actual = {};
+  for (const { name, type, notnull, pk } of await query(
+    `PRAGMA table_info(${table})`,
+  )) {
+    actual[name] = { type, optional: !notnull, key: pk === 1 };
+  }
+  expect(actual).toEqual(expected);
+});
+
+it.each(TABLES.filter(table => 'debtId' in SHAPES[table]))(
+  'reads one debt’s %s from an index, with no sorting',
+  async table => {
+    expect(await planOf(selectRows(table, { debtId: 'a' }))).toEqual([
+      expect.stringContaining(`SEARCH ${table} USING INDEX ${table}ByDebt`),
+    ]);
+  },
+);
+
+it('sums payments from ranges of an index, without reading their rows', async () => {
+  const plan = await planOf(selectPaidSince('2027-01-01'));
+  const range = expect.stringContaining('SEARCH payments USING COVERING INDEX');
+  expect(plan.filter(step => /payments|TEMP/.test(step))).toEqual([
+    range,
+    range,
+  ]);
+});

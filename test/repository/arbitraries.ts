@@ -1,0 +1,212 @@
+// Any valid record, edges included. Pass `ids` to choose its id and debtId.
+import fc from 'fast-check';
+import { LIMITS } from '@/domain/limits';
+import {
+  BUILT_IN_RULES,
+  CHANNELS,
+  CHECK_KEYS,
+  EVIDENCE_TYPES,
+  LANGUAGES,
+  OUTCOMES,
+  REPEATS,
+  REVIEW_FIELDS,
+  SOURCES,
+  THEMES,
+  TONES,
+} from '@/domain/records';
+
+const plain = fields => fc.record(fields, { noNullPrototype: true });
+const oneOf = choices => fc.constantFrom(...choices);
+const between = (min, max) => fc.integer({ min, max });
+const optional = fc.option;
+
+const AWKWARD = [
+  ...`aAbé É'’"%_\\\n\0\ufeff\ue010\ue000ßЖ信😀`,
+  '\ud83d',
+  '\ude00',
+];
+export const anyText = fc.string({ unit: oneOf(AWKWARD), maxLength: 12 });
+const filledText = anyText.filter(text => /\S/.test(text));
+
+const flag = fc.boolean();
+const count = fc.maxSafeNat();
+const money = between(0, LIMITS.amount);
+const instant = between(
+  Date.UTC(LIMITS.firstYear, 0, 1),
+  Date.UTC(LIMITS.lastYear, 11, 31),
+);
+export const anyDay = instant.map(at =>
+  new Date(at).toISOString().slice(0, 10),
+);
+const moneyUnit = {
+  currency: oneOf(['USD', 'JPY', 'KWD', 'COP']),
+  exponent: between(0, 4),
+};
+
+const reason = (codes, figures = {}) =>
+  plain({ code: oneOf(codes), ...figures });
+const REASONS = {
+  basicExpenses: [
+    reason(['fundsEnough', 'fundsLow'], { left: money, minimum: money }),
+    reason(['fundsShort'], { short: money, minimum: money }),
+    reason(['fundsMissing']),
+  ],
+  confirmedBalance: [
+    reason(['withinBalance', 'aboveBalance'], {
+      payable: money,
+      disputed: money,
+      disputedFlagged: flag,
+    }),
+    reason(['balanceFlagged'], { balance: money }),
+    reason(['balanceMissing']),
+  ],
+  dueDate: [
+    reason(['dueLater', 'dueSoon', 'duePast'], { day: anyDay, days: count }),
+    reason(['dueAgreed', 'dueFlagged'], { day: anyDay }),
+    reason(['dueMissing']),
+  ],
+  pressure: [
+    reason(['noPressure', 'contactsUnreadable'], { count }),
+    reason(['pressured'], {
+      day: anyDay,
+      channel: oneOf(CHANNELS),
+      pressure: between(0, LIMITS.pressure),
+      hostile: flag,
+    }),
+  ],
+  evidence: [reason(['evidenceSaved'], { count }), reason(['evidenceMissing'])],
+};
+const checks = fc.tuple(
+  ...CHECK_KEYS.map(key =>
+    plain({
+      key: fc.constant(key),
+      result: oneOf(['pass', 'fail', 'unknown']),
+      reason: fc.oneof(...REASONS[key]),
+    }),
+  ),
+);
+
+const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
+  settings: {
+    id: fc.constant('settings'),
+    ...moneyUnit,
+    minBasicBalance: money,
+    startDate: anyDay,
+    pauseDays: between(1, LIMITS.pauseDays),
+    remindersOn: flag,
+    reminderLeadDays: between(0, LIMITS.reminderLeadDays),
+    language: oneOf(['system', ...LANGUAGES]),
+    theme: oneOf(THEMES),
+  },
+  device: {
+    id: fc.constant('device'),
+    lockOn: flag,
+    biometricsOn: flag,
+    codeVerifier: optional(filledText),
+    wrongTries: count,
+    lastWrongTryAt: optional(instant),
+    lastBackupAt: optional(instant),
+    changedSince: optional(instant),
+    nudgeDismissedAt: optional(instant),
+  },
+  rules: {
+    id,
+    kind: oneOf([...BUILT_IN_RULES, 'custom']),
+    text: anyText,
+    enabled: flag,
+    createdAt: instant,
+  },
+  planLines: {
+    id,
+    kind: oneOf(['income', 'cost']),
+    label: anyText,
+    amount: money,
+    position: count,
+  },
+  debts: {
+    id,
+    creditor: filledText,
+    receivedDate: optional(anyDay),
+    dueDate: optional(anyDay),
+    originalAmount: optional(money),
+    confirmedBalance: optional(money),
+    disputedAmount: money,
+    desiredMinPayment: optional(money),
+    notes: anyText,
+    reviewFlags: fc.subarray([...REVIEW_FIELDS]),
+    repeat: oneOf(REPEATS),
+    collector: anyText,
+    reference: anyText,
+    priority: flag,
+    respondBy: optional(anyDay),
+    settled: flag,
+    pausedUntil: optional(anyDay),
+    dueDayOfMonth: optional(between(1, 31)),
+    balanceRevision: count,
+    balanceTypedOn: optional(anyDay),
+    createdAt: instant,
+    updatedAt: instant,
+  },
+  contacts: {
+    id,
+    debtId,
+    at: instant,
+    channel: oneOf(CHANNELS),
+    person: anyText,
+    amountMentioned: optional(money),
+    tone: oneOf(TONES),
+    confirmedResponse: anyText,
+    pressure: between(0, LIMITS.pressure),
+  },
+  evidence: {
+    id,
+    debtId,
+    type: oneOf(EVIDENCE_TYPES),
+    title: filledText,
+    body: anyText,
+    photoPath: optional(fc.uuid().map(name => `${name}.jpg`)),
+    createdAt: instant,
+  },
+  decisions: {
+    id,
+    debtId,
+    ...moneyUnit,
+    proposedAmount: money,
+    source: oneOf(SOURCES),
+    availableFunds: optional(money),
+    checks,
+    ruleHits: fc.subarray([...BUILT_IN_RULES]),
+    outcome: oneOf(OUTCOMES),
+    createdAt: instant,
+  },
+  payments: {
+    id,
+    debtId,
+    amount: money,
+    applied: money,
+    disputedApplied: money,
+    lowersBalance: flag,
+    balanceRevision: count,
+    paidOn: anyDay,
+    note: anyText,
+    createdAt: instant,
+  },
+  balanceChanges: {
+    id,
+    debtId,
+    oldBalance: optional(money),
+    newBalance: optional(money),
+    createdAt: instant,
+  },
+  reminders: { id, debtId, kind: oneOf(['due', 'respondBy']), fireAt: instant },
+  drafts: {
+    id,
+    debtId: optional(debtId),
+    fields: fc.dictionary(anyText, optional(fc.oneof(anyText, flag, money)), {
+      maxKeys: 3,
+      noNullPrototype: true,
+    }),
+  },
+});
+
+export const anyRecord = (table, ids = {}) => plain(fieldsByTable(ids)[table]);
