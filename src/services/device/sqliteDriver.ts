@@ -1,0 +1,139 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  LibraryDirectoryPath,
+  moveFile,
+  readdir,
+  stat,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
+import SQLite, {
+  type SQLError,
+  type SQLiteDatabase,
+} from 'react-native-sqlite-storage';
+import {
+  asideName,
+  type SqlDriver,
+  type SqlRow,
+  type Statement,
+} from '../database/driver';
+
+const FILE = 'fernfold.db';
+
+/**
+ * The database goes first: SQLite ignores a journal with no database, but a
+ * database without its journal may be half written.
+ */
+const SUFFIXES = ['', '-journal', '-wal', '-shm'];
+
+/** Never create it: the library keeps it out of iCloud only if it makes the folder itself. */
+function databaseFolder(): string {
+  return Platform.OS === 'ios'
+    ? `${LibraryDirectoryPath}/LocalDatabase`
+    : DocumentDirectoryPath.replace(/files$/, 'databases');
+}
+
+const pathOf = (name: string): string => `${databaseFolder()}/${name}`;
+
+/** The database first, then its journals and the files set aside. */
+async function fileNames(): Promise<string[]> {
+  const folder = databaseFolder();
+  const names = (await exists(folder)) ? await readdir(folder) : [];
+  return names.filter(name => name.startsWith(FILE)).sort();
+}
+
+/** The library's own promises report a failed open as a success. */
+function answerOf<T = void>(
+  call: (done: (value: T) => void, failed: (error?: SQLError) => void) => void,
+): Promise<T> {
+  return new Promise((resolve, reject) =>
+    // Its errors are plain objects, and a failed close passes none.
+    call(resolve, error =>
+      reject(new Error(error?.message ?? 'SQLite failed')),
+    ),
+  );
+}
+
+export function createSqliteDriver(): SqlDriver {
+  let database: SQLiteDatabase | undefined;
+
+  function connected(): SQLiteDatabase {
+    if (!database) {
+      throw new Error('The database is not open');
+    }
+    return database;
+  }
+
+  // `readTransaction` sends no BEGIN, so pragmas take effect in it. Unlike
+  // `executeSql`, it answers when the library's own "SELECT 1" fails.
+  async function query({ sql, params }: Statement): Promise<SqlRow[]> {
+    let rows: SqlRow[] = [];
+    await answerOf<unknown>((done, failed) =>
+      connected().readTransaction(
+        reading =>
+          reading.executeSql(sql, params, (_, result) => {
+            rows = result.rows.raw();
+          }),
+        failed,
+        done,
+      ),
+    );
+    return rows;
+  }
+
+  return {
+    async open(pragmas) {
+      database = await answerOf<SQLiteDatabase>((done, failed) =>
+        SQLite.openDatabase({ name: FILE, location: 'default' }, done, failed),
+      );
+      for (const sql of pragmas) {
+        await query({ sql });
+      }
+    },
+
+    async close() {
+      const closing = database;
+      database = undefined;
+      if (closing) {
+        await answerOf((done, failed) => closing.close(done, failed));
+      }
+    },
+
+    query,
+
+    async transact(statements) {
+      await answerOf<unknown>((done, failed) =>
+        connected().transaction(
+          // No await in here: the library commits what was queued when this returns.
+          writing =>
+            statements.forEach(({ sql, params }) =>
+              writing.executeSql(sql, params),
+            ),
+          failed,
+          done,
+        ),
+      );
+    },
+
+    async size() {
+      return (await stat(pathOf(FILE))).size;
+    },
+
+    async setAside() {
+      const names = await fileNames();
+      const aside = asideName(FILE, names);
+      for (const suffix of SUFFIXES) {
+        if (names.includes(FILE + suffix)) {
+          await moveFile(pathOf(FILE + suffix), pathOf(aside + suffix));
+        }
+      }
+    },
+
+    async destroy() {
+      for (const name of await fileNames()) {
+        await unlink(pathOf(name));
+      }
+    },
+  };
+}
