@@ -1,11 +1,10 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const inside = folder =>
+  new RegExp(`^${path.join(__dirname, folder, '/').replace(/\W/g, '\\$&')}`);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Importing from these stops the bundle, even for JSON, which source maps leave out.
+  resolver: { blockList: ['build', 'dev', 'test'].map(inside) },
+});
