@@ -1,9 +1,19 @@
-/**
- * @format
- */
-
+// First, because `uuid` and the recovery code both need `crypto.getRandomValues`.
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
+import { createDeviceServices } from '@/services/device';
+import { DatePicker } from '@/services/device/DatePicker';
+import { listenForReminderTaps } from '@/services/device/reminderTaps';
 import App from './App';
 import { name as appName } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+// Outside React: Android delivers a background tap before any screen exists.
+listenForReminderTaps();
+
+const services = createDeviceServices();
+
+function Root() {
+  return <App services={services} DatePicker={DatePicker} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

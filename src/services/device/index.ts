@@ -1,0 +1,33 @@
+import type { Services } from '@/services';
+import { createSqlRepository } from '@/services/database';
+import { archive } from './archive';
+import { camera } from './camera';
+import { clock } from './clock';
+import { files } from './files';
+import { keychain } from './keychain';
+import { createPreferences } from './preferences';
+import { printer } from './printer';
+import { review } from './review';
+import { createScheduler } from './scheduler';
+import { screenReader } from './screenReader';
+import { sharing } from './sharing';
+import { shell } from './shell';
+import { createSqliteDriver } from './sqliteDriver';
+
+export function createDeviceServices(): Services {
+  return {
+    archive,
+    camera,
+    clock,
+    files,
+    keychain,
+    preferences: createPreferences(),
+    printer,
+    repository: createSqlRepository(createSqliteDriver()),
+    review,
+    scheduler: createScheduler(),
+    screenReader,
+    sharing,
+    shell,
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  Appearance,
+  AppState,
+  BackHandler,
+  Linking,
+  Platform,
+} from 'react-native';
+import { CaptureProtection } from 'react-native-capture-protection';
+import 'react-native-get-random-values';
+import type { Shell } from '@/services';
+import { readRegion } from './region';
+
+declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
+
+const ANDROID_13 = 33;
+
+export const shell: Shell = {
+  region: readRegion,
+
+  onForeground(listener) {
+    let inForeground = AppState.currentState !== 'background';
+    const subscription = AppState.addEventListener('change', state => {
+      // iOS is `inactive` under Face ID or a call's banner, and still on screen.
+      if (state === (inForeground ? 'background' : 'active')) {
+        inForeground = !inForeground;
+        listener(inForeground);
+      }
+    });
+    return () => subscription.remove();
+  },
+
+  onBack(listener) {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      listener,
+    );
+    return () => subscription.remove();
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  applyTheme(theme) {
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  },
+
+  async hideFromSwitcher() {
+    // On Android the library blocks screenshots too. From Android 13, MainActivity
+    // blanks the switcher without that.
+    if (Platform.OS !== 'android' || Platform.Version < ANDROID_13) {
+      await CaptureProtection.prevent({ appSwitcher: true });
+    }
+  },
+
+  secureRandomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
+};
