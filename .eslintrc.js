@@ -40,7 +40,7 @@ const nativeCode = {
 };
 const layersAbove = layer => ({
   group: [
-    '**/App',
+    '**/../App',
     ...LAYERS.slice(0, LAYERS.indexOf(layer)).flatMap(name => [
       `@/${name}`,
       `../**/${name}`,
@@ -99,7 +99,11 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['android', 'ios', 'build', 'coverage', '!.eslintrc.js'],
-  rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  rules: {
+    '@typescript-eslint/no-explicit-any': 'error',
+    // Render props are called as functions, so nothing remounts.
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+  },
   plugins: ['@typescript-eslint'],
   overrides: [
     {

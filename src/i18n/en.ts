@@ -1,3 +1,4 @@
+import actionsPart from './parts/actions.json';
 import backupPart from './parts/backup.json';
 import callPart from './parts/call.json';
 import commonPart from './parts/common.json';
@@ -7,6 +8,7 @@ import debtsPart from './parts/debts.json';
 import detailPart from './parts/detail.json';
 import evidencePart from './parts/evidence.json';
 import exportPart from './parts/export.json';
+import fieldsPart from './parts/fields.json';
 import homePart from './parts/home.json';
 import importPart from './parts/import.json';
 import lockPart from './parts/lock.json';
@@ -20,8 +22,11 @@ import restorePart from './parts/restore.json';
 import rulesPart from './parts/rules.json';
 import settingsPart from './parts/settings.json';
 import setupPart from './parts/setup.json';
+import tabsPart from './parts/tabs.json';
+import termsPart from './parts/terms.json';
 
 export default {
+  actions: actionsPart,
   backup: backupPart,
   call: callPart,
   common: commonPart,
@@ -31,6 +36,7 @@ export default {
   detail: detailPart,
   evidence: evidencePart,
   export: exportPart,
+  fields: fieldsPart,
   home: homePart,
   import: importPart,
   lock: lockPart,
@@ -44,4 +50,6 @@ export default {
   rules: rulesPart,
   settings: settingsPart,
   setup: setupPart,
+  tabs: tabsPart,
+  terms: termsPart,
 };

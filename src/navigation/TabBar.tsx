@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWording } from '@/hooks/useWording';
+import { Icon, type Glyph } from '@/screens/components/Icon';
+import { Text } from '@/screens/components/Text';
+import { Touchable } from '@/screens/components/Touchable';
+import { SIZE, SPACE, themedStyles, useTheme } from '@/theme';
+import type { TabRoutes } from './routes';
+
+const ICONS: Record<keyof TabRoutes, Glyph> = {
+  Home: House,
+  Debts: Wallet,
+  Rules: ShieldCheck,
+  Settings,
+};
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useWording();
+  const { column } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const selected = index === state.index;
+          const ink = selected ? 'brand' : 'neutral';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon of={ICONS[name]} ink={ink} size={24} />
+              <Text
+                size="caption"
+                bold={selected}
+                ink={ink}
+                room={column / state.routes.length}
+              >
+                {t(`tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, insets, column, gutter }) => ({
+  bar: {
+    alignItems: 'center',
+    paddingBottom: insets.bottom,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  tabs: { flexDirection: 'row', width: column + 2 * gutter },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    minHeight: SIZE.tabBar,
+    paddingTop: SPACE.sm,
+  },
+}));

@@ -1,0 +1,54 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useServices } from '@/hooks/useServices';
+import { Layer } from '@/screens/components/overlay/Layer';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { Debts, Rules, Settings } from './lazyScreens';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+import { usePreload } from './usePreload';
+import { whileFocused } from './WhileFocused';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const tabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
+
+// The navigator leaves other tabs behind the open one, where a keyboard would reach them.
+function TabLayer({ children }: { children: ReactNode }): ReactNode {
+  return <Layer covered={!useIsFocused()}>{children}</Layer>;
+}
+
+const tabLayout = (props: { children: ReactNode }): ReactElement => (
+  <TabLayer>{whileFocused(props)}</TabLayer>
+);
+
+function useReminderTaps(): void {
+  const { scheduler } = useServices();
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      scheduler.onOpen(debtId => navigation.navigate('DebtDetail', { debtId })),
+    [navigation, scheduler],
+  );
+}
+
+export function Tabs(): ReactNode {
+  usePreload();
+  useReminderTaps();
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenLayout={tabLayout}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Debts" component={Debts} />
+      <Tab.Screen name="Rules" component={Rules} />
+      <Tab.Screen name="Settings" component={Settings} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,48 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { DraftKey } from '@/domain/drafts';
+import type { Evidence, ReviewField } from '@/domain/records';
+
+export type TabRoutes = {
+  Home: undefined;
+  Debts: undefined;
+  Rules: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Setup: undefined;
+  Recovery: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** A new debt leads on to its detail; an edit goes back. */
+  DebtForm: { debtId?: string; focus?: ReviewField } | undefined;
+  /** `resume` opens the sheet that a draft belongs to. */
+  DebtDetail: { debtId: string; resume?: DraftKey };
+  DebtHistory: {
+    debtId: string;
+    list: 'contacts' | 'evidence' | 'decisions' | 'payments';
+  };
+  EvidenceForm: {
+    debtId: string;
+    evidenceId?: string;
+    suggested?: Pick<Evidence, 'type' | 'title'>;
+  };
+  Photo: { path: string; title: string };
+  Quorum: { debtId?: string } | undefined;
+  Decision: { debtId: string; decisionId: string };
+  /** With no debt, the caller is someone else. `resume` opens the contact sheet on its draft. */
+  OnCall: { debtId?: string; resume?: boolean };
+  Plan: undefined;
+  Export: { debtId?: string } | undefined;
+  Import: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  AppLock: undefined;
+  Language: undefined;
+  Privacy: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { RADIUS, SIZE, SPACE, themedStyles, useTheme } from '@/theme';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `pill` sits on the blue band; `link` beside a heading or inside a notice. */
+export type ButtonKind = keyof typeof INKS;
+
+const INKS = {
+  primary: 'onSolid',
+  secondary: 'brand',
+  danger: 'danger',
+  pill: 'brand',
+  link: 'brand',
+} as const;
+
+export interface ButtonAction {
+  label: string;
+  onPress: () => void;
+  icon?: Glyph;
+  /** A fuller name for screen readers, where several buttons share a label. It must contain the label. */
+  name?: string;
+}
+
+interface Props extends ButtonAction {
+  kind?: ButtonKind;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  name,
+  kind = 'primary',
+  disabled,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { stacked } = useTheme();
+  const small = kind === 'pill' || kind === 'link';
+  return (
+    <Touchable
+      aria-label={name}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, !small && styles.large, styles[kind]]}
+    >
+      {icon && !stacked && <Icon of={icon} ink={INKS[kind]} />}
+      <Text
+        bold
+        center={kind !== 'link'}
+        size={small ? 'small' : 'body'}
+        ink={INKS[kind]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  icon: Glyph;
+  label: string;
+  onPress: () => void;
+  /** On a white disc, for the blue band. */
+  round?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  round,
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, round && styles.disc]}
+    >
+      <Icon of={icon} ink={round ? 'brand' : 'neutral'} size={22} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    maxWidth: '100%',
+  },
+  large: {
+    minHeight: SIZE.button,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.ink.brand,
+  },
+  primary: { backgroundColor: colors.ink.brand },
+  secondary: { backgroundColor: colors.card },
+  danger: { backgroundColor: colors.card, borderColor: colors.ink.danger },
+  pill: {
+    backgroundColor: colors.card,
+    borderRadius: RADIUS.pill,
+    paddingHorizontal: SPACE.md,
+    gap: 7,
+  },
+  link: { alignSelf: 'flex-start', justifyContent: 'flex-start', gap: 7 },
+  disc: { backgroundColor: colors.card, borderRadius: RADIUS.pill },
+}));

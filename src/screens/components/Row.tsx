@@ -1,0 +1,92 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SPACE, themedStyles, useTheme, type Tone } from '@/theme';
+import { Icon, IconTile, type Glyph } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  /** The muted line under the title. */
+  detail?: string;
+  icon?: Glyph;
+  tone?: Tone;
+  /** An amount, on the right. */
+  figure?: string;
+  /** Anything else on the right, such as a chip. */
+  aside?: ReactNode;
+  chevron?: boolean;
+  /** Makes the row one of several options, and says whether it is the chosen one. */
+  current?: boolean;
+  onPress?: () => void;
+  /** More lines under the title. */
+  children?: ReactNode;
+}
+
+/** A list row. With large text the right side moves below and the icon makes way. */
+export function Row({
+  title,
+  detail,
+  icon,
+  tone,
+  figure,
+  aside,
+  chevron,
+  current,
+  onPress,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { stacked } = useTheme();
+  const content = (
+    <>
+      {icon && !stacked && <IconTile of={icon} tone={tone} />}
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <Text>{title}</Text>
+          {!!detail && (
+            <Text size="caption" ink="neutral">
+              {detail}
+            </Text>
+          )}
+          {children}
+        </View>
+        {!!figure && <Text bold>{figure}</Text>}
+        {aside}
+      </View>
+      {current && <Icon of={Check} />}
+      {chevron && !stacked && <Icon of={ChevronRight} ink="neutral" />}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      {...(current !== undefined && { role: 'radio', 'aria-checked': current })}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const useStyles = themedStyles(({ stacked }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.sm,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: stacked ? '100%' : '45%' },
+}));

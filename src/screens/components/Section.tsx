@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/theme';
+import { Button, type ButtonAction } from './Button';
+import { Spread } from './layout/Spread';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  action?: ButtonAction;
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: Props): ReactNode {
+  return (
+    <View style={styles.section}>
+      <Spread style={action && styles.withAction}>
+        <Text heading={2} size="body">
+          {title}
+        </Text>
+        {action && <Button kind="link" {...action} />}
+      </Spread>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.sm },
+  // The link's touch target is taller than its words, and may reach into the gaps.
+  withAction: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm },
+});

@@ -1,0 +1,45 @@
+import { useRef, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { SIZE } from '@/theme';
+import { useOverlay } from './overlay/useOverlay';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Everything tappable: thumb-sized, visibly pressed, and a button unless told otherwise. */
+export function Touchable({ onPress, style, ...rest }: Props): ReactNode {
+  const view = useRef<View>(null);
+  const { lastPressed } = useOverlay();
+  return (
+    <Pressable
+      ref={view}
+      role="button"
+      {...rest}
+      onPress={() => {
+        lastPressed.current = view;
+        onPress();
+      }}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZE.touch, minWidth: SIZE.touch },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/theme';
+import { Segments, type Option } from '../Segments';
+import { Text } from '../Text';
+import { Toggle } from '../Toggle';
+import { FieldMessage, type FieldWords } from './Outline';
+import { useField, type FieldProps } from './useField';
+
+type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> &
+  FieldWords;
+
+/** Pill segments with a label above and an error below. */
+export function ChoiceField<Values extends FieldValues, Output>({
+  label,
+  hint,
+  options,
+  ...binding
+}: Props<Values, Output> & {
+  options: readonly Option<unknown>[];
+}): ReactNode {
+  const { field, error, frame } = useField(binding);
+  return (
+    <View ref={frame} collapsable={false}>
+      <Text
+        size="caption"
+        ink={error ? 'danger' : 'neutral'}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      <Segments
+        label={label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <FieldMessage hint={hint} error={error} />
+    </View>
+  );
+}
+
+export function CheckField<Values extends FieldValues, Output>({
+  label,
+  hint,
+  ...binding
+}: Props<Values, Output>): ReactNode {
+  const { field } = useField(binding);
+  return (
+    <Toggle
+      kind="checkbox"
+      label={label}
+      hint={hint}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginBottom: SPACE.xs, paddingHorizontal: SPACE.xs },
+});

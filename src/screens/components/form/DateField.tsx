@@ -1,0 +1,99 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { FIRST_DAY, isDay, LAST_DAY } from '@/domain/days';
+import { instantOf, localTimeOf } from '@/domain/localTime';
+import { useAppSelector, useToday } from '@/hooks/store';
+import { useServices } from '@/hooks/useServices';
+import { useWording } from '@/hooks/useWording';
+import { selectRegion } from '@/store/selectors';
+import { useTheme } from '@/theme';
+import { IconButton } from '../Button';
+import { Outline, PickedValue, type FieldWords } from './Outline';
+import { useField, type FieldProps } from './useField';
+
+interface Props<Values extends FieldValues, Output>
+  extends FieldProps<Values, Output>, FieldWords {
+  /** The form then holds `YYYY-MM-DDTHH:mm` instead of a day. */
+  withTime?: boolean;
+  /** Offers a button that empties the field. */
+  optional?: boolean;
+  /** The picker stops at today. */
+  past?: boolean;
+}
+
+export function DateField<Values extends FieldValues, Output>({
+  label,
+  hint,
+  withTime,
+  optional,
+  past,
+  ...binding
+}: Props<Values, Output>): ReactNode {
+  const { t, format } = useWording();
+  const { DatePicker, clock } = useServices();
+  const { dark } = useTheme();
+  const { uses24HourClock } = useAppSelector(selectRegion);
+  const today = useToday();
+  const { field, error, frame, target } = useField(binding);
+  const value: string = field.value;
+  const clearable = optional && value !== '';
+
+  function inWords(): string {
+    const day = value.split('T')[0];
+    if (!isDay(day)) {
+      return value;
+    }
+    if (!withTime) {
+      return format.day(day);
+    }
+    return day === today
+      ? t('fields.todayAt', { time: format.time(instantOf(value)) })
+      : format.moment(instantOf(value));
+  }
+
+  return (
+    <Outline ref={frame} label={label} hint={hint} error={error}>
+      <View style={styles.picker}>
+        <DatePicker
+          ref={target}
+          mode={withTime ? 'datetime' : 'date'}
+          value={value}
+          openAt={withTime ? localTimeOf(clock.now()) : today}
+          min={FIRST_DAY + (withTime ? 'T00:00' : '')}
+          max={(past ? today : LAST_DAY) + (withTime ? 'T23:59' : '')}
+          onChange={field.onChange}
+          label={label}
+          valueText={inWords() || t('fields.noDate')}
+          doneLabel={t('common.done')}
+          invalid={!!error}
+          dark={dark}
+          uses24HourClock={uses24HourClock}
+        >
+          <PickedValue
+            text={inWords()}
+            placeholder={t('fields.noDate')}
+            icon={clearable ? undefined : Calendar}
+          />
+        </DatePicker>
+      </View>
+      {clearable && (
+        <View style={styles.clear}>
+          <IconButton
+            icon={X}
+            label={t('fields.clearDate', { date: inWords() })}
+            onPress={() => field.onChange('')}
+          />
+        </View>
+      )}
+    </Outline>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flex: 1 },
+  // On iOS the picker opens inside the box, under the value.
+  clear: { alignSelf: 'flex-start', marginTop: 3 },
+});

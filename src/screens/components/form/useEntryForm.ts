@@ -1,0 +1,155 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMemo, useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { AnyObject, AnyObjectSchema, ObjectSchema } from 'yup';
+import type { FormContext } from '@/domain/forms/fields';
+import { changedFields } from '@/domain/records';
+import { useAppStore } from '@/hooks/store';
+import { useServices } from '@/hooks/useServices';
+import { useWording } from '@/hooks/useWording';
+import { failureText } from '@/store/refusal';
+import { selectDraft } from '@/store/thunks/drafts';
+import { useDialog } from '../overlay/useDialog';
+import { useDraft, type DraftOptions } from './useDraft';
+
+interface Options<Values, Output extends AnyObject, Result> {
+  /** Keep it stable: the schema is rebuilt when this function changes. */
+  schema: (context: FormContext) => ObjectSchema<Output>;
+  /** Read once, when the form opens. */
+  initial: Values;
+  /** Offers the text back after the app is killed. The save must write `dropDraft` too. */
+  draft?: DraftOptions<Values>;
+  save: (values: Output, changed: Partial<Output>) => Promise<Result>;
+  onSaved?: (result: Result) => void;
+}
+
+/** What a form's frame needs, whatever its fields are. */
+export interface FormControls {
+  submit: () => Promise<void>;
+  /** Ends the form with another change, such as a deletion. On failure it stays open. */
+  finishWith: <R>(
+    change: () => Promise<R>,
+    then?: (result: R) => void,
+  ) => Promise<void>;
+  /** Asks first if anything was changed. True means that the form may close. */
+  mayLeave: () => Promise<boolean>;
+  hasUnsavedChanges: () => boolean;
+  onChange: (listener: () => void) => () => void;
+  /** Call before anything that may get the app killed, such as the camera. */
+  keepDraft: () => Promise<void>;
+  /** Present while the form shows text that came back from a draft. */
+  discardDraft?: () => void;
+  failure: string | null;
+}
+
+export type EntryForm<Values extends FieldValues, Output> = FormControls &
+  UseFormReturn<Values, unknown, Output>;
+
+/** Validation, one save per form, a failed save that loses nothing, and drafts. */
+export function useEntryForm<
+  Values extends FieldValues,
+  Output extends AnyObject,
+  Result,
+>(options: Options<Values, Output, Result>): EntryForm<Values, Output> {
+  const { schema: makeSchema, draft, save, onSaved } = options;
+  const wording = useWording();
+  const { t } = wording;
+  const { clock, screenReader } = useServices();
+  const store = useAppStore();
+  const dialog = useDialog();
+
+  const [initial] = useState(options.initial);
+  const [kept, setKept] = useState(
+    () => draft && selectDraft(store.getState(), draft)?.fields,
+  );
+  const [failure, setFailure] = useState<string | null>(null);
+  // False while a save runs and after the form has ended.
+  const editing = useRef(true);
+
+  const schema = useMemo(
+    () => makeSchema({ ...wording, now: () => clock.now() }) as AnyObjectSchema,
+    [makeSchema, wording, clock],
+  );
+  const form = useForm<Values, unknown, Output>({
+    resolver: yupResolver(schema) as Resolver<Values, unknown, Output>,
+    defaultValues: { ...initial, ...kept } as DefaultValues<Values>,
+  });
+  const drafting = useDraft(draft, form, initial, editing);
+
+  const finishWith: FormControls['finishWith'] = async (change, then) => {
+    if (editing.current) {
+      editing.current = false;
+      setFailure(null);
+      await change().then(then, error => {
+        editing.current = true;
+        setFailure(failureText(error, wording));
+        drafting.keep();
+      });
+    }
+  };
+
+  const submit = form.handleSubmit(
+    values => {
+      const before = schema.cast(initial, { assert: false }) as Output;
+      return finishWith(
+        () => save(values, changedFields(before, values)),
+        onSaved,
+      );
+    },
+    errors => {
+      const messages = Object.values(errors).map(error => error?.message);
+      screenReader.announce([t('fields.notSaved'), ...messages].join(' '));
+    },
+  );
+
+  const hasUnsavedChanges = (): boolean =>
+    editing.current &&
+    Object.keys(changedFields(initial, form.getValues())).length > 0;
+
+  const confirmDiscard = (): Promise<boolean> =>
+    dialog.confirm({
+      title: t('fields.leave.title'),
+      text: t('fields.leave.text'),
+      yes: t('common.discard'),
+      no: t('fields.leave.stay'),
+      destructive: true,
+    });
+
+  async function mayLeave(): Promise<boolean> {
+    if (hasUnsavedChanges()) {
+      if (!(await confirmDiscard())) {
+        return false;
+      }
+      editing.current = false;
+      drafting.drop();
+    }
+    return true;
+  }
+
+  async function discardDraft(): Promise<void> {
+    if (await confirmDiscard()) {
+      form.reset(initial);
+      setKept(undefined);
+      drafting.drop();
+    }
+  }
+
+  return {
+    ...form,
+    submit: () => submit(),
+    finishWith,
+    mayLeave,
+    hasUnsavedChanges,
+    onChange: callback =>
+      form.subscribe({ formState: { values: true }, callback }),
+    keepDraft: drafting.keep,
+    discardDraft: kept && discardDraft,
+    failure,
+  };
+}

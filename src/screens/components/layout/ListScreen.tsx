@@ -1,0 +1,55 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE, useTheme } from '@/theme';
+import { Content } from './Content';
+import { ScreenFrame, type FrameProps } from './ScreenFrame';
+
+interface Props<T> extends FrameProps {
+  items: readonly T[];
+  keyOf: (item: T) => string;
+  /** Called again only when the item or `extraData` changes. */
+  renderItem: (item: T) => ReactNode;
+  /** A usual row's height at normal text size. */
+  rowHeight: number;
+  extraData?: unknown;
+}
+
+/** A `Screen` whose children are followed by a list that mounts only what shows. */
+export function ListScreen<T>({
+  items,
+  keyOf,
+  renderItem,
+  rowHeight,
+  extraData,
+  ...frame
+}: Props<T>): ReactNode {
+  const { width, height, scale } = useTheme();
+  return (
+    <ScreenFrame
+      {...frame}
+      scrolling={(top, bottom) => (
+        <LegendList
+          data={items}
+          extraData={extraData}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => (
+            <Content style={styles.item}>{renderItem(item)}</Content>
+          )}
+          recycleItems
+          estimatedItemSize={rowHeight * scale + SPACE.sm}
+          estimatedListSize={{ width, height }}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={top}
+          ListFooterComponent={bottom}
+          style={styles.list}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  item: { paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { Fern } from '@/images/Fern';
+import { SPACE, themedStyles, useTheme } from '@/theme';
+import { Text } from '../Text';
+import { Content } from './Content';
+import { Scroll } from './Scroll';
+
+interface Props {
+  title: string;
+  text?: string;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The look inverted, for the way into the app: no band, one illustration. */
+export function PlainScreen({
+  title,
+  text,
+  footer,
+  children,
+}: Props): ReactNode {
+  const { dark, cramped, height } = useTheme();
+  const styles = useStyles();
+  const foot = !!footer && <Content style={styles.footer}>{footer}</Content>;
+  return (
+    <View style={styles.screen}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <Scroll>
+        <Content style={styles.body}>
+          <View style={styles.welcome}>
+            <Fern size={height < 700 ? 72 : 110} />
+            <Text heading={1} size="title" center>
+              {title}
+            </Text>
+            {!!text && (
+              <Text ink="neutral" center>
+                {text}
+              </Text>
+            )}
+          </View>
+          {children}
+        </Content>
+        {cramped && foot}
+      </Scroll>
+      {!cramped && foot}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, insets }) => ({
+  screen: {
+    flex: 1,
+    backgroundColor: colors.card,
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+  },
+  body: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.sm },
+  welcome: { alignItems: 'center', gap: SPACE.sm, paddingBottom: SPACE.xs },
+  footer: { paddingVertical: SPACE.sm, gap: SPACE.xs },
+}));

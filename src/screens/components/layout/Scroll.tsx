@@ -1,0 +1,67 @@
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SPACE } from '@/theme';
+
+interface Scroller {
+  /** Scrolls just far enough to show a view. */
+  reveal: (view: View | null) => void;
+  /** The field being typed in, which stays in sight when the keyboard takes the room. */
+  typingIn: RefObject<View | null>;
+}
+
+const ScrollContext = createContext<Scroller | null>(null);
+
+export const useScroller = (): Scroller | null => useContext(ScrollContext);
+
+interface Props {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Scroll({ children, style }: Props): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const typingIn = useRef<View>(null);
+  const shown = useRef({ top: 0, height: 0 });
+
+  const scroller = useMemo((): Scroller => {
+    const scrollTo = (_x: number, y: number, _width: number, tall: number) => {
+      const { top, height } = shown.current;
+      const showsBottom = Math.max(top, y + tall + SPACE.sm - height);
+      const showsTop = Math.min(showsBottom, y - SPACE.sm);
+      scrollView.current?.scrollTo({ y: showsTop, animated: false });
+    };
+    return {
+      typingIn,
+      reveal: view =>
+        content.current && view?.measureLayout(content.current, scrollTo),
+    };
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      // Otherwise the first tap on a button would only close the keyboard.
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => {
+        shown.current.top = nativeEvent.contentOffset.y;
+      }}
+      onLayout={({ nativeEvent }) => {
+        shown.current.height = nativeEvent.layout.height;
+        scroller.reveal(typingIn.current);
+      }}
+    >
+      <View ref={content} collapsable={false} style={style}>
+        <ScrollContext value={scroller}>{children}</ScrollContext>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,90 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fold } from '@/domain/text';
+import { useWording } from '@/hooks/useWording';
+import { SIZE, useTheme } from '@/theme';
+import { Content } from '../layout/Content';
+import { Row } from '../Row';
+import { SearchBox } from '../SearchBox';
+import { Text } from '../Text';
+import { Sheet } from './Sheet';
+
+export interface PickerOption<T extends string = string> {
+  value: T;
+  label: string;
+  detail?: string;
+  figure?: string;
+}
+
+export interface PickerProps<T extends string> {
+  title: string;
+  options: readonly PickerOption<T>[];
+  /** With this the options are radio buttons; without it, plain buttons. */
+  chosen?: string;
+}
+
+interface Props<T extends string> extends PickerProps<T> {
+  onClose: (value?: T) => void;
+}
+
+/** More options than this get a search box and a full-height list. */
+const FEW = 8;
+
+export function PickerSheet<T extends string>({
+  title,
+  options,
+  chosen,
+  onClose,
+}: Props<T>): ReactNode {
+  const { t } = useWording();
+  const { width, height, scale } = useTheme();
+  const [query, setQuery] = useState('');
+  const matches = useMemo(() => {
+    const wanted = fold(query.trim());
+    return options.filter(
+      ({ label, detail = '' }) =>
+        !wanted || fold(`${label}\n${detail}`).includes(wanted),
+    );
+  }, [options, query]);
+
+  const row = ({ value, label, ...rest }: PickerOption<T>): ReactNode => (
+    <Row
+      key={value}
+      {...rest}
+      title={label}
+      current={chosen === undefined ? undefined : value === chosen}
+      onPress={() => onClose(value)}
+    />
+  );
+
+  if (options.length <= FEW) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <View>{options.map(row)}</View>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <Content>
+        <SearchBox value={query} onChange={setQuery} />
+        {matches.length === 0 && (
+          <Text ink="neutral">{t('common.noMatch')}</Text>
+        )}
+      </Content>
+      <LegendList
+        data={matches}
+        keyExtractor={({ value }) => value}
+        renderItem={({ item }) => <Content>{row(item)}</Content>}
+        recycleItems
+        estimatedItemSize={SIZE.touch * scale}
+        estimatedListSize={{ width, height }}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,0 +1,76 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useWording } from '@/hooks/useWording';
+import { RADIUS, SPACE, themedStyles, useTheme } from '@/theme';
+import { IconButton } from '../Button';
+import { Content } from '../layout/Content';
+import { Scroll } from '../layout/Scroll';
+import { Modal, ModalTitle } from './Modal';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** Takes the full height and leaves scrolling to the children, for a list. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet. Show it with `useOverlay().present`. */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  tall,
+  children,
+}: Props): ReactNode {
+  const { t } = useWording();
+  const { cramped } = useTheme();
+  const styles = useStyles();
+  const foot = !!footer && <Content style={styles.body}>{footer}</Content>;
+
+  return (
+    <Modal
+      title={title}
+      role="dialog"
+      onClose={onClose}
+      style={[styles.sheet, tall && styles.tall]}
+    >
+      <Content style={styles.top}>
+        <ModalTitle>{title}</ModalTitle>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </Content>
+      {tall ? (
+        children
+      ) : (
+        <Scroll>
+          <Content style={styles.body}>{children}</Content>
+          {cramped && foot}
+        </Scroll>
+      )}
+      {(tall || !cramped) && foot}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors, insets, column, gutter }) => ({
+  sheet: {
+    width: column + 2 * gutter,
+    flexShrink: 1,
+    marginTop: 'auto',
+    paddingBottom: insets.bottom,
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+    backgroundColor: colors.card,
+  },
+  tall: { flex: 1 },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 0,
+    paddingTop: SPACE.sm,
+    paddingRight: SPACE.xs,
+  },
+  body: { gap: SPACE.sm, paddingBottom: SPACE.md },
+}));

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import { RADIUS, themedStyles, useTheme, type Tone } from '@/theme';
+import { Notice } from '../Notice';
+
+function ToastBody({ text, tone }: { text: string; tone: Tone }): ReactNode {
+  const styles = useStyles();
+  const borderLeftColor = useTheme().colors.ink[tone];
+  return (
+    <Notice
+      text={text}
+      tone={tone}
+      style={[styles.toast, { borderLeftColor }]}
+    />
+  );
+}
+
+// The library keeps a hidden toast mounted, where a screen reader would still find it.
+const tinted =
+  (tone: Tone) =>
+  ({ isVisible, text1 = '' }: ToastConfigParams<unknown>): ReactNode =>
+    isVisible && <ToastBody text={text1} tone={tone} />;
+
+const CONFIG: ToastConfig = {
+  success: tinted('good'),
+  error: tinted('danger'),
+  info: tinted('brand'),
+};
+
+const STILL = { type: 'timing', duration: 0 } as const;
+const SLIDE = { type: 'timing', duration: 180 } as const;
+const ABOVE_FOOTER = 100;
+
+export function Toasts(): ReactNode {
+  const { insets, reducedMotion } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.untouchable}>
+      <Toast
+        config={CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + ABOVE_FOOTER}
+        avoidKeyboard={false}
+        swipeable={false}
+        visibilityTime={3000}
+        animationConfig={reducedMotion ? STILL : SLIDE}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, column }) => ({
+  // A toast never takes a tap that was meant for what lies under it.
+  untouchable: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  toast: {
+    width: column,
+    borderLeftWidth: 5,
+    borderRadius: RADIUS.row,
+    boxShadow: colors.shadow,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,61 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Day } from '@/domain/days';
+import { isFlagged, statusOf, trustedBalance } from '@/domain/debts';
+import type { Debt } from '@/domain/records';
+import { useWording } from '@/hooks/useWording';
+import { SPACE } from '@/theme';
+import { Card } from '../components/Card';
+import { StatusChip } from '../components/Chip';
+import { Spread } from '../components/layout/Spread';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+
+interface Props {
+  debt: Debt;
+  today: Day;
+  onOpen: (debtId: string) => void;
+}
+
+export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
+  const { t, format } = useWording();
+  const status = statusOf(debt, today);
+  const balance = trustedBalance(debt);
+  const due = debt.dueDate
+    ? t(isFlagged(debt, 'dueDate') ? 'debts.dueDoubtful' : 'debts.due', {
+        date: format.shortDay(debt.dueDate, today),
+      })
+    : t('debts.noDueDate');
+
+  return (
+    <Touchable onPress={() => onOpen(debt.id)}>
+      <Card style={styles.card}>
+        <Spread>
+          <Text bold>{debt.creditor}</Text>
+          {balance === null ? (
+            <Text size="caption" ink="neutral">
+              {t('terms.notConfirmed')}
+            </Text>
+          ) : (
+            <Text bold>{format.money(balance)}</Text>
+          )}
+        </Spread>
+        <Spread>
+          <Text size="caption" ink="neutral">
+            {debt.priority ? `${due} · ${t('debts.priority')}` : due}
+          </Text>
+          <StatusChip status={status} />
+        </Spread>
+        {status === 'paused' && debt.pausedUntil !== null && (
+          <Text size="caption" ink="neutral">
+            {t('debts.pausedHere', {
+              date: format.shortDay(debt.pausedUntil, today),
+            })}
+          </Text>
+        )}
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({ card: { gap: SPACE.xs } });

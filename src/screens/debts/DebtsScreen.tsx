@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sortDebts, SORTS, type Sort } from '@/domain/debtList';
+import { STATUSES, statusOf, type Status } from '@/domain/debts';
+import type { Debt } from '@/domain/records';
+import { useAppSelector, useToday } from '@/hooks/store';
+import { useWording } from '@/hooks/useWording';
+import { SPACE } from '@/theme';
+import { Button, IconButton } from '../components/Button';
+import { Card } from '../components/Card';
+import { EmptyState } from '../components/EmptyState';
+import { ListScreen } from '../components/layout/ListScreen';
+import { ErrorNotice, UnreadableNotice } from '../components/Notice';
+import { usePicker } from '../components/overlay/usePicker';
+import { SearchBox } from '../components/SearchBox';
+import { Segments } from '../components/Segments';
+import { DebtCard } from './DebtCard';
+import { useAddDebt } from './useAddDebt';
+import { useDebtSearch } from './useDebtSearch';
+
+const idOf = ({ id }: Debt): string => id;
+
+export default function DebtsScreen(): ReactNode {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const today = useToday();
+  const addDebt = useAddDebt();
+  const pick = usePicker();
+  const { records, unreadable } = useAppSelector(state => state.records.debts);
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState<Status | null>(null);
+  const [sort, setSort] = useState<Sort>('dueDate');
+
+  const listed = useMemo(
+    () =>
+      sortDebts(
+        records.filter(debt => !status || statusOf(debt, today) === status),
+        sort,
+      ),
+    [records, status, sort, today],
+  );
+  const { matches, pending, failed } = useDebtSearch(listed, query);
+
+  const open = useCallback(
+    (debtId: string) => navigation.navigate('DebtDetail', { debtId }),
+    [navigation],
+  );
+
+  async function pickSort(): Promise<void> {
+    const picked = await pick({
+      title: t('debts.sortBy'),
+      options: SORTS.map(value => ({ value, label: t(`debts.sort.${value}`) })),
+      chosen: sort,
+    });
+    setSort(picked ?? sort);
+  }
+
+  return (
+    <ListScreen
+      root
+      title={t('tabs.Debts')}
+      action={addDebt}
+      items={matches}
+      keyOf={idOf}
+      rowHeight={78}
+      extraData={today}
+      renderItem={debt => <DebtCard debt={debt} today={today} onOpen={open} />}
+    >
+      {records.length + unreadable === 0 ? (
+        <EmptyState
+          title={t('debts.empty.title')}
+          text={t('debts.empty.importText')}
+        >
+          <Button
+            kind="secondary"
+            icon={FileUp}
+            label={t('actions.importDebts')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        </EmptyState>
+      ) : (
+        <Card style={styles.controls}>
+          <View style={styles.line}>
+            <View style={styles.search}>
+              <SearchBox value={query} onChange={setQuery} />
+            </View>
+            <IconButton
+              icon={ArrowUpDown}
+              label={`${t('debts.sortBy')}: ${t(`debts.sort.${sort}`)}`}
+              onPress={pickSort}
+            />
+          </View>
+          <Segments
+            label={t('debts.filter')}
+            value={status}
+            onChange={setStatus}
+            options={[null, ...STATUSES].map(value => ({
+              value,
+              label: value ? t(`terms.status.${value}`) : t('debts.all'),
+            }))}
+          />
+        </Card>
+      )}
+      <UnreadableNotice what="debts" count={unreadable} />
+      <ErrorNotice text={failed ? t('debts.searchFailed') : null} />
+      {records.length > 0 && matches.length === 0 && !pending && (
+        <EmptyState
+          title={t('debts.noMatch.title')}
+          text={t('debts.noMatch.text')}
+        />
+      )}
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { padding: SPACE.xs, gap: 0 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  search: { flex: 1, paddingLeft: SPACE.sm },
+});

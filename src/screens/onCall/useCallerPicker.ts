@@ -1,0 +1,26 @@
+import { useAppStore } from '@/hooks/store';
+import { useWording } from '@/hooks/useWording';
+import { selectDebts } from '@/store/selectors';
+import { usePicker } from '../components/overlay/usePicker';
+import { debtOptions } from '../debts/debtOptions';
+
+const SOMEONE_ELSE = '';
+
+/** Asks which debt a call is about. Settled ones are listed too, since collectors still ring. */
+export function useCallerPicker(): () => Promise<
+  { debtId: string | undefined } | undefined
+> {
+  const wording = useWording();
+  const store = useAppStore();
+  const pick = usePicker();
+  return async () => {
+    const picked = await pick({
+      title: wording.t('home.whoIsCalling'),
+      options: [
+        { value: SOMEONE_ELSE, label: wording.t('actions.someoneElse') },
+        ...debtOptions(selectDebts(store.getState()), wording),
+      ],
+    });
+    return picked === undefined ? undefined : { debtId: picked || undefined };
+  };
+}

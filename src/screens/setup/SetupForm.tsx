@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { DEFAULT_PAUSE_DAYS, setupSchema } from '@/domain/forms/setup';
+import { toDecimal } from '@/domain/money/decimal';
+import type { MoneyUnit } from '@/domain/records';
+import { useAppDispatch, useAppSelector, useToday } from '@/hooks/store';
+import { useWording } from '@/hooks/useWording';
+import { selectDebts } from '@/store/selectors';
+import { finishSetup } from '@/store/thunks/setup';
+import { AmountField } from '../components/form/AmountField';
+import { DateField } from '../components/form/DateField';
+import { SaveButton } from '../components/form/FormParts';
+import { PickField } from '../components/form/PickField';
+import { TextField } from '../components/form/TextField';
+import { useEntryForm } from '../components/form/useEntryForm';
+import { PlainScreen } from '../components/layout/PlainScreen';
+import { Notice } from '../components/Notice';
+import { useCurrencyPicker } from './useCurrencyPicker';
+
+interface Props {
+  unit: MoneyUnit;
+  onUnitChange: (unit: MoneyUnit) => void;
+}
+
+export function SetupForm({ unit, onUnitChange }: Props): ReactNode {
+  const { t, format } = useWording();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const currencies = useCurrencyPicker();
+  const hasDebts = useAppSelector(state => selectDebts(state).length > 0);
+
+  const form = useEntryForm({
+    schema: setupSchema,
+    initial: {
+      minBasicBalance: '',
+      startDate: useToday(),
+      pauseDays: String(DEFAULT_PAUSE_DAYS),
+    },
+    save: answers => dispatch(finishSetup({ ...answers, ...unit })),
+  });
+  const { control } = form;
+
+  async function pickCurrency(): Promise<void> {
+    const picked = await currencies.pick(unit.currency);
+    if (!picked || picked.currency === unit.currency) {
+      return;
+    }
+    // The figure stays, without the old currency's sign and trailing zeros.
+    const typed = format.amounts.parse(form.getValues('minBasicBalance'));
+    if (typed.ok && typed.amount !== null) {
+      const figure = toDecimal(typed.amount, unit.exponent)
+        .replace(/\.0+$/, '')
+        .replace('.', format.amounts.rules.decimalMark);
+      form.setValue('minBasicBalance', figure);
+    }
+    onUnitChange(picked);
+  }
+
+  return (
+    <PlainScreen
+      title={t('setup.title')}
+      text={t('setup.text')}
+      footer={<SaveButton form={form} label={t('setup.start')} />}
+    >
+      {hasDebts && <Notice tone="caution" text={t('setup.settingsLost')} />}
+      <PickField
+        label={t('terms.setting.currency')}
+        text={currencies.describe(unit.currency)}
+        onPress={pickCurrency}
+      />
+      <AmountField
+        control={control}
+        name="minBasicBalance"
+        label={t('terms.setting.minBasicBalance')}
+        hint={t('setup.minimumHint')}
+      />
+      <DateField
+        control={control}
+        name="startDate"
+        label={t('terms.setting.startDate')}
+      />
+      <TextField
+        control={control}
+        name="pauseDays"
+        inputMode="numeric"
+        label={t('terms.setting.pauseDays')}
+        hint={t('setup.pauseHint')}
+      />
+      <Notice
+        text={t('setup.backupNote')}
+        actions={[
+          {
+            label: t('actions.restore'),
+            onPress: () => navigation.navigate('Restore'),
+          },
+        ]}
+      />
+    </PlainScreen>
+  );
+}

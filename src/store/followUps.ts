@@ -1,0 +1,54 @@
+import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+import type { Change } from '@/domain/records';
+import { written } from './actions';
+import { queued, touches, type Dispatch, type Extra, type Thunk } from './job';
+import { rememberSettings } from './preferences';
+import { ignoreFailure } from './queue';
+import type { State } from './reducers';
+import { startEnded } from './reducers/app';
+import { selectIsSetUp, selectSettings } from './selectors';
+import { readPaid } from './thunks/paid';
+import { reconcileReminders } from './thunks/reminders';
+import { applyLanguage } from './thunks/surroundings';
+import { tidyUp } from './thunks/tidy';
+
+const copySettings: Thunk = async (_dispatch, getState, { services }) => {
+  if (selectIsSetUp(getState())) {
+    rememberSettings(services.preferences, selectSettings(getState()));
+  }
+};
+
+// The language comes first, because reminders are worded in it.
+const refreshReminders: Thunk = async dispatch => {
+  await dispatch(applyLanguage());
+  await dispatch(reconcileReminders());
+};
+
+function afterWrite(changes: readonly Change[]): Thunk[] {
+  const deletions = changes.filter(({ type }) => type === 'remove');
+  const paidChanged =
+    touches(changes, 'settings', 'payments') || touches(deletions, 'debts');
+  return [
+    touches(changes, 'settings') && copySettings,
+    touches(changes, 'settings', 'debts') && refreshReminders,
+    paidChanged && queued(readPaid),
+  ].filter(thunk => thunk !== false);
+}
+
+/** Work that follows from the data. No save waits for it or fails with it. */
+export function createFollowUps(extra: Extra): Middleware {
+  const listener = createListenerMiddleware<State, Dispatch, Extra>({ extra });
+  const run = (thunks: Thunk[], dispatch: Dispatch): void =>
+    thunks.forEach(thunk => dispatch(thunk).catch(ignoreFailure));
+
+  listener.startListening({
+    actionCreator: startEnded,
+    effect: (_action, { dispatch }) =>
+      run([copySettings, tidyUp(), reconcileReminders()], dispatch),
+  });
+  listener.startListening({
+    actionCreator: written,
+    effect: ({ payload }, { dispatch }) => run(afterWrite(payload), dispatch),
+  });
+  return listener.middleware;
+}

@@ -1,0 +1,98 @@
+import type { Action, ThunkAction, ThunkDispatch } from '@reduxjs/toolkit';
+import type { i18n as I18n } from 'i18next';
+import { dayOf, type Day, type Instant } from '@/domain/days';
+import {
+  put,
+  USER_TABLES,
+  type Change,
+  type Debt,
+  type RowsByTable,
+  type Table,
+} from '@/domain/records';
+import type { Services } from '@/services';
+import type { Repository, RowFilter } from '@/services/repository';
+import { written } from './actions';
+import type { Queue } from './queue';
+import type { State } from './reducers';
+import { selectDebt, selectDevice } from './selectors';
+
+export interface Extra {
+  services: Services;
+  i18n: I18n;
+  databaseQueue: Queue;
+  /** Separate, so that a slow scheduler never holds up a save. */
+  reminderQueue: Queue;
+}
+
+export type Dispatch = ThunkDispatch<State, Extra, Action>;
+export type Thunk<R = void> = ThunkAction<Promise<R>, State, Extra, Action>;
+
+export interface Job {
+  services: Services;
+  /** A job must not await another queued thunk: that would wait for itself. */
+  dispatch: Dispatch;
+  getState: () => State;
+  now: Instant;
+  today: Day;
+  /** Writes all of the changes or none, and only then updates the store. */
+  write: (changes: readonly Change[]) => Promise<void>;
+}
+
+export function touches(
+  changes: readonly Change[],
+  ...tables: Table[]
+): boolean {
+  return changes.some(({ table }) => tables.includes(table));
+}
+
+/** Dates the first change since the last backup, for Home's reminder to make one. */
+function backupMark(
+  changes: readonly Change[],
+  state: State,
+  now: Instant,
+): Change[] {
+  const device = selectDevice(state);
+  const needed =
+    device.changedSince === null &&
+    state.records.device.unreadable === 0 &&
+    touches(changes, ...USER_TABLES) &&
+    !touches(changes, 'device');
+  return needed ? [put('device', { ...device, changedSince: now })] : [];
+}
+
+/** Runs a read, its computation and its write with no other job in between. */
+export function queued<R>(run: (job: Job) => Promise<R>): Thunk<R> {
+  return (dispatch, getState, { services, databaseQueue }) =>
+    databaseQueue(() => {
+      const now = services.clock.now();
+      const write: Job['write'] = async changes => {
+        if (changes.length > 0) {
+          const all = [...changes, ...backupMark(changes, getState(), now)];
+          await services.repository.write(all);
+          dispatch(written(all));
+        }
+      };
+      const today = dayOf(now);
+      return run({ services, dispatch, getState, now, today, write });
+    });
+}
+
+/** The debt as it stands now that the job's turn has come. */
+export function currentDebt({ getState }: Job, debtId: string): Debt {
+  const debt = selectDebt(getState(), debtId);
+  if (!debt) {
+    throw new Error('The debt no longer exists');
+  }
+  return debt;
+}
+
+export async function readTables<T extends Table>(
+  repository: Repository,
+  tables: readonly T[],
+  filter?: RowFilter,
+): Promise<RowsByTable<T>> {
+  const entries = await Promise.all(
+    tables.map(async table => [table, await repository.read(table, filter)]),
+  );
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,62 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Day } from '@/domain/days';
+import type { Minor, Settings } from '@/domain/records';
+import type { Region } from '@/domain/region';
+import type { OpenFailure } from '@/services/repository';
+import type { NotificationPermission } from '@/services/scheduler';
+import { closed } from '../actions';
+
+export type StartFailure = OpenFailure | 'resetUnfinished';
+
+export interface Surroundings {
+  today: Day;
+  region: Region;
+}
+
+export interface AppState extends Surroundings {
+  phase: 'starting' | 'ready' | StartFailure;
+  /** The preferences' copy of the settings: theme and language before the database opens. */
+  remembered: Settings | null;
+  notifications: NotificationPermission;
+  /** Payments since the start date. */
+  paid: { total: Minor; unreadable: number };
+}
+
+export const NOTHING_PAID: AppState['paid'] = { total: 0, unreadable: 0 };
+
+const slice = createSlice({
+  name: 'app',
+  // The real first state needs the services, so `createStore` supplies it.
+  initialState: {} as AppState,
+  reducers: {
+    startEnded(state, { payload }: PayloadAction<'ready' | StartFailure>) {
+      state.phase = payload;
+    },
+    surroundingsChanged(state, { payload }: PayloadAction<Surroundings>) {
+      Object.assign(state, payload);
+    },
+    preferencesCleared(state) {
+      state.remembered = null;
+    },
+    permissionRead(state, { payload }: PayloadAction<NotificationPermission>) {
+      state.notifications = payload;
+    },
+    paidRead(state, { payload }: PayloadAction<AppState['paid']>) {
+      Object.assign(state.paid, payload);
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(closed, state => {
+      state.phase = 'starting';
+      state.paid = NOTHING_PAID;
+    }),
+});
+
+export const app = slice.reducer;
+export const {
+  paidRead,
+  permissionRead,
+  preferencesCleared,
+  startEnded,
+  surroundingsChanged,
+} = slice.actions;

@@ -1,0 +1,31 @@
+import type { Action } from '@reduxjs/toolkit';
+import { remove } from '@/domain/records';
+import {
+  closed,
+  HELD_TABLES,
+  loaded,
+  written,
+  type HeldRecords,
+} from '../actions';
+import { applyChanges, deletesDebt, emptyTables } from '../applyChanges';
+
+const NOTHING: HeldRecords = emptyTables(HELD_TABLES);
+
+// Not a slice: Immer would walk and freeze every debt at start-up.
+export function records(
+  state: HeldRecords = NOTHING,
+  action: Action,
+): HeldRecords {
+  if (loaded.match(action)) {
+    return action.payload;
+  }
+  if (written.match(action)) {
+    const cascade = (['reminders', 'drafts'] as const).flatMap(table =>
+      state[table].records
+        .filter(({ debtId }) => deletesDebt(action.payload, debtId))
+        .map(({ id }) => remove(table, id)),
+    );
+    return applyChanges(state, [...cascade, ...action.payload]);
+  }
+  return closed.match(action) ? NOTHING : state;
+}

@@ -1,0 +1,87 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Day } from '@/domain/days';
+import { agendaOf } from '@/domain/deadlines';
+import { createFormatter } from '@/domain/formatter';
+import { LIMITS } from '@/domain/limits';
+import {
+  NEW_DEVICE,
+  type Debt,
+  type DeviceState,
+  type History,
+  type MoneyUnit,
+  type Settings,
+} from '@/domain/records';
+import type { Region } from '@/domain/region';
+import { withBuiltInRules } from '@/domain/rules';
+import { totalsOf } from '@/domain/totals';
+import type { State } from './reducers';
+
+/** Setup starts on this when the phone names no currency. */
+export const FALLBACK_UNIT: MoneyUnit = { currency: 'USD', exponent: 2 };
+
+export const selectToday = (state: State): Day => state.app.today;
+
+export const selectRegion = (state: State): Region => state.app.region;
+
+export const selectIsSetUp = (state: State): boolean =>
+  state.records.settings.records.length > 0;
+
+/** For code that runs only after Setup. */
+export const selectSettings = (state: State): Settings =>
+  state.records.settings.records[0];
+
+/** For code that also runs before the database opens, and before Setup. */
+export const selectKnownSettings = (state: State): Settings | null =>
+  selectSettings(state) ?? state.app.remembered;
+
+export const selectDevice = (state: State): DeviceState =>
+  state.records.device.records[0] ?? NEW_DEVICE;
+
+export const selectDebts = (state: State): Debt[] =>
+  state.records.debts.records;
+
+export const selectDebt = (
+  state: State,
+  id: string | null | undefined,
+): Debt | undefined =>
+  id ? selectDebts(state).find(debt => debt.id === id) : undefined;
+
+export const selectHistory = (
+  state: State,
+  id: string | null | undefined,
+): History | undefined =>
+  state.histories.find(({ debtId }) => debtId === id)?.history;
+
+export const selectUnsettledDebts = createSelector([selectDebts], debts =>
+  debts.filter(debt => !debt.settled),
+);
+
+export const selectRules = createSelector(
+  [(state: State) => state.records.rules.records],
+  withBuiltInRules,
+);
+
+export const selectTotals = createSelector([selectDebts], totalsOf);
+
+export const selectAgenda = createSelector(
+  [selectDebts, selectToday],
+  agendaOf,
+);
+
+const selectUnit = (state: State): MoneyUnit =>
+  selectKnownSettings(state) ?? FALLBACK_UNIT;
+
+export const selectFormatter = createSelector(
+  [
+    selectRegion,
+    (state: State) => selectUnit(state).currency,
+    (state: State) => selectUnit(state).exponent,
+  ],
+  (region, currency, exponent) =>
+    createFormatter(region, { currency, exponent }),
+);
+
+/** How many more debts fit under the limit. */
+export function selectRoomForDebts({ records: { debts } }: State): number {
+  return LIMITS.debts - debts.records.length - debts.unreadable;
+}

@@ -1,0 +1,18 @@
+import { draftId, dropDraft, type DraftKey } from '@/domain/drafts';
+import { put, type Draft } from '@/domain/records';
+import { queued, type Thunk } from '../job';
+import type { State } from '../reducers';
+
+export function selectDraft(state: State, key: DraftKey): Draft | undefined {
+  return state.records.drafts.records.find(({ id }) => id === draftId(key));
+}
+
+/** Keeps a form's changed fields. With none, the draft goes. */
+export const keepDraft = (key: DraftKey, fields: Draft['fields']): Thunk =>
+  queued(({ getState, write }) => {
+    if (Object.keys(fields).length === 0) {
+      return write(selectDraft(getState(), key) ? [dropDraft(key)] : []);
+    }
+    const debtId = key.debtId ?? null;
+    return write([put('drafts', { id: draftId(key), debtId, fields })]);
+  });
