@@ -47,8 +47,7 @@ export async function openApp(
   page,
   { record, photos = {}, now = NOW, choices = {} } = {},
 ) {
-  // The app's origin, without the app.
-  await page.goto('/icon.svg');
+  await page.goto('/blank.html');
   const store = (method, ...args) =>
     page.evaluate(callStore, { ...INDEXED_DB, method, args });
   await store('clear');

@@ -1,0 +1,141 @@
+import { dayOf, plusDays, type Instant } from '@/domain/days';
+import { newDebt } from '@/domain/debts';
+import {
+  CHANNELS,
+  EVIDENCE_TYPES,
+  REPEATS,
+  REVIEW_FIELDS,
+  TONES,
+  type Change,
+  type Debt,
+} from '@/domain/records';
+import { emptyRecord, toChanges } from './record';
+import * as words from './words';
+
+interface Size {
+  seed: number;
+  debts: number;
+  /** Contacts, evidence, decisions, payments and balance changes, spread evenly over the debts. */
+  entries: number;
+  now: Instant;
+}
+
+const DAY = 86_400_000;
+const DAYS_KEPT = 730;
+
+/** Park and Miller's generator: fractions from 0 to 1 that depend only on the seed. */
+function seeded(seed: number) {
+  const modulus = 2 ** 31 - 1;
+  let state = (Math.abs(seed) % (modulus - 1)) + 1;
+  return () => (state = (state * 48271) % modulus) / modulus;
+}
+
+/** A record of any size. The same arguments give the same record. */
+export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
+  const record = emptyRecord(now, DAYS_KEPT);
+  const today = dayOf(now);
+
+  const random = seeded(seed);
+  const between = (low: number, high: number) =>
+    low + Math.floor(random() * (high - low + 1));
+  const chance = (share: number) => random() < share;
+  const oneOf = <T>(choices: readonly T[]) =>
+    choices[between(0, choices.length - 1)];
+  const amount = () => Math.round(10 ** (3.3 + random() * 2.9));
+  const prose = (most: number) =>
+    Array.from({ length: between(0, most) }, () => oneOf(words.SENTENCES)).join(
+      ' ',
+    );
+  const id = () =>
+    'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
+      between(0, 15).toString(16),
+    );
+
+  function makeDebt(): Debt {
+    const createdAt = now - between(DAY, DAYS_KEPT * DAY);
+    const original = amount();
+    const balance = between(Math.ceil(original / 3), original);
+    const debt = newDebt(
+      id(),
+      {
+        creditor: `${oneOf(words.NAMES)} ${oneOf(words.TRADES)}`,
+        receivedDate: chance(0.8)
+          ? plusDays(dayOf(createdAt), -between(20, 90))
+          : null,
+        dueDate: chance(0.85) ? plusDays(today, between(-20, 180)) : null,
+        originalAmount: chance(0.8) ? original : null,
+        confirmedBalance: chance(0.9) ? balance : null,
+        disputedAmount: chance(0.2) ? between(1, balance) : 0,
+        desiredMinPayment: chance(0.6) ? Math.ceil(balance / 2400) * 100 : null,
+        notes: prose(3),
+        reviewFlags: REVIEW_FIELDS.filter(() => chance(0.06)),
+        repeat: oneOf(REPEATS),
+        collector: chance(0.3) ? oneOf(words.COLLECTORS) : '',
+        reference: chance(0.7) ? `${between(10, 99)}-${between(1e5, 1e6)}` : '',
+        priority: chance(0.15),
+        respondBy: chance(0.05) ? plusDays(today, between(1, 30)) : null,
+      },
+      createdAt,
+    );
+    return {
+      ...debt,
+      repeat: debt.dueDate ? debt.repeat : 'none',
+      settled: chance(0.1),
+      pausedUntil: chance(0.08) ? plusDays(today, between(1, 14)) : null,
+    };
+  }
+
+  function addEntry(debt: Debt) {
+    const entry = { id: id(), debtId: debt.id };
+    const createdAt = between(debt.createdAt, now);
+    const kind = random();
+    if (kind < 0.5) {
+      record.contacts.push({
+        ...entry,
+        at: createdAt,
+        channel: oneOf(CHANNELS),
+        person: chance(0.7) ? oneOf(words.PEOPLE) : '',
+        amountMentioned: chance(0.5) ? amount() : null,
+        tone: oneOf(TONES),
+        confirmedResponse: prose(2),
+        pressure: between(0, 5),
+      });
+    } else if (kind < 0.7) {
+      record.evidence.push({
+        ...entry,
+        type: oneOf(EVIDENCE_TYPES),
+        title: oneOf(words.TITLES),
+        body: prose(8),
+        photoPath: null,
+        createdAt,
+      });
+    } else if (kind < 0.87) {
+      const paid = between(2, 40) * 500;
+      const lowersBalance = debt.confirmedBalance !== null;
+      record.payments.push({
+        ...entry,
+        amount: paid,
+        applied: lowersBalance ? paid : 0,
+        disputedApplied: 0,
+        lowersBalance,
+        balanceRevision: debt.balanceRevision,
+        paidOn: dayOf(createdAt),
+        note: prose(1),
+        createdAt,
+      });
+    } else {
+      record.balanceChanges.push({
+        ...entry,
+        oldBalance: amount(),
+        newBalance: debt.confirmedBalance,
+        createdAt,
+      });
+    }
+  }
+
+  record.debts = Array.from({ length: debts }, makeDebt);
+  for (let index = 0; index < entries; index++) {
+    addEntry(record.debts[index % debts]);
+  }
+  return toChanges(record);
+}
