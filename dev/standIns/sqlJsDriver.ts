@@ -11,9 +11,11 @@ import type { Disk } from './disk';
 export const DATABASE_FILE = 'database/fernfold.db';
 
 function rowsOf(database: Database, { sql, params }: Statement): SqlRow[] {
-  const [result] = database.exec(sql, params);
-  return (result?.values ?? []).map(values => {
-    const row: SqlRow = {};
+  const [result = { columns: [], values: [] }] = database.exec(sql, params);
+  // Copying a finished object is much quicker than growing each row.
+  const blank = Object.fromEntries(result.columns.map(name => [name, null]));
+  return result.values.map(values => {
+    const row: SqlRow = { ...blank };
     result.columns.forEach((column, at) => {
       row[column] = values[at];
     });

@@ -88,7 +88,8 @@ export function toColumns(
 }
 
 function toRecord(shape: Shape<Fields>, row: SqlRow): object | null {
-  const record: Fields = {};
+  // Keys added one by one would make each record a bulky hash table.
+  const record: Fields = { ...shape };
   for (const name in shape) {
     const { storage, accepts } = shape[name];
     const value = decode(storage, row[name]);

@@ -30,7 +30,7 @@ export function fileContract(createStorage) {
   describe('damaged rows', () => damagedRowsContract(stored));
 
   describe.each([
-    ['cut in half', 'damaged', bytes => bytes.slice(0, 12 * PAGE)],
+    ['without its last pages', 'damaged', bytes => bytes.slice(0, -2 * PAGE)],
     ['cut inside its last page', 'damaged', bytes => bytes.slice(0, -512)],
     ['cut inside its header', 'damaged', bytes => bytes.slice(0, 50)],
     ['cut to one byte', 'damaged', bytes => bytes.slice(0, 1)],
@@ -109,6 +109,16 @@ export function fileContract(createStorage) {
     await file.repository.open();
     await file.repository.write([remove('debts', debt.id)]);
     expect(textOf(await file.read()).includes('private')).toBe(false);
+  });
+
+  it('keeps no journal after a write, whatever the system’s default', async () => {
+    const { driver } = await createStorage();
+    const open = pragmas =>
+      driver.open(['PRAGMA journal_mode = PERSIST', ...pragmas]);
+    await createSqlRepository({ ...driver, open }).open();
+    expect(await driver.query({ sql: 'PRAGMA journal_mode' })).toEqual([
+      { journal_mode: 'delete' },
+    ]);
   });
 
   it('refuses a row too large for Android to read back', async () => {
