@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import type { DatePickerProps } from '@/services/datePicker';
 import { DARK, LIGHT } from '@/theme/colors';
@@ -17,6 +17,11 @@ export function InlinePicker({ field, onClose }: Props): ReactNode {
   const { ink, tint } = dark ? DARK : LIGHT;
   const dates = toDates(field);
 
+  // The picker sets its own width, which can be more than a field has.
+  const [room, setRoom] = useState(Infinity);
+  const [width, setWidth] = useState(0);
+  const scale = width > room ? room / width : 1;
+
   const done = (): void => {
     // iOS reports nothing for the date that it opened on.
     const shown = toValue(dates.value, field);
@@ -27,7 +32,10 @@ export function InlinePicker({ field, onClose }: Props): ReactNode {
   };
 
   return (
-    <View style={styles.panel}>
+    <View
+      style={styles.panel}
+      onLayout={event => setRoom(event.nativeEvent.layout.width)}
+    >
       <DateTimePicker
         {...dates}
         mode={mode}
@@ -35,6 +43,8 @@ export function InlinePicker({ field, onClose }: Props): ReactNode {
         display={mode === 'date' ? 'inline' : 'spinner'}
         themeVariant={dark ? 'dark' : 'light'}
         accentColor={ink.brand}
+        style={{ transform: [{ scale }] }}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
         onValueChange={(_, date) => onChange(toValue(date, field))}
       />
       <Pressable
