@@ -1,0 +1,146 @@
+/* eslint-env jest */
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { nativeError } from './platform';
+
+const sandboxes = [];
+afterEach(() => {
+  sandboxes.splice(0).forEach(root => fs.rmSync(root, { recursive: true }));
+});
+
+const FOLDERS = {
+  android: {
+    DocumentDirectoryPath: 'files',
+    CachesDirectoryPath: 'cache',
+    TemporaryDirectoryPath: 'cache',
+  },
+  ios: {
+    DocumentDirectoryPath: 'Documents',
+    LibraryDirectoryPath: 'Library',
+    CachesDirectoryPath: 'Library/Caches',
+    TemporaryDirectoryPath: 'tmp/',
+  },
+};
+
+const PICKED = {
+  android: 'content://documents/document/primary%3AMy%20debts.csv',
+  ios: 'bookmark://Ym9v+az/AA==',
+};
+
+/** The native side of @dr.pogodin/react-native-fs, on a real temporary folder. */
+export function fileSystemDouble(os) {
+  const android = os === 'android';
+  // The name shows up any address that is not encoded and decoded properly.
+  const root = fs.mkdtempSync(join(tmpdir(), 'fernfold é#%41 '));
+  sandboxes.push(root);
+  const folders = {};
+  for (const [name, path] of Object.entries(FOLDERS[os])) {
+    folders[name] = join(root, 'app', path);
+    fs.mkdirSync(folders[name], { recursive: true });
+  }
+
+  const excluded = new Set();
+  const chosen = join(root, 'chosen');
+  const open = path => (path === PICKED[os] ? chosen : path);
+  const describe = path => {
+    const info = fs.statSync(path);
+    return { size: info.size, type: info.isDirectory() ? '1' : '0' };
+  };
+  const write = (path, bytes) => {
+    fs.writeFileSync(path, bytes.subarray(0, disk.free));
+    if (bytes.length > disk.free) {
+      throw nativeError('RNFS', 'write failed: ENOSPC (No space left)');
+    }
+  };
+  const refuseToReplaceOnIos = path => {
+    if (!android && fs.existsSync(path)) {
+      throw nativeError('NSCocoaErrorDomain:516', 'The item already exists');
+    }
+  };
+
+  const native = {
+    getConstants: () => ({
+      ...folders,
+      FileTypeRegular: '0',
+      FileTypeDirectory: '1',
+    }),
+    exists: async path => fs.existsSync(android ? path : open(path)),
+    stat: async path => describe(android ? path : open(path)),
+    async mkdir(path, options) {
+      fs.mkdirSync(path, { recursive: true });
+      if (options.NSURLIsExcludedFromBackupKey) {
+        excluded.add(path);
+      }
+    },
+    async unlink(path) {
+      if (!fs.existsSync(path)) {
+        throw nativeError(android ? 'RNFS' : 'ENOENT', 'File does not exist');
+      }
+      fs.rmSync(path, { recursive: true });
+      excluded.delete(path);
+    },
+    async copyFile(from, to) {
+      refuseToReplaceOnIos(to);
+      write(to, fs.readFileSync(open(from)));
+    },
+    async moveFile(from, to) {
+      refuseToReplaceOnIos(to);
+      fs.renameSync(from, to);
+    },
+    readDir: async path =>
+      fs
+        .readdirSync(path)
+        .map(name => ({ name, ...describe(join(path, name)) })),
+    writeFile: async (path, data) => write(path, Buffer.from(data, 'base64')),
+    readFile: async path => fs.readFileSync(path, 'base64'),
+    async read(path, length, position) {
+      if (position > 0 && !disk.canSeek) {
+        throw nativeError('RNFS', 'Illegal seek');
+      }
+      const start = android ? Math.min(position, 2 ** 31 - 1) : position;
+      const end = length > 0 || android ? start + length : undefined;
+      return fs
+        .readFileSync(open(path))
+        .subarray(start, end)
+        .toString('base64');
+    },
+    hash: async (path, algorithm) =>
+      createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
+    getFSInfo: async () => ({ totalSpace: 64e9, freeSpace: disk.free }),
+    pickFile: async () => (fs.existsSync(chosen) ? [PICKED[os]] : []),
+  };
+
+  const disk = {
+    modules: { ReactNativeFs: native },
+    cache: folders.CachesDirectoryPath,
+    temporary: folders.TemporaryDirectoryPath,
+    free: 5e9,
+    /** False for a provider that streams its files. */
+    canSeek: true,
+    /** What the user picks next. Until then they cancel. */
+    choose: content => fs.writeFileSync(chosen, content),
+    put(path, content) {
+      fs.mkdirSync(dirname(path), { recursive: true });
+      fs.writeFileSync(path, content);
+      return path;
+    },
+    text: path => fs.readFileSync(path, 'utf8'),
+    /** The name of every file that the app holds. */
+    names: () =>
+      fs
+        .readdirSync(join(root, 'app'), {
+          recursive: true,
+          withFileTypes: true,
+        })
+        .filter(entry => entry.isFile())
+        .map(entry => entry.name)
+        .sort(),
+    goesToICloud: path =>
+      ![disk.cache, disk.temporary, ...excluded].some(folder =>
+        path.startsWith(folder),
+      ),
+  };
+  return disk;
+}
