@@ -1,8 +1,8 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE, useTheme } from '@/theme';
 import { Content } from './Content';
+import { List } from './List';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 
 interface Props<T> extends FrameProps {
@@ -24,25 +24,21 @@ export function ListScreen<T>({
   extraData,
   ...frame
 }: Props<T>): ReactNode {
-  const { width, height, scale } = useTheme();
+  const { scale } = useTheme();
   return (
     <ScreenFrame
       {...frame}
       scrolling={(top, bottom) => (
-        <LegendList
+        <List
           data={items}
           extraData={extraData}
           keyExtractor={keyOf}
           renderItem={({ item }) => (
             <Content style={styles.item}>{renderItem(item)}</Content>
           )}
-          recycleItems
           estimatedItemSize={rowHeight * scale + SPACE.sm}
-          estimatedListSize={{ width, height }}
-          keyboardShouldPersistTaps="handled"
           ListHeaderComponent={top}
           ListFooterComponent={bottom}
-          style={styles.list}
         />
       )}
     />
@@ -50,6 +46,5 @@ export function ListScreen<T>({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   item: { paddingBottom: SPACE.sm },
 });

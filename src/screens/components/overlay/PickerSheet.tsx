@@ -1,10 +1,10 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { fold } from '@/domain/text';
 import { useWording } from '@/hooks/useWording';
 import { SIZE, useTheme } from '@/theme';
 import { Content } from '../layout/Content';
+import { List } from '../layout/List';
 import { Row } from '../Row';
 import { SearchBox } from '../SearchBox';
 import { Text } from '../Text';
@@ -38,7 +38,7 @@ export function PickerSheet<T extends string>({
   onClose,
 }: Props<T>): ReactNode {
   const { t } = useWording();
-  const { width, height, scale } = useTheme();
+  const { scale } = useTheme();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => {
     const wanted = fold(query.trim());
@@ -73,18 +73,12 @@ export function PickerSheet<T extends string>({
           <Text ink="neutral">{t('common.noMatch')}</Text>
         )}
       </Content>
-      <LegendList
+      <List
         data={matches}
         keyExtractor={({ value }) => value}
         renderItem={({ item }) => <Content>{row(item)}</Content>}
-        recycleItems
         estimatedItemSize={SIZE.touch * scale}
-        estimatedListSize={{ width, height }}
-        keyboardShouldPersistTaps="handled"
-        style={styles.list}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1 } });
