@@ -1,0 +1,19 @@
+import type { Services, SharedFile, ShareResult } from '@/services';
+import { ignoreFailure } from './queue';
+
+/** Opens the share sheet, and resolves with false if it was cancelled. No file outlives its use. */
+export async function shareFile(
+  { files, sharing }: Services,
+  file: SharedFile,
+): Promise<boolean> {
+  let result: ShareResult | undefined;
+  try {
+    result = await sharing.share(file);
+    return result !== 'cancelled';
+  } finally {
+    // A file that another app may still be reading waits for the next start.
+    if (result !== 'handedOver') {
+      await files.remove(file.path).catch(ignoreFailure);
+    }
+  }
+}
