@@ -60,6 +60,11 @@ body {
   visibility: hidden;
 }
 
+/* Other tabs lie behind the open one, where a test would count them as visible. */
+#app [aria-hidden='true'][style*='z-index: -1'] {
+  visibility: hidden;
+}
+
 #announcements {
   position: fixed;
   top: 0;
@@ -81,7 +86,7 @@ body {
   width: 100%;
   height: 100%;
   border: solid transparent;
-  border-width: 14px 4px 4px;
+  border-width: 10px 4px;
   padding: 0 11px;
   outline: none;
   background: var(--card) padding-box;

@@ -9,6 +9,7 @@ import {
   type Change,
   type Debt,
 } from '@/domain/records';
+import { madeUpDecision } from './decision';
 import { emptyRecord, toChanges } from './record';
 import * as words from './words';
 
@@ -123,6 +124,18 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
         note: prose(1),
         createdAt,
       });
+    } else if (kind < 0.97) {
+      const payable = debt.confirmedBalance ?? amount();
+      record.decisions.push(
+        madeUpDecision(record.settings[0], {
+          ...entry,
+          createdAt,
+          proposedAmount: between(1, payable),
+          payable,
+          dueDate: plusDays(dayOf(createdAt), between(3, 40)),
+          fromHousing: chance(0.3),
+        }),
+      );
     } else {
       record.balanceChanges.push({
         ...entry,

@@ -2,6 +2,7 @@
 import { atHour, dayOf, plusDays, type Instant } from '@/domain/days';
 import { BLANK_DEBT, newDebt } from '@/domain/debts';
 import type { Change, Contact, Debt, Evidence, Minor } from '@/domain/records';
+import { madeUpDecision } from './decision';
 import { emptyRecord, toChanges } from './record';
 
 const MINUTE = 60_000;
@@ -167,6 +168,34 @@ export function sampleRecord(now: Instant): Change[] {
     settled: true,
   });
   payment(library, -45, 1850, 'Paid at the desk');
+
+  const [settings] = record.settings;
+  record.decisions.push(
+    madeUpDecision(settings, {
+      ...entryOf(harbor),
+      createdAt: at(-6),
+      proposedAmount: 2500,
+      payable: 11100,
+      dueDate: day(25),
+      fromHousing: false,
+    }),
+    madeUpDecision(settings, {
+      ...entryOf(pine),
+      createdAt: at(-4),
+      proposedAmount: 40000,
+      payable: 230000,
+      dueDate: day(38),
+      fromHousing: true,
+    }),
+    madeUpDecision(settings, {
+      ...entryOf(alder),
+      createdAt: at(-8),
+      proposedAmount: 10000,
+      payable: 124050,
+      dueDate: day(17),
+      fromHousing: true,
+    }),
+  );
 
   record.rules.push({
     id: 'sample-rule',

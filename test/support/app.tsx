@@ -25,7 +25,7 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
-import { TextInput, View } from 'react-native';
+import { BackHandler, TextInput, View } from 'react-native';
 import App from '../../App';
 import { createPhone } from './phone';
 
@@ -89,6 +89,12 @@ export async function launch(
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
   });
+  // The navigator listens for the back button itself.
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_name, listener) => ({
+      remove: phone.services.shell.onBack(listener),
+    }));
   if (tapping) {
     phone.events.notificationTap(tapping);
   }
@@ -116,11 +122,7 @@ const scope = inside => (inside ? within(inside) : screen);
 
 export async function press(name, { role = PRESSABLE, inside } = {}) {
   const control = await scope(inside).findByRole(role, { name });
-  await settle(() =>
-    control.type === 'RCTSwitch'
-      ? fireEvent(control, 'valueChange', !control.props.value)
-      : fireEvent.press(control),
-  );
+  await settle(() => fireEvent.press(control));
 }
 
 async function findInput(label, inside) {

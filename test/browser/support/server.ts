@@ -1,9 +1,11 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { build, preview } from 'vite';
 
 /** Builds the optimised preview into a folder of its own and serves it on a free port. */
 export async function servePreview(project = process.cwd()) {
-  const { build, preview } = await import('vite');
+  // Vite would keep a value set earlier, and build React's slow development version.
+  process.env.NODE_ENV = 'production';
   await mkdir(path.join(project, 'build'), { recursive: true });
   const outDir = await mkdtemp(path.join(project, 'build', 'preview-'));
   const config = {
