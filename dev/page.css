@@ -61,7 +61,7 @@ body {
 }
 
 /* Other tabs lie behind the open one, where a test would count them as visible. */
-#app [aria-hidden='true'][style*='z-index: -1'] {
+#app [style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }
 
