@@ -41,7 +41,7 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
           )}
         </Spread>
         <Spread>
-          <Text size="caption" ink="neutral">
+          <Text size="caption" ink="neutral" style={styles.due}>
             {debt.priority ? `${due} · ${t('debts.priority')}` : due}
           </Text>
           <StatusChip status={status} />
@@ -58,4 +58,7 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
   );
 });
 
-const styles = StyleSheet.create({ card: { gap: SPACE.xs } });
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs },
+  due: { flexGrow: 1, flexBasis: '55%' },
+});

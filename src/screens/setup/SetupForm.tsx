@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { DEFAULT_PAUSE_DAYS, setupSchema } from '@/domain/forms/setup';
+import { DEFAULT_PAUSE_DAYS, setupSchema } from '@/domain/forms/settings';
 import { toDecimal } from '@/domain/money/decimal';
 import type { MoneyUnit } from '@/domain/records';
 import { useAppDispatch, useAppSelector, useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectDebts } from '@/store/selectors';
 import { finishSetup } from '@/store/thunks/setup';
-import { AmountField } from '../components/form/AmountField';
-import { DateField } from '../components/form/DateField';
 import { SaveButton } from '../components/form/FormParts';
 import { PickField } from '../components/form/PickField';
-import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { PlainScreen } from '../components/layout/PlainScreen';
 import { Notice } from '../components/Notice';
-import { useCurrencyPicker } from './useCurrencyPicker';
+import { SettingField } from '../settings/SettingField';
+import { useCurrencyPicker } from '../settings/useCurrencyPicker';
 
 interface Props {
   unit: MoneyUnit;
@@ -68,24 +66,9 @@ export function SetupForm({ unit, onUnitChange }: Props): ReactNode {
         text={currencies.describe(unit.currency)}
         onPress={pickCurrency}
       />
-      <AmountField
-        control={control}
-        name="minBasicBalance"
-        label={t('terms.setting.minBasicBalance')}
-        hint={t('setup.minimumHint')}
-      />
-      <DateField
-        control={control}
-        name="startDate"
-        label={t('terms.setting.startDate')}
-      />
-      <TextField
-        control={control}
-        name="pauseDays"
-        inputMode="numeric"
-        label={t('terms.setting.pauseDays')}
-        hint={t('setup.pauseHint')}
-      />
+      <SettingField control={control} name="minBasicBalance" />
+      <SettingField control={control} name="startDate" />
+      <SettingField control={control} name="pauseDays" />
       <Notice
         text={t('setup.backupNote')}
         actions={[

@@ -1,4 +1,4 @@
-import type { SetupAnswers } from '@/domain/forms/setup';
+import type { SetupAnswers } from '@/domain/forms/settings';
 import { put, type MoneyUnit } from '@/domain/records';
 import { builtInRules } from '@/domain/rules';
 import { queued, type Thunk } from '../job';

@@ -9,7 +9,7 @@ import { useAppSelector, useToday } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
 import { selectRegion } from '@/store/selectors';
-import { useTheme } from '@/theme';
+import { SIZE, SPACE, useTheme } from '@/theme';
 import { IconButton } from '../Button';
 import { Outline, PickedValue, type FieldWords } from './Outline';
 import { useField, type FieldProps } from './useField';
@@ -72,11 +72,13 @@ export function DateField<Values extends FieldValues, Output>({
           dark={dark}
           uses24HourClock={uses24HourClock}
         >
-          <PickedValue
-            text={inWords()}
-            placeholder={t('fields.noDate')}
-            icon={clearable ? undefined : Calendar}
-          />
+          <View style={clearable && styles.besideClear}>
+            <PickedValue
+              text={inWords()}
+              placeholder={t('fields.noDate')}
+              icon={clearable ? undefined : Calendar}
+            />
+          </View>
         </DatePicker>
       </View>
       {clearable && (
@@ -94,6 +96,7 @@ export function DateField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   picker: { flex: 1 },
-  // On iOS the picker opens inside the box, under the value.
-  clear: { alignSelf: 'flex-start', marginTop: 3 },
+  // On iOS the picker opens under the value, and needs the box's whole width.
+  clear: { position: 'absolute', top: 3, right: 0 },
+  besideClear: { marginRight: SIZE.touch - SPACE.md },
 });

@@ -27,6 +27,8 @@ interface Options<Values, Output extends AnyObject, Result> {
   draft?: DraftOptions<Values>;
   save: (values: Output, changed: Partial<Output>) => Promise<Result>;
   onSaved?: (result: Result) => void;
+  /** The form stays on screen after a save, with what was saved as its new starting point. */
+  staysOpen?: boolean;
 }
 
 /** What a form's frame needs, whatever its fields are. */
@@ -51,20 +53,25 @@ export interface FormControls {
 export type EntryForm<Values extends FieldValues, Output> = FormControls &
   UseFormReturn<Values, unknown, Output>;
 
+const messagesIn = (errors: object): string[] =>
+  Object.values(errors).flatMap(
+    error => error?.message ?? messagesIn(error ?? {}),
+  );
+
 /** Validation, one save per form, a failed save that loses nothing, and drafts. */
 export function useEntryForm<
   Values extends FieldValues,
   Output extends AnyObject,
   Result,
 >(options: Options<Values, Output, Result>): EntryForm<Values, Output> {
-  const { schema: makeSchema, draft, save, onSaved } = options;
+  const { schema: makeSchema, draft, save, onSaved, staysOpen } = options;
   const wording = useWording();
   const { t } = wording;
   const { clock, screenReader } = useServices();
   const store = useAppStore();
   const dialog = useDialog();
 
-  const [initial] = useState(options.initial);
+  const [initial, setInitial] = useState(options.initial);
   const [kept, setKept] = useState(
     () => draft && selectDraft(store.getState(), draft)?.fields,
   );
@@ -97,13 +104,21 @@ export function useEntryForm<
   const submit = form.handleSubmit(
     values => {
       const before = schema.cast(initial, { assert: false }) as Output;
+      // A copy, because the form changes lists of fields in place.
+      const typed = JSON.parse(JSON.stringify(form.getValues()));
       return finishWith(
         () => save(values, changedFields(before, values)),
-        onSaved,
+        result => {
+          if (staysOpen) {
+            editing.current = true;
+            setInitial(typed);
+          }
+          onSaved?.(result);
+        },
       );
     },
     errors => {
-      const messages = Object.values(errors).map(error => error?.message);
+      const messages = messagesIn(errors);
       screenReader.announce([t('fields.notSaved'), ...messages].join(' '));
     },
   );

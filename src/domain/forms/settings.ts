@@ -18,3 +18,11 @@ export function setupSchema(wording: Wording): ObjectSchema<SetupAnswers> {
     pauseDays: wholeNumber(wording, 1, LIMITS.pauseDays),
   });
 }
+
+export type TypedSettings = SetupAnswers & Pick<Settings, 'reminderLeadDays'>;
+
+export function settingsSchema(wording: Wording): ObjectSchema<TypedSettings> {
+  return setupSchema(wording).shape({
+    reminderLeadDays: wholeNumber(wording, 0, LIMITS.reminderLeadDays),
+  });
+}

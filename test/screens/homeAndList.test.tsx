@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+import { launch, launchWith, press, restart, type, wait } from '../support/app';
+import { createPhone } from '../support/phone';
+import { aContact, aDebt, aPayment, someEvidence } from '../support/records';
+
+const DAY = 86_400_000;
+const names = () =>
+  screen.queryAllByText(/^Debt \w$/).map(text => text.props.children.at(-1));
+const debt = (letter, fields) =>
+  aDebt({ creditor: `Debt ${letter}`, ...fields });
+
+test('Setup starts on the phone’s currency, and keeps the figure when it changes', async () => {
+  const phone = await launch(createPhone({ region: { currency: 'GBP' } }));
+  await type('Minimum balance', '1,300');
+  expect(screen.getByDisplayValue('£1,300.00')).toBeVisible();
+  await press(/^Currency/);
+  await type('Search', 'yen');
+  await press(/^JPY/);
+  await press('Get started');
+  expect(await phone.read('settings')).toMatchObject([
+    { currency: 'JPY', exponent: 0, minBasicBalance: 1300, pauseDays: 14 },
+  ]);
+});
+
+test('Home lists respond-by dates, then overdue ones, then the next three', async () => {
+  await launchWith({
+    debts: [
+      debt('F', { dueDate: '2027-06-01' }),
+      debt('E', { dueDate: '2027-05-01' }),
+      debt('D', { dueDate: '2027-03-09', pausedUntil: '2027-03-20' }),
+      debt('C', { dueDate: '2027-03-08' }),
+      debt('B', { dueDate: '2027-03-07' }),
+      debt('A', { respondBy: '2027-03-15', pausedUntil: '2027-03-20' }),
+      debt('S', { dueDate: '2027-03-08', settled: true }),
+    ],
+  });
+  expect(names()).toEqual(['A', 'B', 'C', 'D', 'E']);
+  expect(screen.getByText('Mar 7 · 1 day ago')).toBeVisible();
+  await press(/See all 4/);
+  expect(names()).toEqual(['C', 'D', 'E', 'F']);
+});
+
+test('Home adds up payments since the start date, and counts what it cannot read', async () => {
+  const [a, b] = [debt('A'), debt('B')];
+  const phone = await launchWith({
+    debts: [a, b],
+    payments: [
+      aPayment(a, { amount: 1100, paidOn: '2027-01-12' }),
+      aPayment(a, { amount: 7000, paidOn: '2027-01-11' }),
+    ],
+  });
+  expect(screen.getByText('$11.00')).toBeVisible();
+  await phone.sql("UPDATE debts SET creditor = '' WHERE id = ?", [b.id]);
+  await restart(phone);
+  expect(screen.getByText(/1 debt can’t be read/)).toBeVisible();
+  expect(screen.queryByText('$1,000.00')).toBeNull();
+  await press('Debts');
+  expect(screen.getByText(/1 debt can’t be read/)).toBeVisible();
+});
+
+test('Home mentions a backup after two weeks, and can be told not now', async () => {
+  await launchWith({});
+  await press('Add debt');
+  await type('Creditor', 'Debt A');
+  await press('Save debt');
+  await press('Back');
+  await wait(13 * DAY);
+  expect(screen.queryByText(/without a backup/)).toBeNull();
+  await wait(DAY);
+  expect(screen.getByText(/without a backup/)).toBeVisible();
+  await press('Not now');
+  expect(screen.queryByText(/without a backup/)).toBeNull();
+});
+
+describe('the debt list', () => {
+  const debts = [
+    debt('A', { collector: 'Crédit Müller', reviewFlags: ['dueDate'] }),
+    debt('B', { reference: 'X_9', settled: true }),
+    debt('C', { notes: 'O’Dell said 100%', pausedUntil: '2027-03-08' }),
+    debt('D'),
+  ];
+  beforeEach(async () => {
+    await launchWith({
+      debts,
+      contacts: [aContact(debts[3], { person: 'José' })],
+      evidence: [someEvidence(debts[0], { body: 'Signed by JOSE' })],
+    });
+    await press('Debts');
+  });
+
+  test('filters by status', async () => {
+    const found = [];
+    for (const status of ['Under review', 'Settled', 'Paused', 'Active']) {
+      await press(status, { role: 'radio' });
+      found.push(names().join(''));
+    }
+    expect(found).toEqual(['A', 'B', 'C', 'D']);
+  });
+
+  test('searches every kind of text, ignoring case and accents', async () => {
+    const found = [];
+    for (const query of [
+      'credit MULLER',
+      '_',
+      '100%',
+      "o'dell",
+      'jose',
+      'zz',
+    ]) {
+      await type('Search', query);
+      found.push(names().sort().join(''));
+    }
+    expect(found).toEqual(['A', 'B', 'C', 'C', 'AD', '']);
+    expect(screen.getByText('No debts match')).toBeVisible();
+  });
+});
