@@ -1,0 +1,41 @@
+import { object, type ObjectSchema } from 'yup';
+import { dayOf } from '../days';
+import { LIMITS } from '../limits';
+import type { PaymentDetails } from '../payments/effect';
+import type { Minor } from '../records';
+import type { Wording } from '../wording';
+import {
+  positiveAmount,
+  requiredAmount,
+  requiredDay,
+  text,
+  type FormContext,
+} from './fields';
+
+export function paymentSchema(
+  context: FormContext,
+): ObjectSchema<PaymentDetails> {
+  return object({
+    amount: positiveAmount(context),
+    paidOn: requiredDay(context).test({
+      message: context.t('payment.inFuture'),
+      test: day => !day || day <= dayOf(context.now()),
+    }),
+    note: text(context, LIMITS.notes),
+  });
+}
+
+export function disputeSchema(
+  wording: Wording,
+  disputed: Minor,
+): ObjectSchema<{ still: Minor }> {
+  const { t, format } = wording;
+  return object({
+    still: requiredAmount(wording).test({
+      message: t('payment.dispute.tooMuch', {
+        disputed: format.money(disputed),
+      }),
+      test: still => !(still > disputed),
+    }),
+  });
+}
