@@ -40,7 +40,7 @@
         <!-- A change missing from configChanges restarts the activity, and loses a half-typed form. -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="fontScale|keyboard|keyboardHidden|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:configChanges="fontScale|keyboard|keyboardHidden|layoutDirection|locale|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:theme="@style/LaunchTheme"
