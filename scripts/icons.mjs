@@ -33,7 +33,9 @@ const iosIcons = JSON.parse(
 ).images;
 
 const browser = await chromium.launch({
-  executablePath: execSync('command -v chromium', { encoding: 'utf8' }).trim(),
+  executablePath:
+    process.env.CHROMIUM_PATH ||
+    execSync('command -v chromium', { encoding: 'utf8' }).trim(),
 });
 const page = await browser.newPage();
 

@@ -1,5 +1,5 @@
 // Checks what can be checked of the phone apps without Xcode or the Android SDK.
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import {
   mkdirSync,
   readdirSync,
@@ -24,8 +24,20 @@ const UNUSED_SOURCES =
 const read = path => readFileSync(path, 'utf8');
 const readJson = path => JSON.parse(read(path));
 const bytes = path => statSync(path).size.toLocaleString('en');
-const run = (command, ...args) =>
-  execFileSync(command, args, { encoding: 'utf8' });
+
+/** Returns what a tool printed, or ends the check with it if the tool fails. */
+function run(command, ...args) {
+  const { status, stdout, error } = spawnSync(command, args, {
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  if (status !== 0) {
+    console.error(`${error ?? stdout}\nFailed: ${command} ${args.join(' ')}`);
+    process.exit(1);
+  }
+  return stdout;
+}
+
 const reactNative = (...args) =>
   run(process.execPath, 'node_modules/react-native/cli.js', ...args);
 
@@ -75,6 +87,7 @@ function checkBundle(platform) {
     '--entry-file=index.js',
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
+    `--assets-dest=${OUTPUT}/${platform}/assets`,
   );
   run(HERMESC, '-O', '-w', '-emit-binary', `-out=${bundle}.hbc`, bundle);
   console.log(
