@@ -1,0 +1,73 @@
+import Building from 'lucide-react-native/icons/building';
+import Hash from 'lucide-react-native/icons/hash';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { lastResponse } from '@/domain/contacts';
+import { dayOf } from '@/domain/days';
+import type { Debt } from '@/domain/records';
+import { useAppSelector, useToday } from '@/hooks/store';
+import { useHistory } from '@/hooks/useHistory';
+import { useWording } from '@/hooks/useWording';
+import { selectRules } from '@/store/selectors';
+import { RowCard } from '../components/Card';
+import { Loading } from '../components/Loading';
+import { UnreadableNotice } from '../components/Notice';
+import { Row } from '../components/Row';
+
+/** What the user has noted before and may want at hand. */
+export function CallNotes({ debt }: { debt: Debt | undefined }): ReactNode {
+  const { t, format } = useWording();
+  const today = useToday();
+  const { history, failed, retry } = useHistory(debt?.id);
+  const rules = useAppSelector(selectRules).filter(rule => rule.enabled);
+  const lostRules = useAppSelector(state => state.records.rules.unreadable);
+  const last = lastResponse(history?.contacts.records ?? []);
+
+  const notes = [
+    { icon: Hash, title: t('terms.field.reference'), detail: debt?.reference },
+    {
+      icon: Building,
+      title: t('terms.field.collector'),
+      detail: debt?.collector,
+    },
+    {
+      icon: RotateCcwClock,
+      title: t('call.lastResponse'),
+      detail:
+        last &&
+        [
+          t('contact.quoted', { words: last.confirmedResponse }),
+          format.shortDay(dayOf(last.at), today),
+        ].join(' · '),
+    },
+    {
+      icon: ShieldCheck,
+      title: t('call.rules', { count: rules.length }),
+      detail: rules
+        .map(({ kind, text }) =>
+          kind === 'custom' ? text : t(`terms.rule.${kind}`),
+        )
+        .map(words => `• ${words}`)
+        .join('\n'),
+    },
+  ].filter(({ detail }) => detail);
+
+  return (
+    <>
+      {notes.length > 0 && (
+        <RowCard>
+          {notes.map(note => (
+            <Row key={note.title} {...note} />
+          ))}
+        </RowCard>
+      )}
+      {failed && <Loading failed retry={retry} />}
+      <UnreadableNotice
+        what="entries"
+        count={history?.contacts.unreadable ?? 0}
+      />
+      <UnreadableNotice what="rules" count={lostRules} />
+    </>
+  );
+}

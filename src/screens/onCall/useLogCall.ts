@@ -1,0 +1,64 @@
+import type { DraftKey } from '@/domain/drafts';
+import { amountText } from '@/domain/forms/fields';
+import { LIMITS } from '@/domain/limits';
+import { useAppStore } from '@/hooks/store';
+import { useWording } from '@/hooks/useWording';
+import { selectRoomForDebts } from '@/store/selectors';
+import { keepDraft, selectDraft } from '@/store/thunks/drafts';
+import { useDialog } from '../components/overlay/useDialog';
+import { useContactSheet } from '../contact/useContactSheet';
+
+/** Opens the contact sheet for this call. Resolves with the debt's id if it was logged. */
+export function useLogCall(): (
+  debtId: string | undefined,
+  typedAmount: string,
+) => Promise<string | undefined> {
+  const { t, format } = useWording();
+  const store = useAppStore();
+  const dialog = useDialog();
+  const openSheet = useContactSheet();
+
+  /** An earlier draft would lay its own time and amount over this call's. */
+  async function isClearOfDrafts(debtId?: string): Promise<boolean> {
+    const key: DraftKey = { form: 'contact', debtId };
+    if (!selectDraft(store.getState(), key)) {
+      return true;
+    }
+    const answer = await dialog.ask<'finish' | 'discard'>({
+      title: t('call.unfinished.title'),
+      text: t('call.unfinished.text'),
+      answers: [
+        {
+          label: t('call.unfinished.finish'),
+          value: 'finish',
+          kind: 'primary',
+        },
+        { label: t('common.discard'), value: 'discard', kind: 'danger' },
+      ],
+    });
+    if (answer === 'finish') {
+      await openSheet({ debtId });
+    } else if (answer === 'discard') {
+      await store.dispatch(keepDraft(key, {}));
+    }
+    return answer === 'discard';
+  }
+
+  return async (debtId, typedAmount) => {
+    if (!debtId && selectRoomForDebts(store.getState()) <= 0) {
+      await dialog.tell({
+        title: t('call.log'),
+        text: t('debts.limit', { limit: format.count(LIMITS.debts) }),
+      });
+      return undefined;
+    }
+    const parsed = format.amounts.parse(typedAmount);
+    // Text that is no amount goes along as typed, and the sheet says what to change.
+    const amountMentioned = parsed.ok
+      ? amountText(format, parsed.amount)
+      : typedAmount;
+    return (await isClearOfDrafts(debtId))
+      ? openSheet({ debtId, amountMentioned })
+      : undefined;
+  };
+}
