@@ -1,6 +1,93 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useAppSelector, useDebt } from '@/hooks/store';
+import { useWording } from '@/hooks/useWording';
+import { selectUnsettledDebts } from '@/store/selectors';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/layout/Screen';
+import { UnreadableNotice } from '../components/Notice';
+import { usePicker } from '../components/overlay/usePicker';
+import type { ScreenProps } from '../components/screenProps';
+import { Text } from '../components/Text';
+import { debtOptions } from '../debts/debtOptions';
+import { useAddDebt } from '../debts/useAddDebt';
+import { CustomRules } from './CustomRules';
+import { LiveChecks } from './LiveChecks';
+import { PausedNotice, PauseHint } from './Pause';
+import { ProposalCard } from './ProposalCard';
+import { QuorumFooter } from './QuorumFooter';
+import { useQuorumForm } from './useQuorumForm';
 
-export default function QuorumScreen(): ReactNode {
-  return <Screen title="Quorum" />;
+function NoDebtToPay(): ReactNode {
+  const { t } = useWording();
+  const unreadable = useAppSelector(state => state.records.debts.unreadable);
+  return (
+    <Screen title={t('quorum.title')}>
+      <EmptyState title={t('quorum.empty.title')} text={t('quorum.empty.text')}>
+        <Button {...useAddDebt()} />
+      </EmptyState>
+      <UnreadableNotice what="debts" count={unreadable} />
+    </Screen>
+  );
+}
+
+export default function QuorumScreen({
+  route,
+}: ScreenProps<'Quorum'>): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const pick = usePicker();
+  const debts = useAppSelector(selectUnsettledDebts);
+  const [chosenId, setChosenId] = useState(route.params?.debtId);
+  const debt = useDebt(chosenId) ?? (debts.length === 1 ? debts[0] : undefined);
+  const form = useQuorumForm(debt?.id ?? '');
+
+  async function pickDebt(): Promise<void> {
+    const picked = await pick({
+      title: t('quorum.chooseDebt'),
+      options: debtOptions(debts, wording),
+      chosen: debt?.id,
+    });
+    if (picked && picked !== debt?.id) {
+      // An agreement with one creditor says nothing about another.
+      if (debt) {
+        form.setValue('agreedInWriting', false);
+      }
+      setChosenId(picked);
+    }
+  }
+
+  if (!debt && debts.length === 0) {
+    return <NoDebtToPay />;
+  }
+  return (
+    <Screen
+      title={t('quorum.title')}
+      footer={
+        debt ? (
+          <QuorumFooter form={form} debt={debt} />
+        ) : (
+          <Button label={t('quorum.chooseDebt')} onPress={pickDebt} />
+        )
+      }
+    >
+      <ProposalCard
+        control={form.control}
+        creditor={debt?.creditor ?? ''}
+        onPickDebt={pickDebt}
+      />
+      {debt ? (
+        <>
+          <PausedNotice debt={debt} />
+          <LiveChecks form={form} debt={debt} />
+          <CustomRules />
+          <PauseHint debt={debt} />
+        </>
+      ) : (
+        <Text ink="neutral" center>
+          {t('quorum.noOutcome.debt')}
+        </Text>
+      )}
+    </Screen>
+  );
 }

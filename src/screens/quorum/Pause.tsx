@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { plusDays } from '@/domain/days';
+import { statusOf } from '@/domain/debts';
+import type { Debt } from '@/domain/records';
+import { useAppDispatch, useSettings, useToday } from '@/hooks/store';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useToast } from '@/hooks/useToast';
+import { useWording } from '@/hooks/useWording';
+import { pauseDebt, resumeDebt } from '@/store/thunks/debts';
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
+import { Text } from '../components/Text';
+import { OUTCOME_LOOK } from './outcomeLook';
+
+interface Props {
+  debt: Debt;
+}
+
+export function PauseButton({ debt }: Props): ReactNode {
+  const { t, format } = useWording();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const today = useToday();
+
+  async function pause(): Promise<void> {
+    const lastDay = await dispatch(pauseDebt(debt.id));
+    toast(t('quorum.pause.done', { date: format.shortDay(lastDay, today) }));
+  }
+
+  return (
+    <Button
+      kind="secondary"
+      label={t('quorum.pause.action')}
+      onPress={() => attempt(pause)}
+    />
+  );
+}
+
+/** Says what the Pause button would do, before it is pressed. */
+export function PauseHint({ debt }: Props): ReactNode {
+  const { t, format } = useWording();
+  const today = useToday();
+  const date = format.shortDay(plusDays(today, useSettings().pauseDays), today);
+  return (
+    ['active', 'review'].includes(statusOf(debt, today)) && (
+      <Text size="caption" ink="neutral" center>
+        {`${t('quorum.pause.offer', { date })} ${t('terms.pauseMeaning')}`}
+      </Text>
+    )
+  );
+}
+
+export function PausedNotice({ debt }: Props): ReactNode {
+  const { t, format } = useWording();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const today = useToday();
+  const resume = {
+    label: t('quorum.pause.resume'),
+    onPress: () => attempt(() => dispatch(resumeDebt(debt.id))),
+  };
+  return (
+    debt.pausedUntil !== null &&
+    statusOf(debt, today) === 'paused' && (
+      <Notice
+        icon={OUTCOME_LOOK.pause.icon}
+        title={t('terms.pausedUntil', {
+          date: format.shortDay(debt.pausedUntil, today),
+        })}
+        text={t('terms.pauseMeaning')}
+        actions={[resume]}
+      />
+    )
+  );
+}

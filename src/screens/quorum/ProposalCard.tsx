@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SOURCES } from '@/domain/records';
+import { useWording } from '@/hooks/useWording';
+import { SPACE, useTheme } from '@/theme';
+import { Card } from '../components/Card';
+import { AmountField } from '../components/form/AmountField';
+import { CheckField, ChoiceField } from '../components/form/ChoiceField';
+import { PickField } from '../components/form/PickField';
+import { Columns } from '../components/layout/Columns';
+import { Text } from '../components/Text';
+import type { QuorumControl } from './useFindings';
+
+const AMOUNTS = ['proposedAmount', 'availableFunds'] as const;
+
+interface Props {
+  control: QuorumControl;
+  creditor: string;
+  onPickDebt: () => void;
+}
+
+export function ProposalCard({
+  control,
+  creditor,
+  onPickDebt,
+}: Props): ReactNode {
+  const { t } = useWording();
+  const { stacked, cardRoom } = useTheme();
+  return (
+    <Card style={styles.card}>
+      <Text size="caption" ink="neutral">
+        {t('terms.quorumMeaning')}
+      </Text>
+      <PickField
+        label={t('quorum.debt')}
+        text={creditor}
+        onPress={onPickDebt}
+      />
+      <Columns>
+        {AMOUNTS.map(name => (
+          <AmountField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`quorum.${name}`)}
+            room={stacked ? cardRoom : (cardRoom - SPACE.sm) / 2}
+          />
+        ))}
+      </Columns>
+      <ChoiceField
+        control={control}
+        name="source"
+        label={t('quorum.source')}
+        options={SOURCES.map(value => ({
+          value,
+          label: t(`terms.source.${value}`),
+        }))}
+      />
+      <CheckField
+        control={control}
+        name="agreedInWriting"
+        label={t('quorum.agreedInWriting')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs, paddingBottom: SPACE.xs },
+});

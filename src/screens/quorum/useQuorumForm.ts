@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import {
+  BLANK_QUORUM,
+  quorumSchema,
+  readProposal,
+  type QuorumValues,
+} from '@/domain/forms/quorum';
+import type { Proposal } from '@/domain/quorum/quorum';
+import type { Decision } from '@/domain/records';
+import { useAppDispatch } from '@/hooks/store';
+import { useServices } from '@/hooks/useServices';
+import { useWording } from '@/hooks/useWording';
+import { saveDecision } from '@/store/thunks/decisions';
+import { useEntryForm, type EntryForm } from '../components/form/useEntryForm';
+import { useLeaveGuard } from '../components/form/useLeaveGuard';
+
+export type QuorumForm = EntryForm<QuorumValues, Proposal> & {
+  /** The decision saved last in this run. */
+  saved: Decision | undefined;
+  startAfresh: () => void;
+};
+
+/** The quorum's inputs. They stay after a save, and leaving asks only about what is not saved. */
+export function useQuorumForm(debtId: string): QuorumForm {
+  const { t, format } = useWording();
+  const { screenReader } = useServices();
+  const dispatch = useAppDispatch();
+  const [saved, setSaved] = useState<Decision>();
+  // A second tap can come before the screen has been redrawn.
+  const last = useRef<{ proposal: Proposal; decision: Decision }>(undefined);
+
+  const form = useEntryForm({
+    schema: quorumSchema,
+    initial: BLANK_QUORUM,
+    staysOpen: true,
+    async save(proposal) {
+      const decision = await dispatch(
+        saveDecision(debtId, proposal, last.current?.decision),
+      );
+      last.current = { proposal, decision };
+      return decision;
+    },
+    onSaved(decision) {
+      Keyboard.dismiss();
+      setSaved(decision);
+      screenReader.announce(t('quorum.saved'));
+    },
+  });
+
+  // A covered quorum is removed only when its debt is deleted, which leaves nothing to ask about.
+  const inFront = useIsFocused();
+  const isSaved = (): boolean =>
+    last.current?.decision.debtId === debtId &&
+    shallowEqual(last.current.proposal, readProposal(form.getValues(), format));
+  useLeaveGuard({
+    ...form,
+    hasUnsavedChanges: () => inFront && form.hasUnsavedChanges() && !isSaved(),
+  });
+
+  function startAfresh(): void {
+    last.current = undefined;
+    setSaved(undefined);
+    form.reset(BLANK_QUORUM);
+  }
+
+  return { ...form, saved, startAfresh };
+}
