@@ -3,6 +3,7 @@ import { plusDays, type Day } from '@/domain/days';
 import { newDebt, typedOver } from '@/domain/debts';
 import { dropDraft } from '@/domain/drafts';
 import { LIMITS } from '@/domain/limits';
+import { detachFromDispute } from '@/domain/payments/retypedDispute';
 import {
   HISTORY_TABLES,
   insert,
@@ -17,6 +18,7 @@ import { ignoreFailure } from '../queue';
 import { historyLoaded } from '../reducers/histories';
 import { Refusal } from '../refusal';
 import { selectRoomForDebts, selectSettings } from '../selectors';
+import { historyOf } from './history';
 
 export function requireRoomForDebts({ getState }: Job, count: number): void {
   if (count > selectRoomForDebts(getState())) {
@@ -38,7 +40,7 @@ export const addDebt = (details: DebtDetails): Thunk<string> =>
   });
 
 export const editDebt = (debtId: string, typed: Partial<DebtDetails>): Thunk =>
-  queued(job => {
+  queued(async job => {
     const debt = currentDebt(job, debtId);
     const changes = [dropDraft({ form: 'debt', debtId })];
     if (Object.keys(typed).length > 0) {
@@ -55,7 +57,11 @@ export const editDebt = (debtId: string, typed: Partial<DebtDetails>): Thunk =>
         }),
       );
     }
-    return job.write(changes);
+    if (typed.disputedAmount !== undefined) {
+      const { payments } = await historyOf(job, debtId);
+      changes.push(...detachFromDispute(payments.records));
+    }
+    await job.write(changes);
   });
 
 const change = ({ write, now }: Job, debtId: string, fields: Partial<Debt>) =>
