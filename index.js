@@ -1,5 +1,7 @@
 // First, because `uuid` and the recovery code both need `crypto.getRandomValues`.
 import 'react-native-get-random-values';
+// Hermes has no plural rules, and i18next needs them.
+import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import { createDeviceServices } from '@/services/device';
 import { DatePicker } from '@/services/device/DatePicker';
