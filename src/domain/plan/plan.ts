@@ -25,6 +25,8 @@ export interface Plan extends Record<PlanGroup, PlanItem[]> {
   priorityShort: Minor;
 }
 
+const hasDesired = (debt: Debt): boolean => debt.desiredMinPayment !== null;
+
 function groupOf(debt: Debt): PlanGroup {
   if (debt.priority) {
     return 'priority';
@@ -47,6 +49,8 @@ export function groupDebts(debts: readonly Debt[]): GroupedDebts {
         compare(a.id, b.id),
     )
     .forEach(debt => groups[groupOf(debt)].push(debt));
+  // Those that the plan has to ask about lead, so that a long list cannot hide them.
+  groups.priority.sort((a, b) => Number(hasDesired(a)) - Number(hasDesired(b)));
   return groups;
 }
 

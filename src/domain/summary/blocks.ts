@@ -2,6 +2,12 @@
 
 export type Fact = [label: string, value: string];
 
+export interface FactGroup {
+  title: string;
+  facts: Fact[];
+  doubtful?: boolean;
+}
+
 export interface Column {
   heading: string;
   /** A percentage of the page's width. Columns without one share the rest. */
@@ -21,19 +27,32 @@ export interface RowBlock {
   head: TableHead;
   cells: string[];
   /** Further lines, under the last cell. */
-  more: string[];
+  more?: string[];
 }
 
+type Voice = 'title' | 'heading' | 'notice' | 'remark';
+
 export type Block =
-  | { kind: 'title' | 'heading' | 'notice' | 'remark'; text: string }
+  | { kind: Voice; text: string }
   | { kind: 'passage'; title: string; text: string }
-  | { kind: 'facts'; groups: { title: string; facts: Fact[] }[] }
+  | { kind: 'details'; facts: Fact[] }
+  | { kind: 'facts'; groups: FactGroup[] }
   | RowBlock;
 
 /** Worded only when it is called, so that a preview pays for what it shows. */
 export type Piece = () => Block;
 
 export type Section = Piece[];
+
+export function saying(kind: Voice, text: string): Piece {
+  return () => ({ kind, text });
+}
+
+export function sameTable(row: RowBlock, other: Block | undefined): boolean {
+  return other?.kind === 'row' && other.head === row.head;
+}
+
+export const isFilled = ({ facts }: FactGroup): boolean => facts.length > 0;
 
 /** Leaves out the facts that have no value. */
 export function known(facts: [string, string | false | null][]): Fact[] {

@@ -1,0 +1,112 @@
+import type { Wording } from '../wording';
+import {
+  isFilled,
+  sameTable,
+  type Block,
+  type Column,
+  type Fact,
+  type RowBlock,
+  type Section,
+  type TableHead,
+} from './blocks';
+import { REPORT_STYLE } from './reportStyle';
+import { reportSections } from './sections';
+import type { Summary } from './summary';
+
+const POLICY = "default-src 'none'; style-src 'unsafe-inline'";
+
+const ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+};
+
+/** The only way that words enter the page. None goes into an attribute. */
+function element(tag: string, text: string, attributes = ''): string {
+  const escaped = text.replace(/[&<>]/g, sign => ENTITIES[sign]);
+  return `<${tag}${attributes}>${escaped}</${tag}>`;
+}
+
+function factList(facts: Fact[], attributes = ''): string {
+  const pairs = facts.map(
+    ([label, value]) =>
+      `<div>${element('dt', label)}${element('dd', value)}</div>`,
+  );
+  return `<dl${attributes}>${pairs.join('')}</dl>`;
+}
+
+const classOf = ({ holds }: Column): string => ` class="${holds ?? 'words'}"`;
+
+/** The caption is a heading row, so that it is repeated on each page too. */
+function tableStart({ caption, columns }: TableHead): string {
+  const title = element('th', caption, ` colspan="${columns.length}"`);
+  const headings = columns.map(column => {
+    const width = column.width ? ` style="width:${column.width}%"` : '';
+    return element('th', column.heading, classOf(column) + width);
+  });
+  return `<table><thead><tr class="caption">${title}</tr><tr class="columns">${headings.join('')}</tr></thead><tbody>`;
+}
+
+function tableRow({ head, cells, more = [] }: RowBlock): string {
+  const last = head.columns.length - 1;
+  const row = head.columns.map((column, index) => {
+    const lines = index === last ? [cells[index], ...more] : [cells[index]];
+    return element('td', lines.join('\n'), classOf(column));
+  });
+  return `<tr>${row.join('')}</tr>`;
+}
+
+function blockHtml(block: Block, index: number, blocks: Block[]): string {
+  switch (block.kind) {
+    case 'title':
+      return element('h1', block.text);
+    case 'heading':
+      return element('h2', block.text);
+    case 'details':
+      return factList(block.facts, ' class="details"');
+    case 'passage':
+      return (
+        element('h3', block.title, ' class="passage"') +
+        element('p', block.text)
+      );
+    case 'facts': {
+      const groups = block.groups
+        .filter(isFilled)
+        .map(
+          ({ title, facts, doubtful }) =>
+            `<div class="group${doubtful ? ' doubtful' : ''}">${element('h3', title)}${factList(facts)}</div>`,
+        );
+      return `<div class="groups">${groups.join('')}</div>`;
+    }
+    case 'row':
+      return (
+        (sameTable(block, blocks[index - 1]) ? '' : tableStart(block.head)) +
+        tableRow(block) +
+        (sameTable(block, blocks[index + 1]) ? '' : '</tbody></table>')
+      );
+    default:
+      return element('p', block.text, ` class="${block.kind}"`);
+  }
+}
+
+/** A heading stays on the same page as the figures under it. */
+function sectionHtml(section: Section): string {
+  const blocks = section.map(piece => piece());
+  const parts = blocks.map(blockHtml);
+  const lead = parts.splice(
+    0,
+    blocks.findIndex(({ kind }) => kind === 'facts') + 1,
+  );
+  return `<section><div class="together">${lead.join('')}</div>${parts.join('')}</section>`;
+}
+
+export function toHtml(summary: Summary, wording: Wording): string {
+  return [
+    '<!DOCTYPE html><html><head><meta charset="utf-8">',
+    `<meta http-equiv="Content-Security-Policy" content="${POLICY}">`,
+    element('title', wording.t('export.title')),
+    `<style>${REPORT_STYLE}</style></head><body>`,
+    ...reportSections(summary, wording).map(sectionHtml),
+    '</body></html>',
+  ].join('\n');
+}

@@ -1,0 +1,80 @@
+import { useMemo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { planSchema, typedBudget } from '@/domain/forms/plan';
+import { groupDebts, PLAN_GROUPS, planOf, type Plan } from '@/domain/plan/plan';
+import { planSteps, shortfalls } from '@/domain/plan/words';
+import { useAppSelector } from '@/hooks/store';
+import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/theme';
+import { Card } from '../components/Card';
+import { Spread } from '../components/layout/Spread';
+import { Notice, UnreadableNotice } from '../components/Notice';
+import { Text } from '../components/Text';
+import { useAddDebt } from '../debts/useAddDebt';
+import type { PlanFieldsProps } from './CostFields';
+import { DebtGroup } from './DebtGroup';
+
+function SumsCard({ plan }: { plan: Plan }): ReactNode {
+  const wording = useWording();
+  const { cardRoom } = useTheme();
+  const [[leftLabel, left], ...steps] = planSteps(plan, wording);
+  return (
+    <Card>
+      <View accessible>
+        <Text size="caption" ink="neutral">
+          {leftLabel}
+        </Text>
+        <Text bold size="title" room={cardRoom}>
+          {left}
+        </Text>
+      </View>
+      {steps.map(([label, figure]) => (
+        <View accessible key={label}>
+          <Spread>
+            <Text>{label}</Text>
+            <Text bold>{figure}</Text>
+          </Spread>
+        </View>
+      ))}
+      {shortfalls(plan, wording).map((text, index) => (
+        <Notice key={index} tone="caution" text={text} />
+      ))}
+      <Text size="caption" ink="neutral">
+        {wording.t('plan.notAdvice')}
+      </Text>
+    </Card>
+  );
+}
+
+/** Follows the form as it is typed in, saved or not. */
+export function PlanResults({ control }: PlanFieldsProps): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const addDebt = useAddDebt();
+  const debts = useAppSelector(state => state.records.debts);
+  const grouped = useMemo(() => groupDebts(debts.records), [debts]);
+  const schema = useMemo(() => planSchema(wording), [wording]);
+  const [income, costs] = useWatch({ control, name: ['income', 'costs'] });
+  const budget = typedBudget({ income, costs }, schema);
+  const plan = budget && planOf(budget, grouped);
+
+  if (!plan) {
+    return (
+      <Notice text={t(budget ? 'plan.needsIncome' : 'plan.needsAmounts')} />
+    );
+  }
+  const groups = PLAN_GROUPS.filter(group => plan[group].length > 0);
+  return (
+    <>
+      <SumsCard plan={plan} />
+      <UnreadableNotice what="debts" count={debts.unreadable} />
+      {groups.map(group => (
+        <DebtGroup key={group} group={group} items={plan[group]} />
+      ))}
+      {groups.length === 0 && (
+        <Notice text={t('plan.noDebts')} actions={[addDebt]} />
+      )}
+    </>
+  );
+}

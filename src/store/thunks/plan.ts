@@ -1,0 +1,25 @@
+import { v4 as uuid } from 'uuid';
+import { budgetOf, linesOf, type Budget } from '@/domain/plan/budget';
+import {
+  changedFields,
+  insert,
+  remove,
+  type PlanLine,
+  type Rows,
+} from '@/domain/records';
+import { queued, type Thunk } from '../job';
+
+export const readPlan = (): Thunk<Rows<PlanLine>> =>
+  queued(({ services }) => services.repository.read('planLines'));
+
+/** Replaces the lines that can be read. An unreadable one stays in the file. */
+export const savePlan = (budget: Budget): Thunk =>
+  queued(async ({ services, write }) => {
+    const { records } = await services.repository.read('planLines');
+    if (Object.keys(changedFields(budgetOf(records), budget)).length > 0) {
+      await write([
+        ...records.map(({ id }) => remove('planLines', id)),
+        ...linesOf(budget, uuid).map(line => insert('planLines', line)),
+      ]);
+    }
+  });
