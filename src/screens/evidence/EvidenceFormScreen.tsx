@@ -1,6 +1,22 @@
 import type { ReactNode } from 'react';
+import { useWording } from '@/hooks/useWording';
 import { Screen } from '../components/layout/Screen';
+import type { ScreenProps } from '../components/screenProps';
+import { EvidenceForm } from './EvidenceForm';
+import { useStoredEntry } from './useStoredEntry';
 
-export default function EvidenceFormScreen(): ReactNode {
-  return <Screen title="EvidenceForm" />;
+export default function EvidenceFormScreen({
+  route,
+}: ScreenProps<'EvidenceForm'>): ReactNode {
+  const { debtId, evidenceId, suggested } = route.params;
+  const { t } = useWording();
+  const { entry, placeholder } = useStoredEntry(
+    { form: 'evidence', debtId, entryId: evidenceId },
+    history => history.evidence,
+  );
+  return placeholder ? (
+    <Screen title={t('evidence.edit')}>{placeholder}</Screen>
+  ) : (
+    <EvidenceForm debtId={debtId} evidence={entry} suggested={suggested} />
+  );
 }

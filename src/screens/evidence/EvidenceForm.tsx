@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { BLANK_EVIDENCE, evidenceSchema } from '@/domain/forms/evidence';
+import { EVIDENCE_TYPES, type Evidence } from '@/domain/records';
+import { useAppDispatch, useDebt } from '@/hooks/store';
+import { useToast } from '@/hooks/useToast';
+import { useWording } from '@/hooks/useWording';
+import {
+  addEvidence,
+  deleteEvidence,
+  editEvidence,
+} from '@/store/thunks/evidence';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { ChoiceField } from '../components/form/ChoiceField';
+import { FormScreen } from '../components/form/FormScreen';
+import { TextField } from '../components/form/TextField';
+import { useEntryForm } from '../components/form/useEntryForm';
+import { useDialog } from '../components/overlay/useDialog';
+import { PhotoCard } from './PhotoCard';
+
+interface Props {
+  debtId: string;
+  evidence?: Evidence;
+  suggested?: Pick<Evidence, 'type' | 'title'>;
+}
+
+export function EvidenceForm({
+  debtId,
+  evidence,
+  suggested,
+}: Props): ReactNode {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const dialog = useDialog();
+  const toast = useToast();
+  const debt = useDebt(debtId);
+  const { type, title, body, photoPath } = evidence ?? {
+    ...BLANK_EVIDENCE,
+    ...suggested,
+  };
+
+  function leaveWith(message: string): void {
+    toast(message);
+    // The user may have gone back while a large photo was being copied.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  const form = useEntryForm({
+    schema: evidenceSchema,
+    initial: { type, title, body, photoPath },
+    draft: {
+      form: 'evidence',
+      debtId,
+      entryId: evidence?.id,
+      alsoKeep: suggested && ['type', 'title'],
+    },
+    save: (details, changed) =>
+      dispatch(
+        evidence
+          ? editEvidence(evidence, changed)
+          : addEvidence(debtId, details),
+      ),
+    onSaved: () => leaveWith(t('evidence.saved')),
+  });
+  const { control } = form;
+
+  async function askToDelete(stored: Evidence): Promise<void> {
+    const sure = await dialog.confirm({
+      title: t('evidence.delete.title'),
+      text: t('evidence.delete.text', { title }),
+      yes: t('common.delete'),
+      destructive: true,
+    });
+    if (sure) {
+      await form.finishWith(
+        () => dispatch(deleteEvidence(stored)),
+        () => leaveWith(t('evidence.delete.done')),
+      );
+    }
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={evidence ? t('evidence.edit') : t('actions.addEvidence')}
+      subtitle={debt?.creditor}
+      saveLabel={t('evidence.save')}
+    >
+      <Card>
+        <ChoiceField
+          control={control}
+          name="type"
+          label={t('evidence.type')}
+          options={EVIDENCE_TYPES.map(value => ({
+            value,
+            label: t(`terms.evidenceType.${value}`),
+          }))}
+        />
+        <TextField control={control} name="title" label={t('evidence.title')} />
+        <TextField
+          multiline
+          control={control}
+          name="body"
+          label={t('evidence.text')}
+          hint={t('evidence.textHint')}
+        />
+      </Card>
+      <PhotoCard form={form} stored={photoPath} />
+      {evidence && (
+        <Button
+          kind="danger"
+          icon={Trash}
+          label={t('evidence.delete.action')}
+          onPress={() => askToDelete(evidence)}
+        />
+      )}
+    </FormScreen>
+  );
+}
