@@ -45,7 +45,8 @@ export interface Printer {
   toPdf(html: string, path: string, paper: Paper): Promise<void>;
 }
 
-export type PreferenceKey = 'setupDone' | 'settings' | 'resetPending';
+export type PreferenceKey =
+  'setupDone' | 'settings' | 'resetPending' | 'wrongTries';
 
 /** Small values that are read synchronously. The database wins where they disagree. */
 export interface Preferences {

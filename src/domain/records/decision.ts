@@ -64,7 +64,7 @@ const payable = {
   disputedFlagged: is.flag,
 };
 
-const reasonShapes: { [C in ReasonCode]: Shape<ReasonFigures[C]> } = {
+export const reasonShapes: { [C in ReasonCode]: Shape<ReasonFigures[C]> } = {
   fundsEnough: funds,
   fundsLow: funds,
   fundsShort: { short: is.frozenMoney, minimum: is.frozenMoney },
