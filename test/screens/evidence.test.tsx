@@ -1,0 +1,205 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
+import {
+  launchWith,
+  leave,
+  press,
+  restart,
+  settle,
+  type,
+  wait,
+} from '../support/app';
+import { PHOTO } from '../support/phone';
+import { aDebt, someEvidence } from '../support/records';
+
+const PNG = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+const REFUSED = 'Camera not allowed — you can keep using text';
+
+const shown = label => screen.getByLabelText(label).props.value;
+const button = name => screen.queryByRole('button', { name });
+
+async function open(name) {
+  await press('Debts', { role: 'tab' });
+  await press(/Alder Energy/);
+  await press(name);
+}
+
+async function startNew() {
+  const phone = await launchWith({ debts: [aDebt()] });
+  await open('Add evidence');
+  await type('Title', 'Final notice');
+  return phone;
+}
+
+async function openStored(photos = { 'a.jpg': PHOTO }) {
+  const debt = aDebt();
+  const evidence = [someEvidence(debt, { body: 'Page 2', photoPath: 'a.jpg' })];
+  const phone = await launchWith({ debts: [debt], evidence, photos });
+  await open(/January statement/);
+  return phone;
+}
+
+test('two taps save one row and only the last photo', async () => {
+  const phone = await startNew();
+  await press('Screenshot');
+  await press('Add photo');
+  phone.nextPick(PNG);
+  await press('Choose image');
+  const save = button('Save evidence');
+  await settle(() => [save, save].forEach(same => fireEvent.press(same)));
+  const rows = await phone.read('evidence');
+  expect(rows).toMatchObject([{ photoPath: expect.stringMatching(/\.png$/) }]);
+  expect(await phone.fileNames()).toEqual([`photos/${rows[0].photoPath}`]);
+  expect(screen.getByText('Screenshot · Mar 8 · with photo')).toBeVisible();
+});
+
+test('a blank title and too much text are refused', async () => {
+  const phone = await startNew();
+  await type('Title', ' ');
+  await type('Text', 'x'.repeat(20_001));
+  await press('Save evidence');
+  expect(screen.getByText(/Enter a title/)).toBeVisible();
+  expect(screen.getByText(/limit is 20,000 characters/)).toBeVisible();
+  expect(await phone.read('evidence')).toEqual([]);
+});
+
+test('only a refusal reads as one, and text still saves', async () => {
+  const phone = await startNew();
+  for (const result of [
+    { type: 'refused', permanent: false },
+    { type: 'cancelled' },
+    { type: 'unavailable' },
+    { type: 'refused', permanent: true },
+  ]) {
+    phone.nextPhoto(result);
+    await press('Add photo');
+    expect(!!screen.queryByText(REFUSED)).toBe(result.type === 'refused');
+    expect(!!button('Open phone settings')).toBe(!!result.permanent);
+  }
+  expect(phone.announced.at(-1)).toBe(REFUSED);
+  await press('Open phone settings');
+  expect(phone.callsTo('shell.openSettings')).toHaveLength(1);
+  await press('Save evidence');
+  expect(await phone.read('evidence')).toMatchObject([{ photoPath: null }]);
+});
+
+test('a bad file or a service that throws is named, and loses nothing', async () => {
+  const phone = await openStored();
+  for (const [prepare, action, message] of [
+    [
+      () => phone.failNext('camera.takePhoto'),
+      'Replace photo',
+      /could not be added/,
+    ],
+    [
+      () => phone.nextPick('%PDF-1.7'),
+      'Choose image',
+      /not a JPEG, PNG or GIF/,
+    ],
+    [() => phone.failNext('files.move'), 'Replace photo', /could not be added/],
+    [
+      () => phone.nextPick(new Uint8Array(20_000_001)),
+      'Choose image',
+      /is 20 MB/,
+    ],
+  ]) {
+    prepare();
+    await press(action);
+    expect(screen.getByText(message)).toBeVisible();
+    expect(button('View full size')).toBeVisible();
+    expect(await phone.fileNames()).toEqual(['photos/a.jpg']);
+  }
+});
+
+test.each(['files.copy', 'repository.write'])(
+  'a failed %s keeps the form with its photo',
+  async call => {
+    const phone = await startNew();
+    await press('Add photo');
+    await wait(1000);
+    phone.failNext(call);
+    await press('Save evidence');
+    expect(screen.getByText(/could not be saved/)).toBeVisible();
+    expect(await phone.fileNames()).toEqual([
+      expect.stringMatching(/^scratch/),
+    ]);
+    await press('Save evidence');
+    expect(await phone.fileNames()).toEqual([expect.stringMatching(/^photos/)]);
+  },
+);
+
+test('a photo that the system cleared away is named, not dropped in silence', async () => {
+  const phone = await startNew();
+  await press('Add photo');
+  await settle(() => phone.services.files.clearTemporary());
+  await press('Save evidence');
+  expect(screen.getByText(/no longer on this phone/)).toBeVisible();
+  await press('Remove photo');
+  await press('Save evidence');
+  expect(await phone.read('evidence')).toHaveLength(1);
+});
+
+test('a photo is replaced or removed only by saving', async () => {
+  const phone = await openStored();
+  await press('Replace photo');
+  await press('Back');
+  await press('Discard');
+  expect(await phone.fileNames()).toEqual(['photos/a.jpg']);
+  await press(/January statement/);
+  await press('Remove photo');
+  await press('Save evidence');
+  expect(await phone.fileNames()).toEqual([]);
+  expect(await phone.read('evidence')).toMatchObject([{ photoPath: null }]);
+});
+
+test('text is offered back when the app is killed with the camera open', async () => {
+  const phone = await startNew();
+  phone.holdNext('camera.takePhoto');
+  await press('Add photo');
+  await restart(phone);
+  await press('Continue');
+  expect(shown('Title')).toBe('Final notice');
+});
+
+test('a draft whose new photo is gone saves, and keeps the earlier photo', async () => {
+  const phone = await openStored();
+  await type('Text', 'Page 3');
+  await press('Replace photo');
+  await leave();
+  await restart(phone);
+  await press('Continue');
+  expect(screen.getByText(/add it again or save without it/)).toBeVisible();
+  await press('Save evidence');
+  expect(await phone.read('evidence')).toMatchObject([
+    { body: 'Page 3', photoPath: 'a.jpg' },
+  ]);
+  expect(await phone.fileNames()).toEqual(['photos/a.jpg']);
+});
+
+test('a missing photo shows a placeholder, and the text can still be edited', async () => {
+  const phone = await openStored({});
+  expect(screen.getByText(/photo is missing/)).toBeVisible();
+  await type('Title', 'Bill');
+  await press('Save evidence');
+  expect(await phone.read('evidence')).toMatchObject([
+    { title: 'Bill', body: 'Page 2' },
+  ]);
+});
+
+test('a photo opens and zooms after the sandbox has moved', async () => {
+  const phone = await openStored();
+  phone.set({ sandboxPath: '/moved' });
+  await restart(phone);
+  await open(/January statement/);
+  await press('View full size');
+  const stage = screen.getByRole('img', { name: 'Photo: January statement' });
+  expect(stage.findByType(Image).props.source.uri).toBe(
+    'file:///moved/photos/a.jpg',
+  );
+  await press('Zoom in');
+  expect(screen.getByText('200%')).toBeVisible();
+  await press('Look right');
+  expect(
+    stage.findByType(Image).props.style.transform[0].translateX,
+  ).toBeLessThan(0);
+});

@@ -1,0 +1,97 @@
+import { HISTORY_TABLES } from '@/domain/records';
+import { launchWith, press, restart, type, wait } from '../support/app';
+import { atEveryStep } from '../support/faults';
+import { PHOTO } from '../support/phone';
+import {
+  aContact,
+  aDebt,
+  aDecision,
+  aPayment,
+  someEvidence,
+  someSettings,
+} from '../support/records';
+
+jest.setTimeout(120_000);
+
+async function openDebt() {
+  const debt = aDebt({ dueDate: '2027-03-25' });
+  const phone = await launchWith({
+    settings: [someSettings({ remindersOn: true })],
+    debts: [debt],
+    contacts: [aContact(debt)],
+    evidence: [someEvidence(debt, { photoPath: 'old.jpg' })],
+    decisions: [aDecision(debt)],
+    payments: [aPayment(debt)],
+    drafts: [
+      { id: `payment:${debt.id}:`, debtId: debt.id, fields: { note: 'x' } },
+    ],
+    photos: { 'old.jpg': PHOTO },
+  });
+  await press(/Mar 25/);
+  return phone;
+}
+
+/** Each photo as 'old' or 'new', after checking that files and rows match one for one. */
+async function photosOn(phone) {
+  const names = (await phone.read('evidence')).map(row => row.photoPath);
+  expect(await phone.fileNames()).toEqual(
+    names.map(name => `photos/${name}`).sort(),
+  );
+  return names.map(name => (name === 'old.jpg' ? 'old' : 'new'));
+}
+
+test.each([
+  {
+    change: 'saving with a photo',
+    taps: ['Add evidence', 'Add photo', 'Save evidence'],
+    after: ['old', 'new'],
+  },
+  {
+    change: 'replacing a photo',
+    taps: [/January statement/, 'Replace photo', 'Save evidence'],
+    after: ['new'],
+  },
+  {
+    change: 'deleting evidence',
+    taps: [/January statement/, 'Delete evidence', 'Delete'],
+    after: [],
+  },
+])('$change happens wholly or not at all', async ({ taps, after }) => {
+  const [openForm, prepare, confirm] = taps;
+  await atEveryStep(async withFault => {
+    const phone = await openDebt();
+    await press(openForm);
+    await type('Title', 'Final notice');
+    await press(prepare);
+    await wait(1000);
+    const step = await withFault(phone, () => press(confirm));
+    await restart(phone);
+    const undone = ['files.copy', 'repository.write'].includes(step);
+    expect(await photosOn(phone)).toEqual(undone ? ['old'] : after);
+    expect(await phone.read('drafts')).toHaveLength(undone ? 2 : 1);
+  });
+});
+
+test('deleting a debt takes everything with it, or nothing', async () => {
+  const tables = [...HISTORY_TABLES, 'drafts', 'reminders'].filter(
+    table => table !== 'balanceChanges',
+  );
+  const steps = await atEveryStep(async withFault => {
+    const phone = await openDebt();
+    await press('Edit');
+    await press('Delete debt');
+    const step = await withFault(phone, () => press('Delete'));
+    await restart(phone);
+    const left = step === 'repository.write' ? 1 : 0;
+    for (const table of ['debts', ...tables]) {
+      expect(await phone.read(table)).toHaveLength(left);
+    }
+    expect(await photosOn(phone)).toHaveLength(left);
+    expect(await phone.reminders()).toHaveLength(left);
+  });
+  expect(steps.sort()).toEqual([
+    'files.remove',
+    'repository.write',
+    'scheduler.cancel',
+  ]);
+});
