@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
@@ -19,6 +19,9 @@ import { Spread } from '../components/layout/Spread';
 import { Text } from '../components/Text';
 import { TypedAboveBalance } from './AboveBalance';
 
+/** The width at which a field's label still fits on one line. */
+const LABEL_ROOM = 160;
+
 interface Props {
   control: Control<ContactValues, unknown, ContactAnswers>;
   debtId: string | undefined;
@@ -26,7 +29,10 @@ interface Props {
 
 export function ContactFields({ control, debtId }: Props): ReactNode {
   const { t } = useWording();
-  const { stacked, column } = useTheme();
+  const { column, scale } = useTheme();
+  const half = (column - SPACE.sm) / 2;
+  const paired = half / scale >= LABEL_ROOM;
+  const Pair = paired ? Columns : Fragment;
   const debt = useDebt(debtId);
   return (
     <>
@@ -78,7 +84,7 @@ export function ContactFields({ control, debtId }: Props): ReactNode {
           {t('contact.mostPressure')}
         </Text>
       </Spread>
-      <Columns>
+      <Pair>
         <TextField
           control={control}
           name="person"
@@ -88,10 +94,10 @@ export function ContactFields({ control, debtId }: Props): ReactNode {
         <AmountField
           control={control}
           name="amountMentioned"
-          room={stacked ? column : (column - SPACE.sm) / 2}
+          room={paired ? half : column}
           label={t('contact.amountMentioned')}
         />
-      </Columns>
+      </Pair>
       {debt && (
         <TypedAboveBalance
           debt={debt}

@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
+import { SPACE, themedStyles } from '@/theme';
 import { Card } from '../components/Card';
-import { Spread } from '../components/layout/Spread';
 import { Text } from '../components/Text';
 import { useReminderFacts } from './useReminderFacts';
 
-/** The debt's optional details, one a line. Draws nothing when it has none. */
+/** The debt's optional details, two to a line where they fit. Draws nothing when it has none. */
 export function FactsCard({ debt }: { debt: Debt }): ReactNode {
   const { t, format } = useWording();
+  const styles = useStyles();
   const { respondBy, repeat, collector, reference, notes } = debt;
   const facts = [
     [t('terms.field.respondBy'), respondBy && format.day(respondBy)],
@@ -23,18 +24,23 @@ export function FactsCard({ debt }: { debt: Debt }): ReactNode {
 
   return (
     known.length > 0 && (
-      <Card>
+      <Card style={styles.card}>
         {known.map(([label, text]) => (
-          <View accessible key={label}>
-            <Spread>
-              <Text size="caption" ink="neutral">
-                {label}
-              </Text>
-              <Text selectable>{text}</Text>
-            </Spread>
+          <View accessible key={label} style={styles.fact}>
+            <Text size="caption" ink="neutral">
+              {label}
+            </Text>
+            <Text selectable>{text}</Text>
           </View>
         ))}
       </Card>
     )
   );
 }
+
+const useStyles = themedStyles(({ stacked }) => ({
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0 },
+  fact: stacked
+    ? { width: '100%' }
+    : { minWidth: '50%', maxWidth: '100%', paddingRight: SPACE.sm },
+}));

@@ -44,8 +44,9 @@ interface Props {
 export function FieldColumn({ debt, kind }: Props): ReactNode {
   const { t, format } = useWording();
   const { colors, stacked, cardRoom } = useTheme();
-  const { icon, tone, empty } = LOOKS[kind];
+  const { icon, empty } = LOOKS[kind];
   const names = REVIEW_FIELDS.filter(name => columnOf(debt, name) === kind);
+  const tone = names.length > 0 ? LOOKS[kind].tone : 'neutral';
   const room = (stacked ? cardRoom : (cardRoom - SPACE.sm) / 2) - 2 * SPACE.sm;
   const title = t(`terms.${kind}`);
 

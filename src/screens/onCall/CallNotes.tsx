@@ -3,17 +3,33 @@ import Hash from 'lucide-react-native/icons/hash';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { lastResponse } from '@/domain/contacts';
 import { dayOf } from '@/domain/days';
-import type { Debt } from '@/domain/records';
+import type { Debt, Rule } from '@/domain/records';
 import { useAppSelector, useToday } from '@/hooks/store';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
 import { selectRules } from '@/store/selectors';
+import { SPACE } from '@/theme';
 import { RowCard } from '../components/Card';
 import { Loading } from '../components/Loading';
 import { UnreadableNotice } from '../components/Notice';
 import { Row } from '../components/Row';
+import { Text } from '../components/Text';
+
+function RulesRow({ rules }: { rules: Rule[] }): ReactNode {
+  const { t } = useWording();
+  return (
+    <Row icon={ShieldCheck} title={t('call.rules', { count: rules.length })}>
+      {rules.map(({ id, kind, text }) => (
+        <Text key={id} size="caption" ink="neutral" style={styles.rule}>
+          {kind === 'custom' ? text : t(`terms.rule.${kind}`)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
 
 /** What the user has noted before and may want at hand. */
 export function CallNotes({ debt }: { debt: Debt | undefined }): ReactNode {
@@ -41,25 +57,16 @@ export function CallNotes({ debt }: { debt: Debt | undefined }): ReactNode {
           format.shortDay(dayOf(last.at), today),
         ].join(' · '),
     },
-    {
-      icon: ShieldCheck,
-      title: t('call.rules', { count: rules.length }),
-      detail: rules
-        .map(({ kind, text }) =>
-          kind === 'custom' ? text : t(`terms.rule.${kind}`),
-        )
-        .map(words => `• ${words}`)
-        .join('\n'),
-    },
   ].filter(({ detail }) => detail);
 
   return (
     <>
-      {notes.length > 0 && (
+      {notes.length + rules.length > 0 && (
         <RowCard>
           {notes.map(note => (
             <Row key={note.title} {...note} />
           ))}
+          {rules.length > 0 && <RulesRow rules={rules} />}
         </RowCard>
       )}
       {failed && <Loading failed retry={retry} />}
@@ -71,3 +78,5 @@ export function CallNotes({ debt }: { debt: Debt | undefined }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ rule: { marginTop: SPACE.xs } });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectDebts } from '@/store/selectors';
-import { SIZE, SPACE } from '@/theme';
+import { SIZE, SPACE, useTheme } from '@/theme';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Spread } from '../components/layout/Spread';
@@ -38,19 +38,22 @@ function OtherCaller({ debtId, onCaller }: Props): ReactNode {
 /** Sentences that buy time and admit nothing. */
 export function ScriptCard(props: Props): ReactNode {
   const { t } = useWording();
+  const { stacked } = useTheme();
+  const otherCaller = <OtherCaller {...props} />;
   return (
     <Card style={styles.card}>
       <Spread style={styles.top}>
         <Text heading={2} bold={false} size="caption" ink="neutral">
           {t('call.youCanSay')}
         </Text>
-        <OtherCaller {...props} />
+        {!stacked && otherCaller}
       </Spread>
       {SENTENCES.map(sentence => (
         <Text key={sentence} bold size="large">
           {t(`call.script.${sentence}`)}
         </Text>
       ))}
+      {stacked && otherCaller}
     </Card>
   );
 }

@@ -1,0 +1,177 @@
+import { screen } from '@testing-library/react-native';
+import { launchWith, leave, press, restart, type, wait } from '../support/app';
+import { atEveryStep } from '../support/faults';
+import { aContact, aDebt, aRule, NOW } from '../support/records';
+
+const debt = aDebt({
+  confirmedBalance: 124050,
+  disputedAmount: 50000,
+  collector: 'Northgate',
+  reference: 'AE-42',
+});
+const other = aDebt({ creditor: 'Harbor Dental' });
+const sees = text => expect(screen.getByText(text)).toBeVisible();
+const amountShown = () => screen.getByLabelText('Amount mentioned').props.value;
+
+async function takeCall(records = { debts: [debt] }) {
+  const phone = await launchWith(records);
+  await press('On a call');
+  return phone;
+}
+
+async function startLogging() {
+  await press('Log this call');
+  await press('Hostile');
+  await press('5');
+}
+
+test('six taps from Home log a call, and Back leads home', async () => {
+  const phone = await takeCall({ debts: [debt, other] });
+  await press(/Alder Energy/);
+  sees(/I can’t agree to anything/);
+  await startLogging();
+  await press('Save contact');
+  expect(await phone.read('contacts')).toMatchObject([
+    { debtId: debt.id, at: NOW, channel: 'call', amountMentioned: null },
+  ]);
+  sees('Call · Hostile');
+  await press('Back');
+  sees('Next due dates');
+});
+
+test('the figures, last response and enabled rules are at hand', async () => {
+  await takeCall({
+    debts: [debt],
+    contacts: [
+      aContact(debt, { at: NOW - 864e5, confirmedResponse: 'Write to me' }),
+      aContact(debt),
+    ],
+    rules: [aRule(), aRule({ id: 'housing', kind: 'housing', enabled: false })],
+  });
+  [
+    '$1,240.50',
+    '$500.00',
+    'AE-42',
+    'Northgate',
+    '“Write to me” · Mar 7',
+    'Sleep on it first',
+    'No promising under pressure',
+  ].forEach(sees);
+  expect(screen.queryByText(/housing money/)).toBeNull();
+});
+
+test('a doubtful figure is never shown as confirmed', async () => {
+  const reviewFlags = ['confirmedBalance', 'disputedAmount'];
+  await takeCall({ debts: [{ ...debt, reviewFlags }] });
+  await type('Amount mentioned', '2000');
+  ['$1,240.50 needs review', '$500.00 needs review'].forEach(sees);
+  expect(screen.getAllByText('Not confirmed')).toHaveLength(2);
+  expect(screen.queryByText(/^Confirmed|more than you/)).toBeNull();
+});
+
+test('a call can be logged while its history cannot be read', async () => {
+  const phone = await launchWith({ debts: [debt] });
+  phone.failNext('repository.read');
+  await press('On a call');
+  sees(/could not be read/);
+  await startLogging();
+  await press('Save contact');
+  expect(await phone.read('contacts')).toHaveLength(1);
+});
+
+test('a typed amount survives a closed sheet and a change of caller', async () => {
+  const phone = await takeCall({ debts: [debt, other] });
+  await press(/Harbor Dental/);
+  await type('Amount mentioned', '1450', { stay: true });
+  await press('Log this call');
+  expect(amountShown()).toBe('$1,450.00');
+  await press('Close');
+  await press('Change caller');
+  await press(/Alder Energy/);
+  sees('$209.50 more than you have confirmed');
+  await startLogging();
+  await press('Save contact');
+  sees('Mentioned $1,450.00');
+  expect(await phone.read('contacts')).toMatchObject([{ debtId: debt.id }]);
+});
+
+test('an unclear amount is kept as typed, and leaving it asks first', async () => {
+  await takeCall();
+  await type('Amount mentioned', '1.450');
+  await press('Log this call');
+  sees(/ambiguous/);
+  await press('Close');
+  await press('Back');
+  await press('Keep editing');
+  expect(amountShown()).toBe('1.450');
+  await press('Back');
+  await press('Discard');
+  sees('Next due dates');
+});
+
+describe('an earlier draft is not mixed into this call', () => {
+  const fields = { tone: 'calm', pressure: 0, amountMentioned: '$1.00' };
+  const drafts = [{ id: `contact:${debt.id}:`, debtId: debt.id, fields }];
+
+  test.each([
+    [
+      ['Finish it first', 'Save contact', 'Log this call'],
+      [100, 900],
+    ],
+    [['Discard'], [900]],
+  ])('%j', async (taps, amounts) => {
+    const phone = await takeCall({ debts: [debt], drafts });
+    await type('Amount mentioned', '9');
+    for (const name of ['Log this call', ...taps, 'Hostile', '5']) {
+      await press(name);
+    }
+    await press('Save contact');
+    const contacts = await phone.read('contacts');
+    expect(contacts.map(contact => contact.amountMentioned)).toEqual(amounts);
+  });
+});
+
+describe('someone else', () => {
+  test('needs a name, which is kept in the draft and becomes a debt', async () => {
+    const phone = await takeCall();
+    await press('Someone else');
+    expect(screen.queryByText('$1,240.50')).toBeNull();
+    await type('Amount mentioned', '80');
+    await startLogging();
+    await press('Save contact');
+    sees(/Enter a name/);
+    await type('Creditor', 'O’Dell');
+    await leave();
+    phone.set({ now: NOW + 36e5 });
+    await restart(phone);
+    await press('Continue');
+    await press('Save contact');
+    const [, added] = await phone.read('debts');
+    expect(added).toMatchObject({ creditor: 'O’Dell', confirmedBalance: null });
+    expect(await phone.read('contacts')).toMatchObject([
+      { debtId: added.id, at: NOW, amountMentioned: 8000 },
+    ]);
+    expect(await phone.read('drafts')).toEqual([]);
+    ['O’Dell', 'Contact log'].forEach(sees);
+  });
+
+  test('is saved whole or stays a draft, whatever step fails', () =>
+    atEveryStep(async withFault => {
+      const phone = await takeCall({});
+      await startLogging();
+      await type('Creditor', 'O’Dell');
+      await wait(1000);
+      await withFault(phone, () => press('Save contact'));
+      await restart(phone);
+      const { length } = await phone.read('debts');
+      expect(await phone.read('contacts')).toHaveLength(length);
+      expect(await phone.read('drafts')).toHaveLength(1 - length);
+    }));
+
+  test('is refused at the limit before anything is filled in', async () => {
+    await takeCall({ debts: Array.from({ length: 2000 }, () => aDebt()) });
+    await press('Someone else');
+    await press('Log this call');
+    expect(screen.getByText(/up to 2,000 debts/)).toBeVisible();
+  });
+});
