@@ -25,7 +25,10 @@ export function isFlagged(debt: DebtDetails, name: ReviewField): boolean {
   return debt.reviewFlags.includes(name);
 }
 
-export function statusOf(debt: Debt, today: Day): Status {
+export function statusOf(
+  debt: Pick<Debt, 'settled' | 'pausedUntil' | 'reviewFlags'>,
+  today: Day,
+): Status {
   if (debt.settled) {
     return 'settled';
   }

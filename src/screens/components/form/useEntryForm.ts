@@ -53,6 +53,9 @@ export interface FormControls {
 export type EntryForm<Values extends FieldValues, Output> = FormControls &
   UseFormReturn<Values, unknown, Output>;
 
+const differ = <T extends object>(a: T, b: T): boolean =>
+  Object.keys(changedFields(a, b)).length > 0;
+
 const messagesIn = (errors: object): string[] =>
   Object.values(errors).flatMap(
     error => error?.message ?? messagesIn(error ?? {}),
@@ -89,6 +92,9 @@ export function useEntryForm<
   });
   const drafting = useDraft(draft, form, initial, editing);
 
+  const understood = (values: Values): Output =>
+    schema.cast(values, { assert: false });
+
   const finishWith: FormControls['finishWith'] = async (change, then) => {
     if (editing.current) {
       editing.current = false;
@@ -103,11 +109,10 @@ export function useEntryForm<
 
   const submit = form.handleSubmit(
     values => {
-      const before = schema.cast(initial, { assert: false }) as Output;
       // A copy, because the form changes lists of fields in place.
       const typed = JSON.parse(JSON.stringify(form.getValues()));
       return finishWith(
-        () => save(values, changedFields(before, values)),
+        () => save(values, changedFields(understood(initial), values)),
         result => {
           if (staysOpen) {
             editing.current = true;
@@ -123,9 +128,16 @@ export function useEntryForm<
     },
   );
 
+  // Leaving a field after the save rewrites its amount, which changes nothing.
+  const onlyRewritten = (values: Values): boolean =>
+    !!staysOpen &&
+    schema.isValidSync(values) &&
+    !differ(understood(initial), understood(values));
+
   const hasUnsavedChanges = (): boolean =>
     editing.current &&
-    Object.keys(changedFields(initial, form.getValues())).length > 0;
+    differ(initial, form.getValues()) &&
+    !onlyRewritten(form.getValues());
 
   const confirmDiscard = (): Promise<boolean> =>
     dialog.confirm({
