@@ -6,6 +6,8 @@ import { useSurroundings } from '@/hooks/useSurroundings';
 import { WordingProvider } from '@/hooks/useWording';
 import { CrashGuard } from '@/screens/components/CrashGuard';
 import { Toasts } from '@/screens/components/overlay/Toasts';
+import { LockGate, selectNeverUnlocked } from '@/screens/lock/LockGate';
+import { ignoreFailure } from '@/store/queue';
 import { selectFormatter, selectKnownSettings } from '@/store/selectors';
 import { useTheme } from '@/theme';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -33,17 +35,23 @@ export function Root({ textScale }: { textScale: number }): ReactNode {
   const theme = useAppSelector(
     state => selectKnownSettings(state)?.theme ?? 'system',
   );
+  const shut = useAppSelector(selectNeverUnlocked);
   useEffect(() => shell.applyTheme(theme), [shell, theme]);
+  useEffect(() => {
+    shell.hideFromSwitcher().catch(ignoreFailure);
+  }, [shell]);
   useSurroundings();
 
   return (
     <ThemeProvider choice={theme} textScale={textScale}>
       <WordingProvider format={format}>
         <AboveKeyboard>
-          <CrashGuard>
-            <Navigation />
-            <Toasts />
-          </CrashGuard>
+          <LockGate>
+            <CrashGuard>
+              {!shut && <Navigation />}
+              <Toasts />
+            </CrashGuard>
+          </LockGate>
         </AboveKeyboard>
       </WordingProvider>
     </ThemeProvider>

@@ -1,6 +1,82 @@
-import type { ReactNode } from 'react';
+import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
+import { useState, type ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useWording } from '@/hooks/useWording';
+import { selectDevice } from '@/store/selectors';
+import {
+  switchBiometricsOff,
+  switchBiometricsOn,
+} from '@/store/thunks/lock/settings';
+import { ViewCodeRow } from '../backup/ViewCodeRow';
+import { Card, RowCard } from '../components/Card';
 import { Screen } from '../components/layout/Screen';
+import { ErrorNotice } from '../components/Notice';
+import { Row } from '../components/Row';
+import { Text } from '../components/Text';
+import { Toggle } from '../components/Toggle';
+import { useBiometry } from '../lock/useBiometry';
+import { useOwnerCheck } from '../lock/useOwnerCheck';
+import { useLockChanges } from './useLockChanges';
 
 export default function AppLockScreen(): ReactNode {
-  return <Screen title="AppLock" />;
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const { lockOn, biometricsOn } = useAppSelector(selectDevice);
+  const { biometry, prompt } = useBiometry();
+  const { switchOn, switchOff, replacePin } = useLockChanges();
+  const isOwner = useOwnerCheck();
+  const [failure, setFailure] = useState<string | null>(null);
+  const attempt = useAttempt(setFailure);
+
+  const asOwner = (change: () => Promise<void>): Promise<void> =>
+    attempt(async () => {
+      setFailure(null);
+      if (await isOwner()) {
+        await change();
+      }
+    });
+
+  const switchBiometrics = (on: boolean): Promise<void> =>
+    dispatch(on ? switchBiometricsOn(prompt) : switchBiometricsOff());
+
+  return (
+    <Screen title={t('actions.appLock')}>
+      <RowCard>
+        <Toggle
+          kind="switch"
+          label={t('actions.appLock')}
+          hint={t('lock.hint')}
+          value={lockOn}
+          onChange={on => asOwner(on ? switchOn : switchOff)}
+        />
+        {lockOn && biometry && (
+          <Toggle
+            kind="switch"
+            label={t(`lock.${biometry}.label`)}
+            hint={t(`lock.${biometry}.hint`)}
+            value={biometricsOn}
+            onChange={on => asOwner(() => switchBiometrics(on))}
+          />
+        )}
+        {lockOn && (
+          <Row
+            chevron
+            icon={RectangleEllipsis}
+            title={t('lock.changePin')}
+            onPress={() => asOwner(replacePin)}
+          />
+        )}
+        {lockOn && <ViewCodeRow />}
+      </RowCard>
+      <ErrorNotice text={failure} />
+      <Card>
+        <Text heading={2} size="body">
+          {t('lock.about.title')}
+        </Text>
+        <Text>{t('lock.about.does')}</Text>
+        <Text ink="neutral">{t('lock.about.doesNot')}</Text>
+      </Card>
+    </Screen>
+  );
 }

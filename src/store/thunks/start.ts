@@ -7,8 +7,12 @@ import {
   startEnded,
   type StartFailure,
 } from '../reducers/app';
+import { recallLock } from './lock/recall';
 import { readPaid } from './paid';
 import { applyLanguage } from './surroundings';
+import { incomingFolder, isBlank, isFresh } from './tidy';
+
+type Phase = 'ready' | StartFailure;
 
 /** Every step can be repeated, and the marker goes last with the preferences. */
 async function finishReset({ services, dispatch }: Job): Promise<void> {
@@ -37,7 +41,21 @@ async function load(job: Job): Promise<void> {
   await readPaid(job);
 }
 
-async function open(job: Job): Promise<'ready' | StartFailure> {
+/** An empty database may be the new one of a restore that has not finished. */
+async function finishRestore(job: Job): Promise<void> {
+  try {
+    const waiting = await job.services.files.list(incomingFolder(job));
+    if (waiting.length > 0) {
+      const { takeInWaiting } = await import('./backup/incoming');
+      await takeInWaiting(job);
+      await load(job);
+    }
+  } catch (error) {
+    throw new DatabaseOpenError('unavailable', error);
+  }
+}
+
+async function open(job: Job, ifUnexplained: StartFailure): Promise<Phase> {
   if (job.services.preferences.get('resetPending')) {
     try {
       await finishReset(job);
@@ -47,20 +65,40 @@ async function open(job: Job): Promise<'ready' | StartFailure> {
   }
   try {
     await load(job);
+    if (isBlank(job)) {
+      await finishRestore(job);
+    }
     return 'ready';
   } catch (error) {
-    return error instanceof DatabaseOpenError ? error.failure : 'damaged';
+    return error instanceof DatabaseOpenError ? error.failure : ifUnexplained;
+  }
+}
+
+/** The record stays shut while neither its own row nor the keychain can say whether it is locked. */
+async function guard(job: Job, phase: Phase): Promise<Phase> {
+  if (phase === 'resetUnfinished' || (phase === 'ready' && isFresh(job))) {
+    return phase;
+  }
+  try {
+    await recallLock(job);
+    return phase;
+  } catch {
+    return job.getState().records.device.unreadable > 0 ? 'unavailable' : phase;
   }
 }
 
 /** Opens the database and reads what Home needs. A failure becomes the app's phase. */
-export const start = (): Thunk =>
-  queued(async job => {
-    job.dispatch(closed());
-    const phase = await open(job);
-    await job.dispatch(applyLanguage()).catch(ignoreFailure);
-    job.dispatch(startEnded(phase));
-  });
+export async function openAfresh(
+  job: Job,
+  ifUnexplained: StartFailure = 'damaged',
+): Promise<void> {
+  job.dispatch(closed());
+  const phase = await guard(job, await open(job, ifUnexplained));
+  await job.dispatch(applyLanguage()).catch(ignoreFailure);
+  job.dispatch(startEnded(phase));
+}
+
+export const start = (): Thunk => queued(openAfresh);
 
 /** Writes a marker first, so that an interrupted reset finishes on the next start. */
 export const resetEverything =

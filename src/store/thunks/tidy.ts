@@ -1,12 +1,25 @@
 import { queued, type Job, type Thunk } from '../job';
 import { ignoreFailure } from '../queue';
 
-function isBlank({ getState }: Job): boolean {
+export function isBlank({ getState }: Job): boolean {
   const { settings, debts } = getState().records;
   return [settings, debts].every(
     rows => rows.records.length + rows.unreadable === 0,
   );
 }
+
+/** A new install, or one that was reset. On iOS the keychain may still hold an earlier one's secrets. */
+export function isFresh(job: Job): boolean {
+  return isBlank(job) && !job.services.preferences.get('setupDone');
+}
+
+/** Where the photos of a database that was lost or set aside are kept. */
+export const asidePhotos = ({ services, now }: Job): string =>
+  services.files.path('setAside', `photos-${now}`);
+
+/** Where a backup waits while the database that it replaces is set aside. */
+export const incomingFolder = ({ services }: Job): string =>
+  services.files.path('setAside', 'incoming');
 
 /** Removes photos that no row refers to. A read that fails stops it before anything goes. */
 export async function sweepPhotos(job: Job): Promise<void> {
@@ -17,8 +30,7 @@ export async function sweepPhotos(job: Job): Promise<void> {
   }
   if (isBlank(job) && preferences.get('setupDone')) {
     // Their database was lost or set aside, and they may be the only proof left.
-    const aside = files.path('setAside', `photos-${job.now}`);
-    return files.move(files.path('photos'), aside);
+    return files.move(files.path('photos'), asidePhotos(job));
   }
   const used = new Set(await repository.photoNames());
   for (const { name } of photos.filter(photo => !used.has(photo.name))) {
@@ -29,14 +41,20 @@ export async function sweepPhotos(job: Job): Promise<void> {
 /** Clears what an interrupted change or an earlier install left. Each start tries again. */
 export const tidyUp = (): Thunk =>
   queued(async job => {
-    const { files, keychain, preferences } = job.services;
+    const { files, keychain } = job.services;
+    const { app, records } = job.getState();
     await files.clearTemporary().catch(ignoreFailure);
-    if (job.getState().app.phase !== 'ready') {
+    // Only storage that did not answer can still be owed a waiting backup.
+    if (app.phase !== 'unavailable') {
+      await files.remove(incomingFolder(job)).catch(ignoreFailure);
+    }
+    if (app.phase !== 'ready') {
       return;
     }
     await sweepPhotos(job).catch(ignoreFailure);
-    // On iOS the keychain outlives an uninstall.
-    if (isBlank(job) && !preferences.get('setupDone')) {
+    if (isFresh(job)) {
       await keychain.clear();
+    } else if (records.device.records.some(({ lockOn }) => !lockOn)) {
+      await keychain.remove('pin');
     }
   });

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import type { CodeAnswer } from '@/domain/forms/recoveryCode';
+import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/theme';
+import { TextField } from '../components/form/TextField';
+import type { EntryForm } from '../components/form/useEntryForm';
+
+interface Props {
+  form: EntryForm<CodeAnswer, CodeAnswer>;
+  hint?: string;
+}
+
+export function CodeField({ form, hint }: Props): ReactNode {
+  const { t } = useWording();
+  const { stacked } = useTheme();
+  return (
+    <TextField
+      control={form.control}
+      name="code"
+      label={t('backup.code.label')}
+      hint={hint}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      spellCheck={false}
+      // Android's keyboards learn no words from this kind of field.
+      keyboardType="visible-password"
+      // The whole code stays in sight, to be compared with the paper.
+      multiline={stacked}
+      onSubmitEditing={form.submit}
+    />
+  );
+}

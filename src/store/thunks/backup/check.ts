@@ -1,0 +1,74 @@
+// From choosing a file to knowing what it holds. Nothing here changes the record.
+import { v4 as uuid } from 'uuid';
+import { contentsOf, photosNamedIn } from '@/domain/backup/contents';
+import { demand } from '@/domain/backup/fault';
+import { tallyOf, type Tally } from '@/domain/backup/tally';
+import { USER_TABLES } from '@/domain/records';
+import { queued, readTables, type Thunk } from '../../job';
+import { ignoreFailure } from '../../queue';
+import { isBlank } from '../tidy';
+import { restoreRefusal } from './refusals';
+import { unpackAndVerify, type Unpacked } from './unpack';
+import { stopIfCancelled, type Watch } from './watch';
+
+export interface ChosenFile {
+  path: string;
+  size: number;
+}
+
+export interface CheckedBackup extends Unpacked {
+  /** What is on the phone now. `leftOut` counts its unreadable rows. */
+  replaces: { tally: Tally; leftOut: number } | 'nothing' | 'unreadable';
+}
+
+/** Resolves with null if the picker was cancelled. */
+export const chooseBackup =
+  (): Thunk<ChosenFile | null> =>
+  async (_dispatch, _getState, { services: { files } }) => {
+    try {
+      const picked = await files.pick(await files.freeSpace());
+      demand(picked.type !== 'tooLarge', 'noSpace');
+      return picked.type === 'picked' ? picked : null;
+    } catch (error) {
+      throw restoreRefusal(error);
+    }
+  };
+
+/** Removes a chosen file or an unpacked folder, once any restore that uses it has ended. */
+export const discard = (path: string): Thunk =>
+  queued(({ services }) => services.files.remove(path).catch(ignoreFailure));
+
+const describeCurrent = (): Thunk<CheckedBackup['replaces']> =>
+  queued(async job => {
+    const snapshot =
+      job.getState().app.phase === 'ready' &&
+      (await readTables(job.services.repository, USER_TABLES).catch(
+        () => null,
+      ));
+    if (!snapshot) {
+      return 'unreadable';
+    }
+    const { records, leftOut } = contentsOf(snapshot, job.now);
+    const tally = tallyOf(records, photosNamedIn(records).size);
+    return isBlank(job) ? 'nothing' : { tally, leftOut };
+  });
+
+/** Resolves with null if cancelled. Otherwise the caller must restore or `discard` the folder. */
+export const checkBackup =
+  (zipPath: string, code: string, watch: Watch): Thunk<CheckedBackup | null> =>
+  async (dispatch, _getState, { services }) => {
+    const folder = services.files.path('scratch', uuid());
+    try {
+      const source = { zipPath, code, folder };
+      const unpacked = await unpackAndVerify(services, source, watch);
+      const replaces = await dispatch(describeCurrent());
+      stopIfCancelled(watch);
+      return { ...unpacked, replaces };
+    } catch (error) {
+      await dispatch(discard(folder));
+      if (watch.signal?.aborted) {
+        return null;
+      }
+      throw restoreRefusal(error);
+    }
+  };
