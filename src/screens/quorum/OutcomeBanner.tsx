@@ -8,7 +8,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { OUTCOME_LOOK } from './outcomeLook';
 
-function summaryOf({ checks, ruleHits }: Verdict, { t }: Wording): string {
+function summaryOf({ checks, ruleHits }: Verdict, { t }: Wording): string[] {
   const counts = [
     ['unknown', checks.filter(({ result }) => result === 'unknown').length],
     ['fail', checks.filter(({ result }) => result === 'fail').length],
@@ -17,7 +17,7 @@ function summaryOf({ checks, ruleHits }: Verdict, { t }: Wording): string {
   const facts = counts
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => t(`quorum.summary.${kind}`, { count }));
-  return facts.join(' · ') || t('quorum.summary.clear');
+  return facts.length > 0 ? facts : [t('quorum.summary.clear')];
 }
 
 interface Props {
@@ -38,7 +38,9 @@ export function OutcomeBanner({ verdict, note }: Props): ReactNode {
           <Text heading={2} size="body" ink={tone}>
             {wording.t(`terms.outcome.${verdict.outcome}`)}
           </Text>
-          <Text size="caption">{summaryOf(verdict, wording)}</Text>
+          <Text size="caption">
+            {summaryOf(verdict, wording).join(stacked ? '\n' : ' · ')}
+          </Text>
         </View>
       </View>
       {!!note && <Text size="caption">{note}</Text>}

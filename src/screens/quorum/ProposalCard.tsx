@@ -8,10 +8,12 @@ import { AmountField } from '../components/form/AmountField';
 import { CheckField, ChoiceField } from '../components/form/ChoiceField';
 import { PickField } from '../components/form/PickField';
 import { Columns } from '../components/layout/Columns';
-import { Text } from '../components/Text';
 import type { QuorumControl } from './useFindings';
 
 const AMOUNTS = ['proposedAmount', 'availableFunds'] as const;
+
+/** In a narrower field the label would wrap. */
+const LABEL_WIDTH = 140;
 
 interface Props {
   control: QuorumControl;
@@ -25,28 +27,26 @@ export function ProposalCard({
   onPickDebt,
 }: Props): ReactNode {
   const { t } = useWording();
-  const { stacked, cardRoom } = useTheme();
+  const { scale, cardRoom } = useTheme();
+  const half = (cardRoom - SPACE.sm) / 2;
+  const sideBySide = half >= LABEL_WIDTH * scale;
+  const amounts = AMOUNTS.map(name => (
+    <AmountField
+      key={name}
+      control={control}
+      name={name}
+      label={t(`quorum.${name}`)}
+      room={sideBySide ? half : cardRoom}
+    />
+  ));
   return (
     <Card style={styles.card}>
-      <Text size="caption" ink="neutral">
-        {t('terms.quorumMeaning')}
-      </Text>
       <PickField
         label={t('quorum.debt')}
         text={creditor}
         onPress={onPickDebt}
       />
-      <Columns>
-        {AMOUNTS.map(name => (
-          <AmountField
-            key={name}
-            control={control}
-            name={name}
-            label={t(`quorum.${name}`)}
-            room={stacked ? cardRoom : (cardRoom - SPACE.sm) / 2}
-          />
-        ))}
-      </Columns>
+      {sideBySide ? <Columns>{amounts}</Columns> : amounts}
       <ChoiceField
         control={control}
         name="source"
@@ -66,5 +66,5 @@ export function ProposalCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.xs, paddingBottom: SPACE.xs },
+  card: { gap: SPACE.xs, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
 });

@@ -4,8 +4,9 @@ import { useWording } from '@/hooks/useWording';
 import { selectUnsettledDebts } from '@/store/selectors';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { Columns } from '../components/layout/Columns';
 import { Screen } from '../components/layout/Screen';
-import { UnreadableNotice } from '../components/Notice';
+import { ErrorNotice, UnreadableNotice } from '../components/Notice';
 import { usePicker } from '../components/overlay/usePicker';
 import type { ScreenProps } from '../components/screenProps';
 import { Text } from '../components/Text';
@@ -13,10 +14,11 @@ import { debtOptions } from '../debts/debtOptions';
 import { useAddDebt } from '../debts/useAddDebt';
 import { CustomRules } from './CustomRules';
 import { LiveChecks } from './LiveChecks';
-import { PausedNotice, PauseHint } from './Pause';
+import { LiveOutcome } from './LiveOutcome';
+import { PauseButton, PausedNotice, PauseHint } from './Pause';
 import { ProposalCard } from './ProposalCard';
-import { QuorumFooter } from './QuorumFooter';
 import { useQuorumForm } from './useQuorumForm';
+import { useSqueezed } from './useSqueezed';
 
 function NoDebtToPay(): ReactNode {
   const { t } = useWording();
@@ -41,6 +43,7 @@ export default function QuorumScreen({
   const [chosenId, setChosenId] = useState(route.params?.debtId);
   const debt = useDebt(chosenId) ?? (debts.length === 1 ? debts[0] : undefined);
   const form = useQuorumForm(debt?.id ?? '');
+  const squeezed = useSqueezed();
 
   async function pickDebt(): Promise<void> {
     const picked = await pick({
@@ -63,9 +66,17 @@ export default function QuorumScreen({
   return (
     <Screen
       title={t('quorum.title')}
+      subtitle={t('quorum.meaning')}
       footer={
         debt ? (
-          <QuorumFooter form={form} debt={debt} />
+          <>
+            {!squeezed && <LiveOutcome form={form} debt={debt} />}
+            <ErrorNotice text={form.failure} />
+            <Columns>
+              {!debt.settled && <PauseButton debt={debt} />}
+              <Button label={t('quorum.save')} onPress={form.submit} />
+            </Columns>
+          </>
         ) : (
           <Button label={t('quorum.chooseDebt')} onPress={pickDebt} />
         )
@@ -78,6 +89,7 @@ export default function QuorumScreen({
       />
       {debt ? (
         <>
+          {squeezed && <LiveOutcome form={form} debt={debt} />}
           <PausedNotice debt={debt} />
           <LiveChecks form={form} debt={debt} />
           <CustomRules />

@@ -52,12 +52,15 @@ export function useQuorumForm(debtId: string): QuorumForm {
 
   // A covered quorum is removed only when its debt is deleted, which leaves nothing to ask about.
   const inFront = useIsFocused();
+  const isBlank = (): boolean => shallowEqual(form.getValues(), BLANK_QUORUM);
+  // By amount, not by text: leaving a field after the save rewrites 50 as $50.00.
   const isSaved = (): boolean =>
     last.current?.decision.debtId === debtId &&
     shallowEqual(last.current.proposal, readProposal(form.getValues(), format));
   useLeaveGuard({
     ...form,
-    hasUnsavedChanges: () => inFront && form.hasUnsavedChanges() && !isSaved(),
+    hasUnsavedChanges: () =>
+      inFront && form.hasUnsavedChanges() && !isBlank() && !isSaved(),
   });
 
   function startAfresh(): void {

@@ -10,13 +10,10 @@ import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
-import { Columns } from '../components/layout/Columns';
 import { Spread } from '../components/layout/Spread';
-import { ErrorNotice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { usePaymentSheet } from '../payment/usePaymentSheet';
 import { OutcomeBanner } from './OutcomeBanner';
-import { PauseButton } from './Pause';
 import { useFindings } from './useFindings';
 import type { QuorumForm } from './useQuorumForm';
 
@@ -59,7 +56,7 @@ interface Props {
   debt: Debt;
 }
 
-function LiveOutcome({ form, debt }: Props): ReactNode {
+export function LiveOutcome({ form, debt }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { pauseDays } = useSettings();
@@ -99,20 +96,6 @@ function LiveOutcome({ form, debt }: Props): ReactNode {
         // Left in place, the inputs would judge the payment against the balance that it has just lowered.
         <Saved decision={form.saved} onPaid={form.startAfresh} />
       )}
-    </>
-  );
-}
-
-export function QuorumFooter({ form, debt }: Props): ReactNode {
-  const { t } = useWording();
-  return (
-    <>
-      <LiveOutcome form={form} debt={debt} />
-      <ErrorNotice text={form.failure} />
-      <Columns>
-        {!debt.settled && <PauseButton debt={debt} />}
-        <Button label={t('quorum.save')} onPress={form.submit} />
-      </Columns>
     </>
   );
 }

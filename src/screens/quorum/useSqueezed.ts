@@ -1,0 +1,21 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+import { useTheme } from '@/theme';
+
+/** The height that holds a header, a field, the outcome, the buttons and a keyboard. */
+const ROOMY = 800;
+
+function onKeyboard(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
+
+/** Whether an outcome fixed above the keyboard would hide the field being typed in. */
+export function useSqueezed(): boolean {
+  const { height, scale, cramped } = useTheme();
+  const typing = useSyncExternalStore(onKeyboard, () => Keyboard.isVisible());
+  return typing && !cramped && height / scale < ROOMY;
+}
