@@ -3,6 +3,12 @@ import type { Theme } from './theme';
 
 const SMALLEST = 10;
 
+/** Anything longer, such as a web address, is no word or amount and may break. */
+const LONGEST_WORD = 26;
+
+/** Lines break at spaces, and anywhere in Thai, Chinese, Japanese and Korean. */
+const BREAKS = /[ \t\r\n\u0e01-\u0e2e\u3000-\ud7af]/;
+
 /** A generous guess at a word's width in Montserrat Bold, in ems. */
 function emsOf(word: string): number {
   const narrow = word.match(/[.,'’\u00a0fijlrt]/g)?.length ?? 0;
@@ -21,7 +27,8 @@ export function fittedSize(
   { scale, textScale }: Theme,
 ): number {
   const widest = text
-    .split(' ')
+    .split(BREAKS)
+    .filter(word => word.length <= LONGEST_WORD)
     .reduce((most, word) => Math.max(most, emsOf(word)), 0);
   const fits = Math.max(SMALLEST, Math.floor(room / widest));
   // The phone multiplies by its own share of the scale afterwards.
