@@ -139,6 +139,18 @@ test('a photo that the system cleared away is named, not dropped in silence', as
   expect(await phone.read('evidence')).toHaveLength(1);
 });
 
+test('saving does not leave behind an image that is still being fetched', async () => {
+  const phone = await startNew();
+  phone.nextPick(PNG);
+  const release = phone.holdNext('files.pick');
+  await press('Choose image');
+  await press('Save evidence');
+  expect(screen.getByText(/still being added/)).toBeVisible();
+  await settle(release);
+  await press('Save evidence');
+  expect(await phone.fileNames()).toEqual([expect.stringMatching(/^photos/)]);
+});
+
 test('a photo is replaced or removed only by saving', async () => {
   const phone = await openStored();
   await press('Replace photo');

@@ -61,6 +61,12 @@ test('deleting says what it will leave, and reverses the payment', async () => {
   expect(await phone.read('payments')).toEqual([]);
 });
 
+test('an edit that leaves a settled debt with a balance says so', async () => {
+  await openDebt({ confirmedBalance: 0, disputedAmount: 0, settled: true });
+  await edit('Amount paid', '10');
+  expect(screen.getByText(/has a balance again/)).toBeOnTheScreen();
+});
+
 test('a balance typed since is left alone', async () => {
   const phone = await openDebt();
   await retype('Confirmed balance', '300');

@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { BLANK_EVIDENCE, evidenceSchema } from '@/domain/forms/evidence';
+import {
+  BLANK_EVIDENCE,
+  evidenceSchema,
+  type EvidenceDetails,
+} from '@/domain/forms/evidence';
 import { EVIDENCE_TYPES, type Evidence } from '@/domain/records';
 import { useAppDispatch, useDebt } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
+import { Refusal } from '@/store/refusal';
 import {
   addEvidence,
   deleteEvidence,
@@ -19,6 +24,7 @@ import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { useDialog } from '../components/overlay/useDialog';
 import { PhotoCard } from './PhotoCard';
+import { usePhotoField } from './usePhotoField';
 
 interface Props {
   debtId: string;
@@ -59,15 +65,23 @@ export function EvidenceForm({
       entryId: evidence?.id,
       alsoKeep: suggested && ['type', 'title'],
     },
-    save: (details, changed) =>
-      dispatch(
-        evidence
-          ? editEvidence(evidence, changed)
-          : addEvidence(debtId, details),
-      ),
+    save,
     onSaved: () => leaveWith(t('evidence.saved')),
   });
   const { control } = form;
+  const photo = usePhotoField(form, photoPath);
+
+  async function save(
+    details: EvidenceDetails,
+    changed: Partial<EvidenceDetails>,
+  ): Promise<void> {
+    if (photo.busy) {
+      throw new Refusal(() => t('evidence.photo.onItsWay'));
+    }
+    await dispatch(
+      evidence ? editEvidence(evidence, changed) : addEvidence(debtId, details),
+    );
+  }
 
   async function askToDelete(stored: Evidence): Promise<void> {
     const sure = await dialog.confirm({
@@ -110,7 +124,15 @@ export function EvidenceForm({
           hint={t('evidence.textHint')}
         />
       </Card>
-      <PhotoCard form={form} stored={photoPath} />
+      <PhotoCard
+        field={photo}
+        onView={path =>
+          navigation.navigate('Photo', {
+            path,
+            title: form.getValues('title').trim(),
+          })
+        }
+      />
       {evidence && (
         <Button
           kind="danger"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
@@ -25,7 +24,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { PhotoPlaceholder } from '../photo/PhotoPlaceholder';
 import { usePhoto } from '../photo/usePhoto';
-import { usePhotoField, type PhotoFieldProps } from './usePhotoField';
+import type { PhotoField } from './usePhotoField';
 
 function Preview({
   path,
@@ -79,26 +78,21 @@ function ProblemNotice({ problem }: { problem: PhotoProblem }): ReactNode {
   );
 }
 
-export function PhotoCard(props: PhotoFieldProps): ReactNode {
+interface Props {
+  field: PhotoField;
+  onView: (path: string) => void;
+}
+
+export function PhotoCard({ field, onView }: Props): ReactNode {
   const { t } = useWording();
-  const navigation = useNavigation();
   const styles = useStyles();
-  const { path, problem, busy, add, remove } = usePhotoField(props);
+  const { path, problem, busy, add, remove } = field;
 
   return (
     <Card>
       {busy && <PhotoPlaceholder />}
       {!busy && path && (
-        <Preview
-          key={path}
-          path={path}
-          onPress={() =>
-            navigation.navigate('Photo', {
-              path,
-              title: props.form.getValues('title').trim(),
-            })
-          }
-        />
+        <Preview key={path} path={path} onPress={() => onView(path)} />
       )}
       {problem && <ProblemNotice problem={problem} />}
       {!path && !problem && (

@@ -13,13 +13,7 @@ import {
 } from '@/store/thunks/evidence';
 import type { EntryForm } from '../components/form/useEntryForm';
 
-export interface PhotoFieldProps {
-  form: EntryForm<EvidenceDetails, EvidenceDetails>;
-  /** The photo that is saved already. Any other is waiting in `scratch`. */
-  stored: string | null;
-}
-
-interface PhotoField {
+export interface PhotoField {
   path: string | null;
   problem: PhotoProblem | null;
   busy: boolean;
@@ -27,8 +21,11 @@ interface PhotoField {
   remove: () => void;
 }
 
-/** The form's photo, and the life of its temporary file. */
-export function usePhotoField({ form, stored }: PhotoFieldProps): PhotoField {
+/** The form's photo, and the life of its temporary file. Any but the `stored` one is waiting in `scratch`. */
+export function usePhotoField(
+  form: EntryForm<EvidenceDetails, EvidenceDetails>,
+  stored: string | null,
+): PhotoField {
   const { files } = useServices();
   const dispatch = useAppDispatch();
   const name = useWatch({ control: form.control, name: 'photoPath' });

@@ -24,7 +24,8 @@ export function DisputeSheet({
       (wording: Wording) => disputeSchema(wording, disputed),
       [disputed],
     ),
-    initial: { still: format.money(balance) },
+    // Blank, so that a second tap on "Save payment" cannot answer for the user.
+    initial: { still: '' },
     save: async ({ still }) => still,
     onSaved: onClose,
   });

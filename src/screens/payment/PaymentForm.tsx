@@ -67,7 +67,15 @@ export function PaymentForm({
       const reachedZero =
         after.confirmedBalance === 0 && debt.confirmedBalance !== 0;
       if (payment && !reachedZero) {
-        toast(t('payment.saved'));
+        const owesAgain =
+          debt.confirmedBalance === 0 && after.confirmedBalance !== 0;
+        toast(
+          t(
+            owesAgain && after.settled
+              ? 'payment.savedButSettled'
+              : 'payment.saved',
+          ),
+        );
       } else {
         present(close => (
           <NextStepsSheet
