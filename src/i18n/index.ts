@@ -1,4 +1,4 @@
-import { createInstance, type i18n as I18n } from 'i18next';
+import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
 import { LANGUAGES, type Language, type Settings } from '@/domain/records';
 import type { Region } from '@/domain/region';
 import en from './en';
@@ -46,4 +46,15 @@ export async function switchLanguage(
     i18n.addResourceBundle(language, 'translation', strings);
     await i18n.changeLanguage(language);
   }
+}
+
+/** A `t` for every language, to read a file that was written in any of them. */
+export function loadEveryLanguage(i18n: I18n): Promise<TFunction[]> {
+  return Promise.all(
+    LANGUAGES.map(async language => {
+      const { default: strings } = await TRANSLATIONS[language]();
+      i18n.addResourceBundle(language, 'translation', strings);
+      return i18n.getFixedT(language);
+    }),
+  );
 }

@@ -1,0 +1,100 @@
+// Rows of a table that are not debts.
+import type { Minor } from '../records';
+import { fold } from '../text';
+import type { Columns } from './fields';
+import { cellAt, filledCells, type Row } from './rows';
+
+const TOTAL =
+  /\b((sub)?tota(l|ls|les|is)|sum|suma|soma|somatorio|average|promedio)\b/;
+
+/** The words that can stand beside "total" without making it a name. */
+const PLAIN_WORDS =
+  /\b(sub|grand|gran|overall|general|geral|final|all|of|my|to|de|das?|dos?|las?|em|a|debts?|owed|owing|outstanding|due|pay|amounts?|balances?|monthly|payments?|credit|cards|loans|bills|non|priority|credito|tarjetas|prestamos|cartoes|emprestimos|deudas?|adeudado|pendiente|pagar|importe|monto|saldos?|dividas?|devido|aberto|valor)\b/g;
+
+const COMPANIES = /^total (energies|play|visa)\b/;
+
+/** `plain` is "Total owed". `worded` is "Total home", which could be a company. */
+type TotalLabel = 'plain' | 'worded' | 'blank' | null;
+
+function labelOf(text: string): TotalLabel {
+  const label = fold(text);
+  if (!TOTAL.test(label) || COMPANIES.test(label)) {
+    return null;
+  }
+  const rest = label
+    .replace(/\([^()]*\)/g, '')
+    .replace(new RegExp(TOTAL, 'g'), '')
+    .replace(PLAIN_WORDS, '');
+  return /[a-z]/.test(rest) ? 'worded' : 'plain';
+}
+
+/** How a row presents itself as a total. One with a date or reference of its own is less sure. */
+export function totalLabel(row: Row, columns: Columns): TotalLabel {
+  const name = cellAt(row, columns.creditor);
+  const isParticular = [
+    columns.dueDate,
+    columns.receivedDate,
+    columns.reference,
+  ].some(column => /\d/.test(cellAt(row, column)));
+  if (!/[^\d\s-]/.test(name) && row.cells.some(labelOf)) {
+    return isParticular ? null : 'plain';
+  }
+  if (!name) {
+    return isParticular ? null : 'blank';
+  }
+  const label = labelOf(name);
+  if (isParticular) {
+    return label === 'plain' ? 'worded' : null;
+  }
+  return label;
+}
+
+/** Follows a column down the file, and says whether a figure is the sum of two or more just above. */
+export function runningSums(): {
+  add(amount: Minor): void;
+  includes(amount: Minor): boolean;
+} {
+  const earlier = new Set<Minor>();
+  let previous: Minor | null = null;
+  let sum = 0;
+  return {
+    add(amount) {
+      if (amount > 0) {
+        if (previous !== null) {
+          earlier.add(previous);
+        }
+        previous = sum;
+        sum += amount;
+      }
+    },
+    includes: amount => earlier.has(sum - amount),
+  };
+}
+
+/** A ruled line, or the fence around text copied from a chat. */
+export function isRule(row: Row): boolean {
+  return /^[-=_*`~:#]{3,}$/.test(row.cells.join(''));
+}
+
+/** The header again, or a row of units just below it. */
+export function isHeadingRow(
+  row: Row,
+  index: number,
+  headings: readonly string[],
+  columns: Columns,
+): boolean {
+  const filled = filledCells(row);
+  const isUnits =
+    index === 0 &&
+    !/\d/.test(filled.join('')) &&
+    (!cellAt(row, columns.creditor) ||
+      filled.every(cell => /^[([].*[)\]]$/.test(cell)));
+  return (
+    isUnits ||
+    (filled.length > 1 &&
+      row.cells.every(
+        (cell, at) =>
+          !cell || cell.toLowerCase() === headings[at]?.toLowerCase(),
+      ))
+  );
+}
