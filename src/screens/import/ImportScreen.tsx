@@ -1,6 +1,102 @@
-import type { ReactNode } from 'react';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
+import List from 'lucide-react-native/icons/list';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactNode } from 'react';
+import { LIMITS } from '@/domain/limits';
+import { useAppSelector, useAppStore } from '@/hooks/store';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useWording } from '@/hooks/useWording';
+import { selectDebts, selectRoomForDebts } from '@/store/selectors';
+import { chooseSheet } from '@/store/thunks/importDebts';
+import { Button } from '../components/Button';
+import { RowCard } from '../components/Card';
+import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/layout/Screen';
+import { Loading } from '../components/Loading';
+import { ErrorNotice } from '../components/Notice';
+import { Row } from '../components/Row';
+import { SheetPreview, type ChosenFile } from './SheetPreview';
+
+const TIPS = [
+  ['needs', List],
+  ['format', FileSpreadsheet],
+  ['private', Smartphone],
+] as const;
 
 export default function ImportScreen(): ReactNode {
-  return <Screen title="Import" />;
+  const { t, format } = useWording();
+  const store = useAppStore();
+  const full = useAppSelector(state => selectRoomForDebts(state) <= 0);
+  const [file, setFile] = useState<ChosenFile | null>(null);
+  const [filesChosen, setFilesChosen] = useState(0);
+  const [reading, setReading] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  const attempt = useAttempt(message => {
+    setFile(null);
+    setFailure(message);
+  });
+
+  const choose = (): Promise<void> =>
+    attempt(async () => {
+      setFailure(null);
+      setReading(true);
+      const sheet = await store
+        .dispatch(chooseSheet())
+        .finally(() => setReading(false));
+      if (sheet) {
+        const state = store.getState();
+        setFile({
+          sheet,
+          saved: selectDebts(state),
+          room: selectRoomForDebts(state),
+        });
+        setFilesChosen(count => count + 1);
+      }
+    });
+
+  if (file) {
+    // Each file starts with its own columns, answers and ticks.
+    return (
+      <SheetPreview key={filesChosen} {...file} onChooseAnother={choose} />
+    );
+  }
+  const problem = full
+    ? t('debts.limit', { limit: format.count(LIMITS.debts) })
+    : failure;
+  return (
+    <Screen
+      title={t('actions.importDebts')}
+      footer={
+        <>
+          <ErrorNotice text={problem} />
+          <Button
+            icon={FileUp}
+            label={t('common.chooseFile')}
+            disabled={full}
+            onPress={choose}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        title={t('import.start.title')}
+        text={t('import.start.text')}
+      />
+      {reading ? (
+        <Loading failed={false} retry={choose} />
+      ) : (
+        <RowCard>
+          {TIPS.map(([tip, icon]) => (
+            <Row
+              key={tip}
+              icon={icon}
+              title={t(`import.start.${tip}`)}
+              detail={t(`import.start.${tip}Detail`)}
+            />
+          ))}
+        </RowCard>
+      )}
+    </Screen>
+  );
 }
