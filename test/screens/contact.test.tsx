@@ -193,3 +193,15 @@ test.each([
   expect(await phone.sql('SELECT id FROM contacts')).toHaveLength(rows);
   expect(await phone.read('drafts')).toEqual([]);
 });
+
+test('the full list shows an edit at once, and so does the detail behind it', async () => {
+  const older = Array.from({ length: 3 }, () => aContact(debt));
+  await openDebt([...older, aContact(debt, { channel: 'letter' })]);
+  await press(/See all 4/);
+  await press(/Letter · Neutral/);
+  await press('Calm');
+  await press('Save contact');
+  expect(screen.getByText('Letter · Calm')).toBeVisible();
+  await press('Back');
+  expect(screen.getByText('Letter · Calm')).toBeVisible();
+});
