@@ -7,7 +7,7 @@ import type { Budget } from './budget';
 export const PLAN_GROUPS = ['priority', 'shared', 'leftOut'] as const;
 export type PlanGroup = (typeof PLAN_GROUPS)[number];
 
-export type GroupedDebts = Record<PlanGroup, Debt[]>;
+type GroupedDebts = Record<PlanGroup, Debt[]>;
 
 export interface PlanItem {
   debt: Debt;
@@ -16,6 +16,7 @@ export interface PlanItem {
 
 /** No figure is negative: what is lacking is in the two `Short` ones. */
 export interface Plan extends Record<PlanGroup, PlanItem[]> {
+  essentials: Minor;
   left: Minor;
   setAside: Minor;
   toShare: Minor;
@@ -69,18 +70,20 @@ export function planOf(
       trustedBalance(debt) ?? Infinity,
     ),
   }));
-  const left = Math.max(0, income - sumOf(costs));
+  const essentials = sumOf(costs);
+  const left = Math.max(0, income - essentials);
   const setAside = sumOf(priority);
   const toShare = Math.max(0, left - setAside);
   const shared = apportion(toShare, debts.shared.map(undisputed)).map(
     (amount, index) => ({ debt: debts.shared[index], amount }),
   );
   return {
+    essentials,
     left,
     setAside,
     toShare,
     spare: toShare - sumOf(shared),
-    costsShort: Math.max(0, sumOf(costs) - income),
+    costsShort: Math.max(0, essentials - income),
     priorityShort: Math.max(0, setAside - left),
     priority,
     shared,

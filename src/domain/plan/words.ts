@@ -36,7 +36,7 @@ export function shortfalls(plan: Plan, { t, format }: Wording): string[] {
   ].filter(sentence => sentence !== false);
 }
 
-export interface ItemWords {
+interface ItemWords {
   /** Absent when the plan has no amount for the debt. */
   figure?: string;
   details: string[];
@@ -44,18 +44,20 @@ export interface ItemWords {
   needs?: 'desiredMinPayment' | 'confirmedBalance';
 }
 
-function desiredText(debt: Debt, { t, format }: Wording): string {
+function aboutDesired(debt: Debt, { t, format }: Wording): string[] {
   if (debt.desiredMinPayment === null) {
-    return t('plan.item.noDesired');
+    return [t('plan.item.noDesired')];
   }
   const flagged = isFlagged(debt, 'desiredMinPayment');
-  return t(flagged ? 'plan.item.desiredToReview' : 'plan.item.desired', {
+  const desired = t(`plan.item.${flagged ? 'desiredToReview' : 'desired'}`, {
     amount: format.money(debt.desiredMinPayment),
   });
+  const oftener = debt.repeat === 'weekly' || debt.repeat === 'fortnightly';
+  return oftener ? [desired, t('plan.item.countedOnce')] : [desired];
 }
 
 function priority({ debt, amount }: PlanItem, wording: Wording): ItemWords {
-  const details = [desiredText(debt, wording)];
+  const details = aboutDesired(debt, wording);
   if (debt.desiredMinPayment === null) {
     return { details, needs: 'desiredMinPayment' };
   }
@@ -69,7 +71,7 @@ function shared(item: PlanItem, wording: Wording): ItemWords {
   const { t, format } = wording;
   const details = [
     t('plan.item.owed', { amount: format.money(undisputed(item.debt)) }),
-    desiredText(item.debt, wording),
+    ...aboutDesired(item.debt, wording),
   ];
   const below = belowDesired(item);
   if (below > 0) {

@@ -17,9 +17,21 @@ export function fieldText(
 }
 
 /** Whether there is anything to say of a field. A disputed portion of 0 is no dispute. */
-export function isTold(debt: Debt, field: ReviewField): boolean {
+function isTold(debt: Debt, field: ReviewField): boolean {
   const nothing = field === 'disputedAmount' ? 0 : null;
   return isFlagged(debt, field) || debt[field] !== nothing;
+}
+
+/** For a column that holds confirmed and doubtful values alike. */
+export function cellText(
+  debt: Debt,
+  field: ReviewField,
+  wording: Wording,
+): string {
+  const value = isTold(debt, field) ? fieldText(debt, field, wording) : '';
+  return isFlagged(debt, field)
+    ? wording.t('export.doubtful', { value })
+    : value;
 }
 
 function details(entry: DebtSummary, { t, format }: Wording): Fact[] {

@@ -144,8 +144,8 @@ function table(
       head ??= {
         caption: caption(),
         columns: [
-          { heading: t('export.history.date'), width: 22 },
-          { heading: t('export.history.entry'), width: 16 },
+          { heading: t('export.history.date'), width: 21 },
+          { heading: t('export.history.entry'), width: 15 },
           { heading: t('export.details') },
         ],
       };

@@ -89,14 +89,12 @@ function blockHtml(block: Block, index: number, blocks: Block[]): string {
   }
 }
 
-/** A heading stays on the same page as the figures under it. */
+/** A heading stays on the same page as the figures and notes under it. */
 function sectionHtml(section: Section): string {
   const blocks = section.map(piece => piece());
   const parts = blocks.map(blockHtml);
-  const lead = parts.splice(
-    0,
-    blocks.findIndex(({ kind }) => kind === 'facts') + 1,
-  );
+  const firstRow = blocks.findIndex(({ kind }) => kind === 'row');
+  const lead = parts.splice(0, firstRow < 0 ? parts.length : firstRow);
   return `<section><div class="together">${lead.join('')}</div>${parts.join('')}</section>`;
 }
 

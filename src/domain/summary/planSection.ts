@@ -1,34 +1,76 @@
+import { undisputed } from '../debts';
 import { sumOf } from '../plan/apportion';
-import { PLAN_GROUPS, type Plan, type PlanGroup } from '../plan/plan';
+import {
+  belowDesired,
+  PLAN_GROUPS,
+  type Plan,
+  type PlanGroup,
+  type PlanItem,
+} from '../plan/plan';
 import { describeItem, planSteps, shortfalls } from '../plan/words';
 import type { Wording } from '../wording';
 import {
   inOneLine,
   saying,
+  type Column,
   type Fact,
   type Section,
-  type TableHead,
 } from './blocks';
+import { cellText } from './debtSection';
 import type { Summary } from './summary';
+
+type PlanColumn = Column & { cell: (item: PlanItem) => string };
+
+function columnsOf(group: PlanGroup, wording: Wording): PlanColumn[] {
+  const { t, format } = wording;
+  const words = (item: PlanItem) => describeItem[group](item, wording);
+  const amount = (heading: string, cell: PlanColumn['cell']): PlanColumn => ({
+    heading,
+    cell,
+    width: 16,
+    holds: 'amount',
+  });
+  const creditor: PlanColumn = {
+    heading: t('terms.field.creditor'),
+    width: 36,
+    cell: ({ debt }) => debt.creditor,
+  };
+  const details: PlanColumn = {
+    heading: t('export.details'),
+    cell: item => inOneLine(words(item).details),
+  };
+  const monthly = amount(
+    t('plan.monthlyAmount'),
+    item => words(item).figure ?? '',
+  );
+  return {
+    priority: [creditor, details, monthly],
+    shared: [
+      creditor,
+      amount(t('export.undisputed'), ({ debt }) =>
+        format.money(undisputed(debt)),
+      ),
+      amount(t('terms.field.desiredMinPayment'), ({ debt }) =>
+        cellText(debt, 'desiredMinPayment', wording),
+      ),
+      amount(t('export.belowMinimum'), item =>
+        belowDesired(item) > 0 ? format.money(belowDesired(item)) : '',
+      ),
+      monthly,
+    ],
+    leftOut: [creditor, details],
+  }[group];
+}
 
 function groupTable(plan: Plan, group: PlanGroup, wording: Wording): Section {
   const { t } = wording;
-  const head: TableHead = {
-    caption: t(`plan.group.${group}`),
-    columns: [
-      { heading: t('terms.field.creditor'), width: 28 },
-      { heading: t('export.details') },
-    ],
-  };
-  if (group !== 'leftOut') {
-    const heading = t('plan.monthlyAmount');
-    head.columns.push({ heading, width: 18, holds: 'amount' });
-  }
-  const rows: Section = plan[group].map(item => () => {
-    const { details, figure = '' } = describeItem[group](item, wording);
-    const cells = [item.debt.creditor, inOneLine(details), figure];
-    return { kind: 'row', head, cells };
-  });
+  const columns = columnsOf(group, wording);
+  const head = { caption: t(`plan.group.${group}`), columns };
+  const rows: Section = plan[group].map(item => () => ({
+    kind: 'row',
+    head,
+    cells: columns.map(({ cell }) => cell(item)),
+  }));
   return rows.length > 0
     ? [...rows, saying('remark', t(`plan.method.${group}`))]
     : [];

@@ -13,7 +13,7 @@ section { margin-bottom: 16pt }
 section:last-of-type { margin-bottom: 0 }
 p, td, dd { white-space: pre-line }
 .notice { font-weight: bold; margin: 6pt 0; padding: 2pt 7pt; border-left: 3pt solid }
-.remark { color: #333; font-size: 9pt; margin: 4pt 0 }
+.remark { color: #333; font-size: 9pt; margin: 4pt 0; page-break-before: avoid }
 .passage { margin-top: 8pt }
 .details { display: flex; flex-wrap: wrap }
 .details div { max-width: 100%; margin: 0 16pt 3pt 0 }
@@ -32,5 +32,6 @@ th, td { padding: 3pt 5pt; text-align: left; vertical-align: top }
 .columns th { font-size: 8pt; vertical-align: bottom; background: #eee; border-bottom: 0.75pt solid }
 td { border-bottom: 0.5pt solid #aaa }
 td.words { word-break: break-word }
+.day { padding-left: 10pt }
 .amount { text-align: right }
 `;

@@ -1,6 +1,5 @@
 // What the text and the report say, in order.
 import { isFlagged } from '../debts';
-import type { ReviewField } from '../records';
 import type { Wording } from '../wording';
 import {
   inOneLine,
@@ -9,7 +8,7 @@ import {
   type Section,
   type TableHead,
 } from './blocks';
-import { debtSection, fieldText, isTold } from './debtSection';
+import { cellText, debtSection, fieldText } from './debtSection';
 import { shortHistory, wholeHistory } from './history';
 import { planSection } from './planSection';
 import type { DebtSummary, Summary } from './summary';
@@ -72,10 +71,6 @@ function overviewCells(
   wording: Wording,
 ): string[] {
   const { t } = wording;
-  const marked = (field: ReviewField): string => {
-    const value = isTold(debt, field) ? fieldText(debt, field, wording) : '';
-    return isFlagged(debt, field) ? t('export.doubtful', { value }) : value;
-  };
   const balance = fieldText(debt, 'confirmedBalance', wording);
   return [
     debt.creditor,
@@ -84,8 +79,8 @@ function overviewCells(
       debt.priority && t('export.priority'),
     ]),
     ...(isFlagged(debt, 'confirmedBalance') ? ['', balance] : [balance, '']),
-    marked('disputedAmount'),
-    marked('dueDate'),
+    cellText(debt, 'disputedAmount', wording),
+    cellText(debt, 'dueDate', wording),
   ];
 }
 

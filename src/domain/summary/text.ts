@@ -13,7 +13,7 @@ import type { Summary } from './summary';
 const INDENT = '  ';
 
 /** `depth` is how far the line is set in, under the one that it belongs to. */
-export interface Line {
+interface Line {
   text: string;
   depth: number;
 }

@@ -7,6 +7,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useRead } from '@/hooks/useRead';
 import { useWording } from '@/hooks/useWording';
 import { readSummarySource, shareSummary } from '@/store/thunks/export';
+import { useTheme } from '@/theme';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { ListScreen } from '../components/layout/ListScreen';
@@ -20,6 +21,8 @@ import { useAddDebt } from '../debts/useAddDebt';
 import { ExportOptions } from './ExportOptions';
 import { excerptsOf, PreviewCard } from './PreviewCard';
 
+const FRAME_MS = 17;
+
 interface ShareProps {
   summary: Summary;
   format: Format;
@@ -32,13 +35,15 @@ function ShareButton({ summary, format }: ShareProps): ReactNode {
   const [failure, setFailure] = useState('');
   const attempt = useAttempt(setFailure);
 
-  const share = (): Promise<void> => {
+  async function share(): Promise<void> {
     setFailure('');
     setBusy(true);
-    return dispatch(shareSummary(summary, format, wording)).finally(() =>
+    // Wording a large record holds up drawing, so the busy label goes first.
+    await new Promise<void>(resolve => setTimeout(resolve, FRAME_MS));
+    await dispatch(shareSummary(summary, format, wording)).finally(() =>
       setBusy(false),
     );
-  };
+  }
 
   return (
     <>
@@ -59,6 +64,7 @@ export default function ExportScreen({
   const debtId = route.params?.debtId;
   const wording = useWording();
   const { t } = wording;
+  const { cramped } = useTheme();
   const today = useToday();
   const debt = useDebt(debtId);
   const addDebt = useAddDebt();
@@ -90,11 +96,13 @@ export default function ExportScreen({
       </Screen>
     );
   }
+  const share = summary && <ShareButton summary={summary} format={format} />;
   return (
     <ListScreen
       title={title}
       subtitle={debt ? debt.creditor : t('export.screen.allDebts')}
-      footer={summary && <ShareButton summary={summary} format={format} />}
+      // With large text a footer scrolls, and would lie beyond the whole preview.
+      footer={!cramped && share}
       items={excerpts}
       keyOf={({ key }) => key}
       renderItem={excerpt => <PreviewCard excerpt={excerpt} />}
@@ -107,6 +115,7 @@ export default function ExportScreen({
         ticks={ticks}
         onTicks={setTicks}
       />
+      {cramped && share}
       <Section title={t('export.screen.preview')}>
         <Text size="caption" ink="neutral">
           {t(`export.screen.shown.${format}`)}

@@ -60,11 +60,13 @@ export function CostFields({ control }: PlanFieldsProps): ReactNode {
               room={cardRoom - SIZE.touch + SPACE.sm}
             />
           </View>
-          <IconButton
-            icon={X}
-            label={t('plan.cost.remove', { name: label })}
-            onPress={() => remove(index)}
-          />
+          <View style={styles.remove}>
+            <IconButton
+              icon={X}
+              label={t('plan.cost.remove', { name: label })}
+              onPress={() => remove(index)}
+            />
+          </View>
         </View>
       ))}
       <View style={styles.add}>
@@ -82,7 +84,8 @@ export function CostFields({ control }: PlanFieldsProps): ReactNode {
 // Touch targets are larger than what they draw, and may reach into the card's padding.
 const styles = StyleSheet.create({
   heading: { marginTop: SPACE.xs, gap: 2 },
-  cost: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.sm },
+  cost: { flexDirection: 'row', marginRight: -SPACE.sm },
   field: { flex: 1 },
+  remove: { paddingTop: SPACE.sm },
   add: { marginVertical: -SPACE.xs },
 });

@@ -15,12 +15,26 @@ import { useAddDebt } from '../debts/useAddDebt';
 import type { PlanFieldsProps } from './CostFields';
 import { DebtGroup } from './DebtGroup';
 
+function Sum({ label, figure }: { label: string; figure: string }): ReactNode {
+  return (
+    <View accessible>
+      <Spread>
+        <Text>{label}</Text>
+        <Text bold>{figure}</Text>
+      </Spread>
+    </View>
+  );
+}
+
 function SumsCard({ plan }: { plan: Plan }): ReactNode {
   const wording = useWording();
+  const { t, format } = wording;
   const { cardRoom } = useTheme();
   const [[leftLabel, left], ...steps] = planSteps(plan, wording);
+  const lacking = shortfalls(plan, wording).join(' ');
   return (
     <Card>
+      <Sum label={t('plan.allCosts')} figure={format.money(plan.essentials)} />
       <View accessible>
         <Text size="caption" ink="neutral">
           {leftLabel}
@@ -30,18 +44,11 @@ function SumsCard({ plan }: { plan: Plan }): ReactNode {
         </Text>
       </View>
       {steps.map(([label, figure]) => (
-        <View accessible key={label}>
-          <Spread>
-            <Text>{label}</Text>
-            <Text bold>{figure}</Text>
-          </Spread>
-        </View>
+        <Sum key={label} label={label} figure={figure} />
       ))}
-      {shortfalls(plan, wording).map((text, index) => (
-        <Notice key={index} tone="caution" text={text} />
-      ))}
+      {!!lacking && <Notice tone="caution" text={lacking} />}
       <Text size="caption" ink="neutral">
-        {wording.t('plan.notAdvice')}
+        {t('plan.notAdvice')}
       </Text>
     </Card>
   );

@@ -1,0 +1,34 @@
+import { createFormatter } from '@/domain/formatter';
+import { HISTORY_TABLES } from '@/domain/records';
+import { FORMATS } from '@/domain/summary/formats';
+import { summarize } from '@/domain/summary/summary';
+import { createI18n } from '@/i18n';
+import { aRegion, someSettings, TODAY } from './records';
+
+export const wording = {
+  t: createI18n().t,
+  format: createFormatter(aRegion(), someSettings()),
+};
+
+export const PLAN_LINES = [
+  { id: 'pay', kind: 'income', label: '', amount: 213700, position: 0 },
+  { id: 'rent', kind: 'cost', label: 'Rent', amount: 203700, position: 1 },
+];
+
+export function summaryOf(
+  records,
+  { settings, unreadable = {}, ...ticks } = {},
+) {
+  const source = { settings: someSettings(settings), oneDebt: false };
+  for (const table of ['debts', 'planLines', ...HISTORY_TABLES]) {
+    source[table] = {
+      records: records[table] ?? [],
+      unreadable: unreadable[table] ?? 0,
+    };
+  }
+  return summarize(source, ticks, TODAY);
+}
+
+/** The content of an export of all debts; for 'pdf', its HTML. */
+export const exported = (format, records, options) =>
+  FORMATS[format].content(summaryOf(records, options), wording);
