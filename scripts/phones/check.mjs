@@ -84,6 +84,8 @@ function checkBundle(platform) {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    // As in a real release: Metro's cache can outlive a change to Babel's config.
+    '--reset-cache',
     '--entry-file=index.js',
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
