@@ -49,13 +49,13 @@ export function kindOf(cell: string): Kind {
   return !beside || namesCurrency(beside) ? 'figure' : 'text';
 }
 
-/** Joins accents that macOS stores apart, and drops no-break spaces and control characters. */
+/** Joins accents that macOS stores apart, makes no-break spaces plain, and drops control and colour codes. */
 export function tidy(cell: string): string {
   return /[^ -~]/.test(cell)
     ? cell
         .normalize('NFC')
         .replace(/[\u00a0\u202f]/g, ' ')
-        .replace(/[^\t\n -\uffff]/g, '')
+        .replace(/[^\t\n -\uffff](\[[\d;]*m)?/g, '')
         .trim()
     : cell;
 }

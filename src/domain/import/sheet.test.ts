@@ -17,6 +17,7 @@ test.each([
   ['spaces after commas', CLEAN.replace(/,(?! )/g, ', ')],
   ['accents stored apart', CLEAN.normalize('NFD')],
   ['no-break spaces', CLEAN.replaceAll(' ', '\u00a0')],
+  ['control codes', CLEAN.replace('Two months', '\x1b[32m$&\x1b[0m\0')],
   ['a short row', CLEAN.replace('02,', '02')],
   ['a padded row', CLEAN.replace('02,', '02,,,')],
   ['a delimiter after every row', CLEAN.replaceAll('\n', ',\n')],
