@@ -31,7 +31,7 @@ function SumsCard({ plan }: { plan: Plan }): ReactNode {
   const { t, format } = wording;
   const { cardRoom } = useTheme();
   const [[leftLabel, left], ...steps] = planSteps(plan, wording);
-  const lacking = shortfalls(plan, wording).join(' ');
+  const lacking = shortfalls(plan, wording).join('\n');
   return (
     <Card>
       <Sum label={t('plan.allCosts')} figure={format.money(plan.essentials)} />
