@@ -1,4 +1,4 @@
-import { atHour, plusDays, type Day } from './days';
+import { atHour, plusDays, type Day, type Instant } from './days';
 import { trustedBalance } from './debts';
 import type { Contact, DebtDetails, Minor } from './records';
 
@@ -7,9 +7,10 @@ export type ContactDetails = Omit<Contact, 'id' | 'debtId'>;
 const MINUTE_MS = 60_000;
 const WEEKS = 8;
 
-const minuteOf = ({ at }: Contact): number => Math.floor(at / MINUTE_MS);
-
 /** A picked time has no seconds, so within a minute the order of entry decides. */
+export const minuteOf = ({ at }: Contact): Instant =>
+  Math.floor(at / MINUTE_MS) * MINUTE_MS;
+
 export function newestContactsFirst(contacts: readonly Contact[]): Contact[] {
   return [...contacts].sort((a, b) => minuteOf(a) - minuteOf(b)).reverse();
 }

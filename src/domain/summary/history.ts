@@ -1,5 +1,5 @@
 // A debt's entries as dated rows, oldest first.
-import { aboveBalance } from '../contacts';
+import { aboveBalance, minuteOf } from '../contacts';
 import { atHour, dayOf, type Instant } from '../days';
 import { describeReason } from '../quorum/reasons';
 import type {
@@ -33,7 +33,7 @@ function mentionText(debt: Debt, amount: Minor, wording: Wording): string {
 }
 
 const contact = (entry: Contact, debt: Debt): Dated => ({
-  at: entry.at,
+  at: minuteOf(entry),
   words(wording) {
     const { t, format } = wording;
     const { person, amountMentioned, confirmedResponse } = entry;

@@ -3,7 +3,7 @@ import { useWording } from '@/hooks/useWording';
 import { Screen } from '../components/layout/Screen';
 import type { ScreenProps } from '../components/screenProps';
 import { EvidenceForm } from './EvidenceForm';
-import { useStoredEntry } from './useStoredEntry';
+import { useStoredEntry } from '../components/form/useStoredEntry';
 
 export default function EvidenceFormScreen({
   route,

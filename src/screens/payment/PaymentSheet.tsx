@@ -4,7 +4,7 @@ import { useDebt } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { UnreadableNotice } from '../components/Notice';
 import { Sheet } from '../components/overlay/Sheet';
-import { useStoredEntry } from '../evidence/useStoredEntry';
+import { useStoredEntry } from '../components/form/useStoredEntry';
 import { PaymentForm } from './PaymentForm';
 
 export interface PaymentOptions {

@@ -1,5 +1,4 @@
-import { useRef } from 'react';
-import { useOverlay } from '../components/overlay/useOverlay';
+import { useSheet } from '../components/overlay/useSheet';
 import { PaymentSheet, type PaymentOptions } from './PaymentSheet';
 
 /**
@@ -9,18 +8,9 @@ import { PaymentSheet, type PaymentOptions } from './PaymentSheet';
 export function usePaymentSheet(): (
   options: PaymentOptions,
 ) => Promise<boolean> {
-  const { present } = useOverlay();
-  const open = useRef(false);
-
-  return async options => {
-    if (open.current) {
-      return false;
-    }
-    open.current = true;
-    const saved = await present<boolean>(close => (
+  const present = useSheet();
+  return async options =>
+    !!(await present<boolean>(close => (
       <PaymentSheet {...options} onClose={close} />
-    ));
-    open.current = false;
-    return saved === true;
-  };
+    )));
 }

@@ -12,7 +12,7 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { changeSettings } from '@/store/thunks/settings';
-import { useOverlay } from '../components/overlay/useOverlay';
+import { useSheet } from '../components/overlay/useSheet';
 import { usePicker } from '../components/overlay/usePicker';
 import { languageName } from '../language/languageName';
 import { ResetSheet } from '../recovery/ResetSheet';
@@ -22,7 +22,7 @@ export function AppPanel(): ReactNode {
   const { t } = useWording();
   const { navigate } = useNavigation();
   const { review } = useServices();
-  const { present } = useOverlay();
+  const present = useSheet();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const pick = usePicker();

@@ -14,7 +14,7 @@ import { ignoreFailure } from '@/store/queue';
 import { askToNotify, changeSettings } from '@/store/thunks/settings';
 import type { Glyph } from '../components/Icon';
 import { Notice } from '../components/Notice';
-import { useOverlay } from '../components/overlay/useOverlay';
+import { useSheet } from '../components/overlay/useSheet';
 import { Panel, PanelRow, PanelSwitch } from './Panel';
 import { SettingSheet } from './SettingSheet';
 import { useCurrencyChange } from './useCurrencyChange';
@@ -49,7 +49,7 @@ function PermissionNote(): ReactNode {
 export function ReviewPanel(): ReactNode {
   const { t, format } = useWording();
   const dispatch = useAppDispatch();
-  const { present } = useOverlay();
+  const present = useSheet();
   const attempt = useAttempt();
   const settings = useSettings();
   const { remindersOn, reminderLeadDays, pauseDays } = settings;

@@ -1,3 +1,4 @@
+import { createQueue, ignoreFailure } from '@/domain/queue';
 import { debtShape, photoName } from '@/domain/records';
 import { DatabaseOpenError, type Repository } from '../repository';
 import type { SqlDriver, SqlRow, Statement } from './driver';
@@ -35,17 +36,8 @@ function toOpenError(error: unknown): DatabaseOpenError {
 }
 
 export function createSqlRepository(driver: SqlDriver): Repository {
-  let last: Promise<unknown> = Promise.resolve();
-
-  /** One job at a time, so that none meets a half-opened, half-saved or closing file. */
-  function inTurn<T>(job: () => Promise<T>): Promise<T> {
-    const result = last.then(job);
-    last = result.then(
-      () => {},
-      () => {},
-    );
-    return result;
-  }
+  // One job at a time, so that none meets a half-opened, half-saved or closing file.
+  const inTurn = createQueue();
 
   const onceClosed = <T>(job: () => Promise<T>): Promise<T> =>
     inTurn(() => driver.close().then(job));
@@ -62,7 +54,7 @@ export function createSqlRepository(driver: SqlDriver): Repository {
       return result;
     } catch (error) {
       // Closed, a refused file cannot be written to. The first error is the one to report.
-      await driver.close().catch(() => {});
+      await driver.close().catch(ignoreFailure);
       throw toOpenError(error);
     }
   }

@@ -15,6 +15,9 @@ interface Props extends FrameProps {
   scrolling: (top: ReactElement, bottom: ReactElement) => ReactNode;
 }
 
+/** A longer title, such as a creditor's full name, would hold too much of the screen. */
+const SHORT_TITLE = 36;
+
 /** What `Screen` and `ListScreen` share: which parts stay put and which scroll. */
 export function ScreenFrame({
   footer,
@@ -25,6 +28,7 @@ export function ScreenFrame({
   const { cramped } = useTheme();
   const styles = useStyles();
   const header = <Header {...heading} />;
+  const headerScrolls = cramped || heading.title.length > SHORT_TITLE;
   const foot = !!footer && (
     <View style={[styles.footer, styles.clearOfHomeBar]}>
       <Content style={styles.actions}>{footer}</Content>
@@ -37,10 +41,10 @@ export function ScreenFrame({
     <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <View style={styles.statusBar} />
-      {!cramped && header}
+      {!headerScrolls && header}
       {scrolling(
         <>
-          {cramped && header}
+          {headerScrolls && header}
           <OverBand>{children}</OverBand>
         </>,
         <View style={needsClearing && styles.clearOfHomeBar}>

@@ -16,7 +16,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A bottom sheet. Show it with `useOverlay().present`. */
+/** A bottom sheet. Show it with `useSheet`. */
 export function Sheet({
   title,
   onClose,

@@ -1,11 +1,11 @@
 import type { PickerProps } from './PickerSheet';
-import { useOverlay } from './useOverlay';
+import { useSheet } from './useSheet';
 
 /** Lets the user pick from a list, in a sheet. Resolves with undefined when they close it. */
 export function usePicker(): <T extends string>(
   picker: PickerProps<T>,
 ) => Promise<T | undefined> {
-  const { present } = useOverlay();
+  const present = useSheet();
   return async picker => {
     // Home opens pickers too, and must start without the list library.
     const { PickerSheet } = await import('./PickerSheet');

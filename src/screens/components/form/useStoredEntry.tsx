@@ -6,8 +6,8 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
 import { keepDraft, selectDraft } from '@/store/thunks/drafts';
-import { Loading } from '../components/Loading';
-import { Notice } from '../components/Notice';
+import { Loading } from '../Loading';
+import { Notice } from '../Notice';
 
 /** Reached through a draft whose row has since been damaged. */
 function UnreadableEntry({ draft }: { draft: DraftKey }): ReactNode {
@@ -20,7 +20,7 @@ function UnreadableEntry({ draft }: { draft: DraftKey }): ReactNode {
     <Notice
       tone="caution"
       text={t('common.unreadable.entries', { count: 1 })}
-      actions={kept && [{ label: t('evidence.discardEdit'), onPress: discard }]}
+      actions={kept && [{ label: t('fields.discardEdit'), onPress: discard }]}
     />
   );
 }
