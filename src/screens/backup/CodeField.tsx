@@ -10,9 +10,11 @@ interface Props {
   hint?: string;
 }
 
+const ONE_LINE_WIDTH = 320;
+
 export function CodeField({ form, hint }: Props): ReactNode {
   const { t } = useWording();
-  const { stacked } = useTheme();
+  const { cardRoom, scale } = useTheme();
   return (
     <TextField
       control={form.control}
@@ -25,7 +27,7 @@ export function CodeField({ form, hint }: Props): ReactNode {
       // Android's keyboards learn no words from this kind of field.
       keyboardType="visible-password"
       // The whole code stays in sight, to be compared with the paper.
-      multiline={stacked}
+      multiline={cardRoom < ONE_LINE_WIDTH * scale}
       onSubmitEditing={form.submit}
     />
   );

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { gapsIn } from '@/domain/backup/contents';
 import { tallyOf } from '@/domain/backup/tally';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAppDispatch } from '@/hooks/store';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
-import { selectIsSetUp } from '@/store/selectors';
 import type { CheckedBackup } from '@/store/thunks/backup/check';
 import { restoreBackup } from '@/store/thunks/backup/restore';
 import { gapsText } from '../backup/gapsText';
@@ -55,7 +54,6 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
   const { i18n } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const wasSetUp = useAppSelector(selectIsSetUp);
   const withProgress = useProgress();
   const dialog = useDialog();
   const toast = useToast();
@@ -65,6 +63,14 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
   });
   useAnnouncement(t('restore.sound'));
 
+  // Coming from Setup or Recovery, this screen has already given way to Home.
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    if (restored) {
+      navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
+    }
+  }, [navigation, restored]);
+
   async function restore(): Promise<void> {
     const finished = await withProgress(
       { title: t('restore.working'), cancellable: false },
@@ -73,10 +79,7 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
     if (!finished) {
       return toast(i18n.t('restore.unfinished'), 'error');
     }
-    // After Setup or a new database, the app has opened on Home by itself.
-    if (wasSetUp && backup.replaces !== 'unreadable') {
-      navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
-    }
+    setRestored(true);
     toast(i18n.t('restore.done'));
   }
 
@@ -85,18 +88,19 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
   return (
     <Screen
       title={t('actions.restore')}
+      // Cancel lies where "Check backup" was, so that a double tap there cannot restore.
       footer={
-        <Columns>
+        <>
+          <Button
+            label={t('restore.restore')}
+            onPress={() => attempt(restore)}
+          />
           <Button
             kind="secondary"
             label={t('common.cancel')}
             onPress={onDropped}
           />
-          <Button
-            label={t('restore.restore')}
-            onPress={() => attempt(restore)}
-          />
-        </Columns>
+        </>
       }
     >
       <Card>
@@ -106,6 +110,8 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
         <Text ink="neutral">
           {t('restore.madeAt', { moment: format.moment(contents.createdAt) })}
         </Text>
+        {!!gaps && <Notice tone="caution" text={gaps} />}
+        <Consequence replaces={replaces} />
         <Columns>
           <TallyPanel
             title={t('restore.inBackup')}
@@ -122,8 +128,6 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
         </Columns>
         <Text ink="neutral">{t('restore.alsoHolds')}</Text>
       </Card>
-      {!!gaps && <Notice tone="caution" text={gaps} />}
-      <Consequence replaces={replaces} />
     </Screen>
   );
 }
