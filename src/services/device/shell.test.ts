@@ -111,7 +111,7 @@ test('the newest back listener goes first, and true stops the rest', () => {
 });
 
 test.each([
-  ['ios', undefined, ['switcher']],
+  ['ios', undefined, []],
   ['android', 32, ['switcher and screenshots']],
   ['android', 33, []],
 ])('on %s %s, the library hides %j', async (os, api, hidden) => {

@@ -44,9 +44,9 @@ export const shell: Shell = {
   },
 
   async hideFromSwitcher() {
-    // On Android the library blocks screenshots too. From Android 13, MainActivity
-    // blanks the switcher without that.
-    if (Platform.OS !== 'android' || Platform.Version < ANDROID_13) {
+    // The library blocks screenshots too, so it serves only where nothing else can.
+    // MainActivity blanks the switcher from Android 13, and SceneDelegate on iOS.
+    if (Platform.OS === 'android' && Platform.Version < ANDROID_13) {
       await CaptureProtection.prevent({ appSwitcher: true });
     }
   },
