@@ -1,5 +1,8 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    // Naming the runtime's version lets files share Babel's helpers instead of copying them.
+    ['module:@react-native/babel-preset', { enableBabelRuntime: '^7.25.0' }],
+  ],
   plugins: [['module-resolver', { alias: { '@': './src' } }]],
   env: {
     // Logs on a phone can be read by anyone with a cable.
