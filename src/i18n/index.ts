@@ -1,7 +1,7 @@
 import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
 import { LANGUAGES, type Language, type Settings } from '@/domain/records';
 import type { Region } from '@/domain/region';
-import en from './en';
+import en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

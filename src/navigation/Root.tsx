@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { ignoreFailure } from '@/domain/queue';
 import { useAppSelector } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useSurroundings } from '@/hooks/useSurroundings';
@@ -7,7 +8,6 @@ import { WordingProvider } from '@/hooks/useWording';
 import { CrashGuard } from '@/screens/components/CrashGuard';
 import { Toasts } from '@/screens/components/overlay/Toasts';
 import { LockGate, selectNeverUnlocked } from '@/screens/lock/LockGate';
-import { ignoreFailure } from '@/store/queue';
 import { selectFormatter, selectKnownSettings } from '@/store/selectors';
 import { useTheme } from '@/theme';
 import { ThemeProvider } from '@/theme/ThemeProvider';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { ignoreFailure } from '@/store/queue';
+import { ignoreFailure } from '@/domain/queue';
 import { DebtDetail, DebtForm, Debts, OnCall, Quorum } from './lazyScreens';
 
 const EVERYDAY_SCREENS = [Debts, DebtDetail, OnCall, DebtForm, Quorum];

@@ -1,9 +1,9 @@
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+import { ignoreFailure } from '@/domain/queue';
 import type { Change } from '@/domain/records';
 import { written } from './actions';
 import { queued, touches, type Dispatch, type Extra, type Thunk } from './job';
 import { rememberSettings } from './preferences';
-import { ignoreFailure } from './queue';
 import type { State } from './reducers';
 import { startEnded } from './reducers/app';
 import { selectIsSetUp, selectSettings } from './selectors';

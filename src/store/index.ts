@@ -1,10 +1,10 @@
 import { configureStore, type Store as ReduxStore } from '@reduxjs/toolkit';
 import type { i18n as I18n } from 'i18next';
+import { createQueue } from '@/domain/queue';
 import type { Services } from '@/services';
 import { createFollowUps } from './followUps';
 import type { Dispatch, Extra } from './job';
 import { recallSettings } from './preferences';
-import { createQueue } from './queue';
 import { reducer, type State } from './reducers';
 import { NOTHING_PAID, type AppState } from './reducers/app';
 import { readSurroundings } from './thunks/surroundings';

@@ -1,6 +1,7 @@
 import type { Action, ThunkAction, ThunkDispatch } from '@reduxjs/toolkit';
 import type { i18n as I18n } from 'i18next';
 import { dayOf, type Day, type Instant } from '@/domain/days';
+import type { Queue } from '@/domain/queue';
 import {
   put,
   USER_TABLES,
@@ -12,7 +13,6 @@ import {
 import type { Services } from '@/services';
 import type { Repository, RowFilter } from '@/services/repository';
 import { written } from './actions';
-import type { Queue } from './queue';
 import type { State } from './reducers';
 import { selectDebt, selectDevice } from './selectors';
 

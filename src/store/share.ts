@@ -1,5 +1,5 @@
+import { ignoreFailure } from '@/domain/queue';
 import type { Services, SharedFile, ShareResult } from '@/services';
-import { ignoreFailure } from './queue';
 
 /** Opens the share sheet, and resolves with false if it was cancelled. No file outlives its use. */
 export async function shareFile(

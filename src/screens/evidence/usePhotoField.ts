@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { EvidenceDetails } from '@/domain/forms/evidence';
+import { ignoreFailure } from '@/domain/queue';
 import { useAppDispatch } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 import type { Thunk } from '@/store/job';
-import { ignoreFailure } from '@/store/queue';
 import {
   discardPhoto,
   type PhotoProblem,

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
+import { ignoreFailure } from '@/domain/queue';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
 import type { BiometricPrompt, Biometry } from '@/services/keychain';
-import { ignoreFailure } from '@/store/queue';
 
 interface Sensor {
   /** What is enrolled on this phone. Null until that is known. */

@@ -4,6 +4,7 @@ import { newDebt, typedOver } from '@/domain/debts';
 import { dropDraft } from '@/domain/drafts';
 import { LIMITS } from '@/domain/limits';
 import { detachFromDispute } from '@/domain/payments/retypedDispute';
+import { ignoreFailure } from '@/domain/queue';
 import {
   HISTORY_TABLES,
   insert,
@@ -14,7 +15,6 @@ import {
 } from '@/domain/records';
 import { emptyTables } from '../applyChanges';
 import { currentDebt, queued, type Job, type Thunk } from '../job';
-import { ignoreFailure } from '../queue';
 import { historyLoaded } from '../reducers/histories';
 import { Refusal } from '../refusal';
 import { selectRoomForDebts, selectSettings } from '../selectors';

@@ -1,4 +1,5 @@
 import { v4 as uuid } from 'uuid';
+import { ignoreFailure } from '@/domain/queue';
 import {
   isSameVerdict,
   runQuorum,
@@ -6,7 +7,6 @@ import {
 } from '@/domain/quorum/quorum';
 import { insert, type Decision } from '@/domain/records';
 import { currentDebt, queued, type Thunk } from '../job';
-import { ignoreFailure } from '../queue';
 import { selectRules, selectSettings } from '../selectors';
 import { historyOf } from './history';
 import { refreshSurroundings } from './surroundings';

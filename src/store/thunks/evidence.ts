@@ -4,6 +4,7 @@ import { dropDraft } from '@/domain/drafts';
 import type { EvidenceDetails } from '@/domain/forms/evidence';
 import { LIMITS } from '@/domain/limits';
 import { imageExtension, SIGNATURE_BYTES } from '@/domain/photos';
+import { ignoreFailure } from '@/domain/queue';
 import {
   insert,
   remove,
@@ -13,7 +14,6 @@ import {
 } from '@/domain/records';
 import type { Files } from '@/services/files';
 import { queued, type Job, type Thunk } from '../job';
-import { ignoreFailure } from '../queue';
 import { Refusal } from '../refusal';
 
 export type PhotoProblem =

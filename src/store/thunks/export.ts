@@ -1,4 +1,5 @@
 import { v4 as uuid } from 'uuid';
+import { ignoreFailure } from '@/domain/queue';
 import { HISTORY_TABLES } from '@/domain/records';
 import type { Region } from '@/domain/region';
 import { FORMATS, type Format } from '@/domain/summary/formats';
@@ -7,7 +8,6 @@ import type { Summary, SummarySource } from '@/domain/summary/summary';
 import type { Wording } from '@/domain/wording';
 import type { Paper } from '@/services';
 import { currentDebt, queued, readTables, type Thunk } from '../job';
-import { ignoreFailure } from '../queue';
 import { Refusal } from '../refusal';
 import { selectRegion, selectSettings } from '../selectors';
 import { shareFile } from '../share';

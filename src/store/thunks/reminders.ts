@@ -1,8 +1,8 @@
+import { ignoreFailure } from '@/domain/queue';
 import { put, remove, type Reminder } from '@/domain/records';
 import { remindersFor } from '@/domain/reminders';
 import type { Notice, Scheduler } from '@/services/scheduler';
 import { queued, type Thunk } from '../job';
-import { ignoreFailure } from '../queue';
 import { permissionRead } from '../reducers/app';
 import {
   selectDebt,

@@ -1,8 +1,8 @@
 import { v4 as uuid } from 'uuid';
+import { ignoreFailure } from '@/domain/queue';
 import { insert, put, remove, update, type Rule } from '@/domain/records';
 import { loaded } from '../actions';
 import { queued, type Job, type Thunk } from '../job';
-import { ignoreFailure } from '../queue';
 
 export const addRule = (text: string): Thunk =>
   queued(({ write, now }) =>

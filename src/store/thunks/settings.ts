@@ -4,6 +4,7 @@ import {
   type Obstacle,
 } from '@/domain/currencyChange';
 import { LIMITS } from '@/domain/limits';
+import { ignoreFailure } from '@/domain/queue';
 import {
   put,
   type Change,
@@ -11,7 +12,6 @@ import {
   type Settings,
 } from '@/domain/records';
 import { queued, readTables, type Job, type Thunk } from '../job';
-import { ignoreFailure } from '../queue';
 import { Refusal } from '../refusal';
 import { selectDebt, selectSettings } from '../selectors';
 import { reconcileReminders } from './reminders';

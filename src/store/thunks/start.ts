@@ -1,7 +1,7 @@
+import { ignoreFailure } from '@/domain/queue';
 import { DatabaseOpenError } from '@/services/repository';
 import { closed, HELD_TABLES, loaded } from '../actions';
 import { queued, readTables, type Job, type Thunk } from '../job';
-import { ignoreFailure } from '../queue';
 import {
   preferencesCleared,
   startEnded,

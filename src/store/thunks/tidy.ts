@@ -1,5 +1,5 @@
+import { ignoreFailure } from '@/domain/queue';
 import { queued, type Job, type Thunk } from '../job';
-import { ignoreFailure } from '../queue';
 
 export function isBlank({ getState }: Job): boolean {
   const { settings, debts } = getState().records;

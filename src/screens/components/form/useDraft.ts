@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { DraftKey } from '@/domain/drafts';
+import { ignoreFailure } from '@/domain/queue';
 import { changedFields } from '@/domain/records';
 import { useAppDispatch } from '@/hooks/store';
 import { useForeground } from '@/hooks/useShellEvents';
-import { ignoreFailure } from '@/store/queue';
 import { keepDraft } from '@/store/thunks/drafts';
 
 const KEEP_WITHIN_MS = 500;

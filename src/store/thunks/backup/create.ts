@@ -13,9 +13,9 @@ import {
   totalSize,
 } from '@/domain/backup/entries';
 import { sumsText } from '@/domain/backup/sums';
+import { ignoreFailure } from '@/domain/queue';
 import { USER_TABLES } from '@/domain/records';
 import { queued, readTables, type Thunk } from '../../job';
-import { ignoreFailure } from '../../queue';
 import { selectSettings, selectToday } from '../../selectors';
 import { shareFile } from '../../share';
 import { deviceChange } from '../device';

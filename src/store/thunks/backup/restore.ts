@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { replaceAllWith, withPhotosRenamed } from '@/domain/backup/replacement';
+import { ignoreFailure } from '@/domain/queue';
 import { queued, type Job, type Thunk } from '../../job';
-import { ignoreFailure } from '../../queue';
 import { deviceChange } from '../device';
 import { openAfresh } from '../start';
 import { applyLanguage } from '../surroundings';

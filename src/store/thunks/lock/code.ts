@@ -1,7 +1,7 @@
 import { verifierOf } from '@/domain/lock/verifier';
+import { ignoreFailure } from '@/domain/queue';
 import type { DeviceState } from '@/domain/records';
 import { queued, type Job, type Thunk } from '../../job';
-import { ignoreFailure } from '../../queue';
 import { Refusal } from '../../refusal';
 import { selectDevice } from '../../selectors';
 import { deviceChange } from '../device';

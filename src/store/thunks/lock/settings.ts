@@ -1,8 +1,8 @@
 // The database's row decides each change. A PIN left behind with the lock off goes at the next start.
 import { NO_TRIES } from '@/domain/lock/pin';
+import { ignoreFailure } from '@/domain/queue';
 import type { BiometricPrompt } from '@/services/keychain';
 import { queued, type Thunk } from '../../job';
-import { ignoreFailure } from '../../queue';
 import { accessGranted } from '../../reducers/lock';
 import { Refusal } from '../../refusal';
 import { deviceChange } from '../device';

@@ -1,8 +1,8 @@
 // The preferences hold a copy of the count, for when the database is full or will not open.
 import type { Tries } from '@/domain/lock/pin';
+import { ignoreFailure } from '@/domain/queue';
 import { deviceShape, faultIn } from '@/domain/records';
 import type { Job } from '../../job';
-import { ignoreFailure } from '../../queue';
 import { selectDevice } from '../../selectors';
 import { deviceChange, holdDevice } from '../device';
 

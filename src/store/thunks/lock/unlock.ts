@@ -1,8 +1,8 @@
 // The three ways in: the PIN, a finger or face, and the recovery code.
 import { NO_TRIES, waitLeft } from '@/domain/lock/pin';
+import { ignoreFailure } from '@/domain/queue';
 import type { BiometricPrompt } from '@/services/keychain';
 import { queued, type Job, type Thunk } from '../../job';
-import { ignoreFailure } from '../../queue';
 import { accessGranted } from '../../reducers/lock';
 import { selectDevice } from '../../selectors';
 import { demandCode } from './code';
