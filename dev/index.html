@@ -9,10 +9,16 @@
     <title>Fernfold</title>
     <link rel="icon" href="/icon.svg" />
     <link rel="stylesheet" href="./page.css" />
-    <script type="module" src="./main.tsx"></script>
+    <script type="module" src="./main.ts"></script>
   </head>
   <body>
     <div id="root"></div>
     <div id="announcements" aria-live="polite"></div>
+    <template id="elsewhere">
+      <main class="system elsewhere">
+        <h1>Fernfold is open in another tab</h1>
+        <p>Carry on there, or close that tab and the app will open here.</p>
+      </main>
+    </template>
   </body>
 </html>

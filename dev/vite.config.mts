@@ -22,6 +22,7 @@ const PREBUNDLED = [
   '@react-navigation/native-stack',
   '@reduxjs/toolkit',
   '@zip.js/zip.js',
+  'comlink',
   'dinero.js/currencies',
   'i18next',
   'intl-pluralrules',
@@ -41,31 +42,21 @@ const PREBUNDLED = [
   'yup',
 ];
 
-const NEEDED_AT_START = {
-  'node_modules/sql.js/dist/sql-wasm-browser.wasm': 'fetch',
-  'assets/fonts/Montserrat-Medium.ttf': 'font',
-  'assets/fonts/Montserrat-Bold.ttf': 'font',
-};
-
-/** Starts these downloads beside the JavaScript's, not after it has run. */
-const preload: Plugin = {
-  name: 'preload',
-  transformIndexHtml: {
-    order: 'pre',
-    handler: (_html, { server }) =>
-      Object.entries(NEEDED_AT_START).map(([file, as]) => ({
+/** Starts the app's download beside the entry's, not after the entry has run. */
+const preloadApp: Plugin = {
+  name: 'preload-app',
+  transformIndexHtml: (_html, { bundle = {} }) =>
+    Object.values(bundle)
+      .flatMap(file =>
+        file.type === 'chunk' && file.name === 'showPreview'
+          ? [file.fileName, ...file.imports]
+          : [],
+      )
+      .map(name => ({
         tag: 'link',
         injectTo: 'head',
-        attrs: {
-          rel: 'preload',
-          as,
-          crossorigin: true,
-          href: server
-            ? path.posix.join('/@fs', fromProject(file))
-            : `../${file}`,
-        },
+        attrs: { rel: 'modulepreload', crossorigin: true, href: `/${name}` },
       })),
-  },
 };
 
 /** A built asset's name holds its hash, so the browser need never ask for it twice. */
@@ -83,7 +74,7 @@ export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   // One page with no routes: any other address is a 404.
   appType: 'mpa',
-  plugins: [react(), preload, cacheAssets],
+  plugins: [react(), preloadApp, cacheAssets],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     ...resolve,
@@ -99,6 +90,8 @@ export default defineConfig(({ mode }) => ({
     outDir: fromProject('build/preview'),
     emptyOutDir: true,
     target: 'esnext',
+    // For the benchmark's profiles.
+    sourcemap: true,
     chunkSizeWarningLimit: 1500,
     rolldownOptions: { moduleTypes },
   },

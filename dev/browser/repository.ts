@@ -1,19 +1,16 @@
-import initSqlJs from 'sql.js';
-import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { wrap } from 'comlink';
 import type { Table } from '@/domain/records';
 import { createSqlRepository } from '@/services/database';
+import type { SqlDriver } from '@/services/database/driver';
 import type { Repository } from '@/services/repository';
-import type { Disk } from '../standIns/disk';
-import { createSqlJsDriver } from '../standIns/sqlJsDriver';
 import { choices } from './state';
 
 // The app writes these by itself, which would use up the failure before the user saves.
 const HOUSEKEEPING: Table[] = ['drafts', 'reminders', 'device'];
 
 /** The phone's SQL on sql.js, with the panel's "Fail the next write". */
-export function createRepository(disk: Disk): Repository {
-  const sql = initSqlJs({ locateFile: () => wasmUrl });
-  const repository = createSqlRepository(createSqlJsDriver(() => sql, disk));
+export function createRepository(database: Worker): Repository {
+  const repository = createSqlRepository(wrap<SqlDriver>(database));
   return {
     ...repository,
     async write(changes) {

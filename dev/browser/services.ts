@@ -44,9 +44,8 @@ async function requestReview() {
   });
 }
 
-export function createServices(): PreviewServices {
-  const disk = createBrowserDisk();
-  const sandbox = createSandbox(disk);
+export function createServices(database: Worker): PreviewServices {
+  const sandbox = createSandbox(createBrowserDisk());
   return {
     archive: createArchive(sandbox),
     camera: createCamera(sandbox),
@@ -58,7 +57,7 @@ export function createServices(): PreviewServices {
     }),
     preferences: createPreferences(localCell('preferences', {})),
     printer: createPrinter(sandbox),
-    repository: createRepository(disk),
+    repository: createRepository(database),
     review: { request: requestReview },
     scheduler: createScheduler(notices, clock, {
       permission,

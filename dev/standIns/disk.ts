@@ -6,8 +6,13 @@ export interface Disk {
   names(): Promise<string[]>;
 }
 
+export interface FileDisk extends Disk {
+  /** Does not read the file. 0 if it is missing. */
+  size(name: string): Promise<number>;
+}
+
 /** Copies on the way in and out, as a real disk does. */
-export function createMemoryDisk(): Disk {
+export function createMemoryDisk(): FileDisk {
   const files = new Map<string, Uint8Array>();
   return {
     async get(name) {
@@ -18,6 +23,9 @@ export function createMemoryDisk(): Disk {
     },
     async remove(name) {
       files.delete(name);
+    },
+    async size(name) {
+      return files.get(name)?.length ?? 0;
     },
     async names() {
       return [...files.keys()];

@@ -45,7 +45,7 @@ export function createFiles(sandbox: Sandbox, host: Host): Files {
       for (const path of await sandbox.pathsAt(folder)) {
         const name = path.slice(folder.length + 1);
         if (name && !name.includes('/')) {
-          entries.push({ name, size: (await sandbox.read(path)).length });
+          entries.push({ name, size: await sandbox.size(path) });
         }
       }
       return entries;

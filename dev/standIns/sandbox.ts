@@ -1,5 +1,5 @@
 import type { Folder } from '@/services/files';
-import type { Disk } from './disk';
+import type { FileDisk } from './disk';
 
 /** `temporary` is where a native library, such as the camera, leaves its files. */
 type SandboxFolder = Folder | 'temporary';
@@ -11,6 +11,7 @@ export interface Sandbox {
   /** Like `find`, but rejects when the file is missing. */
   read(path: string): Promise<Uint8Array<ArrayBuffer>>;
   write(path: string, content: Uint8Array | string): Promise<void>;
+  size(path: string): Promise<number>;
   removeFile(path: string): Promise<void>;
   /** The file at `path`, or every file below that folder. */
   pathsAt(path: string): Promise<string[]>;
@@ -26,7 +27,7 @@ const PREFIX = 'files';
 const ROOMY: Volume = { root: () => '/sandbox', freeSpace: () => 8e9 };
 
 export function createSandbox(
-  disk: Disk,
+  disk: FileDisk,
   { root, freeSpace }: Volume = ROOMY,
 ): Sandbox {
   function nameOf(path: string) {
@@ -62,6 +63,7 @@ export function createSandbox(
       }
       await disk.set(nameOf(path), bytes);
     },
+    size: async path => disk.size(nameOf(path)),
     removeFile: async path => disk.remove(nameOf(path)),
     async pathsAt(path) {
       const start = `${nameOf(path)}/`;

@@ -1,38 +1,59 @@
-import { INDEXED_DB } from '../../../dev/browser/disk';
+import { CHUNK_STORE } from '../../../dev/browser/database/chunkStore';
+import { FILE_STORE } from '../../../dev/browser/disk';
 import { storageKey } from '../../../dev/browser/state';
+import { chunksOf } from '../../../dev/standIns/chunkedDisk';
 import { createMemoryDisk } from '../../../dev/standIns/disk';
 import { createSandbox } from '../../../dev/standIns/sandbox';
+import { DATABASE_FILE } from '../../../dev/standIns/sqlJsDriver';
 import { NOW } from '../../support/records';
 import { withRepository } from '../../support/sqlJs';
 
-async function diskFiles(record, photos) {
+async function databaseChunks(record) {
   const disk = createMemoryDisk();
-  if (record) {
-    await withRepository(disk, repository => repository.write(record));
-  }
-  const sandbox = createSandbox(disk);
-  for (const [name, bytes] of Object.entries(photos)) {
-    await sandbox.write(sandbox.path('photos', name), bytes);
-  }
-  return Promise.all(
-    (await disk.names()).map(async name => [name, await disk.get(name)]),
-  );
+  await withRepository(disk, repository => repository.write(record));
+  return chunksOf(await disk.get(DATABASE_FILE));
 }
 
 /** Runs in the page. */
-function callStore({ database, store, method, args }) {
+function fillStore({ database, store, entries = [], clear, asBlobs }) {
   return new Promise((resolve, reject) => {
     const request = indexedDB.open(database);
     request.onupgradeneeded = () => request.result.createObjectStore(store);
     request.onerror = () => reject(request.error);
     request.onsuccess = () => {
       const transaction = request.result.transaction(store, 'readwrite');
-      transaction.objectStore(store)[method](...args);
+      const stored = transaction.objectStore(store);
+      if (clear) {
+        stored.clear();
+      }
+      for (const [key, bytes] of entries) {
+        stored.put(asBlobs ? new Blob([bytes]) : bytes, key);
+      }
       transaction.oncomplete = () => resolve();
       transaction.onabort = () => reject(transaction.error);
       request.result.close();
     };
   });
+}
+
+async function replaceStored(page, record, photos) {
+  const fill = options => page.evaluate(fillStore, options);
+  const chunks = record ? await databaseChunks(record) : [];
+  const entries = chunks.map((chunk, at) => [[DATABASE_FILE, at], chunk]);
+  await fill({ ...CHUNK_STORE, clear: true, entries });
+  await fill({ ...FILE_STORE, clear: true });
+  const sandbox = createSandbox({
+    // Playwright passes a plain Uint8Array to the page, but not a Buffer.
+    set: (name, bytes) =>
+      fill({
+        ...FILE_STORE,
+        asBlobs: true,
+        entries: [[name, new Uint8Array(bytes)]],
+      }),
+  });
+  for (const [name, bytes] of Object.entries(photos)) {
+    await sandbox.write(sandbox.path('photos', name), bytes);
+  }
 }
 
 /**
@@ -48,12 +69,7 @@ export async function openApp(
   { record, photos = {}, now = NOW, choices = {} } = {},
 ) {
   await page.goto('/blank.html');
-  const store = (method, ...args) =>
-    page.evaluate(callStore, { ...INDEXED_DB, method, args });
-  await store('clear');
-  for (const [name, bytes] of await diskFiles(record, photos)) {
-    await store('put', bytes, name);
-  }
+  await replaceStored(page, record, photos);
   await page.evaluate(() => localStorage.clear());
   await choose(page, choices);
 
