@@ -34,7 +34,7 @@ test('switching on takes a PIN twice, issues a new code and offers a backup', as
   await openSetting(/^App lock/);
   await flipLock();
   await enterPins(PIN, OTHER_PIN);
-  expect(screen.getByText(/two PINs differed/)).toBeVisible();
+  expect(screen.getByText(/two PINs did not match/)).toBeVisible();
   await enterPins(PIN, PIN);
   expect(screen.getByText(/Earlier backups keep the code/)).toBeVisible();
   const code = await typeCodeBack();

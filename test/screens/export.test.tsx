@@ -112,7 +112,7 @@ test('one debt’s export is the same whatever other debts there are', async () 
 test.each([
   ['Text', 'files.writeText', /The file could not be made/],
   ['PDF', 'printer.toPdf', /The file could not be made/],
-  ['CSV', 'sharing.share', /The share sheet did not open/],
+  ['CSV', 'sharing.share', /The sharing menu did not open/],
 ])(
   '%s: when %s throws, it says so and leaves no file',
   async (format, call, message) => {

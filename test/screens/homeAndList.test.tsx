@@ -65,11 +65,11 @@ test('Home mentions a backup after two weeks, and can be told not now', async ()
   await press('Save debt');
   await press('Back');
   await wait(13 * DAY);
-  expect(screen.queryByText(/without a backup/)).toBeNull();
+  expect(screen.queryByText(/no backup for two weeks/)).toBeNull();
   await wait(DAY);
-  expect(screen.getByText(/without a backup/)).toBeVisible();
+  expect(screen.getByText(/no backup for two weeks/)).toBeVisible();
   await press('Not now');
-  expect(screen.queryByText(/without a backup/)).toBeNull();
+  expect(screen.queryByText(/no backup for two weeks/)).toBeNull();
 });
 
 describe('the debt list', () => {

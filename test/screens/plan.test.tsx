@@ -60,7 +60,7 @@ test('shares follow the typing, and the plan is kept only once it is saved', asy
 test('a priority debt is asked for its payment, and what was typed stays', async () => {
   await openPlan({ debts: [aDebt({ priority: true })] });
   await type('Rent', '2100');
-  await press(/Add the desired payment/);
+  await press(/Add the desired minimum/);
   await type('Desired minimum payment', '50');
   await press('Save debt');
   expect(shown('Rent')).toBe('$2,100.00');

@@ -109,7 +109,7 @@ test('a file with no header keeps its first row, and rival amounts are left to t
 test('headings in another language are a header, with nothing matched', () => {
   const { sheet, refusal } = previewText('Gläubiger;Betrag\nAlder;86,00');
   expect(sheet.headings).toEqual(['Gläubiger', 'Betrag']);
-  expect(refusal).toMatch(/No column is set as Creditor/);
+  expect(refusal).toMatch(/No column is set as “Creditor”/);
 });
 
 test('a second table with other columns is not read by the first one’s', () => {

@@ -67,7 +67,7 @@ test('every shortfall is said', () => {
   expect(shortfalls(result, wording)).toEqual([
     'Essential costs are $120.00 more than the income, so nothing is left for debts.',
     'What is left is $40.00 short of the priority payments.',
-    '1 priority debt has no desired payment yet, so nothing is set aside for it.',
+    '1 priority debt has no desired minimum yet, so nothing is set aside for it.',
     '1 share is below its desired minimum.',
   ]);
 });

@@ -109,7 +109,7 @@ test.each([
 
 test('evidence is counted, and its absence is not a failure', () => {
   expect(said(checkEvidence(1))).toBe('pass: 1 item saved.');
-  expect(said(checkEvidence(0))).toBe('unknown: No evidence to go by.');
+  expect(said(checkEvidence(0))).toBe('unknown: No evidence found.');
 });
 
 test('a reason keeps the currency that it was saved in', () => {

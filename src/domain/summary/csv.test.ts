@@ -106,7 +106,7 @@ test('unreadable rows are counted', () => {
     { debts: [aDebt()] },
     { unreadable: { debts: 1, payments: 2 } },
   );
-  expect(row['Unreadable records left out of this file']).toBe('3');
+  expect(row['Unreadable entries left out of this file']).toBe('3');
 });
 
 const noteCell = notes =>

@@ -166,7 +166,7 @@ test('the report lists each debt’s own entries by date', () => {
     'Jan 31, 2027 Payment',
     'Mar 5, 2027 Evidence',
     'Mar 6, 2027, 12:00 Call',
-    'Mar 7, 2027 Balance edited',
+    'Mar 7, 2027 Balance changed',
     'Mar 8, 2027 Decision',
     'Mar 8, 2027 Payment',
   ]);
