@@ -13,6 +13,9 @@ export class DatabaseOpenError extends Error {
   }
 }
 
+/** The database opens, but a page that a write needs is damaged. */
+export class DamagedFileError extends Error {}
+
 export type RowFilter = { id: string } | { debtId: string };
 
 export interface Repository {
@@ -22,10 +25,10 @@ export interface Repository {
    */
   open(): Promise<{ created: boolean }>;
 
-  /** Rows in the order they were inserted. A row that fits no shape is counted and stays. */
+  /** Rows in the order they were inserted. One that fits no shape, or lies on a damaged page, is counted and stays. */
   read<T extends Table>(table: T, filter?: RowFilter): Promise<Rows<Tables[T]>>;
 
-  /** Applies every change in order, or none. */
+  /** Applies every change in order, or none. Rejects with a DamagedFileError if it meets damage. */
   write(changes: readonly Change[]): Promise<void>;
 
   /** The sum of payments dated `day` or later, and how many payments it could not count. */
@@ -36,6 +39,9 @@ export interface Repository {
 
   /** Every photo name on an evidence row, readable or not, of one debt or of all. */
   photoNames(debtId?: string): Promise<string[]>;
+
+  /** Reads the whole file, and says whether every page of it is undamaged. */
+  isSound(): Promise<boolean>;
 
   /** Closes the database and renames its file, so that the next `open` starts empty. */
   setAside(): Promise<void>;

@@ -1,4 +1,5 @@
 import type { Wording } from '@/domain/wording';
+import { DamagedFileError } from '@/services/repository';
 
 /** A job declined to act, for a reason that the user can be told. */
 export class Refusal extends Error {
@@ -12,7 +13,12 @@ export class Refusal extends Error {
 
 /** What to tell the user about a change that did not happen. */
 export function failureText(error: unknown, wording: Wording): string {
-  return error instanceof Refusal
-    ? error.explain(wording)
-    : wording.t('common.saveFailed');
+  if (error instanceof Refusal) {
+    return error.explain(wording);
+  }
+  return wording.t(
+    error instanceof DamagedFileError
+      ? 'common.fileDamaged'
+      : 'common.saveFailed',
+  );
 }

@@ -129,6 +129,8 @@ export function createMemoryRepository(): Repository {
         .map(({ photoPath }) => photoPath)
         .filter(name => name !== null);
     },
+    isSound: async () => true,
+
     setAside: forget,
     destroy: forget,
   };

@@ -7,17 +7,30 @@ import type { Statement } from './driver';
 import { fieldNames, foldedColumn, SEARCHED } from './rows';
 import { toStoredText } from './storedText';
 
-export function selectRows(table: Table, filter?: RowFilter): Statement {
-  const select = `SELECT ${fieldNames(table).join(', ')} FROM ${table}`;
+function select(columns: string, table: Table, filter?: RowFilter): Statement {
+  const sql = `SELECT ${columns} FROM ${table}`;
   if (!filter) {
-    return { sql: `${select} ORDER BY rowid` };
+    return { sql };
   }
   const [column, value] =
     'id' in filter ? ['id', filter.id] : ['debtId', filter.debtId];
-  return {
-    sql: `${select} WHERE ${column} = ? ORDER BY rowid`,
-    params: [value],
-  };
+  return { sql: `${sql} WHERE ${column} = ?`, params: [value] };
+}
+
+export function selectRows(table: Table, filter?: RowFilter): Statement {
+  const rows = select(fieldNames(table).join(', '), table, filter);
+  return { ...rows, sql: `${rows.sql} ORDER BY rowid` };
+}
+
+/** An index answers this, so it works while the table's own pages are damaged. */
+export function selectPlaces(table: Table, filter?: RowFilter): Statement {
+  const places = select('rowid AS place', table, filter);
+  return filter ? places : { sql: `${places.sql} ORDER BY id` };
+}
+
+export function selectRowAt(table: Table, place: number): Statement {
+  const { sql } = select(fieldNames(table).join(', '), table);
+  return { sql: `${sql} WHERE rowid = ?`, params: [String(place)] };
 }
 
 export function selectPhotoNames(debtId?: string): Statement {

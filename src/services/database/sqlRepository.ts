@@ -1,6 +1,10 @@
 import { createQueue, ignoreFailure } from '@/domain/queue';
 import { debtShape, photoName } from '@/domain/records';
-import { DatabaseOpenError, type Repository } from '../repository';
+import {
+  DamagedFileError,
+  DatabaseOpenError,
+  type Repository,
+} from '../repository';
 import type { SqlDriver, SqlRow, Statement } from './driver';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
@@ -11,6 +15,7 @@ import {
   selectRows,
 } from './queries';
 import { toRecords } from './rows';
+import { ifDamaged, isDamage, salvage } from './salvage';
 import { statementsFor } from './writes';
 
 /** SQLite forgets these when a connection closes. */
@@ -24,14 +29,11 @@ const PRAGMAS = [
 /** A journal that outlives its write would keep deleted text. Changing it can write to the file. */
 const JOURNAL_MODE = 'PRAGMA journal_mode = DELETE';
 
-/** SQLite's words for a bad file. The phone's library passes on no result code. */
-const DAMAGE = /malformed|not a database|unsupported file format/;
-
 function toOpenError(error: unknown): DatabaseOpenError {
   if (error instanceof DatabaseOpenError) {
     return error;
   }
-  const failure = DAMAGE.test(String(error)) ? 'damaged' : 'unavailable';
+  const failure = isDamage(error) ? 'damaged' : 'unavailable';
   return new DatabaseOpenError(failure, error);
 }
 
@@ -62,20 +64,25 @@ export function createSqlRepository(driver: SqlDriver): Repository {
   return {
     open: () => inTurn(connect),
 
-    async read(table, filter) {
-      const rows = await query(selectRows(table, filter));
-      return toRecords(table, rows);
-    },
+    read: (table, filter) =>
+      query(selectRows(table, filter)).then(
+        rows => toRecords(table, rows),
+        ifDamaged(() => salvage(query, table, filter)),
+      ),
 
     async write(changes) {
       const statements = statementsFor(changes);
       if (statements.length > 0) {
-        await inTurn(() => driver.transact(statements));
+        await inTurn(() => driver.transact(statements)).catch(
+          ifDamaged(() => Promise.reject(new DamagedFileError())),
+        );
       }
     },
 
     async paidSince(day) {
-      const [row] = await query(selectPaidSince(day));
+      const [row] = await query(selectPaidSince(day)).catch(
+        ifDamaged(() => [{ total: 0, unreadable: 1 }]),
+      );
       return { total: Number(row.total), unreadable: Number(row.unreadable) };
     },
 
@@ -89,6 +96,12 @@ export function createSqlRepository(driver: SqlDriver): Repository {
       // Callers delete these files, so a damaged name must not pass as a path.
       return rows.map(row => row.photoPath).filter(photoName.accepts);
     },
+
+    isSound: () =>
+      query({ sql: 'PRAGMA quick_check(1)' }).then(
+        ([row]) => Object.values(row)[0] === 'ok',
+        ifDamaged(() => false),
+      ),
 
     setAside: () => onceClosed(() => driver.setAside()),
 

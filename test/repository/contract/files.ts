@@ -71,14 +71,15 @@ export function fileContract(createStorage) {
     expect(await repository.open()).toEqual({ created: true });
   });
 
-  it('rejects a read that meets a damaged page, and still reads the rest', async () => {
+  it('counts what lies on a damaged page, and still reads the rest', async () => {
     const { repository } = await stored(insertEach(records), bytes => {
       const at = textOf(bytes).indexOf(records.evidence.title);
       const start = at - (at % PAGE);
       return bytes.fill(255, start, start + PAGE);
     });
     await repository.open();
-    await expect(repository.read('evidence')).rejects.toThrow('malformed');
+    expect((await repository.read('evidence')).unreadable).toBe(1);
+    expect(await repository.isSound()).toBe(false);
     await expect(repository.photoNames()).rejects.toThrow('malformed');
     expect((await repository.read('debts')).records).toEqual([records.debts]);
   });

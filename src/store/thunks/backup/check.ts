@@ -40,11 +40,11 @@ export const discard = (path: string): Thunk =>
 
 const describeCurrent = (): Thunk<CheckedBackup['replaces']> =>
   queued(async job => {
+    const { repository } = job.services;
     const snapshot =
       job.getState().app.phase === 'ready' &&
-      (await readTables(job.services.repository, USER_TABLES).catch(
-        () => null,
-      ));
+      (await repository.isSound().catch(() => false)) &&
+      (await readTables(repository, USER_TABLES).catch(() => null));
     if (!snapshot) {
       return 'unreadable';
     }
