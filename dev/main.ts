@@ -1,15 +1,20 @@
 // Kept small, so that the database's thread starts while the app's code is still loading.
+import { wrap } from 'comlink';
+import type { DatabaseThread } from './browser/database/worker';
+
 const LOCK = 'fernfold';
 
+const database = wrap<DatabaseThread>(
+  new Worker(new URL('./browser/database/worker.ts', import.meta.url), {
+    type: 'module',
+  }),
+);
 const elsewhere = document.querySelector<HTMLTemplateElement>('#elsewhere')!;
 const root = document.getElementById('root')!;
 
 /** Never resolves, so that the lock is held until the page closes. */
 async function run(): Promise<never> {
-  const database = new Worker(
-    new URL('./browser/database/worker.ts', import.meta.url),
-    { type: 'module' },
-  );
+  database.readAhead();
   const { showPreview } = await import('./showPreview');
   showPreview(root, database);
   return new Promise(() => {});

@@ -1,4 +1,3 @@
-import { wrap } from 'comlink';
 import type { Table } from '@/domain/records';
 import { createSqlRepository } from '@/services/database';
 import type { SqlDriver } from '@/services/database/driver';
@@ -9,8 +8,8 @@ import { choices } from './state';
 const HOUSEKEEPING: Table[] = ['drafts', 'reminders', 'device'];
 
 /** The phone's SQL on sql.js, with the panel's "Fail the next write". */
-export function createRepository(database: Worker): Repository {
-  const repository = createSqlRepository(wrap<SqlDriver>(database));
+export function createRepository(driver: SqlDriver): Repository {
+  const repository = createSqlRepository(driver);
   return {
     ...repository,
     async write(changes) {

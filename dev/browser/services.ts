@@ -1,4 +1,5 @@
 import type { Clock, Services } from '@/services';
+import type { SqlDriver } from '@/services/database/driver';
 import type { BiometricPrompt } from '@/services/keychain';
 import { createArchive } from '../standIns/archive';
 import { createKeychain } from '../standIns/keychain';
@@ -44,7 +45,7 @@ async function requestReview() {
   });
 }
 
-export function createServices(database: Worker): PreviewServices {
+export function createServices(driver: SqlDriver): PreviewServices {
   const sandbox = createSandbox(createBrowserDisk());
   return {
     archive: createArchive(sandbox),
@@ -57,7 +58,7 @@ export function createServices(database: Worker): PreviewServices {
     }),
     preferences: createPreferences(localCell('preferences', {})),
     printer: createPrinter(sandbox),
-    repository: createRepository(database),
+    repository: createRepository(driver),
     review: { request: requestReview },
     scheduler: createScheduler(notices, clock, {
       permission,
