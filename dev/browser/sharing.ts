@@ -29,16 +29,20 @@ function readable(text: string): Node {
   );
 }
 
+/** Another app draws the file on a phone, so here it does not hold up the sheet's first frame. */
+function showSheet(summary: string, content: Node[]): Promise<string> {
+  const line = element('p', {}, summary);
+  requestAnimationFrame(() => setTimeout(() => line.after(...content)));
+  return showDialog({ title: 'Share sheet', content: [line] });
+}
+
 export function createSharing(sandbox: Sandbox): Sharing {
   return {
     async share({ path, mimeType, title }) {
       const name = path.slice(path.lastIndexOf('/') + 1);
       const file = new Blob([await sandbox.read(path)], { type: mimeType });
       const show = (summary: string, content: Node[]) =>
-        showDialog({
-          title: 'Share sheet',
-          content: [element('p', {}, `${title}: ${summary}`), ...content],
-        });
+        showSheet(`${title}: ${summary}`, content);
 
       if (mimeType === 'application/pdf') {
         show(name, printable(await file.text()));
