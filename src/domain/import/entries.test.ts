@@ -1,6 +1,6 @@
 import { previewText } from '../../../test/support/import';
 import { aDebt } from '../../../test/support/records';
-import { debtOf, isTicked } from './entries';
+import { debtOf, isTicked, tickedEntries } from './entries';
 
 const TWO = 'Creditor,Balance,Due date\nAlder,100,2027-03-25\nPine,200,\n';
 
@@ -72,4 +72,65 @@ test('only the figures and dates that a row has need review', () => {
     ['confirmedBalance'],
   ]);
   expect(flags(true)).toEqual([[], []]);
+});
+
+const owed = text =>
+  tickedEntries(previewText(text).entries, {})
+    .filter(({ debt }) => !debt.settled)
+    .map(({ debt }) => debt.confirmedBalance);
+
+test.each([
+  'Total owed,Paid so far,Remaining',
+  'Amount owed,Amount paid,Balance',
+  'Owed,Paid,Outstanding',
+  'Debt,Paid,Still owe',
+  'Monto adeudado,Abonado,Saldo',
+])('under %s, the balance is what is left', headings => {
+  expect(owed(`Creditor,${headings}\nAlder,500,450,50`)).toEqual([5000]);
+});
+
+test('between equal rivals no balance is guessed', () => {
+  expect(
+    previewText('Creditor,Jan balance,Feb balance\nAlder,500,450'),
+  ).toMatchObject({
+    balances: [null],
+    remarks: [expect.stringMatching(/^No column/)],
+  });
+});
+
+test.each([
+  'Total remaining,750',
+  'Total left to pay,300.01',
+  'All debts,300',
+  'Overall,300',
+  'Monthly income,2100',
+  'PRIORITY DEBTS',
+])('%s is not counted as a debt', row => {
+  expect(owed(TWO + row)).toEqual([10000, 20000]);
+});
+
+test.each([
+  'Status\nAlder,500,Paid\nIncome tax,200,Not paid\nOak,0,Settled',
+  'Paid?\nAlder,500,Yes\nIncome tax,200,No\nOak,0,x',
+])('rows that the file calls paid are not owed (%#)', rest => {
+  const text = `Creditor,Balance,${rest}`;
+  expect(owed(text)).toEqual([20000]);
+  expect(previewText(text).entries).toMatchObject([
+    { doubt: { kind: 'paid' } },
+    {},
+    { debt: { settled: true } },
+  ]);
+});
+
+test('small amounts count beside larger ones in a file with no header', () => {
+  expect(owed('Mum,20\nDad,15\nAlder,500')).toEqual([2000, 1500, 50000]);
+});
+
+test('a reference that a spreadsheet has shortened is left blank, and said', () => {
+  expect(
+    previewText('Creditor,Account number,Balance\nAlder,1.23457E+15,500'),
+  ).toMatchObject({
+    debts: [{ reference: '' }],
+    remarks: [expect.stringMatching(/cut digits/)],
+  });
 });

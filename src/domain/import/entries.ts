@@ -6,7 +6,7 @@ export type ImportedDebt = DebtDetails & Pick<Debt, 'settled' | 'pausedUntil'>;
 
 /** Why the user may not want a row that was read well. */
 interface Doubt {
-  kind: 'saved' | 'repeated' | 'sameName' | 'total';
+  kind: 'saved' | 'repeated' | 'sameName' | 'total' | 'aside' | 'paid';
   /** The earlier line that it resembles. */
   line?: number;
 }
@@ -81,7 +81,7 @@ export function markDuplicates(
   });
 }
 
-/** What would be counted twice starts unticked. A second debt to one creditor does not. */
+/** What may not be owed, or would be counted twice, starts unticked. A second debt to one creditor does not. */
 export function isTicked({ line, doubt }: DebtEntry, ticks: Ticks): boolean {
   return ticks[line] ?? (!doubt || doubt.kind === 'sameName');
 }

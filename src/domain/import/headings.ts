@@ -12,7 +12,7 @@ import {
   type Field,
 } from './fields';
 import { cellAt, type Row } from './rows';
-import { FILLERS, HEADINGS, WORDS } from './vocabulary';
+import { FILLERS, HEADINGS, LEFT_TO_PAY, WORDS } from './vocabulary';
 
 const LONGEST_HEADING = 60;
 const SAMPLE_CELLS = 30;
@@ -92,7 +92,15 @@ function matchesOf(heading: string): Match[] {
   const key = keyOf(
     known.map(meaning => (meaning === 'pago' && toPay ? 'payment' : meaning)),
   );
-  const matches = matchesByKey().get(key) ?? [];
+  // "Remaining" beats "Total owed", which beside it is the sum before payments.
+  const isLeft =
+    !known.includes('principal') &&
+    LEFT_TO_PAY.split(' ').some(word => words.includes(word));
+  const matches = (matchesByKey().get(key) ?? []).map(match =>
+    isLeft && match.field === 'confirmedBalance'
+      ? { ...match, rank: match.rank / SECOND_BEST }
+      : match,
+  );
   if (known.length === all.length) {
     return matches;
   }
@@ -170,10 +178,16 @@ export function matchColumns(
 
   const columns: Columns = {};
   for (const name of Object.keys(HEADINGS)) {
-    const best = candidates.find(
+    const [best, next] = candidates.filter(
       ({ field, column }) => field === name && !fieldAt(columns, column),
     );
-    if (best) {
+    // Between "Jan balance" and "Feb balance" only the user can choose.
+    const isOpen =
+      name === 'confirmedBalance' &&
+      next &&
+      next.rank === best.rank &&
+      rows.some(row => cellAt(row, best.column) !== cellAt(row, next.column));
+    if (best && !isOpen) {
       columns[best.field] = best.column;
     }
   }
@@ -182,7 +196,11 @@ export function matchColumns(
 
 /** With no headings: the first column of words, and a column of amounts or dates that has no rival. */
 export function matchByCells(width: number, rows: readonly Row[]): Columns {
-  const kinds = Array.from({ length: width }, (_, at) => kindsIn(rows, at));
+  // Beside a real figure, 20 is an amount too and no day of the month.
+  const kinds = Array.from({ length: width }, (_, at) => kindsIn(rows, at)).map(
+    some =>
+      some.includes('figure') ? some.filter(kind => kind !== 'small') : some,
+  );
   const columns: Columns = {};
   for (const field of ['creditor', 'confirmedBalance', 'dueDate'] as const) {
     const fitting = kinds.filter(

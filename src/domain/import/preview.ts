@@ -183,15 +183,20 @@ export function previewOf(
         : [],
     ),
     ...markDuplicates(
-      readEntries(fitting, read, columns, context),
+      readEntries(fitting, read, { ...sheet, columns }, context),
       context.saved,
     ),
   ];
   return {
     questions,
-    remarks: read
-      .filter(({ negative }) => negative)
-      .map(({ name }) => t('import.negatives', { column: name })),
+    remarks: [
+      ...(columns.confirmedBalance === undefined
+        ? [t('import.noBalance')]
+        : []),
+      ...read.flatMap(({ remark, name }) =>
+        remark ? t(`import.${remark}`, { column: name }) : [],
+      ),
+    ],
     entries: entries.sort((a, b) => a.line - b.line),
   };
 }

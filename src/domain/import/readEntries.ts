@@ -5,11 +5,11 @@ import { debtSchema } from '../forms/debt';
 import type { MoneyFormat } from '../money/format';
 import type { Wording } from '../wording';
 import { excerpt } from './cells';
-import type { Entry, ImportedDebt, LeftOutEntry } from './entries';
-import { AMOUNT_FIELDS, isAmong, type Columns, type Field } from './fields';
+import type { DebtEntry, Entry, ImportedDebt, LeftOutEntry } from './entries';
+import { AMOUNT_FIELDS, isAmong, type Field } from './fields';
 import { cellAt, filledCells, type Row } from './rows';
-import type { SheetRow } from './sheet';
-import { runningSums, totalLabel } from './skipped';
+import type { Sheet, SheetRow } from './sheet';
+import { isAside, isCalledPaid, runningSums, totalLabel } from './skipped';
 import type { ColumnValues } from './values';
 
 export interface ReadColumn extends ColumnValues {
@@ -100,7 +100,7 @@ function debtReader(
 export function readEntries(
   rows: readonly SheetRow[],
   read: readonly ReadColumn[],
-  columns: Columns,
+  { columns, headings }: Pick<Sheet, 'columns' | 'headings'>,
   wording: Wording,
 ): Entry[] {
   const debtIn = debtReader(read, wording);
@@ -120,7 +120,24 @@ export function readEntries(
     if (Array.isArray(debt)) {
       return leftOut('unreadable', row, debt);
     }
-    const doubt = label ? ({ kind: 'total' } as const) : undefined;
-    return { type: 'debt', line: row.line, debt, keepsFlags: !!row.own, doubt };
+    const entry: DebtEntry = {
+      type: 'debt',
+      line: row.line,
+      debt,
+      keepsFlags: !!row.own,
+    };
+    if (row.own) {
+      return entry;
+    }
+    if (label || isAside(row, columns)) {
+      return { ...entry, doubt: { kind: label ? 'total' : 'aside' } };
+    }
+    if (!isCalledPaid(row, headings, columns)) {
+      return entry;
+    }
+    // With a balance left, "Paid" may mean only this month's instalment.
+    return debt.confirmedBalance
+      ? { ...entry, doubt: { kind: 'paid' } }
+      : { ...entry, debt: { ...debt, settled: true } };
   });
 }

@@ -1,15 +1,15 @@
 // Rows of a table that are not debts.
 import type { Minor } from '../records';
 import { fold } from '../text';
-import type { Columns } from './fields';
+import { fieldAt, type Columns } from './fields';
 import { cellAt, filledCells, type Row } from './rows';
 
 const TOTAL =
-  /\b((sub)?tota(l|ls|les|is)|sum|suma|soma|somatorio|average|promedio)\b/;
+  /\b((sub)?tota(l|ls|les|is)|sum|suma|soma|somatorio|average|promedio)\b|^(overall|altogether|combined|all debts)\W*$/;
 
 /** The words that can stand beside "total" without making it a name. */
 const PLAIN_WORDS =
-  /\b(sub|grand|gran|overall|general|geral|final|all|of|my|to|de|das?|dos?|las?|em|a|debts?|owed|owing|outstanding|due|pay|amounts?|balances?|monthly|payments?|credit|cards|loans|bills|non|priority|credito|tarjetas|prestamos|cartoes|emprestimos|deudas?|adeudado|pendiente|pagar|importe|monto|saldos?|dividas?|devido|aberto|valor)\b/g;
+  /\b(sub|grand|gran|overall|general|geral|final|all|of|my|to|de|das?|dos?|las?|em|a|debts?|owed|owing|outstanding|remaining|left|unpaid|current|(un)?secured|other|restante|due|pay|amounts?|balances?|monthly|payments?|credit|cards|loans|bills|non|priority|credito|tarjetas|prestamos|cartoes|emprestimos|deudas?|adeudado|pendiente|pagar|importe|monto|saldos?|dividas?|devido|aberto|valor)\b/g;
 
 const COMPANIES = /^total (energies|play|visa)\b/;
 
@@ -47,6 +47,35 @@ export function totalLabel(row: Row, columns: Columns): TotalLabel {
     return label === 'plain' ? 'worded' : null;
   }
   return label;
+}
+
+const BUDGET_LINE =
+  /^(monthly |net |total )?(income|salary|wages|left ?over|last updated|ingresos?|sueldo|renda|salario)\b(?! (tax|advance|finance|support))/;
+const SECTION = /\b(debts|deudas|dividas)\W*$/;
+
+/** A line of the budget under the table, or a label such as "Priority debts" on a row of its own. */
+export function isAside(row: Row, columns: Columns): boolean {
+  const name = fold(cellAt(row, columns.creditor));
+  return (
+    BUDGET_LINE.test(name) ||
+    (SECTION.test(name) && filledCells(row).length === 1)
+  );
+}
+
+const PAID =
+  /^((fully )?(paid|repaid|settled|cleared)( off| in full)?|(pagad|saldad|liquidad|quitad|pag)[oa])\W*$/i;
+const YES = /^(y|yes|true|x|s[ií]|sim|✓|✔)$/i;
+
+/** "Paid" in a column that is not imported, or a yes under that heading. */
+export function isCalledPaid(
+  { cells }: Row,
+  headings: readonly string[],
+  columns: Columns,
+): boolean {
+  return cells.some(
+    (cell, at) =>
+      PAID.test(YES.test(cell) ? headings[at] : cell) && !fieldAt(columns, at),
+  );
 }
 
 /** Follows a column down the file, and says whether a figure is the sum of two or more just above. */

@@ -26,10 +26,14 @@ interface Value {
 
 export interface ColumnValues {
   values: Value[];
-  negative?: boolean;
+  /** How the column was read, where that is not plain to see. */
+  remark?: 'negatives' | 'shortened';
   /** A cell that could be read in more than one way, and the ways. */
   doubt?: { cell: string; options: { value: string; label: string }[] };
 }
+
+/** What a spreadsheet makes of a long account number. Its last digits are gone. */
+const SCIENTIFIC = /^\d([.,]\d+)?E\+\d\d$/;
 
 function foreign(name: string, { t, format }: Wording): Value {
   const found = excerpt(name);
@@ -79,7 +83,7 @@ function amountValues(
   }));
   return {
     values,
-    negative,
+    remark: negative ? 'negatives' : undefined,
     doubt: doubt ? { cell: doubt, options } : undefined,
   };
 }
@@ -142,6 +146,14 @@ export function columnValues(
   }
   if (isAmong(DATE_FIELDS, field)) {
     return dateValues(cells, answer, context);
+  }
+  const isCut = (cell: string, at: number): boolean =>
+    !rows[at].own && SCIENTIFIC.test(cell);
+  if (field === 'reference' && cells.some(isCut)) {
+    const values = cells.map((cell, at) => ({
+      text: isCut(cell, at) ? '' : cell,
+    }));
+    return { values, remark: 'shortened' };
   }
   return {
     values: cells.map(text =>

@@ -57,9 +57,13 @@ export const WORDS: Record<string, string> = {
     'juro juros taxa taeg cet multa paga pagas atraso disponivel parcelas prestacoes situacao telefone endereco',
 };
 
+/** Of these words for "owed", each means what is left after payments. */
+export const LEFT_TO_PAY =
+  'outstanding remaining unpaid left still pendiente restante insoluto pendente aberto falta';
+
 /** Words that add nothing to a heading. */
 export const FILLERS =
-  'the of my i is in on to for per or and as at how s desired portion credit financial code ' +
+  'the of my i is still in on to for per or and as at how s desired portion credit financial code ' +
   'de del la el a al en mi mis le y o deseado parte credito financiera da do em ao e meu minha minhas desejado financeira';
 
 /**
@@ -72,7 +76,7 @@ export const HEADINGS: Partial<Record<Field, string>> = {
   dueDate:
     'due date, payment due date, next due date, next payment due date, next payment date, next due, due by, pay by, pay by date, date limit, payment date limit, due, next payment due, payment due, next payment, payment date, pay date, account due date',
   confirmedBalance:
-    'current balance, current balance owed, balance owed, current amount owed, amount owed, balance, total balance, total owed, total amount owed, total balance owed, balance due, current account balance, account balance, debt balance, account balance owed, account amount owed, balance pay, owed pay, amount owed pay, current debt, debt owed, current owed, owed, current amount, current debt amount, debt amount, total debt, total debt amount, principal owed, principal balance, current principal, total due, total amount due, amount due, amount pay, total pay, pay, amount, total amount, debt, total, due',
+    'current balance, current balance owed, balance owed, current amount owed, balance, total balance, amount owed, total owed, total amount owed, total balance owed, balance due, current account balance, account balance, debt balance, account balance owed, account amount owed, balance pay, owed pay, amount owed pay, current debt, debt owed, current owed, owed, current amount, current debt amount, debt amount, total debt, total debt amount, principal owed, principal balance, current principal, total due, total amount due, amount due, amount pay, total pay, pay, amount, total amount, debt, total, due',
   desiredMinPayment:
     'minimum payment, minimum monthly payment, minimum payment amount, minimum monthly payment amount, minimum monthly amount, minimum payment due, minimum amount due, minimum due, minimum pay, minimum monthly, minimum amount, minimum, monthly payment, monthly payment amount, current monthly payment, monthly amount, payment amount, payment, monthly, next payment amount, payment due, next payment',
   originalAmount:
