@@ -9,7 +9,7 @@ import { useWording } from '@/hooks/useWording';
 import { Icon, type Glyph } from '@/screens/components/Icon';
 import { Text } from '@/screens/components/Text';
 import { Touchable } from '@/screens/components/Touchable';
-import { SIZE, SPACE, themedStyles, useTheme } from '@/theme';
+import { emsOf, SIZE, SPACE, themedStyles, useTheme } from '@/theme';
 import type { TabRoutes } from './routes';
 
 const ICONS: Record<keyof TabRoutes, Glyph> = {
@@ -23,6 +23,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useWording();
   const { column } = useTheme();
   const styles = useStyles();
+  const labels = state.routes.map(({ name }) =>
+    t(`tabs.${name as keyof TabRoutes}`),
+  );
+  // Labels shrink together, as far as the widest has to.
+  const roomPerEm = column / labels.length / Math.max(...labels.map(emsOf));
   return (
     <View style={styles.bar}>
       <View role="tablist" style={styles.tabs}>
@@ -43,9 +48,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 size="caption"
                 bold={selected}
                 ink={ink}
-                room={column / state.routes.length}
+                room={roomPerEm * emsOf(labels[index])}
               >
-                {t(`tabs.${name}`)}
+                {labels[index]}
               </Text>
             </Touchable>
           );

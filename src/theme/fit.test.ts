@@ -12,6 +12,7 @@ test('a long amount shrinks to fit, whoever applies the text size', () => {
 
 test.each([
   '',
+  'CMW-2027-0048-1190-3321',
   'Statement\nJanuary\nFebruary',
   'see example.org/a/very/long/address/in/a/note',
   '这是一份很长的催收通知书请尽快处理',

@@ -6,14 +6,34 @@ const SMALLEST = 10;
 /** Anything longer, such as a web address, is no word or amount and may break. */
 const LONGEST_WORD = 26;
 
-/** Lines break at spaces, and anywhere in Thai, Chinese, Japanese and Korean. */
-const BREAKS = /[ \t\r\n\u0e01-\u0e2e\u3000-\ud7af]/;
+/** Lines break at spaces and hyphens, and anywhere in Thai, Chinese, Japanese and Korean. */
+const BREAKS = /[- \t\r\n\u0e01-\u0e2e\u3000-\ud7af]/;
 
-/** A generous guess at a word's width in Montserrat Bold, in ems. */
-function emsOf(word: string): number {
-  const narrow = word.match(/[.,'’\u00a0fijlrt]/g)?.length ?? 0;
-  const wide = word.match(/[A-Zmw]/g)?.length ?? 0;
-  return word.length * 0.69 - narrow * 0.33 + wide * 0.2;
+/** Widths in Montserrat Bold, in ems and rounded up. */
+const WIDTHS: [characters: string, ems: number][] = [
+  [" \u00a0.,:'’ijlí", 0.3],
+  ['If-', 0.39],
+  ['rt', 0.44],
+  ['szJ', 0.54],
+  ['cçxvyL', 0.6],
+  ['aáàãâeéêT', 0.63],
+  ['oóõô', 0.66],
+  // One width for all digits, so that amounts of one length shrink alike.
+  ['0123456789$bdghknñpquúEFSYZ', 0.7],
+  ['CPRKVXBAG', 0.77],
+  ['wM', 0.96],
+  ['m', 1.05],
+  ['W', 1.17],
+];
+const ANY_OTHER = 0.84;
+
+const EMS = new Map(
+  WIDTHS.flatMap(([characters, ems]) => [...characters].map(one => [one, ems])),
+);
+
+/** How wide `text` is on one line, in ems. It errs on the wide side. */
+export function emsOf(text: string): number {
+  return [...text].reduce((sum, one) => sum + (EMS.get(one) ?? ANY_OTHER), 0);
 }
 
 /**

@@ -109,6 +109,11 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: SPACE.md,
     gap: 7,
   },
-  link: { alignSelf: 'flex-start', justifyContent: 'flex-start', gap: 7 },
+  link: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    gap: 7,
+    paddingVertical: SPACE.sm,
+  },
   disc: { backgroundColor: colors.card, borderRadius: RADIUS.pill },
 }));

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   chip: {
     flexShrink: 0,
     paddingHorizontal: SPACE.sm,
-    paddingVertical: 4,
+    paddingVertical: 3,
     borderRadius: RADIUS.row,
     overflow: 'hidden',
   },

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE, themedStyles, useTheme, type Tone } from '@/theme';
 import { Icon, IconTile, type Glyph } from './Icon';
+import { Spread } from './layout/Spread';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,6 +22,8 @@ interface Props {
   /** Makes the row one of several options, and says whether it is the chosen one. */
   current?: boolean;
   onPress?: () => void;
+  /** For rows of several lines: the right side joins the title, and the rest has the whole width. */
+  wordy?: boolean;
   /** More lines under the title. */
   children?: ReactNode;
 }
@@ -36,16 +39,33 @@ export function Row({
   chevron,
   current,
   onPress,
+  wordy,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
   const { stacked } = useTheme();
+  const side = (
+    <>
+      {!!figure && <Text bold>{figure}</Text>}
+      {aside}
+    </>
+  );
+
+  const look = [styles.row, wordy && styles.wordy];
   const content = (
     <>
       {icon && !stacked && <IconTile of={icon} tone={tone} />}
       <View style={styles.body}>
         <View style={styles.words}>
-          <Text>{title}</Text>
+          {wordy ? (
+            <Spread>
+              <Text style={styles.title}>{title}</Text>
+              {side}
+            </Spread>
+          ) : (
+            // Without its chevron, the colour says that the row leads on.
+            <Text ink={chevron && stacked ? 'brand' : 'text'}>{title}</Text>
+          )}
           {!!detail && (
             <Text size="caption" ink="neutral">
               {detail}
@@ -53,8 +73,7 @@ export function Row({
           )}
           {children}
         </View>
-        {!!figure && <Text bold>{figure}</Text>}
-        {aside}
+        {!wordy && side}
       </View>
       {current && <Icon of={Check} />}
       {chevron && !stacked && <Icon of={ChevronRight} ink="neutral" />}
@@ -64,12 +83,12 @@ export function Row({
     <Touchable
       {...(current !== undefined && { role: 'radio', 'aria-checked': current })}
       onPress={onPress}
-      style={styles.row}
+      style={look}
     >
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={look}>{content}</View>
   );
 }
 
@@ -88,5 +107,7 @@ const useStyles = themedStyles(({ stacked }) => ({
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: stacked ? '100%' : '45%' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: stacked ? '100%' : '55%' },
+  wordy: { alignItems: 'flex-start', paddingVertical: 7 },
+  title: { flexGrow: 1, flexBasis: stacked ? '100%' : '55%' },
 }));

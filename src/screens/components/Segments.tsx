@@ -1,12 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE, themedStyles } from '@/theme';
+import {
+  emsOf,
+  RADIUS,
+  SIZE,
+  TEXT_SIZE,
+  themedStyles,
+  useTheme,
+  type Tone,
+} from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface Option<T> {
   value: T;
   label: string;
+  /** Tints the pill when it is chosen, which is quieter than filling it. */
+  tone?: Tone;
 }
 
 interface Props<T> {
@@ -16,19 +26,52 @@ interface Props<T> {
   /** Nothing is chosen while this matches no option. */
   value: unknown;
   onChange: (value: T) => void;
+  /** The width on offer, if it is not a card's. */
+  room?: number;
 }
 
-/** Pill segments. They wrap when their words need the room. */
+/** The track shows around the chosen pill. */
+const INSET = 3;
+/** What a pill needs beside its words. */
+const MARGINS = 10;
+/** All pills but one are in Medium, which is narrower than Bold. */
+const MEDIUM = 0.96;
+
+/** How many equal columns hold pills that do not fit on one line, with the rows as even as can be. */
+function columnsFor(widths: number[], room: number): number | undefined {
+  const line = widths.reduce(
+    (sum, width) => sum + Math.max(SIZE.touch, width * MEDIUM + MARGINS),
+    0,
+  );
+  if (line <= room) {
+    return undefined;
+  }
+  const most = Math.max(1, Math.floor(room / (Math.max(...widths) + MARGINS)));
+  return Math.ceil(widths.length / Math.ceil(widths.length / most));
+}
+
+/** Pill segments: one line, or an even grid when their words need the room. */
 export function Segments<T>({
   label,
   options,
   value,
   onChange,
+  room,
 }: Props<T>): ReactNode {
   const styles = useStyles();
+  const { colors, cardRoom, scale } = useTheme();
+  const columns = columnsFor(
+    options.map(option => emsOf(option.label) * TEXT_SIZE.caption * scale),
+    (room ?? cardRoom) - 2 * INSET,
+  );
+  // Just under the full share, so that rounding never pushes a pill down.
+  const share = columns
+    ? { width: `${99.9 / columns}%` as const }
+    : styles.grows;
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map(option => {
+      {options.map(({ tone, ...option }) => {
         const chosen = option.value === value;
         return (
           <Touchable
@@ -37,16 +80,28 @@ export function Segments<T>({
             aria-checked={chosen}
             accessibilityHint={label}
             onPress={() => onChange(option.value)}
-            style={[styles.pill, chosen && styles.chosen]}
+            style={[styles.target, share]}
           >
-            <Text
-              center
-              size="caption"
-              bold={chosen}
-              ink={chosen ? 'onSolid' : 'text'}
+            <View
+              style={[
+                styles.pill,
+                chosen && styles.chosen,
+                chosen &&
+                  tone && {
+                    backgroundColor: colors.tint[tone],
+                    borderColor: colors.ink[tone],
+                  },
+              ]}
             >
-              {option.label}
-            </Text>
+              <Text
+                center
+                size="caption"
+                bold={chosen}
+                ink={chosen ? (tone ?? 'onSolid') : 'text'}
+              >
+                {option.label}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -54,20 +109,23 @@ export function Segments<T>({
   );
 }
 
-const useStyles = themedStyles(({ colors, stacked }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    paddingHorizontal: INSET,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.tint.neutral,
   },
+  target: { paddingVertical: INSET, borderRadius: RADIUS.pill },
+  grows: { flexGrow: 1 },
   pill: {
     flexGrow: 1,
-    maxWidth: '100%',
-    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: stacked ? SPACE.sm : SPACE.xs,
-    borderRadius: RADIUS.pill,
+    paddingVertical: INSET,
+    borderRadius: RADIUS.pill - INSET,
+    borderWidth: 1,
+    borderColor: colors.tint.neutral,
   },
-  chosen: { backgroundColor: colors.ink.brand },
+  chosen: { backgroundColor: colors.ink.brand, borderColor: colors.ink.brand },
 }));

@@ -26,7 +26,12 @@ export function Toggle({
   onChange,
 }: ToggleProps): ReactNode {
   const styles = useStyles();
-  const room = useTheme().cardRoom - TRACK_WIDTH - SPACE.sm;
+  const { cardRoom, stacked } = useTheme();
+  const explanation = !!hint && (
+    <Text size="caption" ink="neutral" style={styles.hint}>
+      {hint}
+    </Text>
+  );
   return (
     <Touchable
       role={kind}
@@ -42,30 +47,30 @@ export function Toggle({
         </View>
       )}
       <View style={styles.words}>
-        <Text room={room}>{label}</Text>
-        {!!hint && (
-          <Text size="caption" ink="neutral" room={room}>
-            {hint}
-          </Text>
-        )}
+        <Text room={cardRoom - TRACK_WIDTH - SPACE.sm}>{label}</Text>
+        {!stacked && explanation}
       </View>
       {kind === 'switch' && (
         <View style={[styles.track, value && styles.on]}>
           <View style={[styles.thumb, value && styles.thumbOn]} />
         </View>
       )}
+      {stacked && explanation}
     </Touchable>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, stacked }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: stacked ? 'wrap' : 'nowrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: SPACE.sm,
     paddingVertical: SPACE.sm,
   },
   words: { flex: 1 },
+  hint: { width: '100%' },
   box: {
     width: 24,
     height: 24,

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { SIZE } from '@/theme';
+import { useOutOfReach } from './overlay/Layer';
 import { useOverlay } from './overlay/useOverlay';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -15,15 +16,20 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// On Android either of the two makes a view focusable.
+const UNFOCUSABLE = { accessible: false, focusable: false };
+
 /** Everything tappable: thumb-sized, visibly pressed, and a button unless told otherwise. */
 export function Touchable({ onPress, style, ...rest }: Props): ReactNode {
   const view = useRef<View>(null);
   const { lastPressed } = useOverlay();
+  const outOfReach = useOutOfReach();
   return (
     <Pressable
       ref={view}
       role="button"
       {...rest}
+      {...(outOfReach && UNFOCUSABLE)}
       onPress={() => {
         lastPressed.current = view;
         onPress();

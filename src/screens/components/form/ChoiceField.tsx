@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/theme';
+import { View } from 'react-native';
+import { SPACE, themedStyles } from '@/theme';
 import { Segments, type Option } from '../Segments';
 import { Text } from '../Text';
 import { Toggle } from '../Toggle';
@@ -16,10 +16,16 @@ export function ChoiceField<Values extends FieldValues, Output>({
   label,
   hint,
   options,
+  room,
+  children,
   ...binding
 }: Props<Values, Output> & {
   options: readonly Option<unknown>[];
+  room?: number;
+  /** Goes between the pills and the error. */
+  children?: ReactNode;
 }): ReactNode {
+  const styles = useStyles();
   const { field, error, frame } = useField(binding);
   return (
     <View ref={frame} collapsable={false}>
@@ -35,7 +41,9 @@ export function ChoiceField<Values extends FieldValues, Output>({
         options={options}
         value={field.value}
         onChange={field.onChange}
+        room={room}
       />
+      {children}
       <FieldMessage hint={hint} error={error} />
     </View>
   );
@@ -58,6 +66,6 @@ export function CheckField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({
-  label: { marginBottom: SPACE.xs, paddingHorizontal: SPACE.xs },
-});
+const useStyles = themedStyles(({ stacked }) => ({
+  label: { marginBottom: SPACE.xs, paddingHorizontal: stacked ? 0 : SPACE.xs },
+}));

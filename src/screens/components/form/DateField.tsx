@@ -11,6 +11,7 @@ import { useWording } from '@/hooks/useWording';
 import { selectRegion } from '@/store/selectors';
 import { SIZE, SPACE, useTheme } from '@/theme';
 import { IconButton } from '../Button';
+import { useOutOfReach } from '../overlay/Layer';
 import { Outline, PickedValue, type FieldWords } from './Outline';
 import { useField, type FieldProps } from './useField';
 
@@ -37,6 +38,7 @@ export function DateField<Values extends FieldValues, Output>({
   const { dark } = useTheme();
   const { uses24HourClock } = useAppSelector(selectRegion);
   const today = useToday();
+  const outOfReach = useOutOfReach();
   const { field, error, frame, target } = useField(binding);
   const value: string = field.value;
   const clearable = optional && value !== '';
@@ -54,32 +56,40 @@ export function DateField<Values extends FieldValues, Output>({
       : format.moment(instantOf(value));
   }
 
+  const shown = (
+    <View style={clearable && styles.besideClear}>
+      <PickedValue
+        text={inWords()}
+        placeholder={t('fields.noDate')}
+        icon={clearable ? undefined : Calendar}
+      />
+    </View>
+  );
+
   return (
     <Outline ref={frame} label={label} hint={hint} error={error}>
       <View style={styles.picker}>
-        <DatePicker
-          ref={target}
-          mode={withTime ? 'datetime' : 'date'}
-          value={value}
-          openAt={withTime ? localTimeOf(clock.now()) : today}
-          min={FIRST_DAY + (withTime ? 'T00:00' : '')}
-          max={(past ? today : LAST_DAY) + (withTime ? 'T23:59' : '')}
-          onChange={field.onChange}
-          label={label}
-          valueText={inWords() || t('fields.noDate')}
-          doneLabel={t('common.done')}
-          invalid={!!error}
-          dark={dark}
-          uses24HourClock={uses24HourClock}
-        >
-          <View style={clearable && styles.besideClear}>
-            <PickedValue
-              text={inWords()}
-              placeholder={t('fields.noDate')}
-              icon={clearable ? undefined : Calendar}
-            />
-          </View>
-        </DatePicker>
+        {outOfReach ? (
+          shown
+        ) : (
+          <DatePicker
+            ref={target}
+            mode={withTime ? 'datetime' : 'date'}
+            value={value}
+            openAt={withTime ? localTimeOf(clock.now()) : today}
+            min={FIRST_DAY + (withTime ? 'T00:00' : '')}
+            max={(past ? today : LAST_DAY) + (withTime ? 'T23:59' : '')}
+            onChange={field.onChange}
+            label={label}
+            valueText={inWords() || t('fields.noDate')}
+            doneLabel={t('common.done')}
+            invalid={!!error}
+            dark={dark}
+            uses24HourClock={uses24HourClock}
+          >
+            {shown}
+          </DatePicker>
+        )}
       </View>
       {clearable && (
         <View style={styles.clear}>

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { FONT, SIZE, SPACE, TEXT_SIZE, themedStyles, useTheme } from '@/theme';
+import { useOutOfReach } from '../overlay/Layer';
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -8,6 +9,7 @@ export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 export function Input({ style, ...rest }: InputProps): ReactNode {
   const { colors, dark } = useTheme();
   const styles = useStyles();
+  const outOfReach = useOutOfReach();
   return (
     <TextInput
       autoComplete="off"
@@ -15,6 +17,8 @@ export function Input({ style, ...rest }: InputProps): ReactNode {
       keyboardAppearance={dark ? 'dark' : 'light'}
       placeholderTextColor={colors.ink.neutral}
       {...rest}
+      // Android's inputs ignore `focusable`, but a read-only one is disabled.
+      {...(outOfReach && { readOnly: true })}
       style={[styles.input, rest.multiline && styles.multiline, style]}
     />
   );
@@ -36,7 +40,7 @@ const useStyles = themedStyles(({ colors, textScale, scale }) => ({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 100 * scale,
+    minHeight: 80 * scale,
     maxHeight: 220 * scale,
     paddingTop: SPACE.md,
     verticalAlign: 'top',

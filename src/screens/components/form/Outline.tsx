@@ -75,6 +75,7 @@ export function Outline({
           styles.box,
           focused && styles.focused,
           !!error && styles.invalid,
+          !!error && focused && styles.focusedInvalid,
         ]}
       >
         {children}
@@ -110,21 +111,24 @@ export function PickedValue({
 }
 
 const useStyles = themedStyles(({ colors, scale, stacked }) => ({
-  label: {
-    alignSelf: 'flex-start',
-    maxWidth: '92%',
-    zIndex: 1,
-    marginLeft: SPACE.sm,
-    marginBottom: (-TEXT_SIZE.caption * LINE_HEIGHT * scale) / 2,
-    paddingHorizontal: SPACE.xs,
-    backgroundColor: colors.card,
-    pointerEvents: 'none',
-  },
+  // With large text a label may wrap, so it stands above the box.
+  label: stacked
+    ? { marginVertical: SPACE.xs }
+    : {
+        alignSelf: 'flex-start',
+        maxWidth: '92%',
+        zIndex: 1,
+        marginLeft: SPACE.sm,
+        marginBottom: (-TEXT_SIZE.caption * LINE_HEIGHT * scale) / 2,
+        paddingHorizontal: SPACE.xs,
+        backgroundColor: colors.card,
+        pointerEvents: 'none',
+      },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: SIZE.input,
-    paddingTop: SPACE.sm * (scale - 1),
+    paddingTop: stacked ? 0 : SPACE.sm * (scale - 1),
     borderWidth: 1,
     borderRadius: RADIUS.input,
     borderColor: colors.border,
@@ -133,10 +137,8 @@ const useStyles = themedStyles(({ colors, scale, stacked }) => ({
     borderColor: colors.ink.brand,
     boxShadow: `0 0 0 1px ${colors.ink.brand}`,
   },
-  invalid: {
-    borderColor: colors.ink.danger,
-    boxShadow: `0 0 0 1px ${colors.ink.danger}`,
-  },
+  invalid: { borderColor: colors.ink.danger },
+  focusedInvalid: { boxShadow: `0 0 0 2px ${colors.ink.danger}` },
   message: { marginTop: SPACE.xs, paddingHorizontal: stacked ? 0 : SPACE.md },
   picked: {
     flexDirection: 'row',

@@ -14,6 +14,8 @@ export interface TextFieldProps<Values extends FieldValues, Output>
   review?: (typed: string) => { text: string; problem?: string };
   /** The field's width. Its text shrinks to stay wholly in sight. */
   room?: number;
+  /** A button at the end of the box. */
+  children?: ReactNode;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -24,6 +26,7 @@ export function TextField<Values extends FieldValues, Output>({
   hint,
   review,
   room,
+  children,
   ...input
 }: TextFieldProps<Values, Output>): ReactNode {
   const theme = useTheme();
@@ -79,6 +82,7 @@ export function TextField<Values extends FieldValues, Output>({
         onBlur={leave}
         style={fitted}
       />
+      {children}
     </Outline>
   );
 }

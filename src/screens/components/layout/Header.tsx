@@ -20,6 +20,10 @@ export interface HeaderProps {
 /** How far the band reaches under the first card. */
 const OVERLAP = 110;
 
+/** Such words, a creditor's full name for one, would hold too much of the screen. */
+export const isLong = (words = '', lines = 1): boolean =>
+  words.length > 36 * lines;
+
 function BackButton(): ReactNode {
   const { t } = useWording();
   const { goBack } = useNavigation();
@@ -42,18 +46,19 @@ export function Header({
   const { stacked } = useTheme();
   const styles = useStyles();
   const button = action && <Button kind="pill" {...action} />;
-  // With large text the buttons share the first line and the title has its own.
-  const buttonFirst = stacked && !root;
+  // With large text or a long name, the buttons share one line and the title has its own.
+  const ownLine = stacked || (!!action && isLong(title));
+  const buttonFirst = ownLine && !root;
 
   return (
     <View style={styles.header}>
       <View style={[styles.waves, styles.upperWaves]}>
         <Waves />
       </View>
-      <Content style={styles.line}>
+      <Content style={[styles.line, ownLine && styles.wraps]}>
         {!root && <BackButton />}
         {buttonFirst && button}
-        <View style={styles.titles}>
+        <View style={ownLine ? styles.wholeLine : styles.between}>
           <Text heading={1} size={root ? 'title' : 'large'} ink="onBand">
             {title}
           </Text>
@@ -84,7 +89,7 @@ export function OverBand({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors, stacked }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   header: { backgroundColor: colors.band, overflow: 'hidden' },
   band: {
     position: 'absolute',
@@ -99,13 +104,14 @@ const useStyles = themedStyles(({ colors, stacked }) => ({
   lowerWaves: { top: OVERLAP - WAVES_HEIGHT },
   line: {
     flexDirection: 'row',
-    flexWrap: stacked ? 'wrap' : 'nowrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACE.sm,
     minHeight: SIZE.touch + 2 * SPACE.md,
     paddingVertical: SPACE.md,
   },
-  titles: stacked ? { width: '100%' } : { flex: 1 },
+  wraps: { flexWrap: 'wrap' },
+  wholeLine: { width: '100%' },
+  between: { flex: 1 },
   cards: { paddingBottom: SPACE.md },
 }));

@@ -4,6 +4,7 @@ import { Fern } from '@/images/Fern';
 import { SPACE, themedStyles, useTheme } from '@/theme';
 import { Text } from '../Text';
 import { Content } from './Content';
+import { Footer } from './Footer';
 import { Scroll } from './Scroll';
 
 interface Props {
@@ -26,10 +27,10 @@ export function PlainScreen({
   return (
     <View style={styles.screen}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <Scroll>
+      <Scroll centered={!footer}>
         <Content style={styles.body}>
           <View style={styles.welcome}>
-            <Fern size={height < 700 ? 72 : 110} />
+            {!cramped && <Fern size={height < 700 ? 72 : 110} />}
             <Text heading={1} size="title" center>
               {title}
             </Text>
@@ -43,7 +44,7 @@ export function PlainScreen({
         </Content>
         {cramped && foot}
       </Scroll>
-      {!cramped && foot}
+      {!cramped && <Footer>{foot}</Footer>}
     </View>
   );
 }

@@ -1,15 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { Scroll } from './Scroll';
 
-const scrolling = (top: ReactElement, bottom: ReactElement): ReactNode => (
-  <Scroll>
-    {top}
-    {bottom}
-  </Scroll>
-);
+interface Props extends FrameProps {
+  /** The cards hold no control. */
+  onlyText?: boolean;
+}
 
 /** A header on the blue band, cards that scroll, and an optional footer. */
-export function Screen(props: FrameProps): ReactNode {
-  return <ScreenFrame {...props} scrolling={scrolling} />;
+export function Screen({ onlyText, ...frame }: Props): ReactNode {
+  return (
+    <ScreenFrame
+      {...frame}
+      scrolling={(top, bottom) => (
+        <Scroll onlyText={onlyText}>
+          {top}
+          {bottom}
+        </Scroll>
+      )}
+    />
+  );
 }

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { SPACE, themedStyles, useTheme } from '@/theme';
 import { Content } from './Content';
-import { Header, OverBand, type HeaderProps } from './Header';
+import { Footer } from './Footer';
+import { Header, isLong, OverBand, type HeaderProps } from './Header';
 
 export interface FrameProps extends HeaderProps {
   /** The main action, within reach at the foot of the screen. */
@@ -15,9 +16,6 @@ interface Props extends FrameProps {
   scrolling: (top: ReactElement, bottom: ReactElement) => ReactNode;
 }
 
-/** A longer title, such as a creditor's full name, would hold too much of the screen. */
-const SHORT_TITLE = 36;
-
 /** What `Screen` and `ListScreen` share: which parts stay put and which scroll. */
 export function ScreenFrame({
   footer,
@@ -28,10 +26,13 @@ export function ScreenFrame({
   const { cramped } = useTheme();
   const styles = useStyles();
   const header = <Header {...heading} />;
-  const headerScrolls = cramped || heading.title.length > SHORT_TITLE;
+  const headerScrolls =
+    cramped || isLong(heading.title) || isLong(heading.subtitle, 2);
   const foot = !!footer && (
     <View style={[styles.footer, styles.clearOfHomeBar]}>
-      <Content style={styles.actions}>{footer}</Content>
+      <Footer>
+        <Content style={styles.actions}>{footer}</Content>
+      </Footer>
     </View>
   );
   // Under a tab, the tab bar keeps clear of the home bar.

@@ -6,7 +6,13 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { SPACE } from '@/theme';
 
 interface Scroller {
@@ -23,9 +29,18 @@ export const useScroller = (): Scroller | null => useContext(ScrollContext);
 interface Props {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
+  /** Short content sits in the middle, not at the top. */
+  centered?: boolean;
+  /** With no control inside, the keyboard scrolls by focusing the whole. */
+  onlyText?: boolean;
 }
 
-export function Scroll({ children, style }: Props): ReactNode {
+export function Scroll({
+  children,
+  style,
+  centered,
+  onlyText,
+}: Props): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const typingIn = useRef<View>(null);
@@ -50,6 +65,8 @@ export function Scroll({ children, style }: Props): ReactNode {
       ref={scrollView}
       // Otherwise the first tap on a button would only close the keyboard.
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={centered && styles.centered}
+      tabIndex={onlyText ? 0 : undefined}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
         shown.current.top = nativeEvent.contentOffset.y;
@@ -65,3 +82,7 @@ export function Scroll({ children, style }: Props): ReactNode {
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -69,12 +69,18 @@ export function Modal({
 }
 
 /** Takes the screen reader's focus when its sheet or dialog opens. */
-export function ModalTitle({ children }: { children: string }): ReactNode {
+export function ModalTitle({
+  children,
+  room,
+}: {
+  children: string;
+  room?: number;
+}): ReactNode {
   const { screenReader } = useServices();
   const title = useRef<NativeText>(null);
   useEffect(() => screenReader.focus(title.current), [screenReader]);
   return (
-    <Text ref={title} heading={2} size="large">
+    <Text ref={title} heading={2} size="large" room={room}>
       {children}
     </Text>
   );

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { useServices } from '@/hooks/useServices';
 import { Layer } from './Layer';
 import { OverlayContext, type Overlay } from './useOverlay';
@@ -32,6 +33,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
             resolve(result);
           });
           Keyboard.dismiss();
+          // It is about the step before, and would cover a field or an answer.
+          Toast.hide();
           setEntries(open => [...open, { key, content }]);
         }),
     };

@@ -2,7 +2,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { fold } from '@/domain/text';
 import { useWording } from '@/hooks/useWording';
-import { SIZE, useTheme } from '@/theme';
+import { SIZE, SPACE, themedStyles, useTheme, type Tone } from '@/theme';
+import type { Glyph } from '../Icon';
 import { Content } from '../layout/Content';
 import { List } from '../layout/List';
 import { Row } from '../Row';
@@ -15,6 +16,8 @@ export interface PickerOption<T extends string = string> {
   label: string;
   detail?: string;
   figure?: string;
+  icon?: Glyph;
+  tone?: Tone;
 }
 
 export interface PickerProps<T extends string> {
@@ -39,6 +42,7 @@ export function PickerSheet<T extends string>({
 }: Props<T>): ReactNode {
   const { t } = useWording();
   const { scale } = useTheme();
+  const styles = useStyles();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => {
     const wanted = fold(query.trim());
@@ -49,13 +53,15 @@ export function PickerSheet<T extends string>({
   }, [options, query]);
 
   const row = ({ value, label, ...rest }: PickerOption<T>): ReactNode => (
-    <Row
-      key={value}
-      {...rest}
-      title={label}
-      current={chosen === undefined ? undefined : value === chosen}
-      onPress={() => onClose(value)}
-    />
+    <View key={value} style={styles.option}>
+      <Row
+        {...rest}
+        chevron={chosen === undefined}
+        title={label}
+        current={chosen === undefined ? undefined : value === chosen}
+        onPress={() => onClose(value)}
+      />
+    </View>
   );
 
   if (options.length <= FEW) {
@@ -67,7 +73,7 @@ export function PickerSheet<T extends string>({
   }
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <Content>
+      <Content style={styles.search}>
         <SearchBox value={query} onChange={setQuery} />
         {matches.length === 0 && (
           <Text ink="neutral">{t('common.noMatch')}</Text>
@@ -82,3 +88,8 @@ export function PickerSheet<T extends string>({
     </Sheet>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  option: { borderTopWidth: 1, borderTopColor: colors.divider },
+  search: { paddingBottom: SPACE.sm },
+}));

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useWording } from '@/hooks/useWording';
-import { RADIUS, SPACE, themedStyles, useTheme } from '@/theme';
+import { RADIUS, SIZE, SPACE, themedStyles, useTheme } from '@/theme';
 import { IconButton } from '../Button';
 import { Content } from '../layout/Content';
+import { Footer } from '../layout/Footer';
 import { Scroll } from '../layout/Scroll';
 import { Modal, ModalTitle } from './Modal';
 
@@ -25,9 +26,21 @@ export function Sheet({
   children,
 }: Props): ReactNode {
   const { t } = useWording();
-  const { cramped } = useTheme();
+  const { cramped, stacked, column } = useTheme();
   const styles = useStyles();
-  const foot = !!footer && <Content style={styles.body}>{footer}</Content>;
+  // A title in large type would take most of the room that a keyboard leaves.
+  const topScrolls = stacked && !tall;
+  const top = (
+    <Content style={styles.top}>
+      <ModalTitle room={column - SIZE.touch}>{title}</ModalTitle>
+      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+    </Content>
+  );
+  const foot = !!footer && (
+    <Footer>
+      <Content style={[styles.body, styles.footer]}>{footer}</Content>
+    </Footer>
+  );
 
   return (
     <Modal
@@ -36,15 +49,15 @@ export function Sheet({
       onClose={onClose}
       style={[styles.sheet, tall && styles.tall]}
     >
-      <Content style={styles.top}>
-        <ModalTitle>{title}</ModalTitle>
-        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-      </Content>
+      {!topScrolls && top}
       {tall ? (
         children
       ) : (
         <Scroll>
-          <Content style={styles.body}>{children}</Content>
+          {topScrolls && top}
+          <Content style={[styles.body, !!footer && styles.aboveFooter]}>
+            {children}
+          </Content>
           {cramped && foot}
         </Scroll>
       )}
@@ -70,7 +83,10 @@ const useStyles = themedStyles(({ colors, insets, column, gutter }) => ({
     justifyContent: 'space-between',
     gap: 0,
     paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
     paddingRight: SPACE.xs,
   },
   body: { gap: SPACE.sm, paddingBottom: SPACE.md },
+  aboveFooter: { paddingBottom: SPACE.xs },
+  footer: { paddingTop: SPACE.sm },
 }));

@@ -4,17 +4,26 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import { RADIUS, themedStyles, useTheme, type Tone } from '@/theme';
+import {
+  RADIUS,
+  SIZE,
+  SPACE,
+  themedStyles,
+  useTheme,
+  type Tone,
+} from '@/theme';
+import { useFooterHeight } from '../layout/Footer';
 import { Notice } from '../Notice';
 
 function ToastBody({ text, tone }: { text: string; tone: Tone }): ReactNode {
   const styles = useStyles();
   const borderLeftColor = useTheme().colors.ink[tone];
+  const marginBottom = Math.max(useFooterHeight(), SIZE.tabBar);
   return (
     <Notice
       text={text}
       tone={tone}
-      style={[styles.toast, { borderLeftColor }]}
+      style={[styles.toast, { borderLeftColor, marginBottom }]}
     />
   );
 }
@@ -33,17 +42,18 @@ const CONFIG: ToastConfig = {
 
 const STILL = { type: 'timing', duration: 0 } as const;
 const SLIDE = { type: 'timing', duration: 180 } as const;
-const ABOVE_FOOTER = 100;
 
 export function Toasts(): ReactNode {
-  const { insets, reducedMotion } = useTheme();
+  const { insets, reducedMotion, cramped } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.untouchable}>
       <Toast
         config={CONFIG}
-        position="bottom"
-        bottomOffset={insets.bottom + ABOVE_FOOTER}
+        // A footer that scrolls is wherever the thumb has just been.
+        position={cramped ? 'top' : 'bottom'}
+        topOffset={insets.top + SPACE.sm}
+        bottomOffset={insets.bottom + SPACE.sm}
         avoidKeyboard={false}
         swipeable={false}
         visibilityTime={3000}
