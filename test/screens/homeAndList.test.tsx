@@ -114,3 +114,22 @@ describe('the debt list', () => {
     expect(screen.getByText('No debts match')).toBeVisible();
   });
 });
+
+test("Home's figure cards lead to the debts behind them", async () => {
+  const reviewFlags = ['dueDate'];
+  await launchWith({
+    debts: [
+      aDebt({ creditor: 'Ash', disputedAmount: 100, reviewFlags }),
+      aDebt({ creditor: 'Birch', reviewFlags }),
+      aDebt({ creditor: 'Cedar', reviewFlags, settled: true }),
+    ],
+  });
+  await press(/^Disputed/);
+  expect(screen.getByRole('heading', { name: 'Ash' })).toBeVisible();
+
+  await press('Back');
+  await press(/^Needs review/);
+  expect(screen.queryByText('Cedar')).toBeNull();
+  await press('Birch');
+  expect(screen.getByRole('heading', { name: 'Birch' })).toBeVisible();
+});

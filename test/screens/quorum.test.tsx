@@ -150,8 +150,11 @@ test('among several debts none is preselected, and the tick does not pass betwee
     debts: [soundDebt(due), soundDebt({ ...due, creditor: 'Harbor' })],
   });
   await press('Run quorum');
+  expect(screen.getByRole('heading', { name: 'Choose a debt' })).toBeVisible();
+  await press('Close');
   await propose();
   expect(outcome()).toBeNull();
+
   await press('Debt: Choose');
   await press(/Alder/);
   await press('Date agreed in writing');

@@ -10,7 +10,7 @@ interface Props {
   hint?: string;
 }
 
-const ONE_LINE_WIDTH = 320;
+const ONE_LINE_WIDTH = 380;
 
 export function CodeField({ form, hint }: Props): ReactNode {
   const { t } = useWording();
@@ -28,6 +28,7 @@ export function CodeField({ form, hint }: Props): ReactNode {
       keyboardType="visible-password"
       // The whole code stays in sight, to be compared with the paper.
       multiline={cardRoom < ONE_LINE_WIDTH * scale}
+      submitBehavior="blurAndSubmit"
       onSubmitEditing={form.submit}
     />
   );

@@ -55,6 +55,7 @@ export function ContactFields({ control, debtId }: Props): ReactNode {
       <ChoiceField
         control={control}
         name="channel"
+        room={column}
         label={t('contact.channel')}
         options={CHANNELS.map(value => ({
           value,
@@ -64,6 +65,7 @@ export function ContactFields({ control, debtId }: Props): ReactNode {
       <ChoiceField
         control={control}
         name="tone"
+        room={column}
         label={t('contact.tone')}
         options={TONES.map(value => ({
           value,
@@ -73,17 +75,19 @@ export function ContactFields({ control, debtId }: Props): ReactNode {
       <ChoiceField
         control={control}
         name="pressure"
+        room={column}
         label={t('contact.pressure')}
         options={PRESSURE_LEVELS.map(value => ({ value, label: `${value}` }))}
-      />
-      <Spread style={styles.ends}>
-        <Text size="caption" ink="neutral">
-          {t('contact.noPressure')}
-        </Text>
-        <Text size="caption" ink="neutral">
-          {t('contact.mostPressure')}
-        </Text>
-      </Spread>
+      >
+        <Spread style={styles.ends}>
+          <Text size="caption" ink="neutral">
+            {t('contact.noPressure')}
+          </Text>
+          <Text size="caption" ink="neutral">
+            {t('contact.mostPressure')}
+          </Text>
+        </Spread>
+      </ChoiceField>
       <Pair>
         <TextField
           control={control}
@@ -117,5 +121,5 @@ export function ContactFields({ control, debtId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ends: { marginTop: -SPACE.xs, paddingHorizontal: SPACE.xs },
+  ends: { marginTop: SPACE.xs, paddingHorizontal: SPACE.xs },
 });

@@ -37,6 +37,7 @@ export function ContactRow({ debt, contact }: Props): ReactNode {
   const moment = `${format.shortDay(dayOf(at), useToday())}, ${format.time(at)}`;
   return (
     <Row
+      wordy
       icon={ICONS[channel]}
       title={`${t(`terms.channel.${channel}`)} · ${t(`terms.tone.${tone}`)}`}
       detail={[moment, contact.person].filter(Boolean).join(' · ')}

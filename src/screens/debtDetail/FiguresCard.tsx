@@ -34,7 +34,7 @@ export function FiguresCard({ debt }: { debt: Debt }): ReactNode {
 
   return (
     <Card>
-      <Spread>
+      <Spread style={styles.top}>
         <View style={styles.chips}>
           <StatusChip status={status} />
           {debt.priority && (
@@ -69,6 +69,7 @@ export function FiguresCard({ debt }: { debt: Debt }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  top: { rowGap: SPACE.xs },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -29,8 +29,8 @@ function ReviewToggle({ control, name }: Props): ReactNode {
     <Segments
       label={t('debtForm.certainty', { field: t(`terms.field.${name}`) })}
       options={[
-        { value: false, label: t('terms.confirmed') },
-        { value: true, label: t('terms.needsReview') },
+        { value: false, label: t('terms.confirmed'), tone: 'good' },
+        { value: true, label: t('terms.needsReview'), tone: 'caution' },
       ]}
       value={field.value.includes(name)}
       onChange={flagged =>

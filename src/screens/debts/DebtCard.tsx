@@ -21,6 +21,7 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
   const { t, format } = useWording();
   const status = statusOf(debt, today);
   const balance = trustedBalance(debt);
+  const overdue = !debt.settled && !!debt.dueDate && debt.dueDate < today;
   const due = debt.dueDate
     ? t(isFlagged(debt, 'dueDate') ? 'debts.dueDoubtful' : 'debts.due', {
         date: format.shortDay(debt.dueDate, today),
@@ -41,7 +42,11 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
           )}
         </Spread>
         <Spread>
-          <Text size="caption" ink="neutral" style={styles.due}>
+          <Text
+            size="caption"
+            ink={overdue ? 'caution' : 'neutral'}
+            style={styles.due}
+          >
             {debt.priority ? `${due} · ${t('debts.priority')}` : due}
           </Text>
           <StatusChip status={status} />

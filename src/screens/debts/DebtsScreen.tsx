@@ -8,7 +8,7 @@ import { STATUSES, statusOf, type Status } from '@/domain/debts';
 import type { Debt } from '@/domain/records';
 import { useAppSelector, useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import { SPACE } from '@/theme';
+import { SPACE, useTheme } from '@/theme';
 import { Button, IconButton } from '../components/Button';
 import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
@@ -27,6 +27,7 @@ export default function DebtsScreen(): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
   const today = useToday();
+  const { column } = useTheme();
   const addDebt = useAddDebt();
   const pick = usePicker();
   const { records, unreadable } = useAppSelector(state => state.records.debts);
@@ -96,6 +97,7 @@ export default function DebtsScreen(): ReactNode {
           <Segments
             label={t('debts.filter')}
             value={status}
+            room={column - 2 * SPACE.xs}
             onChange={setStatus}
             options={[null, ...STATUSES].map(value => ({
               value,
@@ -117,7 +119,7 @@ export default function DebtsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { padding: SPACE.xs, gap: 0 },
+  controls: { padding: SPACE.xs, gap: SPACE.xs },
   line: { flexDirection: 'row', alignItems: 'center' },
-  search: { flex: 1, paddingLeft: SPACE.sm },
+  search: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import Wallet from 'lucide-react-native/icons/wallet';
 import { sortDebts } from '@/domain/debtList';
 import { trustedBalance } from '@/domain/debts';
 import type { Debt } from '@/domain/records';
@@ -14,6 +15,7 @@ export function debtOptions(
     const balance = debt.settled ? null : trustedBalance(debt);
     return {
       value: debt.id,
+      icon: Wallet,
       label: debt.creditor,
       detail: [debt.collector, debt.reference, debt.settled && settled]
         .filter(Boolean)

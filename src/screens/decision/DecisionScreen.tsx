@@ -90,6 +90,7 @@ export default function DecisionScreen({
   );
   return (
     <Screen
+      onlyText
       title={t('quorum.decision.title')}
       footer={decision && <RecordPayment decision={decision} />}
     >

@@ -47,6 +47,7 @@ function Group({ title, deadlines }: GroupProps): ReactNode {
       statusOf(debt, today) === 'paused' && t('home.pausedHere'),
     ];
     return {
+      icon: kind === 'due' ? Calendar : Mail,
       detail: facts.filter(Boolean).join(' · '),
       figure: balance === null ? undefined : format.money(balance),
       tone: doubtful || days < 0 ? ('caution' as const) : undefined,
@@ -54,10 +55,11 @@ function Group({ title, deadlines }: GroupProps): ReactNode {
   }
 
   async function showAll(): Promise<void> {
-    const options = deadlines.map(item => {
-      const { detail, figure } = describe(item);
-      return { value: item.debt.id, label: item.debt.creditor, detail, figure };
-    });
+    const options = deadlines.map(item => ({
+      value: item.debt.id,
+      label: item.debt.creditor,
+      ...describe(item),
+    }));
     open(await pick({ title, options }));
   }
 
@@ -77,7 +79,7 @@ function Group({ title, deadlines }: GroupProps): ReactNode {
           {deadlines.slice(0, SHOWN).map(item => (
             <Row
               key={item.debt.id}
-              icon={item.kind === 'due' ? Calendar : Mail}
+
               title={item.debt.creditor}
               {...describe(item)}
               onPress={() => open(item.debt.id)}

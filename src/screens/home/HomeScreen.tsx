@@ -24,12 +24,18 @@ import { Agenda } from './Agenda';
 import { BackupNudge } from './BackupNudge';
 import { TotalsCard } from './TotalsCard';
 import { UnfinishedEntries } from './UnfinishedEntries';
+import { useDebtsBehind } from './useDebtsBehind';
 
 function Figures(): ReactNode {
   const { t, format } = useWording();
   const totals = useAppSelector(selectTotals);
   const unreadable = useAppSelector(state => state.records.debts.unreadable);
   const doubtful = format.money(totals.disputedUnconfirmed);
+  const show = useDebtsBehind();
+  const showDisputed = () =>
+    show(t('home.disputed'), debt => debt.disputedAmount > 0);
+  const showFlagged = () =>
+    show(t('terms.needsReview'), debt => debt.reviewFlags.length > 0);
   return (
     <>
       <TotalsCard totals={totals} />
@@ -39,6 +45,7 @@ function Figures(): ReactNode {
           icon={Scale}
           label={t('home.disputed')}
           figure={format.money(totals.disputed)}
+          onPress={totals.disputed > 0 ? showDisputed : undefined}
           note={
             totals.disputedUnconfirmed > 0
               ? t('home.partNeedsReview', { amount: doubtful })
@@ -49,6 +56,7 @@ function Figures(): ReactNode {
           icon={Search}
           label={t('terms.needsReview')}
           figure={t('common.debtCount', { count: totals.reviewCount })}
+          onPress={totals.reviewCount > 0 ? showFlagged : undefined}
         />
       </Columns>
     </>

@@ -120,8 +120,8 @@ export function SheetPreview({
           question={t('import.certainty.title')}
           hint={t('import.certainty.hint')}
           options={[
-            { value: true, label: t('terms.confirmed') },
-            { value: false, label: t('terms.needsReview') },
+            { value: true, label: t('terms.confirmed'), tone: 'good' },
+            { value: false, label: t('terms.needsReview'), tone: 'caution' },
           ]}
           value={confirmed}
           onChange={setConfirmed}

@@ -21,7 +21,11 @@ import { Text } from '../components/Text';
 function RulesRow({ rules }: { rules: Rule[] }): ReactNode {
   const { t } = useWording();
   return (
-    <Row icon={ShieldCheck} title={t('call.rules', { count: rules.length })}>
+    <Row
+      wordy
+      icon={ShieldCheck}
+      title={t('call.rules', { count: rules.length })}
+    >
       {rules.map(({ id, kind, text }) => (
         <Text key={id} size="caption" ink="neutral" style={styles.rule}>
           {kind === 'custom' ? text : t(`terms.rule.${kind}`)}

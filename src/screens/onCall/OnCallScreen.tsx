@@ -59,8 +59,8 @@ export default function OnCallScreen({
       ) : (
         <Notice text={t('call.unknownCaller')} />
       )}
-      <CallNotes debt={debt} />
       <AmountCard debt={debt} form={form} />
+      <CallNotes debt={debt} />
     </Screen>
   );
 }

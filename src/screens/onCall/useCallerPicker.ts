@@ -1,3 +1,4 @@
+import Phone from 'lucide-react-native/icons/phone';
 import { useAppStore } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectDebts } from '@/store/selectors';
@@ -17,7 +18,11 @@ export function useCallerPicker(): () => Promise<
     const picked = await pick({
       title: wording.t('home.whoIsCalling'),
       options: [
-        { value: SOMEONE_ELSE, label: wording.t('actions.someoneElse') },
+        {
+          value: SOMEONE_ELSE,
+          icon: Phone,
+          label: wording.t('actions.someoneElse'),
+        },
         ...debtOptions(selectDebts(store.getState()), wording),
       ],
     });

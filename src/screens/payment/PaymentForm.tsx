@@ -16,6 +16,7 @@ import { DateField } from '../components/form/DateField';
 import { FormSheet } from '../components/form/FormSheet';
 import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
+import { TapShield } from '../components/overlay/TapShield';
 import { useDialog } from '../components/overlay/useDialog';
 import { useOverlay } from '../components/overlay/useOverlay';
 import { Text } from '../components/Text';
@@ -78,12 +79,15 @@ export function PaymentForm({
         );
       } else {
         present(close => (
-          <NextStepsSheet
-            paid={after}
-            details={details}
-            isNew={!payment}
-            onClose={close}
-          />
+          <>
+            <NextStepsSheet
+              paid={after}
+              details={details}
+              isNew={!payment}
+              onClose={close}
+            />
+            <TapShield />
+          </>
         ));
       }
     },

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useWording } from '@/hooks/useWording';
 import { SIZE, SPACE, themedStyles } from '@/theme';
 import { IconButton } from '../components/Button';
+import { Footer } from '../components/layout/Footer';
 import { Text } from '../components/Text';
 import type { Movement, Size } from './viewpoint';
 
@@ -31,7 +32,7 @@ export function ZoomControls({ zoom, stage, onMove }: Props): ReactNode {
   const { t, format } = useWording();
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
+    <Footer style={styles.bar}>
       <View style={styles.group}>
         <IconButton
           round
@@ -70,7 +71,7 @@ export function ZoomControls({ zoom, stage, onMove }: Props): ReactNode {
           </Text>
         )}
       </View>
-    </View>
+    </Footer>
   );
 }
 

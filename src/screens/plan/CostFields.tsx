@@ -51,23 +51,19 @@ export function CostFields({ control }: PlanFieldsProps): ReactNode {
         </Text>
       </View>
       {fields.map(({ id, label }, index) => (
-        <View key={id} style={styles.cost}>
-          <View style={styles.field}>
-            <AmountField
-              control={control}
-              name={`costs.${index}.amount`}
-              label={label}
-              room={cardRoom - SIZE.touch + SPACE.sm}
-            />
-          </View>
-          <View style={styles.remove}>
-            <IconButton
-              icon={X}
-              label={t('plan.cost.remove', { name: label })}
-              onPress={() => remove(index)}
-            />
-          </View>
-        </View>
+        <AmountField
+          key={id}
+          control={control}
+          name={`costs.${index}.amount`}
+          label={label}
+          room={cardRoom - SIZE.touch}
+        >
+          <IconButton
+            icon={X}
+            label={t('plan.cost.remove', { name: label })}
+            onPress={() => remove(index)}
+          />
+        </AmountField>
       ))}
       <View style={styles.add}>
         <Button
@@ -84,8 +80,5 @@ export function CostFields({ control }: PlanFieldsProps): ReactNode {
 // Touch targets are larger than what they draw, and may reach into the card's padding.
 const styles = StyleSheet.create({
   heading: { marginTop: SPACE.xs, gap: 2 },
-  cost: { flexDirection: 'row', marginRight: -SPACE.sm },
-  field: { flex: 1 },
-  remove: { paddingTop: SPACE.sm },
   add: { marginVertical: -SPACE.xs },
 });

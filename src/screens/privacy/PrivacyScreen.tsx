@@ -16,7 +16,7 @@ const PARTS = [
 export default function PrivacyScreen(): ReactNode {
   const { t } = useWording();
   return (
-    <Screen title={t('privacy.title')}>
+    <Screen onlyText title={t('privacy.title')}>
       {PARTS.map(part => (
         <Card key={part}>
           <Text heading={2} size="body">

@@ -47,6 +47,7 @@ const CheckRow = memo(
     return (
       <View role="group" aria-label={`${title}: ${label}`}>
         <Row
+          wordy
           {...look}
           title={title}
           detail={reason}

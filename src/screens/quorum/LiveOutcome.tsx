@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,7 @@ import { SPACE } from '@/theme';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
 import { Spread } from '../components/layout/Spread';
+import type { ScreenProps } from '../components/screenProps';
 import { Text } from '../components/Text';
 import { usePaymentSheet } from '../payment/usePaymentSheet';
 import { OutcomeBanner } from './OutcomeBanner';
@@ -24,12 +26,14 @@ interface SavedProps {
 
 function Saved({ decision, onPaid }: SavedProps): ReactNode {
   const { t } = useWording();
+  const navigation = useNavigation<ScreenProps<'Quorum'>['navigation']>();
   const openPayment = usePaymentSheet();
 
   async function recordPayment(): Promise<void> {
     const { debtId, proposedAmount: amount } = decision;
     if (await openPayment({ debtId, amount })) {
       onPaid();
+      navigation.popTo('DebtDetail', { debtId });
     }
   }
 
@@ -93,7 +97,7 @@ export function LiveOutcome({ form, debt }: Props): ReactNode {
     <>
       <OutcomeBanner verdict={verdict} note={stakes} />
       {form.saved && isSameVerdict(form.saved, verdict) && (
-        // Left in place, the inputs would judge the payment against the balance that it has just lowered.
+        // The inputs have done their job, so leaving asks nothing about them.
         <Saved decision={form.saved} onPaid={form.startAfresh} />
       )}
     </>

@@ -64,6 +64,7 @@ export function PausedNotice({ debt }: Props): ReactNode {
     debt.pausedUntil !== null &&
     statusOf(debt, today) === 'paused' && (
       <Notice
+        tone="neutral"
         icon={OUTCOME_LOOK.pause.icon}
         title={t('terms.pausedUntil', {
           date: format.shortDay(debt.pausedUntil, today),

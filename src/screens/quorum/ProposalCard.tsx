@@ -66,5 +66,5 @@ export function ProposalCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.xs, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
+  card: { gap: SPACE.xs, paddingTop: SPACE.sm, paddingBottom: 0 },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useAppSelector, useDebt } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectUnsettledDebts } from '@/store/selectors';
@@ -59,6 +59,14 @@ export default function QuorumScreen({
       setChosenId(picked);
     }
   }
+
+  // Nothing can be checked without a debt, so the question comes at once.
+  const askFirst = useEffectEvent(() => {
+    if (!debt && debts.length > 1) {
+      pickDebt();
+    }
+  });
+  useEffect(() => askFirst(), []);
 
   if (!debt && debts.length === 0) {
     return <NoDebtToPay />;

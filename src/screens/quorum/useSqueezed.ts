@@ -5,6 +5,9 @@ import { useTheme } from '@/theme';
 /** The height that holds a header, a field, the outcome, the buttons and a keyboard. */
 const ROOMY = 800;
 
+/** The same without the keyboard. */
+const ENOUGH = 600;
+
 function onKeyboard(listener: () => void): () => void {
   const subscriptions = [
     Keyboard.addListener('keyboardDidShow', listener),
@@ -13,9 +16,9 @@ function onKeyboard(listener: () => void): () => void {
   return () => subscriptions.forEach(subscription => subscription.remove());
 }
 
-/** Whether an outcome fixed above the keyboard would hide the field being typed in. */
+/** Whether an outcome fixed in the footer would leave the fields too little room. */
 export function useSqueezed(): boolean {
   const { height, scale, cramped } = useTheme();
   const typing = useSyncExternalStore(onKeyboard, () => Keyboard.isVisible());
-  return typing && !cramped && height / scale < ROOMY;
+  return !cramped && height / scale < (typing ? ROOMY : ENOUGH);
 }
