@@ -1,0 +1,42 @@
+// One walk through every screen, sheet and dialog, in legs that each start afresh.
+// A stop is `['Place: state', ...steps]`, where the place is a route or a component.
+import { test } from '@playwright/test';
+import { openApp } from './openApp';
+import { calls, debts, decisions, evidence, payments } from './tour/everyday';
+import { emptyRecord, faults } from './tour/firstAndWorst';
+import { backups, files, lock, settings } from './tour/upkeep';
+import { atRest, userOf } from './user';
+
+export const TOUR = {
+  'Setup and an empty record': emptyRecord,
+  debts,
+  calls,
+  evidence,
+  decisions,
+  payments,
+  'rules and settings': settings,
+  'the plan, export and import': files,
+  backups,
+  'the lock': lock,
+  faults,
+};
+
+/** Walks one leg, and calls `look` with each stop's name once the page is at rest there. */
+export async function walk(
+  leg,
+  { page, problems, language, textScale = 1 },
+  look,
+) {
+  const { record, photos, stops } = leg;
+  await openApp(page, { record, photos, choices: { textScale } });
+  const user = { ...userOf(page, language), problems };
+  for (const [name, ...steps] of stops) {
+    await test.step(name, async () => {
+      for (const step of steps) {
+        await step(user);
+      }
+      await atRest(page);
+      await look(name);
+    });
+  }
+}

@@ -1,0 +1,256 @@
+import { FULL, HUGE, LONG_NAME, PHOTO } from './record';
+import { give, openDebt, press, see, setPhone, type } from './steps';
+
+const back = press('common.back');
+
+export const debts = {
+  ...FULL,
+  stops: [
+    ['Home: full', see('home.overdue')],
+    ['Debts: full', press('tabs.Debts'), see('debts.all')],
+    ['PickerSheet: sort', press('debts.sortBy'), see('debts.sort.name')],
+    [
+      'Debts: no match',
+      press('common.close'),
+      type('common.search', 'zzz'),
+      see('debts.noMatch.title'),
+    ],
+    ['DebtDetail: usual', openDebt('Alder Energy')],
+    [
+      'DebtDetail: paused',
+      back,
+      openDebt('Orbit Card'),
+      see('terms.pauseMeaning'),
+    ],
+    [
+      'DebtDetail: settled',
+      back,
+      openDebt('City Library'),
+      see('detail.reopen'),
+    ],
+    ['DebtDetail: full', back, openDebt(LONG_NAME)],
+    ['DebtHistory: full', press('common.seeAll'), see('contact.chart.today')],
+    ['DebtForm: full', back, press('common.edit'), see('debtForm.edit')],
+    [
+      'Dialog: delete a debt',
+      press('debtForm.delete.action'),
+      see('debtForm.delete.title'),
+    ],
+    [
+      'DebtForm: failed write',
+      setPhone({ failNextWrite: true }),
+      press('common.delete'),
+      see('common.saveFailed'),
+    ],
+  ],
+};
+
+export const calls = {
+  ...FULL,
+  stops: [
+    [
+      'PickerSheet: callers',
+      press('actions.onACall'),
+      see('home.whoIsCalling'),
+    ],
+    [
+      'OnCall: usual',
+      press('Alder Energy'),
+      type('contact.amountMentioned', '1450'),
+      see('call.lastResponse'),
+    ],
+    ['ContactSheet: new', press('call.log'), see('contact.save')],
+    [
+      'ContactSheet: errors',
+      press('contact.save'),
+      see('contact.toneRequired'),
+    ],
+    [
+      'OnCall: full',
+      press('common.close', 'call.changeCaller', LONG_NAME),
+      type('contact.amountMentioned', HUGE),
+      see('contact.aboveBalance'),
+    ],
+    ['Dialog: leave a call', back, see('call.leave.title')],
+    [
+      'OnCall: someone else',
+      press('common.discard', 'actions.onACall', 'actions.someoneElse'),
+      see('call.unknownCaller'),
+    ],
+    ['ContactSheet: someone else', press('call.log'), see('contact.nameHint')],
+    [
+      'ContactSheet: full',
+      press('common.close'),
+      back,
+      openDebt(LONG_NAME),
+      press('terms.channel.call'),
+      see('contact.edit'),
+    ],
+    [
+      'Dialog: delete a contact',
+      press('contact.delete.action'),
+      see('contact.delete.title'),
+    ],
+  ],
+};
+
+export const evidence = {
+  ...FULL,
+  stops: [
+    [
+      'EvidenceForm: empty',
+      openDebt(LONG_NAME),
+      press('actions.addEvidence'),
+      see('evidence.photo.hint'),
+    ],
+    [
+      'EvidenceForm: errors',
+      setPhone({ camera: false }),
+      press('evidence.photo.add'),
+      see('evidence.problem.refused'),
+      press('evidence.save'),
+      see('evidence.titleRequired'),
+    ],
+    [
+      'EvidenceForm: full',
+      type('evidence.title', 'Final notice'),
+      give('evidence.photo.choose', PHOTO),
+      see('evidence.photo.view'),
+    ],
+    ['Toast: over a footer', press('evidence.save'), see('evidence.saved')],
+    [
+      'Photo: whole',
+      press('Scanned letter', 'evidence.photo.view'),
+      see('evidence.zoom.hint'),
+    ],
+    ['Photo: zoomed', press('evidence.zoom.in', 'evidence.zoom.left')],
+    [
+      'EvidenceForm: photo missing',
+      back,
+      back,
+      press('Lost scan'),
+      see('evidence.photo.missing'),
+    ],
+    [
+      'Dialog: delete evidence',
+      press('evidence.delete.action'),
+      see('evidence.delete.title'),
+    ],
+  ],
+};
+
+export const decisions = {
+  ...FULL,
+  stops: [
+    [
+      'PickerSheet: debts',
+      press('actions.runQuorum'),
+      see('Northgate Recovery'),
+    ],
+    [
+      'Quorum: no debt chosen',
+      press('common.close'),
+      see('quorum.noOutcome.debt'),
+    ],
+    [
+      'Quorum: blank',
+      press('quorum.chooseDebt', 'Harbor Dental'),
+      see('quorum.noOutcome.proposal'),
+    ],
+    ['Quorum: errors', press('quorum.save'), see('quorum.sourceRequired')],
+    [
+      'Quorum: consider',
+      type('quorum.proposedAmount', '50'),
+      type('quorum.availableFunds', '1000'),
+      press('terms.source.general'),
+      see('terms.outcome.consider'),
+    ],
+    [
+      'Quorum: saved',
+      press('terms.source.housing', 'quorum.save'),
+      see('quorum.saved'),
+    ],
+    [
+      'Quorum: paused',
+      press('quorum.pause.action'),
+      see('quorum.pause.resume'),
+    ],
+    [
+      'Quorum: data missing',
+      press('quorum.debt', 'Northgate Recovery'),
+      see('terms.outcome.missing'),
+    ],
+    [
+      'Quorum: full',
+      press('quorum.debt', LONG_NAME),
+      type('quorum.proposedAmount', HUGE),
+      type('quorum.availableFunds', HUGE),
+      press('quorum.save'),
+      see('quorum.saved'),
+    ],
+    [
+      'Decision: full',
+      back,
+      openDebt(LONG_NAME),
+      press('terms.outcome.pause'),
+      see('quorum.decision.snapshot'),
+    ],
+  ],
+};
+
+export const payments = {
+  ...FULL,
+  stops: [
+    [
+      'PaymentSheet: empty',
+      openDebt(LONG_NAME),
+      press('actions.recordPayment'),
+      see('payment.intro'),
+    ],
+    [
+      'PaymentSheet: errors',
+      press('payment.save'),
+      see('fields.amount.positive'),
+    ],
+    [
+      'PaymentSheet: full',
+      press('common.close'),
+      user => user.text('Bank transfer').click(),
+      see('payment.edit'),
+    ],
+    [
+      'Dialog: delete a payment',
+      press('payment.delete.action'),
+      see('payment.delete.title'),
+    ],
+    [
+      'Dialog: already included',
+      press('common.cancel', 'common.close', 'actions.recordPayment'),
+      type('payment.amount', HUGE),
+      type('payment.date', '2027-03-01'),
+      press('payment.save'),
+      see('payment.included.title'),
+    ],
+    [
+      'Dialog: above the balance',
+      press('payment.included.no'),
+      see('payment.excess.title'),
+    ],
+    [
+      'DisputeSheet: empty',
+      press('payment.excess.yes'),
+      see('payment.dispute.title'),
+    ],
+    [
+      'NextStepsSheet: offered',
+      type('payment.dispute.label', '0'),
+      press('payment.save'),
+      see('payment.next.receipt'),
+    ],
+    [
+      'NextStepsSheet: taken',
+      press('payment.next.move'),
+      see('payment.next.moved'),
+    ],
+  ],
+};

@@ -1,0 +1,78 @@
+import { wordsOf } from './words';
+
+const PRESSABLE = ['button', 'tab', 'radio', 'switch', 'checkbox'];
+
+const escaped = text => text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
+
+/**
+ * Uses the app by what it says. Each name is a key in the language's JSON, whose
+ * placeholders match anything, or else the words themselves.
+ */
+export function userOf(page, language = 'en') {
+  const words = wordsOf(language);
+  const app = page.locator('#app');
+  const pattern = name =>
+    (words.get(name) ?? name)
+      .split(/{{\w+}}/)
+      .map(escaped)
+      .join('.+')
+      .replace(/\s/g, '\\s');
+
+  /** A row's name goes on after its title. */
+  const control = name =>
+    PRESSABLE.map(role =>
+      app.getByRole(role, { name: new RegExp(`^${pattern(name)}($|[ :])`) }),
+    )
+      .reduce((all, one) => all.or(one))
+      .first();
+  const field = name =>
+    app
+      .getByLabel(new RegExp(`^${pattern(name)}$`))
+      .and(page.locator(':is(input, textarea):not([inert] *):visible'));
+  const text = name =>
+    app
+      .getByText(new RegExp(pattern(name)))
+      .and(page.locator(':not([inert] *)'))
+      .filter({ visible: true })
+      .first();
+
+  return {
+    page,
+    control,
+    field,
+    text,
+    see: name => text(name).waitFor(),
+    async press(...names) {
+      for (const name of names) {
+        await control(name).click();
+      }
+    },
+    async type(name, value) {
+      await field(name).fill(value);
+      await field(name).blur();
+    },
+    /** Presses a control that opens the camera or the file picker, and answers it. */
+    async give(name, file) {
+      const chooser = page.waitForEvent('filechooser');
+      await control(name).click();
+      await (await chooser).setFiles(file);
+    },
+    closeShareSheet: () =>
+      page.locator('dialog').getByRole('button', { name: 'Close' }).click(),
+  };
+}
+
+/** Waits until nothing on the page has moved for two frames. */
+export const atRest = page =>
+  page.evaluate(async () => {
+    await document.fonts.ready;
+    let before;
+    for (let still = 0; still < 2;) {
+      await new Promise(requestAnimationFrame);
+      const now = [...document.querySelectorAll('#app [dir]')]
+        .map(text => Object.values(text.getBoundingClientRect().toJSON()))
+        .join();
+      still = now === before ? still + 1 : 0;
+      before = now;
+    }
+  });

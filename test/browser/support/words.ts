@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs';
+import { LANGUAGES } from '../../../src/domain/records';
+
+/** The phone's locale for each language of the app. */
+export const LOCALES = { en: 'en-US', es: 'es-ES', pt: 'pt-BR' };
+
+const flat = (strings, prefix = '') =>
+  Object.entries(strings).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flat(value, `${prefix}${key}.`),
+  );
+
+/** A language's strings by their dotted keys. */
+export const wordsOf = language =>
+  new Map(flat(JSON.parse(readFileSync(`src/i18n/${language}.json`, 'utf8'))));
+
+const lengthOf = language => [...wordsOf(language).values()].join('').length;
+
+export const [LONGEST_LANGUAGE] = LANGUAGES.toSorted(
+  (a, b) => lengthOf(b) - lengthOf(a),
+);
