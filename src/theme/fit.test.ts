@@ -1,4 +1,4 @@
-import { fittedSize } from './fit';
+import { emsOf, fittedSize } from './fit';
 
 const DOUBLED = { scale: 2, textScale: 2 };
 
@@ -8,6 +8,12 @@ test('a long amount shrinks to fit, whoever applies the text size', () => {
   expect(
     fittedSize('$9,999,999,999.99', 'title', 260, { scale: 2, textScale: 1 }),
   ).toBe(size / 2);
+});
+
+test('the longest amount fits half a card on the smallest phone', () => {
+  const amount = '9.999.999.999,99\u00a0US$';
+  const size = fittedSize(amount, 'small', 105, { scale: 1, textScale: 1 });
+  expect(size * emsOf(amount)).toBeLessThanOrEqual(105);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { TEXT_SIZE, type TextSize } from './metrics';
 import type { Theme } from './theme';
 
-const SMALLEST = 10;
+const SMALLEST = 8;
 
 /** Anything longer, such as a web address, is no word or amount and may break. */
 const LONGEST_WORD = 26;

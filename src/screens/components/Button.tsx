@@ -26,6 +26,8 @@ export interface ButtonAction {
 interface Props extends ButtonAction {
   kind?: ButtonKind;
   disabled?: boolean;
+  /** Shares a wrapping line equally with its neighbour, until the text is large. */
+  paired?: boolean;
 }
 
 export function Button({
@@ -35,6 +37,7 @@ export function Button({
   name,
   kind = 'primary',
   disabled,
+  paired,
 }: Props): ReactNode {
   const styles = useStyles();
   const { stacked } = useTheme();
@@ -44,7 +47,12 @@ export function Button({
       aria-label={name}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, !small && styles.large, styles[kind]]}
+      style={[
+        styles.button,
+        !small && styles.large,
+        styles[kind],
+        paired && styles.paired,
+      ]}
     >
       {icon && !stacked && <Icon of={icon} ink={INKS[kind]} />}
       <Text
@@ -85,7 +93,7 @@ export function IconButton({
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, stacked }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -100,6 +108,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.ink.brand,
   },
+  paired: stacked ? { width: '100%' } : { flex: 1 },
   primary: { backgroundColor: colors.ink.brand },
   secondary: { backgroundColor: colors.card },
   danger: { backgroundColor: colors.card, borderColor: colors.ink.danger },

@@ -34,19 +34,22 @@ interface Props<T> {
 const INSET = 3;
 /** What a pill needs beside its words. */
 const MARGINS = 10;
+/** Just under a touch target, so that six pills fit on the smallest phones. */
+const NARROWEST = SIZE.touch - 1;
 /** All pills but one are in Medium, which is narrower than Bold. */
 const MEDIUM = 0.96;
 
 /** How many equal columns hold pills that do not fit on one line, with the rows as even as can be. */
 function columnsFor(widths: number[], room: number): number | undefined {
   const line = widths.reduce(
-    (sum, width) => sum + Math.max(SIZE.touch, width * MEDIUM + MARGINS),
+    (sum, width) => sum + Math.max(NARROWEST, width * MEDIUM + MARGINS),
     0,
   );
   if (line <= room) {
     return undefined;
   }
-  const most = Math.max(1, Math.floor(room / (Math.max(...widths) + MARGINS)));
+  const widest = Math.max(NARROWEST, Math.max(...widths) + MARGINS);
+  const most = Math.max(1, Math.floor(room / widest));
   return Math.ceil(widths.length / Math.ceil(widths.length / most));
 }
 
@@ -117,7 +120,11 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.tint.neutral,
   },
-  target: { paddingVertical: INSET, borderRadius: RADIUS.pill },
+  target: {
+    minWidth: NARROWEST,
+    paddingVertical: INSET,
+    borderRadius: RADIUS.pill,
+  },
   grows: { flexGrow: 1 },
   pill: {
     flexGrow: 1,

@@ -2,7 +2,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWording } from '@/hooks/useWording';
-import { SPACE, themedStyles } from '@/theme';
+import { SPACE, themedStyles, useTheme } from '@/theme';
 import { Icon, type Glyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -21,7 +21,8 @@ interface Props {
   disabled?: boolean;
 }
 
-const ROWS = ['123', '456', '789'];
+/** The width that six keys need. */
+const WIDE = 520;
 
 export function Keypad({
   onDigit,
@@ -31,6 +32,7 @@ export function Keypad({
 }: Props): ReactNode {
   const { t } = useWording();
   const styles = useStyles();
+  const { cramped, stacked, column } = useTheme();
 
   const digitKey = (digit: string): ReactNode => (
     <Touchable
@@ -43,23 +45,32 @@ export function Keypad({
     </Touchable>
   );
   const iconKey = ({ label, icon, onPress }: IconKey): ReactNode => (
-    <Touchable aria-label={label} onPress={onPress} style={styles.key}>
+    <Touchable
+      key={label}
+      aria-label={label}
+      onPress={onPress}
+      style={styles.key}
+    >
       <Icon of={icon} size={30} />
     </Touchable>
   );
 
+  const keys = [
+    ...[...'123456789'].map(digitKey),
+    shortcut ? iconKey(shortcut) : <View key="gap" style={styles.key} />,
+    digitKey('0'),
+    iconKey({ label: t('lock.erase'), icon: Delete, onPress: onErase }),
+  ];
+  // A phone on its side has no height for four rows.
+  const perRow = cramped && !stacked && column >= WIDE ? 6 : 3;
+
   return (
     <View style={styles.keys}>
-      {ROWS.map(row => (
+      {Array.from({ length: keys.length / perRow }, (_, row) => (
         <View key={row} style={styles.row}>
-          {[...row].map(digitKey)}
+          {keys.slice(row * perRow, (row + 1) * perRow)}
         </View>
       ))}
-      <View style={styles.row}>
-        {shortcut ? iconKey(shortcut) : <View style={styles.key} />}
-        {digitKey('0')}
-        {iconKey({ label: t('lock.erase'), icon: Delete, onPress: onErase })}
-      </View>
     </View>
   );
 }

@@ -30,6 +30,7 @@ export function PauseButton({ debt }: Props): ReactNode {
 
   return (
     <Button
+      paired
       kind="secondary"
       label={t('quorum.pause.action')}
       onPress={() => attempt(pause)}

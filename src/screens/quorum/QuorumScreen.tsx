@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAppSelector, useDebt } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectUnsettledDebts } from '@/store/selectors';
+import { SPACE } from '@/theme';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import { Columns } from '../components/layout/Columns';
 import { Screen } from '../components/layout/Screen';
+import { Spread } from '../components/layout/Spread';
 import { ErrorNotice, UnreadableNotice } from '../components/Notice';
 import { usePicker } from '../components/overlay/usePicker';
 import type { ScreenProps } from '../components/screenProps';
@@ -80,10 +82,10 @@ export default function QuorumScreen({
           <>
             {!squeezed && <LiveOutcome form={form} debt={debt} />}
             <ErrorNotice text={form.failure} />
-            <Columns>
+            <Spread style={styles.actions}>
               {!debt.settled && <PauseButton debt={debt} />}
-              <Button label={t('quorum.save')} onPress={form.submit} />
-            </Columns>
+              <Button paired label={t('quorum.save')} onPress={form.submit} />
+            </Spread>
           </>
         ) : (
           <Button label={t('quorum.chooseDebt')} onPress={pickDebt} />
@@ -111,3 +113,7 @@ export default function QuorumScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { alignItems: 'stretch', rowGap: SPACE.sm },
+});

@@ -18,7 +18,7 @@ export function TallyPanel({ title, tone, tally }: Props): ReactNode {
   // Read as one, or a screen reader would go across the two panels line by line.
   return (
     <View accessible style={[styles.panel, { backgroundColor }]}>
-      <Text bold size="caption" ink={tone}>
+      <Text bold size="caption" ink={tone} style={styles.title}>
         {title}
       </Text>
       {TALLIED.map(kind => (
@@ -38,4 +38,6 @@ const styles = StyleSheet.create({
     padding: SPACE.sm,
     borderRadius: RADIUS.card,
   },
+  // The counts stay level when only the other panel's title wraps.
+  title: { flexGrow: 1 },
 });

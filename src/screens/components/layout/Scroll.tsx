@@ -31,6 +31,8 @@ interface Props {
   style?: StyleProp<ViewStyle>;
   /** Short content sits in the middle, not at the top. */
   centered?: boolean;
+  /** No taller than its content. On a phone it would otherwise stretch its sheet or dialog. */
+  snug?: boolean;
   /** With no control inside, the keyboard scrolls by focusing the whole. */
   onlyText?: boolean;
 }
@@ -39,6 +41,7 @@ export function Scroll({
   children,
   style,
   centered,
+  snug,
   onlyText,
 }: Props): ReactNode {
   const scrollView = useRef<ScrollView>(null);
@@ -65,6 +68,7 @@ export function Scroll({
       ref={scrollView}
       // Otherwise the first tap on a button would only close the keyboard.
       keyboardShouldPersistTaps="handled"
+      style={snug && styles.snug}
       contentContainerStyle={centered && styles.centered}
       tabIndex={onlyText ? 0 : undefined}
       scrollEventThrottle={100}
@@ -84,5 +88,6 @@ export function Scroll({
 }
 
 const styles = StyleSheet.create({
+  snug: { flexGrow: 0 },
   centered: { flexGrow: 1, justifyContent: 'center' },
 });

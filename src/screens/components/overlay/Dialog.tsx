@@ -30,7 +30,7 @@ export function Dialog<T>({
       onClose={onClose}
       style={styles.dialog}
     >
-      <Scroll style={styles.body}>
+      <Scroll snug style={styles.body}>
         <ModalTitle>{title}</ModalTitle>
         <Text style={styles.text}>{text}</Text>
         {answers.map(({ label, value, kind = 'secondary' }) => (

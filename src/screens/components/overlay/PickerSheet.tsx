@@ -81,6 +81,7 @@ export function PickerSheet<T extends string>({
       </Content>
       <List
         data={matches}
+        extraData={styles}
         keyExtractor={({ value }) => value}
         renderItem={({ item }) => <Content>{row(item)}</Content>}
         estimatedItemSize={SIZE.touch * scale}

@@ -53,7 +53,7 @@ export function Sheet({
       {tall ? (
         children
       ) : (
-        <Scroll>
+        <Scroll snug>
           {topScrolls && top}
           <Content style={[styles.body, !!footer && styles.aboveFooter]}>
             {children}
