@@ -4,7 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useWording } from '@/hooks/useWording';
 import { Icon, type Glyph } from '@/screens/components/Icon';
 import { Text } from '@/screens/components/Text';
@@ -18,6 +18,9 @@ const ICONS: Record<keyof TabRoutes, Glyph> = {
   Rules: ShieldCheck,
   Settings,
 };
+
+// iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useWording();
@@ -38,7 +41,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { fittedSize, SPACE, useTheme } from '@/theme';
 import { useScroller } from '../layout/Scroll';
@@ -18,6 +18,9 @@ export interface TextFieldProps<Values extends FieldValues, Output>
   children?: ReactNode;
 }
 
+// Android selects at the next layout, which can come in the middle of typing.
+const SELECTS_LATE = Platform.OS === 'android';
+
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
@@ -27,6 +30,7 @@ export function TextField<Values extends FieldValues, Output>({
   review,
   room,
   children,
+  selectTextOnFocus,
   ...input
 }: TextFieldProps<Values, Output>): ReactNode {
   const theme = useTheme();
@@ -46,6 +50,13 @@ export function TextField<Values extends FieldValues, Output>({
     setFocused(inField);
     if (typingIn && (inField || typingIn.current === frame.current)) {
       typingIn.current = inField ? frame.current : null;
+    }
+  }
+
+  function enter(): void {
+    changeFocus(true);
+    if (selectTextOnFocus && SELECTS_LATE) {
+      target.current?.setSelection(0, field.value.length);
     }
   }
 
@@ -78,7 +89,8 @@ export function TextField<Values extends FieldValues, Output>({
         accessibilityHint={message ?? hint}
         value={field.value}
         onChangeText={field.onChange}
-        onFocus={() => changeFocus(true)}
+        selectTextOnFocus={selectTextOnFocus && !SELECTS_LATE}
+        onFocus={enter}
         onBlur={leave}
         style={fitted}
       />

@@ -1,12 +1,14 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useMemo,
   useRef,
   type ReactNode,
   type RefObject,
 } from 'react';
 import {
+  Keyboard,
   ScrollView,
   StyleSheet,
   View,
@@ -62,6 +64,14 @@ export function Scroll({
         content.current && view?.measureLayout(content.current, scrollTo),
     };
   }, []);
+
+  // On iOS the layout event comes before the view has shrunk, when it cannot scroll far enough yet.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scroller.reveal(typingIn.current),
+    );
+    return () => subscription.remove();
+  }, [scroller]);
 
   return (
     <ScrollView
