@@ -29,14 +29,18 @@ test('totals keep doubtful and settled figures out, and stop at 0 per debt', () 
     totalsOf([
       aDebt({ confirmedBalance: 500, disputedAmount: 200 }),
       aDebt({ confirmedBalance: 100, disputedAmount: 150 }),
-      aDebt({ confirmedBalance: 70, reviewFlags: ['confirmedBalance'] }),
+      aDebt({
+        confirmedBalance: 70,
+        disputedAmount: 30,
+        reviewFlags: ['confirmedBalance'],
+      }),
       aDebt({ confirmedBalance: 9, settled: true, reviewFlags: ['dueDate'] }),
     ]),
   ).toEqual({
     confirmed: 600,
     undisputed: 300,
-    disputed: 350,
-    disputedUnconfirmed: 0,
+    disputed: 380,
+    disputedUnconfirmed: 30,
     unconfirmed: 70,
     reviewCount: 1,
   });

@@ -9,7 +9,7 @@ export interface Totals {
   undisputed: Minor;
   /** Every disputed portion, whether or not it or its balance needs review. */
   disputed: Minor;
-  /** The part of `disputed` that is marked "Needs review". */
+  /** The part of `disputed` that needs review, or whose balance is not confirmed. */
   disputedUnconfirmed: Minor;
   /** Balances marked "Needs review". */
   unconfirmed: Minor;
@@ -37,7 +37,7 @@ export function totalsOf(debts: readonly Debt[]): Totals {
       totals.undisputed += undisputed(debt);
     }
     totals.disputed += debt.disputedAmount;
-    if (isFlagged(debt, 'disputedAmount')) {
+    if (balance === null || isFlagged(debt, 'disputedAmount')) {
       totals.disputedUnconfirmed += debt.disputedAmount;
     }
     if (debt.reviewFlags.length > 0) {
