@@ -120,6 +120,8 @@ test('unreadable settings fall back on their copy, and without it on Setup', asy
   phone.services.preferences.clear();
   await restart(phone);
   expect(screen.getByText(/your debts are still here/)).toBeVisible();
+  await press(/^Currency/);
+  await press(/^USD/);
   await type('Minimum balance', '300');
   await press('Get started');
   expect(screen.getByText('Alder Energy')).toBeVisible();
@@ -143,4 +145,28 @@ test('a crash while drawing shows a way back, and keeps what was typed', async (
   await press('Back to Home');
   await press('Continue');
   expect(screen.getByDisplayValue('Harbor Dental')).toBeVisible();
+});
+
+test('an emptied database is named on Setup', async () => {
+  const phone = await launchWithPhoto();
+  await phone.disk.set(DATABASE_FILE, new Uint8Array(0));
+  await restart(phone);
+  expect(screen.getByText(/its file is missing or empty/)).toBeVisible();
+});
+
+test('lost settings never relabel amounts with the phone’s currency', async () => {
+  const phone = await launchWith({
+    settings: [someSettings({ currency: 'JPY', exponent: 0 })],
+    debts: [aDebt({ confirmedBalance: 500000, disputedAmount: 1 })],
+  });
+  await phone.sql('DELETE FROM settings');
+  await restart(phone);
+  expect(screen.getByText('¥500,000')).toBeVisible();
+
+  phone.services.preferences.clear();
+  await restart(phone);
+  await type('Minimum balance', '0');
+  await press('Get started');
+  expect(screen.getByText(/Choose the currency that your debts/)).toBeVisible();
+  expect(await phone.read('settings')).toEqual([]);
 });

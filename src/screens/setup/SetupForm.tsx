@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { DEFAULT_PAUSE_DAYS, setupSchema } from '@/domain/forms/settings';
 import { toDecimal } from '@/domain/money/decimal';
 import type { MoneyUnit } from '@/domain/records';
 import { useAppDispatch, useAppSelector, useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
+import { Refusal } from '@/store/refusal';
 import { selectDebts } from '@/store/selectors';
 import { finishSetup } from '@/store/thunks/setup';
 import { SaveButton } from '../components/form/FormParts';
@@ -26,6 +27,9 @@ export function SetupForm({ unit, onUnitChange }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const currencies = useCurrencyPicker();
   const hasDebts = useAppSelector(state => selectDebts(state).length > 0);
+  const wasSetUp = useAppSelector(state => state.app.remembered !== null);
+  // Stored amounts would change size in a currency with other decimals, so none is assumed for them.
+  const [chosen, setChosen] = useState(!hasDebts);
 
   const form = useEntryForm({
     schema: setupSchema,
@@ -34,12 +38,18 @@ export function SetupForm({ unit, onUnitChange }: Props): ReactNode {
       startDate: useToday(),
       pauseDays: String(DEFAULT_PAUSE_DAYS),
     },
-    save: answers => dispatch(finishSetup({ ...answers, ...unit })),
+    async save(answers) {
+      if (!chosen) {
+        throw new Refusal(() => t('setup.chooseCurrency'));
+      }
+      await dispatch(finishSetup({ ...answers, ...unit }));
+    },
   });
   const { control } = form;
 
   async function pickCurrency(): Promise<void> {
     const picked = await currencies.pick(unit.currency);
+    setChosen(chosen || !!picked);
     if (!picked || picked.currency === unit.currency) {
       return;
     }
@@ -54,6 +64,11 @@ export function SetupForm({ unit, onUnitChange }: Props): ReactNode {
     onUnitChange(picked);
   }
 
+  const restore = {
+    label: t('actions.restore'),
+    onPress: () => navigation.navigate('Restore'),
+  };
+
   return (
     <PlainScreen
       title={t('setup.title')}
@@ -61,23 +76,22 @@ export function SetupForm({ unit, onUnitChange }: Props): ReactNode {
       footer={<SaveButton form={form} label={t('setup.start')} />}
     >
       {hasDebts && <Notice tone="caution" text={t('setup.settingsLost')} />}
+      {wasSetUp && (
+        <Notice
+          tone="caution"
+          text={t('setup.recordMissing')}
+          actions={[restore]}
+        />
+      )}
       <PickField
         label={t('terms.setting.currency')}
-        text={currencies.describe(unit.currency)}
+        text={chosen ? currencies.describe(unit.currency) : ''}
         onPress={pickCurrency}
       />
       <SettingField control={control} name="minBasicBalance" />
       <SettingField control={control} name="startDate" />
       <SettingField control={control} name="pauseDays" />
-      <Notice
-        text={t('setup.backupNote')}
-        actions={[
-          {
-            label: t('actions.restore'),
-            onPress: () => navigation.navigate('Restore'),
-          },
-        ]}
-      />
+      {!wasSetUp && <Notice text={t('setup.backupNote')} actions={[restore]} />}
     </PlainScreen>
   );
 }

@@ -33,8 +33,12 @@ async function load(job: Job): Promise<void> {
   await repository.open();
   const held = await readTables(repository, HELD_TABLES);
   const { remembered } = job.getState().app;
-  if (held.settings.unreadable > 0 && remembered) {
-    // The copy stands in, and the damaged row stays until a setting is changed.
+  const { settings, debts } = held;
+  const lost =
+    settings.records.length === 0 &&
+    settings.unreadable + debts.records.length > 0;
+  if (lost && remembered) {
+    // The copy stands in, and a damaged row stays until a setting is changed.
     held.settings = { ...held.settings, records: [remembered] };
   }
   job.dispatch(loaded(held));
