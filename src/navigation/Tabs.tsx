@@ -2,15 +2,15 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useServices } from '@/hooks/useServices';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type ReactNode } from 'react';
 import { Layer } from '@/screens/components/overlay/Layer';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { Debts, Rules, Settings } from './lazyScreens';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { usePreload } from './usePreload';
+import { useReminderTaps } from './useReminderTaps';
 import { whileFocused } from './WhileFocused';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -25,16 +25,6 @@ function TabLayer({ children }: { children: ReactNode }): ReactNode {
 const tabLayout = (props: { children: ReactNode }): ReactElement => (
   <TabLayer>{whileFocused(props)}</TabLayer>
 );
-
-function useReminderTaps(): void {
-  const { scheduler } = useServices();
-  const navigation = useNavigation();
-  useEffect(
-    () =>
-      scheduler.onOpen(debtId => navigation.navigate('DebtDetail', { debtId })),
-    [navigation, scheduler],
-  );
-}
 
 export function Tabs(): ReactNode {
   usePreload();

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { press, type } from '../support/app';
 
 export async function openSetting(name) {
-  await press('Settings', { role: 'tab' });
+  await press('Settings');
   await press(name);
 }
 

@@ -33,7 +33,7 @@ async function checkFile(phone, code = CODE) {
 
 async function expectRestored(phone) {
   expect(screen.getByText('Backup restored')).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Home' })).toBeSelected();
   expect(screen.getByText('Harbor Dental')).toBeVisible();
   expect(await recordOn(phone)).toEqual(NEW);
   expect(await filesIn(phone, /^scratch/)).toEqual([]);

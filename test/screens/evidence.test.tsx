@@ -19,7 +19,7 @@ const shown = label => screen.getByLabelText(label).props.value;
 const button = name => screen.queryByRole('button', { name });
 
 async function open(name) {
-  await press('Debts', { role: 'tab' });
+  await press('Debts');
   await press(/Alder Energy/);
   await press(name);
 }

@@ -87,7 +87,7 @@ test('one debt’s export is the same whatever other debts there are', async () 
     await phone.sql("UPDATE payments SET amount = 'x' WHERE debtId = 'broken'");
     await phone.sql("UPDATE debts SET dueDate = 'x' WHERE id = 'broken'");
     await restart(phone);
-    await press('Debts', { role: 'tab' });
+    await press('Debts');
     await press(/Alder Energy/);
     await press(/Export/);
     await press('Include the budget');

@@ -15,7 +15,7 @@ async function openImport(debts = []) {
     debts,
     settings: [someSettings({ currency: 'EUR' })],
   });
-  await press(debts.length > 0 ? 'Settings' : 'Debts', { role: 'tab' });
+  await press(debts.length > 0 ? 'Settings' : 'Debts');
   await press(/Import debts/);
   return phone;
 }
@@ -51,7 +51,7 @@ test('a spreadsheet is previewed, imported as needing review, and shown in the D
     { notes: 'Two months', reviewFlags: ['confirmedBalance'] },
   ]);
   expect(phone.announced).toContain('3 debts imported');
-  expect(screen.getByRole('tab', { name: 'Debts' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Debts' })).toBeSelected();
   expect(screen.getByText('Pine Lettings')).toBeVisible();
 });
 
@@ -172,7 +172,7 @@ test('2,000 rows mount only a few cards, and fill the app to its limit', async (
   expect(screen.getAllByRole('checkbox').length).toBeLessThan(100);
   await press('Import');
   expect(await phone.read('debts')).toHaveLength(2000);
-  await press('Settings', { role: 'tab' });
+  await press('Settings');
   await press(/Import debts/);
   expect(screen.getByText(/holds up to 2,000 debts/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Choose file' })).toBeDisabled();

@@ -21,7 +21,7 @@ const RECORDS = { debts: [alder], decisions: [aDecision(alder)] };
 
 const speaking = (...languages) => ({ region: { languages } });
 const shows = text => screen.queryAllByText(text).length > 0;
-const tab = name => press(name, { role: 'tab' });
+const tab = name => press(name);
 
 async function choose(name) {
   await tab('Settings');

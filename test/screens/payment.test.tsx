@@ -22,7 +22,7 @@ async function typePayment(amount, fields, records, options) {
     { debts: [aDebt(fields)], ...records },
     options,
   );
-  await press('Debts', { role: 'tab' });
+  await press('Debts');
   await press(/Alder Energy/);
   await press('Record payment');
   await type('Amount paid', amount);
@@ -46,7 +46,7 @@ test('saving lowers the balance once, however many taps', async () => {
   expect(screen.getByText('$120.50 paid')).toBeVisible();
   expect(screen.getByText('$379.50 remaining')).toBeVisible();
   await press('Back');
-  await press('Home', { role: 'tab' });
+  await press('Home');
   expect(screen.getByText(/\$120\.50/)).toBeVisible();
 });
 

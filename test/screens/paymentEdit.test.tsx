@@ -14,7 +14,7 @@ async function openDebt(fields) {
   });
   const payments = [aPayment(debt, { disputedApplied: 2000 })];
   const phone = await launchWith({ debts: [debt], payments });
-  await press('Debts', { role: 'tab' });
+  await press('Debts');
   await press(/Alder Energy/);
   return phone;
 }

@@ -77,3 +77,11 @@ test('a tap opens its debt, from a cold start and while running', async () => {
   await tapNotification(alder.id);
   expect(screen.getByRole('heading', { name: 'Alder Energy' })).toBeVisible();
 });
+
+test('having replied clears the respond-by date and its reminder', async () => {
+  const phone = await withReminders([aDebt({ respondBy: '2027-03-25' })]);
+  await press(/Alder Energy/);
+  await press(/I have replied/);
+  expect(await phone.read('debts')).toMatchObject([{ respondBy: null }]);
+  expect(await times(phone)).toEqual([]);
+});

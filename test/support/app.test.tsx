@@ -36,7 +36,7 @@ describe('the app on the test phone', () => {
 
   it('leaves Home for a tapped reminder, and returns by the back button', async () => {
     const debt = aDebt();
-    const homeTab = () => screen.queryByRole('tab', { name: 'Home' });
+    const homeTab = () => screen.queryByRole('button', { name: 'Home' });
     const phone = await launchWith({ debts: [debt] });
 
     for (const tap of [

@@ -7,7 +7,7 @@
 //   await restart(phone, { tapping: debt.id })   …by a tap on that debt's reminder
 //
 //   await press('Save debt')              a string or RegExp; a button, tab, radio, switch…
-//   await press('Debts', { role: 'tab', inside: element })   when the name alone is ambiguous
+//   await press('Paused', { role: 'radio', inside: element })   when the name alone is ambiguous
 //   await type('Creditor', 'Alder')       replaces the text and leaves the field ({ stay: true })
 //   await pickDate('Due date', '2027-03-25')     or '2027-03-25T18:40'
 //   await pressBack()                     resolves with whether the app handled it

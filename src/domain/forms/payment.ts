@@ -1,5 +1,5 @@
 import { object, type ObjectSchema } from 'yup';
-import { dayOf } from '../days';
+import { dayOf, type Day } from '../days';
 import { LIMITS } from '../limits';
 import type { PaymentDetails } from '../payments/effect';
 import type { Minor } from '../records';
@@ -12,14 +12,16 @@ import {
   type FormContext,
 } from './fields';
 
+/** `savedDay` is never refused: after a flight west it can lie ahead of today. */
 export function paymentSchema(
   context: FormContext,
+  savedDay?: Day,
 ): ObjectSchema<PaymentDetails> {
   return object({
     amount: positiveAmount(context),
     paidOn: requiredDay(context).test({
       message: context.t('payment.inFuture'),
-      test: day => !day || day <= dayOf(context.now()),
+      test: day => !day || day === savedDay || day <= dayOf(context.now()),
     }),
     note: text(context, LIMITS.notes),
   });

@@ -67,6 +67,7 @@ export function ContactSheet({
     draft: {
       ...draft,
       alsoKeep: contact ? [] : ['at', 'opening', 'amountMentioned'],
+      begun: amountMentioned !== '',
     },
     async save(answers, changed) {
       const details = contactDetails(answers);

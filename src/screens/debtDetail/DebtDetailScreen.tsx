@@ -25,8 +25,6 @@ export default function DebtDetailScreen({
 
   return (
     <Screen
-      // A tapped reminder can put another debt on this screen.
-      key={debtId}
       title={debt.creditor}
       action={{
         icon: Pencil,

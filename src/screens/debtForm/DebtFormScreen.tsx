@@ -64,7 +64,11 @@ export default function DebtFormScreen({
         () => dispatch(deleteDebt(id)),
         () => {
           toast(t('debtForm.delete.done'));
-          navigation.popToTop();
+          // The plan may hold typing of its own. Any other screen below is about this debt.
+          const { routes } = navigation.getState();
+          navigation.popTo(
+            routes.some(({ name }) => name === 'Plan') ? 'Plan' : 'Tabs',
+          );
         },
       );
     }

@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
-import { draftKeyOf, type DraftKey } from '@/domain/drafts';
+import { draftKeyOf } from '@/domain/drafts';
+import type { Draft } from '@/domain/records';
 import { useAppSelector, useDebt } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
+import { acceptDraft } from '../components/form/useDraftOffer';
 import { Notice } from '../components/Notice';
 
-function UnfinishedEntry({ draft }: { draft: DraftKey }): ReactNode {
+function UnfinishedEntry({ kept }: { kept: Draft }): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
+  const draft = draftKeyOf(kept);
   const { form, debtId, entryId } = draft;
   const debt = useDebt(debtId);
 
   function resume(): void {
+    acceptDraft(kept);
     if (form === 'debt') {
       navigation.navigate('DebtForm', { debtId });
     } else if (!debtId) {
@@ -37,7 +41,5 @@ function UnfinishedEntry({ draft }: { draft: DraftKey }): ReactNode {
 /** Leads back to each form that was half filled when the app was closed. */
 export function UnfinishedEntries(): ReactNode {
   const drafts = useAppSelector(state => state.records.drafts.records);
-  return drafts.map(draft => (
-    <UnfinishedEntry key={draft.id} draft={draftKeyOf(draft)} />
-  ));
+  return drafts.map(draft => <UnfinishedEntry key={draft.id} kept={draft} />);
 }

@@ -5,6 +5,7 @@ import { useAppStore } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectRoomForDebts } from '@/store/selectors';
 import { keepDraft, selectDraft } from '@/store/thunks/drafts';
+import { acceptDraft } from '../components/form/useDraftOffer';
 import { useDialog } from '../components/overlay/useDialog';
 import { useContactSheet } from '../contact/useContactSheet';
 
@@ -21,7 +22,8 @@ export function useLogCall(): (
   /** An earlier draft would lay its own time and amount over this call's. */
   async function isClearOfDrafts(debtId?: string): Promise<boolean> {
     const key: DraftKey = { form: 'contact', debtId };
-    if (!selectDraft(store.getState(), key)) {
+    const draft = selectDraft(store.getState(), key);
+    if (!draft) {
       return true;
     }
     const answer = await dialog.ask<'finish' | 'discard'>({
@@ -37,6 +39,7 @@ export function useLogCall(): (
       ],
     });
     if (answer === 'finish') {
+      acceptDraft(draft);
       await openSheet({ debtId });
     } else if (answer === 'discard') {
       await store.dispatch(keepDraft(key, {}));

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
-import { amountText } from '@/domain/forms/fields';
+import { useCallback, type ReactNode } from 'react';
+import { amountText, type FormContext } from '@/domain/forms/fields';
 import { paymentSchema } from '@/domain/forms/payment';
 import { effectOfDeleting, isSuperseded } from '@/domain/payments/effect';
 import type { Debt, Minor, Payment } from '@/domain/records';
@@ -50,7 +50,10 @@ export function PaymentForm({
   const save = useSavePayment(debt.id, payment?.id);
 
   const form = useEntryForm({
-    schema: paymentSchema,
+    schema: useCallback(
+      (context: FormContext) => paymentSchema(context, payment?.paidOn),
+      [payment],
+    ),
     initial: {
       amount: amountText(format, payment?.amount ?? amount ?? null),
       paidOn: payment?.paidOn ?? today,

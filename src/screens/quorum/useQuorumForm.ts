@@ -36,6 +36,10 @@ export function useQuorumForm(debtId: string): QuorumForm {
     schema: quorumSchema,
     initial: BLANK_QUORUM,
     staysOpen: true,
+    leaveQuestion: {
+      title: t('quorum.leave.title'),
+      text: t('quorum.leave.text'),
+    },
     async save(proposal) {
       const decision = await dispatch(
         saveDecision(debtId, proposal, last.current?.decision),

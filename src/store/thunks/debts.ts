@@ -82,6 +82,9 @@ export const pauseDebt = (debtId: string): Thunk<Day> =>
 export const resumeDebt = (debtId: string): Thunk =>
   queued(job => change(job, debtId, { pausedUntil: null }));
 
+export const clearRespondBy = (debtId: string): Thunk =>
+  queued(job => change(job, debtId, { respondBy: null }));
+
 export const deleteDebt = (debtId: string): Thunk =>
   queued(async ({ services: { files, repository }, write }) => {
     const photos = await repository.photoNames(debtId);

@@ -2,6 +2,7 @@ import { draftId, dropDraft, type DraftKey } from '@/domain/drafts';
 import { put, type Draft } from '@/domain/records';
 import { queued, type Thunk } from '../job';
 import type { State } from '../reducers';
+import { selectIsSetUp } from '../selectors';
 
 export function selectDraft(state: State, key: DraftKey): Draft | undefined {
   return state.records.drafts.records.find(({ id }) => id === draftId(key));
@@ -10,7 +11,8 @@ export function selectDraft(state: State, key: DraftKey): Draft | undefined {
 /** Keeps a form's changed fields. With none, the draft goes. */
 export const keepDraft = (key: DraftKey, fields: Draft['fields']): Thunk =>
   queued(({ getState, write }) => {
-    if (Object.keys(fields).length === 0) {
+    // A form that a reset tore down must not carry its text into the new database.
+    if (Object.keys(fields).length === 0 || !selectIsSetUp(getState())) {
       return write(selectDraft(getState(), key) ? [dropDraft(key)] : []);
     }
     const debtId = key.debtId ?? null;

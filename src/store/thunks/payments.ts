@@ -1,5 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import type { Day } from '@/domain/days';
+import { typedOver } from '@/domain/debts';
 import { dropDraft } from '@/domain/drafts';
 import { LIMITS } from '@/domain/limits';
 import {
@@ -99,8 +100,11 @@ export const moveDueDate = (debtId: string, from: Day): Thunk =>
     const debt = currentDebt(job, debtId);
     const dueDate = nextDueDate(debt);
     if (dueDate && debt.dueDate === from) {
-      await job.write([
-        update('debts', debtId, { dueDate, updatedAt: job.now }),
-      ]);
+      // Only a monthly date remembers the day that a short month took it from.
+      const fields =
+        debt.repeat === 'monthly'
+          ? { dueDate, updatedAt: job.now }
+          : typedOver(debt, { dueDate }, job.now);
+      await job.write([update('debts', debtId, fields)]);
     }
   });

@@ -12,6 +12,8 @@ const KEEP_WITHIN_MS = 500;
 export interface DraftOptions<Values> extends DraftKey {
   /** Fields whose starting value is worth keeping too, such as a time that defaults to now. */
   alsoKeep?: (keyof Values)[];
+  /** The form opens with something that the user typed on the screen before. */
+  begun?: boolean;
 }
 
 interface Drafting {
@@ -42,7 +44,7 @@ export function useDraft<Values extends FieldValues, Output>(
     if (editing.current) {
       const values = getValues();
       const fields = changedFields(initial, values);
-      if (Object.keys(fields).length > 0) {
+      if (draft?.begun || Object.keys(fields).length > 0) {
         draft?.alsoKeep?.forEach(name => (fields[name] = values[name]));
       }
       await store(fields);

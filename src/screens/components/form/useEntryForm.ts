@@ -17,6 +17,7 @@ import { failureText } from '@/store/refusal';
 import { selectDraft } from '@/store/thunks/drafts';
 import { useDialog } from '../overlay/useDialog';
 import { useDraft, type DraftOptions } from './useDraft';
+import { useDraftOffer } from './useDraftOffer';
 
 interface Options<Values, Output extends AnyObject, Result> {
   /** Keep it stable: the schema is rebuilt when this function changes. */
@@ -29,6 +30,8 @@ interface Options<Values, Output extends AnyObject, Result> {
   onSaved?: (result: Result) => void;
   /** The form stays on screen after a save, with what was saved as its new starting point. */
   staysOpen?: boolean;
+  /** In place of "Discard your changes?". */
+  leaveQuestion?: { title: string; text: string };
 }
 
 /** What a form's frame needs, whatever its fields are. */
@@ -76,7 +79,7 @@ export function useEntryForm<
 
   const [initial, setInitial] = useState(options.initial);
   const [kept, setKept] = useState(
-    () => draft && selectDraft(store.getState(), draft)?.fields,
+    () => draft && selectDraft(store.getState(), draft),
   );
   const [failure, setFailure] = useState<string | null>(null);
   // False while a save runs and after the form has ended.
@@ -88,7 +91,7 @@ export function useEntryForm<
   );
   const form = useForm<Values, unknown, Output>({
     resolver: yupResolver(schema) as Resolver<Values, unknown, Output>,
-    defaultValues: { ...initial, ...kept } as DefaultValues<Values>,
+    defaultValues: { ...initial, ...kept?.fields } as DefaultValues<Values>,
   });
   const drafting = useDraft(draft, form, initial, editing);
 
@@ -143,29 +146,27 @@ export function useEntryForm<
     dialog.confirm({
       title: t('fields.leave.title'),
       text: t('fields.leave.text'),
+      ...options.leaveQuestion,
       yes: t('common.discard'),
       no: t('fields.leave.stay'),
       destructive: true,
     });
 
   async function mayLeave(): Promise<boolean> {
-    if (hasUnsavedChanges()) {
-      if (!(await confirmDiscard())) {
-        return false;
-      }
-      editing.current = false;
-      drafting.drop();
+    if (hasUnsavedChanges() && !(await confirmDiscard())) {
+      return false;
     }
+    editing.current = false;
+    drafting.drop();
     return true;
   }
 
-  async function discardDraft(): Promise<void> {
-    if (await confirmDiscard()) {
-      form.reset(initial);
-      setKept(undefined);
-      drafting.drop();
-    }
+  function startClean(): void {
+    form.reset(initial);
+    setKept(undefined);
+    drafting.drop();
   }
+  useDraftOffer(kept, startClean);
 
   return {
     ...form,
@@ -176,7 +177,8 @@ export function useEntryForm<
     onChange: callback =>
       form.subscribe({ formState: { values: true }, callback }),
     keepDraft: drafting.keep,
-    discardDraft: kept && discardDraft,
+    discardDraft:
+      kept && (async () => (await confirmDiscard()) && startClean()),
     failure,
   };
 }

@@ -21,22 +21,34 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 
   const overlay = useMemo((): Overlay => {
     let nextKey = 0;
+    const showing = new Set<Promise<unknown>>();
+    const show: Overlay['present'] = draw =>
+      new Promise(resolve => {
+        const key = nextKey++;
+        const opener = lastPressed.current;
+        const content = draw(result => {
+          returnTo.current = lastPressed.current = opener;
+          setEntries(open => open.filter(entry => entry.key !== key));
+          resolve(result);
+        });
+        Keyboard.dismiss();
+        // It is about the step before, and would cover a field or an answer.
+        Toast.hide();
+        setEntries(open => [...open, { key, content }]);
+      });
     return {
       lastPressed,
-      present: draw =>
-        new Promise(resolve => {
-          const key = nextKey++;
-          const opener = lastPressed.current;
-          const content = draw(result => {
-            returnTo.current = lastPressed.current = opener;
-            setEntries(open => open.filter(entry => entry.key !== key));
-            resolve(result);
-          });
-          Keyboard.dismiss();
-          // It is about the step before, and would cover a field or an answer.
-          Toast.hide();
-          setEntries(open => [...open, { key, content }]);
-        }),
+      present(draw) {
+        const shown = show(draw);
+        showing.add(shown);
+        shown.then(() => showing.delete(shown));
+        return shown;
+      },
+      async whenClear() {
+        while (showing.size > 0) {
+          await Promise.all(showing);
+        }
+      },
     };
   }, []);
 

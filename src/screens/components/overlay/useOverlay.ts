@@ -13,6 +13,8 @@ export interface Overlay {
   present<T = void>(
     draw: (close: (result?: T) => void) => ReactNode,
   ): Promise<T | undefined>;
+  /** Resolves once no sheet or dialog is open. */
+  whenClear(): Promise<void>;
   /** The control pressed last. Focus returns to it when what it opened closes. */
   lastPressed: RefObject<RefObject<unknown> | null>;
 }
