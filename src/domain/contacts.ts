@@ -41,7 +41,7 @@ export function bandOf(pressure: number): PressureBand {
 }
 
 /** How many contacts there were, from a day on. */
-export interface Tally extends Record<PressureBand | 'total', number> {
+export interface PressureCounts extends Record<PressureBand | 'total', number> {
   from: Day;
 }
 
@@ -49,7 +49,7 @@ export interface Tally extends Record<PressureBand | 'total', number> {
 export function recentPressure(
   contacts: readonly Contact[],
   today: Day,
-): { weeks: Tally[]; whole: Tally } {
+): { weeks: PressureCounts[]; whole: PressureCounts } {
   const weeks = Array.from({ length: WEEKS }, (_, index) => ({
     from: plusDays(today, 1 - 7 * (WEEKS - index)),
     low: 0,

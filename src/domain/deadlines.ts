@@ -22,7 +22,7 @@ export function deadlinesOf(debts: readonly Debt[]): Deadline[] {
   return deadlines.sort((a, b) => compare(a.day, b.day));
 }
 
-export type Agenda = Record<'respondBy' | 'overdue' | 'upcoming', Deadline[]>;
+type Agenda = Record<'respondBy' | 'overdue' | 'upcoming', Deadline[]>;
 
 /** Home's three groups, each with the date nearest to today first. */
 export function agendaOf(debts: readonly Debt[], today: Day): Agenda {

@@ -4,7 +4,7 @@ import { selectHistory } from '@/store/selectors';
 import { loadHistory } from '@/store/thunks/history';
 import { useAppDispatch, useAppSelector } from './store';
 
-export interface HistoryState {
+interface HistoryState {
   /** Absent while it loads, and after a failure. */
   history: History | undefined;
   failed: boolean;

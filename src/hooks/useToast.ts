@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import Toast from 'react-native-toast-message';
 import { useServices } from './useServices';
 
-export type ToastKind = 'success' | 'error' | 'info';
+type ToastKind = 'success' | 'error' | 'info';
 
 /** Shows a brief notice, and has a screen reader say it. */
 export function useToast(): (message: string, kind?: ToastKind) => void {

@@ -7,8 +7,12 @@ import { useSurroundings } from '@/hooks/useSurroundings';
 import { WordingProvider } from '@/hooks/useWording';
 import { CrashGuard } from '@/screens/components/CrashGuard';
 import { Toasts } from '@/screens/components/overlay/Toasts';
-import { LockGate, selectNeverUnlocked } from '@/screens/lock/LockGate';
-import { selectFormatter, selectKnownSettings } from '@/store/selectors';
+import { LockGate } from '@/screens/lock/LockGate';
+import {
+  selectFormatter,
+  selectKnownSettings,
+  selectNeverUnlocked,
+} from '@/store/selectors';
 import { useTheme } from '@/theme';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { Navigation } from './Navigation';

@@ -2,7 +2,7 @@ import type { Change, Rows, Table, Tables } from '@/domain/records';
 
 type AnyRecord = Tables[Table];
 
-export const NO_ROWS: Rows<never> = { records: [], unreadable: 0 };
+const NO_ROWS: Rows<never> = { records: [], unreadable: 0 };
 
 function applyToTable(
   rows: Rows<AnyRecord>,

@@ -1,12 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Day } from '@/domain/days';
 import { agendaOf } from '@/domain/deadlines';
+import { draftId, type DraftKey } from '@/domain/drafts';
 import { createFormatter } from '@/domain/formatter';
 import { LIMITS } from '@/domain/limits';
 import {
   NEW_DEVICE,
   type Debt,
   type DeviceState,
+  type Draft,
   type History,
   type MoneyUnit,
   type Settings,
@@ -85,3 +87,11 @@ export const selectFormatter = createSelector(
 export function selectRoomForDebts({ records: { debts } }: State): number {
   return LIMITS.debts - debts.records.length - debts.unreadable;
 }
+
+export function selectDraft(state: State, key: DraftKey): Draft | undefined {
+  return state.records.drafts.records.find(({ id }) => id === draftId(key));
+}
+
+/** Until the first unlock there is no half-done work to keep, so no screen need exist. */
+export const selectNeverUnlocked = (state: State): boolean =>
+  selectDevice(state).lockOn && state.lock === 'unproved';

@@ -1,4 +1,4 @@
 export { FILL, type Tone } from './colors';
 export { emsOf, fittedSize } from './fit';
 export * from './metrics';
-export { themedStyles, useTheme, type Theme } from './theme';
+export { themedStyles, useTheme } from './theme';

@@ -31,7 +31,7 @@ export interface LeftOutEntry {
 export type Entry = DebtEntry | LeftOutEntry;
 
 /** The user's own ticks, by line. */
-export type Ticks = Record<number, boolean | undefined>;
+export type RowTicks = Record<number, boolean | undefined>;
 
 const COMPANY_FORM = /[ ,]+(ltd|limited|plc|inc|llc|ltda|lda|s\.?[al])\.?$/;
 
@@ -82,7 +82,7 @@ export function markDuplicates(
 }
 
 /** What may not be owed, or would be counted twice, starts unticked. A second debt to one creditor does not. */
-export function isTicked({ line, doubt }: DebtEntry, ticks: Ticks): boolean {
+export function isTicked({ line, doubt }: DebtEntry, ticks: RowTicks): boolean {
   return ticks[line] ?? (!doubt || doubt.kind === 'sameName');
 }
 
@@ -102,7 +102,7 @@ export function debtOf(
 
 export function tickedEntries(
   entries: readonly Entry[],
-  ticks: Ticks,
+  ticks: RowTicks,
 ): DebtEntry[] {
   return entries
     .filter(entry => entry.type === 'debt')

@@ -3,7 +3,7 @@ import { isPlaceholder, kindOf } from './cells';
 import { fieldsNamedIn } from './headings';
 import { filledCells, splitRows, type Row } from './rows';
 
-export interface Table {
+export interface CsvTable {
   rows: Row[];
   delimiter: string;
 }
@@ -72,7 +72,7 @@ function withoutBlankEnd(text: string): string {
 }
 
 /** The first `most` rows of a file, whatever its delimiter and line endings. */
-export function tableOf(file: string, most: number): Table {
+export function tableOf(file: string, most: number): CsvTable {
   const text = withoutBlankEnd(file)
     .replace(/^\ufeff+/, '')
     .replace(/\r\r\n|\r\n?/g, '\n');

@@ -1,7 +1,7 @@
 // Rows whose cells cannot be trusted to stand under their headings.
 import { AMOUNT_FIELDS, fieldAt, type Columns } from './fields';
 import { fieldsNamedIn } from './headings';
-import type { Table } from './layout';
+import type { CsvTable } from './layout';
 import { filledCells, type Row } from './rows';
 
 export type Misfit =
@@ -32,7 +32,7 @@ function startsOtherTable(row: Row, above: Row, columns: Columns): boolean {
 }
 
 export function withMisfits(
-  { rows, delimiter }: Table,
+  { rows, delimiter }: CsvTable,
   headings: readonly string[],
   columns: Columns,
 ): (Row & { misfit?: Misfit })[] {

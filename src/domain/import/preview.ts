@@ -13,7 +13,7 @@ import { AMOUNT_FIELDS, FIELDS, isAmong, type Columns } from './fields';
 import { leftOut, readEntries, type ReadColumn } from './readEntries';
 import { cellAt, type Row } from './rows';
 import type { FileProblem, Sheet, SheetRow } from './sheet';
-import { isHeadingRow, isRule, totalLabel } from './skipped';
+import { isHeadingRow, isRuledLine, totalLabel } from './skipped';
 import { columnValues, type ReadingContext } from './values';
 
 /** The user's answer about each column's format, by column. */
@@ -66,7 +66,10 @@ function sortRows(sheet: Sheet, columns: Columns): [SheetRow[], [Row, Skip][]] {
   sheet.rows.forEach((row, at) => {
     if (row.own) {
       rows.push(row);
-    } else if (isRule(row) || isHeadingRow(row, at, sheet.headings, columns)) {
+    } else if (
+      isRuledLine(row) ||
+      isHeadingRow(row, at, sheet.headings, columns)
+    ) {
       skipped.push([row, 'heading']);
     } else if (totalLabel(row, columns) === 'plain') {
       skipped.push([row, 'total']);

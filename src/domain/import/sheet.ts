@@ -5,7 +5,7 @@ import { CSV_HEADINGS } from '../summary/csvColumns';
 import { tidy } from './cells';
 import { FIELDS, type Columns } from './fields';
 import { matchByCells, matchColumns } from './headings';
-import { findHeader, tableOf, usualWidth, type Table } from './layout';
+import { findHeader, tableOf, usualWidth, type CsvTable } from './layout';
 import { withMisfits, type Misfit } from './misfits';
 import {
   findOwnHeader,
@@ -48,7 +48,7 @@ const GARBLED = /\ufffd|\0[^\0]\0/;
 const isTooWide = ({ cells }: Row): boolean =>
   cells.length > MOST_CELLS || cells.filter(Boolean).length > MOST_FILLED_CELLS;
 
-function ownSheet({ rows, delimiter }: Table, header: OwnHeader): Sheet {
+function ownSheet({ rows, delimiter }: CsvTable, header: OwnHeader): Sheet {
   const { at, t } = header;
   const body = { rows: rows.slice(at + 1), delimiter };
   return {
@@ -60,7 +60,7 @@ function ownSheet({ rows, delimiter }: Table, header: OwnHeader): Sheet {
   };
 }
 
-function otherSheet({ rows, delimiter }: Table, rules: AmountRules): Sheet {
+function otherSheet({ rows, delimiter }: CsvTable, rules: AmountRules): Sheet {
   const all = rows.map(row => ({ ...row, cells: row.cells.map(tidy) }));
   const at = findHeader(all);
   const header: Row | undefined = all[at];

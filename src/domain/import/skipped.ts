@@ -101,7 +101,7 @@ export function runningSums(): {
 }
 
 /** A ruled line, or the fence around text copied from a chat. */
-export function isRule(row: Row): boolean {
+export function isRuledLine(row: Row): boolean {
   return /^[-=_*`~:#]{3,}$/.test(row.cells.join(''));
 }
 

@@ -20,7 +20,7 @@ export function budgetOf(lines: readonly PlanLine[]): Budget {
   };
 }
 
-export function linesOf(
+export function planLinesOf(
   { income, costs }: Budget,
   newId: () => string,
 ): PlanLine[] {

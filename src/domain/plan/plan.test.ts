@@ -1,6 +1,6 @@
 import { aDebt } from '../../../test/support/records';
 import { wording } from '../../../test/support/summary';
-import { budgetOf, linesOf } from './budget';
+import { budgetOf, planLinesOf } from './budget';
 import { groupDebts, planOf } from './plan';
 import { describeItem, planSteps, shortfalls } from './words';
 
@@ -99,7 +99,7 @@ test.each([null, 0, 215000])(
       { label: 'Rent', amount: 0 },
       { label: 'Food', amount: 300 },
     ];
-    const lines = linesOf({ income, costs }, () => 'id').reverse();
+    const lines = planLinesOf({ income, costs }, () => 'id').reverse();
     expect(budgetOf(lines)).toEqual({ income, costs });
   },
 );

@@ -39,7 +39,7 @@ export interface PartialProposal {
 }
 
 /** What a proposal is checked against. */
-export interface Situation {
+interface Situation {
   debt: Debt;
   history: Pick<History, 'contacts' | 'evidence'>;
   rules: readonly Rule[];

@@ -11,7 +11,7 @@ import {
   type Tone,
 } from '@/theme';
 
-export type Ink = Tone | 'text' | 'onBand' | 'onSolid';
+type Ink = Tone | 'text' | 'onBand' | 'onSolid';
 
 interface Props extends TextProps {
   size?: TextSize;

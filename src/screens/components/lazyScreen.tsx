@@ -1,6 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
-export type LazyScreen<Props> = ComponentType<Props> & {
+type LazyScreen<Props> = ComponentType<Props> & {
   preload: () => Promise<void>;
 };
 

@@ -5,7 +5,7 @@ import {
   PRESSURE_BANDS,
   recentPressure,
   type PressureBand,
-  type Tally,
+  type PressureCounts,
 } from '@/domain/contacts';
 import type { Contact } from '@/domain/records';
 import { useToday } from '@/hooks/store';
@@ -21,11 +21,11 @@ const GAP = 1;
 /** The scale reaches at least this far, so that one contact does not look like a flood. */
 const BUSY_WEEK = 3;
 
-const bandsIn = (tally: Tally): PressureBand[] =>
+const bandsIn = (tally: PressureCounts): PressureBand[] =>
   PRESSURE_BANDS.filter(band => tally[band] > 0);
 
 /** One bar a week, as tall as its contacts are many, with the strongest pressure on top. */
-function Bars({ weeks }: { weeks: Tally[] }): ReactNode {
+function Bars({ weeks }: { weeks: PressureCounts[] }): ReactNode {
   const { colors, cardRoom } = useTheme();
   const step = (cardRoom + SPACE.sm) / weeks.length;
   const most = Math.max(BUSY_WEEK, ...weeks.map(({ total }) => total));
@@ -77,9 +77,9 @@ export const PressureChart = memo(({ contacts }: Props): ReactNode => {
     );
   }
 
-  const bandText = (tally: Tally, band: PressureBand): string =>
+  const bandText = (tally: PressureCounts, band: PressureBand): string =>
     t(`contact.chart.${band}`, { total: format.count(tally[band]) });
-  const weekText = (week: Tally): string =>
+  const weekText = (week: PressureCounts): string =>
     t('contact.chart.week', {
       date: format.shortDay(week.from, today),
       contacts: bandsIn(week)

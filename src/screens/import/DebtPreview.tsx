@@ -11,7 +11,7 @@ import {
   debtOf,
   type DebtEntry,
   type ImportedDebt,
-  type Ticks,
+  type RowTicks,
 } from '@/domain/import/entries';
 import { AMOUNT_FIELDS, DATE_FIELDS, type Field } from '@/domain/import/fields';
 import type { Wording } from '@/domain/wording';
@@ -30,7 +30,7 @@ interface Props {
   entry: DebtEntry;
   confirmed: boolean;
   ticked: boolean;
-  setTicks: Dispatch<SetStateAction<Ticks>>;
+  setTicks: Dispatch<SetStateAction<RowTicks>>;
 }
 
 /** Each field that has a value. A missing balance is said too. */

@@ -16,7 +16,7 @@ import { Screen } from '../components/layout/Screen';
 import { Loading } from '../components/Loading';
 import { ErrorNotice } from '../components/Notice';
 import { Row } from '../components/Row';
-import { SheetPreview, type ChosenFile } from './SheetPreview';
+import { SheetPreview, type ChosenSheet } from './SheetPreview';
 
 const TIPS = [
   ['needs', List],
@@ -28,7 +28,7 @@ export default function ImportScreen(): ReactNode {
   const { t, format } = useWording();
   const store = useAppStore();
   const full = useAppSelector(state => selectRoomForDebts(state) <= 0);
-  const [file, setFile] = useState<ChosenFile | null>(null);
+  const [file, setFile] = useState<ChosenSheet | null>(null);
   const [filesChosen, setFilesChosen] = useState(0);
   const [reading, setReading] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);

@@ -4,7 +4,7 @@ import {
   isTicked,
   tickedEntries,
   type Entry,
-  type Ticks,
+  type RowTicks,
 } from '@/domain/import/entries';
 import { previewOf, type Answers } from '@/domain/import/preview';
 import type { Sheet } from '@/domain/import/sheet';
@@ -20,16 +20,16 @@ import { ColumnsCard } from './ColumnsCard';
 import { DebtPreview } from './DebtPreview';
 import { ImportAction } from './ImportAction';
 import { LeftOutRow } from './LeftOutRow';
-import { Summary } from './Summary';
+import { RowCounts } from './RowCounts';
 
 /** With the debts as they were when it was chosen, so that saving does not mark its own rows. */
-export interface ChosenFile {
+export interface ChosenSheet {
   sheet: Sheet;
   saved: readonly Debt[];
   room: number;
 }
 
-interface Props extends ChosenFile {
+interface Props extends ChosenSheet {
   onChooseAnother: () => void;
 }
 
@@ -46,7 +46,7 @@ export function SheetPreview({
   const [columns, setColumns] = useState(sheet.columns);
   const [answers, setAnswers] = useState<Answers>({});
   const [confirmed, setConfirmed] = useState(false);
-  const [ticks, setTicks] = useState<Ticks>({});
+  const [ticks, setTicks] = useState<RowTicks>({});
 
   const { refusal, questions, remarks, entries } = useMemo(() => {
     const currencyNames = Object.values(CURRENCY_NAMES).flatMap(
@@ -128,7 +128,7 @@ export function SheetPreview({
         />
       )}
       {!refusal && (
-        <Summary entries={entries} remarks={remarks} action={another} />
+        <RowCounts entries={entries} remarks={remarks} action={another} />
       )}
       {/* A cramped screen's footer scrolls, and would lie below every row. */}
       {cramped && action && <Card>{action}</Card>}

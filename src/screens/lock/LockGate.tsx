@@ -22,10 +22,6 @@ const LockScreen = lazyScreen(() => import('./LockScreen'));
 const isCovered = (state: State, away: boolean): boolean =>
   selectDevice(state).lockOn && (away || state.lock !== 'granted');
 
-/** Until the first unlock there is no half-done work to keep, so no screen need exist. */
-export const selectNeverUnlocked = (state: State): boolean =>
-  selectDevice(state).lockOn && state.lock === 'unproved';
-
 function Cover({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   // Otherwise the navigator behind would take it.

@@ -9,7 +9,7 @@ export interface Point {
 }
 
 /** Where the photo's centre is, from the stage's. At a zoom of 1 the whole photo just fits. */
-export interface Viewpoint extends Point {
+interface Viewpoint extends Point {
   zoom: number;
 }
 

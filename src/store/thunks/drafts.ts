@@ -1,12 +1,7 @@
 import { draftId, dropDraft, type DraftKey } from '@/domain/drafts';
 import { put, type Draft } from '@/domain/records';
 import { queued, type Thunk } from '../job';
-import type { State } from '../reducers';
-import { selectIsSetUp } from '../selectors';
-
-export function selectDraft(state: State, key: DraftKey): Draft | undefined {
-  return state.records.drafts.records.find(({ id }) => id === draftId(key));
-}
+import { selectDraft, selectIsSetUp } from '../selectors';
 
 /** Keeps a form's changed fields. With none, the draft goes. */
 export const keepDraft = (key: DraftKey, fields: Draft['fields']): Thunk =>

@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import { budgetOf, linesOf, type Budget } from '@/domain/plan/budget';
+import { budgetOf, planLinesOf, type Budget } from '@/domain/plan/budget';
 import {
   changedFields,
   insert,
@@ -19,7 +19,7 @@ export const savePlan = (budget: Budget): Thunk =>
     if (Object.keys(changedFields(budgetOf(records), budget)).length > 0) {
       await write([
         ...records.map(({ id }) => remove('planLines', id)),
-        ...linesOf(budget, uuid).map(line => insert('planLines', line)),
+        ...planLinesOf(budget, uuid).map(line => insert('planLines', line)),
       ]);
     }
   });

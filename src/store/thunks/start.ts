@@ -7,10 +7,10 @@ import {
   startEnded,
   type StartFailure,
 } from '../reducers/app';
+import { incomingFolder, isBlank, isFresh } from './install';
 import { recallLock } from './lock/recall';
 import { readPaid } from './paid';
 import { applyLanguage } from './surroundings';
-import { incomingFolder, isBlank, isFresh } from './tidy';
 
 type Phase = 'ready' | StartFailure;
 

@@ -8,18 +8,15 @@ import { Toggle } from '../Toggle';
 import { FieldMessage, type FieldWords } from './Outline';
 import { useField, type FieldProps } from './useField';
 
-type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> &
-  FieldWords;
-
 /** Pill segments with a label above and an error below. */
 export function ChoiceField<Values extends FieldValues, Output>({
   label,
-  hint,
   options,
   room,
   children,
   ...binding
-}: Props<Values, Output> & {
+}: FieldProps<Values, Output> & {
+  label: string;
   options: readonly Option<unknown>[];
   room?: number;
   /** Goes between the pills and the error. */
@@ -44,7 +41,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
         room={room}
       />
       {children}
-      <FieldMessage hint={hint} error={error} />
+      <FieldMessage error={error} />
     </View>
   );
 }
@@ -53,7 +50,7 @@ export function CheckField<Values extends FieldValues, Output>({
   label,
   hint,
   ...binding
-}: Props<Values, Output>): ReactNode {
+}: FieldProps<Values, Output> & FieldWords): ReactNode {
   const { field } = useField(binding);
   return (
     <Toggle

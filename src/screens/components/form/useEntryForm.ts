@@ -14,7 +14,7 @@ import { useAppStore } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
 import { failureText } from '@/store/refusal';
-import { selectDraft } from '@/store/thunks/drafts';
+import { selectDraft } from '@/store/selectors';
 import { useDialog } from '../overlay/useDialog';
 import { useDraft, type DraftOptions } from './useDraft';
 import { useDraftOffer } from './useDraftOffer';

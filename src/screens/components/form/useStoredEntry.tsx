@@ -5,7 +5,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
-import { keepDraft, selectDraft } from '@/store/thunks/drafts';
+import { selectDraft } from '@/store/selectors';
+import { keepDraft } from '@/store/thunks/drafts';
 import { Loading } from '../Loading';
 import { Notice } from '../Notice';
 

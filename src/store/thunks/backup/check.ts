@@ -6,7 +6,7 @@ import { tallyOf, type Tally } from '@/domain/backup/tally';
 import { ignoreFailure } from '@/domain/queue';
 import { USER_TABLES } from '@/domain/records';
 import { queued, readTables, type Thunk } from '../../job';
-import { isBlank } from '../tidy';
+import { isBlank } from '../install';
 import { restoreRefusal } from './refusals';
 import { unpackAndVerify, type Unpacked } from './unpack';
 import { stopIfCancelled, type Watch } from './watch';

@@ -5,7 +5,7 @@ import { DATA_FILE, isPhoto } from '@/domain/backup/entries';
 import { parseContents } from '@/domain/backup/parse';
 import { replaceAllWith } from '@/domain/backup/replacement';
 import type { Job } from '../../job';
-import { asidePhotos, incomingFolder } from '../tidy';
+import { asidePhotos, incomingFolder } from '../install';
 import type { Unpacked } from './unpack';
 import type { Watch } from './watch';
 

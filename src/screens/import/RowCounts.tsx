@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** Heads the rows, and counts those that need a look. */
-export function Summary({ entries, remarks, action }: Props): ReactNode {
+export function RowCounts({ entries, remarks, action }: Props): ReactNode {
   const { t, format } = useWording();
   const counted = (matches: (entry: Entry) => boolean) => {
     const count = entries.filter(matches).length;
