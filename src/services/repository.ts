@@ -19,11 +19,8 @@ export class DamagedFileError extends Error {}
 export type RowFilter = { id: string } | { debtId: string };
 
 export interface Repository {
-  /**
-   * Opens or creates the database and migrates it; `created` says that there was
-   * none. Rejects with a DatabaseOpenError, and may be called again.
-   */
-  open(): Promise<{ created: boolean }>;
+  /** Opens or creates the database and migrates it. Rejects with a DatabaseOpenError, and may be called again. */
+  open(): Promise<void>;
 
   /** Rows in the order they were inserted. One that fits no shape, or lies on a damaged page, is counted and stays. */
   read<T extends Table>(table: T, filter?: RowFilter): Promise<Rows<Tables[T]>>;

@@ -94,10 +94,8 @@ export function createMemoryRepository(): Repository {
 
   return {
     async open() {
-      const created = tables === null;
       tables ??= copyOf({});
       isOpen = true;
-      return { created };
     },
     async read(table, filter) {
       return { records: copy(rowsOf(table, filter)), unreadable: 0 };

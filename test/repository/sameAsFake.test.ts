@@ -12,10 +12,10 @@ import {
 import { fold } from '@/domain/text';
 import { createSqlRepository } from '@/services/database';
 import { createMemoryDisk } from '../../dev/standIns/disk';
-import { createSqlJsDriver } from '../../dev/standIns/sqlJsDriver';
 import { aDebt } from '../support/records';
+import { driverOn } from '../support/sqlJs';
 import { anyDay, anyRecord, anyText } from './arbitraries';
-import { contentOf, loadSql } from './fixtures';
+import { contentOf } from './fixtures';
 import { createMemoryRepository } from './memoryRepository';
 
 const seed = 20270308;
@@ -80,7 +80,8 @@ async function observe(repository, steps, day, text) {
   for (const step of steps) {
     if (typeof step === 'string') {
       await repository[step]();
-      seen.push(await repository.open());
+      await repository.open();
+      seen.push(await contentOf(repository));
     } else {
       const [{ status }] = await Promise.allSettled([repository.write(step)]);
       seen.push(status, await repository.read(step[0].table));
@@ -110,7 +111,7 @@ it('any sequence of operations leaves SQL and the fake with the same content', a
     fc.asyncProperty(anySteps, anyDay, anyText, async (steps, day, text) => {
       const run = repository =>
         observe(repository, [start, ...steps], day, text);
-      const driver = createSqlJsDriver(loadSql, createMemoryDisk());
+      const driver = driverOn(createMemoryDisk());
       expect(await run(createSqlRepository(driver))).toEqual(
         await run(createMemoryRepository()),
       );

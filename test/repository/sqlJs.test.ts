@@ -1,10 +1,8 @@
 import { clear, remove } from '@/domain/records';
 import { createSqlRepository } from '@/services/database';
 import { createMemoryDisk } from '../../dev/standIns/disk';
-import {
-  createSqlJsDriver,
-  DATABASE_FILE,
-} from '../../dev/standIns/sqlJsDriver';
+import { DATABASE_FILE } from '../../dev/standIns/sqlJsDriver';
+import { driverOn } from '../support/sqlJs';
 import { repositoryContract } from './contract';
 import { fileContract } from './contract/files';
 import {
@@ -12,18 +10,16 @@ import {
   contentOf,
   holding,
   insertEach,
-  loadSql,
 } from './fixtures';
 
-const repositoryOn = disk =>
-  createSqlRepository(createSqlJsDriver(loadSql, disk));
+const repositoryOn = disk => createSqlRepository(driverOn(disk));
 
 repositoryContract(() => repositoryOn(createMemoryDisk()));
 
 fileContract(() => {
   const disk = createMemoryDisk();
   return {
-    driver: createSqlJsDriver(loadSql, disk),
+    driver: driverOn(disk),
     read: () => disk.get(DATABASE_FILE),
     write: bytes => disk.set(DATABASE_FILE, bytes),
     all: async () => Promise.all((await disk.names()).map(disk.get)),
@@ -73,7 +69,8 @@ describe('the Disk', () => {
     await expect(repository.open()).rejects.toMatchObject({
       failure: 'unavailable',
     });
-    expect(await repository.open()).toEqual({ created: false });
+    await repository.open();
+    expect(await contentOf(repository)).toEqual(holding(records));
   });
 
   it('keeps other files when the database is destroyed', async () => {

@@ -10,7 +10,8 @@ describe('the test phone', () => {
     const phone = createPhone();
     const { repository } = phone.services;
     expect(await phone.read('debts')).toEqual([]);
-    expect(await repository.open()).toEqual({ created: true });
+    expect(await phone.disk.names()).toEqual([]);
+    await repository.open();
 
     const debts = [aDebt(), aDebt()];
     await phone.seed({ debts });

@@ -31,7 +31,7 @@ async function versionOf(driver: SqlDriver): Promise<number> {
 export async function migrate(
   driver: SqlDriver,
   migrations: readonly Migration[],
-): Promise<{ created: boolean }> {
+): Promise<void> {
   const version = await versionOf(driver);
   if (version > migrations.length) {
     throw new DatabaseOpenError('newer');
@@ -44,5 +44,4 @@ export async function migrate(
     ];
     await driver.transact(steps.map(sql => ({ sql })));
   }
-  return { created: version === 0 };
 }

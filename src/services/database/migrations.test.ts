@@ -1,13 +1,12 @@
 import { SHAPES, TABLES } from '@/domain/records';
 import { createMemoryDisk } from '../../../dev/standIns/disk';
-import { createSqlJsDriver } from '../../../dev/standIns/sqlJsDriver';
-import { loadSql } from '../../../test/repository/fixtures';
+import { driverOn } from '../../../test/support/sqlJs';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 import { selectPaidSince, selectRows } from './queries';
 import { foldedColumn, SEARCHED } from './rows';
 
-const driver = createSqlJsDriver(loadSql, createMemoryDisk());
+const driver = driverOn(createMemoryDisk());
 const query = sql => driver.query({ sql });
 
 async function planOf({ sql, params }) {

@@ -47,13 +47,12 @@ export function createSqlRepository(driver: SqlDriver): Repository {
   const query = (statement: Statement): Promise<SqlRow[]> =>
     inTurn(() => driver.query(statement));
 
-  async function connect(): Promise<{ created: boolean }> {
+  async function connect(): Promise<void> {
     try {
       await driver.close();
       await driver.open(PRAGMAS);
-      const result = await migrate(driver, MIGRATIONS);
+      await migrate(driver, MIGRATIONS);
       await driver.query({ sql: JOURNAL_MODE });
-      return result;
     } catch (error) {
       // Closed, a refused file cannot be written to. The first error is the one to report.
       await driver.close().catch(ignoreFailure);

@@ -52,7 +52,8 @@ describe.each(['android', 'ios'])('on %s', os => {
         failure: 'unavailable',
       });
       phone.faults.open = null;
-      expect(await repository.open()).toEqual({ created: false });
+      await repository.open();
+      expect(await contentOf(repository)).toEqual(holding(records));
     });
 
     it('rejects a read when its hidden first statement fails', async () => {
