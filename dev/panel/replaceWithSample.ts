@@ -1,4 +1,4 @@
-import { clear, USER_TABLES } from '@/domain/records';
+import { clearAll } from '@/domain/backup/replacement';
 import type { Services } from '@/services';
 import { showDialog } from '../browser/dialog';
 import { sampleRecord } from '../sample/sampleRecord';
@@ -22,11 +22,7 @@ export async function replaceWithSample({
   try {
     const { records, unreadable } = await repository.read('debts');
     if (records.length + unreadable === 0 || (await mayReplace())) {
-      await repository.write([
-        clear('drafts'),
-        ...USER_TABLES.map(clear),
-        ...sampleRecord(clock.now()),
-      ]);
+      await repository.write([...clearAll(), ...sampleRecord(clock.now())]);
       location.reload();
     }
   } catch (error) {

@@ -1,3 +1,4 @@
+import { insertAll } from '@/domain/backup/replacement';
 import { dayOf, plusDays, type Instant } from '@/domain/days';
 import { newDebt } from '@/domain/debts';
 import {
@@ -10,7 +11,7 @@ import {
   type Debt,
 } from '@/domain/records';
 import { madeUpDecision } from './decision';
-import { emptyRecord, toChanges } from './record';
+import { emptyRecord } from './record';
 import * as words from './words';
 
 interface Size {
@@ -150,5 +151,5 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
   for (let index = 0; index < entries; index++) {
     addEntry(record.debts[index % debts]);
   }
-  return toChanges(record);
+  return insertAll(record);
 }

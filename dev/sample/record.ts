@@ -1,17 +1,9 @@
+import type { UserRecords } from '@/domain/backup/contents';
 import { dayOf, plusDays, type Instant } from '@/domain/days';
-import {
-  insert,
-  USER_TABLES,
-  type Change,
-  type Tables,
-  type UserTable,
-} from '@/domain/records';
 import { builtInRules } from '@/domain/rules';
 
-export type MadeUpRecord = { [T in UserTable]: Tables[T][] };
-
 /** A record as it is just after Setup, `daysAgo`. */
-export function emptyRecord(now: Instant, daysAgo: number): MadeUpRecord {
+export function emptyRecord(now: Instant, daysAgo: number): UserRecords {
   return {
     settings: [
       {
@@ -36,10 +28,4 @@ export function emptyRecord(now: Instant, daysAgo: number): MadeUpRecord {
     payments: [],
     balanceChanges: [],
   };
-}
-
-export function toChanges(record: MadeUpRecord): Change[] {
-  return USER_TABLES.flatMap(table =>
-    record[table].map(row => insert(table, row)),
-  );
 }

@@ -1,9 +1,10 @@
 // A made-up person's record, dated from `now`.
+import { insertAll } from '@/domain/backup/replacement';
 import { atHour, dayOf, plusDays, type Instant } from '@/domain/days';
 import { BLANK_DEBT, newDebt } from '@/domain/debts';
 import type { Change, Contact, Debt, Evidence, Minor } from '@/domain/records';
 import { madeUpDecision } from './decision';
-import { emptyRecord, toChanges } from './record';
+import { emptyRecord } from './record';
 
 const MINUTE = 60_000;
 
@@ -215,5 +216,5 @@ export function sampleRecord(now: Instant): Change[] {
       position: index + 1,
     })),
   );
-  return toChanges(record);
+  return insertAll(record);
 }

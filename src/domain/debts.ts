@@ -38,6 +38,11 @@ export function statusOf(
   return debt.reviewFlags.length > 0 ? 'review' : 'active';
 }
 
+/** The last day of the pause, or null unless the debt is paused today. */
+export function pauseEnd(debt: Debt, today: Day): Day | null {
+  return statusOf(debt, today) === 'paused' ? debt.pausedUntil : null;
+}
+
 /** The balance when it is present and needs no review, otherwise null. */
 export function trustedBalance(debt: DebtDetails): Minor | null {
   return isFlagged(debt, 'confirmedBalance') ? null : debt.confirmedBalance;

@@ -51,3 +51,7 @@ export function characterCount(text: string): number {
 export function unbroken(text: string): string {
   return text.replace(/\s/g, '\u00a0');
 }
+
+export function inOneLine(parts: readonly (string | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

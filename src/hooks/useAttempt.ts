@@ -1,12 +1,12 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { failureText } from '@/store/refusal';
 import { useToast } from './useToast';
 import { useWording } from './useWording';
 
+type Attempt = (action: () => Promise<unknown>) => Promise<void>;
+
 /** Runs a button's action: a second tap is ignored while it runs, and a failure is shown. */
-export function useAttempt(
-  showFailure?: (message: string) => void,
-): (action: () => Promise<unknown>) => Promise<void> {
+export function useAttempt(showFailure?: (message: string) => void): Attempt {
   const wording = useWording();
   const toast = useToast();
   const running = useRef(false);
@@ -25,4 +25,19 @@ export function useAttempt(
       running.current = false;
     }
   };
+}
+
+/** For a failure that is shown in place. It stays until the next attempt. */
+export function useInlineAttempt(): {
+  attempt: Attempt;
+  failure: string | null;
+} {
+  const [failure, setFailure] = useState<string | null>(null);
+  const run = useAttempt(setFailure);
+  const attempt: Attempt = action =>
+    run(() => {
+      setFailure(null);
+      return action();
+    });
+  return { attempt, failure };
 }

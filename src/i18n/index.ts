@@ -36,14 +36,18 @@ export function languageFor(
   return wanted.find(code => LANGUAGES.includes(code)) ?? 'en';
 }
 
+async function loadLanguage(i18n: I18n, language: Language): Promise<void> {
+  const { default: strings } = await TRANSLATIONS[language]();
+  i18n.addResourceBundle(language, 'translation', strings);
+}
+
 /** Loads a language on first use, so that start-up reads only the one it shows. */
 export async function switchLanguage(
   i18n: I18n,
   language: Language,
 ): Promise<void> {
   if (i18n.language !== language) {
-    const { default: strings } = await TRANSLATIONS[language]();
-    i18n.addResourceBundle(language, 'translation', strings);
+    await loadLanguage(i18n, language);
     await i18n.changeLanguage(language);
   }
 }
@@ -52,8 +56,7 @@ export async function switchLanguage(
 export function loadEveryLanguage(i18n: I18n): Promise<TFunction[]> {
   return Promise.all(
     LANGUAGES.map(async language => {
-      const { default: strings } = await TRANSLATIONS[language]();
-      i18n.addResourceBundle(language, 'translation', strings);
+      await loadLanguage(i18n, language);
       return i18n.getFixedT(language);
     }),
   );

@@ -88,6 +88,9 @@ export function selectRoomForDebts({ records: { debts } }: State): number {
   return LIMITS.debts - debts.records.length - debts.unreadable;
 }
 
+export const selectIsFull = (state: State): boolean =>
+  selectRoomForDebts(state) <= 0;
+
 export function selectDraft(state: State, key: DraftKey): Draft | undefined {
   return state.records.drafts.records.find(({ id }) => id === draftId(key));
 }

@@ -1,15 +1,20 @@
 import { clear, insert, USER_TABLES, type Change } from '../records';
 import type { UserRecords } from './contents';
 
-/** One write that swaps the whole record. Reminders go with their debts. */
+/** Reminders go with their debts. */
+export function clearAll(): Change[] {
+  return [clear('drafts'), ...USER_TABLES.map(clear)];
+}
+
+export function insertAll(records: UserRecords): Change[] {
+  return USER_TABLES.flatMap(table =>
+    records[table].map(record => insert(table, record)),
+  );
+}
+
+/** One write that swaps the whole record. */
 export function replaceAllWith(records: UserRecords): Change[] {
-  return [
-    clear('drafts'),
-    ...USER_TABLES.map(clear),
-    ...USER_TABLES.flatMap(table =>
-      records[table].map(record => insert(table, record)),
-    ),
-  ];
+  return [...clearAll(), ...insertAll(records)];
 }
 
 export function withPhotosRenamed(

@@ -1,4 +1,5 @@
 import * as dinero from 'dinero.js/currencies';
+import { compare } from '../order';
 import type { MoneyUnit } from '../records';
 
 /** Dinero still lists the lev, which the euro replaced. */
@@ -14,7 +15,7 @@ export const CURRENCIES: readonly MoneyUnit[] = Object.values(dinero)
     currency: code,
     exponent: ISO_EXPONENTS[code] ?? exponent,
   }))
-  .sort((a, b) => (a.currency < b.currency ? -1 : 1));
+  .sort((a, b) => compare(a.currency, b.currency));
 
 export function unitOf(code: string): MoneyUnit | undefined {
   return CURRENCIES.find(({ currency }) => currency === code);

@@ -1,3 +1,4 @@
+import { once } from '../once';
 import { fold } from '../text';
 import { LOCAL_SIGNS } from './localSigns';
 
@@ -19,16 +20,18 @@ export function signKey(sign: string): string {
   return fold(sign).replace(/[. ]/g, '');
 }
 
-let knownKeys: Set<string> | undefined;
+const knownKeys = once(
+  () =>
+    new Set(
+      Object.keys(LOCAL_SIGNS)
+        .flatMap(code => [code, ...signsOf(code)])
+        .map(signKey)
+        .filter(key => !/^[a-z]$/.test(key)),
+    ),
+);
 
 /** Whether `text` is some currency's sign or code. One letter is more likely a slip. */
 export function namesCurrency(text: string): boolean {
-  knownKeys ??= new Set(
-    Object.keys(LOCAL_SIGNS)
-      .flatMap(code => [code, ...signsOf(code)])
-      .map(signKey)
-      .filter(key => !/^[a-z]$/.test(key)),
-  );
   const key = signKey(text);
-  return knownKeys.has(key) || /^[a-z]{0,3}\p{Sc}[a-z]{0,3}$/u.test(key);
+  return knownKeys().has(key) || /^[a-z]{0,3}\p{Sc}[a-z]{0,3}$/u.test(key);
 }

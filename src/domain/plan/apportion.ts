@@ -1,8 +1,5 @@
+import { sumOf } from '../money/sum';
 import type { Minor } from '../records';
-
-export function sumOf(items: readonly { amount: Minor }[]): Minor {
-  return items.reduce((sum, { amount }) => sum + amount, 0);
-}
 
 /**
  * Shares `money` in proportion to what is owed, by largest remainder: each share is

@@ -1,5 +1,5 @@
+import { sumOf } from '../money/sum';
 import type { Minor, PlanLine } from '../records';
-import { sumOf } from './apportion';
 
 export type Cost = Pick<PlanLine, 'label' | 'amount'>;
 

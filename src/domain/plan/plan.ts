@@ -1,7 +1,8 @@
 import { trustedBalance, undisputed } from '../debts';
+import { sumOf } from '../money/sum';
 import { compare } from '../order';
 import type { Debt, Minor } from '../records';
-import { apportion, sumOf } from './apportion';
+import { apportion } from './apportion';
 import type { Budget } from './budget';
 
 export const PLAN_GROUPS = ['priority', 'shared', 'leftOut'] as const;

@@ -47,3 +47,6 @@ export function changedFields<T extends object>(
   }
   return fields;
 }
+
+export const differ = <T extends object>(a: T, b: T): boolean =>
+  Object.keys(changedFields(a, b)).length > 0;

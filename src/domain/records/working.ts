@@ -23,7 +23,7 @@ export const reminderShape: Shape<Reminder> = {
 
 /** A half-filled form, kept in case the app is killed. */
 export interface Draft {
-  /** Names the form, such as `debt:new`. */
+  /** Made by `draftId`. */
   id: string;
   debtId: string | null;
   fields: Record<string, unknown>;

@@ -58,7 +58,3 @@ export const isFilled = ({ facts }: FactGroup): boolean => facts.length > 0;
 export function known(facts: [string, string | false | null][]): Fact[] {
   return facts.filter((fact): fact is Fact => !!fact[1]);
 }
-
-export function inOneLine(parts: readonly (string | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

@@ -2,7 +2,7 @@ import { unparse } from 'papaparse';
 import { dayOf } from '../days';
 import { isFlagged } from '../debts';
 import { toDecimal } from '../money/decimal';
-import { sumOf } from '../plan/apportion';
+import { sumOf } from '../money/sum';
 import { REVIEW_FIELDS, type Minor } from '../records';
 import type { Wording } from '../wording';
 import { known, type Section } from './blocks';

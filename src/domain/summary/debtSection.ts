@@ -1,20 +1,8 @@
 import { isFlagged } from '../debts';
 import { REVIEW_FIELDS, type Debt, type ReviewField } from '../records';
-import type { Wording } from '../wording';
+import { valueText, type Wording } from '../wording';
 import { known, type Block, type Fact, type Section } from './blocks';
 import type { DebtSummary } from './summary';
-
-export function fieldText(
-  debt: Debt,
-  field: ReviewField,
-  { t, format }: Wording,
-): string {
-  const value = debt[field];
-  if (value === null) {
-    return t('terms.notEntered');
-  }
-  return typeof value === 'number' ? format.money(value) : format.day(value);
-}
 
 /** Whether there is anything to say of a field. A disputed portion of 0 is no dispute. */
 function isTold(debt: Debt, field: ReviewField): boolean {
@@ -28,7 +16,7 @@ export function cellText(
   field: ReviewField,
   wording: Wording,
 ): string {
-  const value = isTold(debt, field) ? fieldText(debt, field, wording) : '';
+  const value = isTold(debt, field) ? valueText(debt[field], wording) : '';
   return isFlagged(debt, field)
     ? wording.t('export.doubtful', { value })
     : value;
@@ -68,7 +56,7 @@ function figures(debt: Debt, wording: Wording): Block {
           ? 'export.balance'
           : `terms.field.${field}`,
       ),
-      fieldText(debt, field, wording),
+      valueText(debt[field], wording),
     ]);
   return {
     kind: 'facts',

@@ -11,8 +11,9 @@ import type {
   Minor,
   Payment,
 } from '../records';
-import type { Wording } from '../wording';
-import { inOneLine, type Piece, type TableHead } from './blocks';
+import { inOneLine } from '../text';
+import { valueText, type Wording } from '../wording';
+import { type Piece, type TableHead } from './blocks';
 import type { DebtSummary, Ticks } from './summary';
 
 /** The date, the kind of entry, and the lines of its details. */
@@ -117,10 +118,10 @@ const payment = ({ paidOn, createdAt, amount, note }: Payment): Dated => ({
 
 const balanceChange = (entry: BalanceChange): Dated => ({
   at: entry.createdAt,
-  words({ t, format }) {
-    const [before, after] = [entry.oldBalance, entry.newBalance].map(amount =>
-      amount === null ? t('terms.notEntered') : format.money(amount),
-    );
+  words(wording) {
+    const { t, format } = wording;
+    const before = valueText(entry.oldBalance, wording);
+    const after = valueText(entry.newBalance, wording);
     return [
       format.day(dayOf(entry.createdAt)),
       t('export.history.balanceChange'),

@@ -1,5 +1,5 @@
 import { undisputed } from '../debts';
-import { sumOf } from '../plan/apportion';
+import { sumOf } from '../money/sum';
 import {
   belowDesired,
   PLAN_GROUPS,
@@ -8,14 +8,9 @@ import {
   type PlanItem,
 } from '../plan/plan';
 import { describeItem, planSteps, shortfalls } from '../plan/words';
-import type { Wording } from '../wording';
-import {
-  inOneLine,
-  saying,
-  type Column,
-  type Fact,
-  type Section,
-} from './blocks';
+import { inOneLine } from '../text';
+import { valueText, type Wording } from '../wording';
+import { saying, type Column, type Fact, type Section } from './blocks';
 import { cellText } from './debtSection';
 import type { Summary } from './summary';
 
@@ -94,10 +89,10 @@ export function planSection(
     return [heading, saying('remark', t('export.noBudget'))];
   }
 
-  const none = t('terms.notEntered');
+  const essentials = costs.length > 0 ? sumOf(costs) : null;
   const sums: Fact[] = [
-    [t('plan.income'), income === null ? none : format.money(income)],
-    [t('plan.costs'), costs.length === 0 ? none : format.money(sumOf(costs))],
+    [t('plan.income'), valueText(income, wording)],
+    [t('plan.costs'), valueText(essentials, wording)],
     ...(plan ? planSteps(plan, wording) : []),
   ];
   const lines = costs.map((cost): Fact => [

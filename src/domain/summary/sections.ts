@@ -1,14 +1,9 @@
 // What the text and the report say, in order.
 import { isFlagged } from '../debts';
-import type { Wording } from '../wording';
-import {
-  inOneLine,
-  saying,
-  type FactGroup,
-  type Section,
-  type TableHead,
-} from './blocks';
-import { cellText, debtSection, fieldText } from './debtSection';
+import { inOneLine } from '../text';
+import { valueText, type Wording } from '../wording';
+import { saying, type FactGroup, type Section, type TableHead } from './blocks';
+import { cellText, debtSection } from './debtSection';
 import { shortHistory, wholeHistory } from './history';
 import { planSection } from './planSection';
 import type { DebtSummary, Summary } from './summary';
@@ -71,7 +66,7 @@ function overviewCells(
   wording: Wording,
 ): string[] {
   const { t } = wording;
-  const balance = fieldText(debt, 'confirmedBalance', wording);
+  const balance = valueText(debt.confirmedBalance, wording);
   return [
     debt.creditor,
     inOneLine([

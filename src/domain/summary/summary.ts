@@ -1,8 +1,8 @@
 // The one model behind text, CSV and PDF. What is not ticked never enters it.
 import type { Day } from '../days';
 import { sortDebts } from '../debtList';
-import { statusOf, type Status } from '../debts';
-import { sumOf } from '../plan/apportion';
+import { pauseEnd, statusOf, type Status } from '../debts';
+import { sumOf } from '../money/sum';
 import { budgetOf, type Budget } from '../plan/budget';
 import { groupDebts, planOf, type Plan } from '../plan/plan';
 import {
@@ -81,15 +81,14 @@ function summarizeDebts(
   const changesOf = byDebt(source.balanceChanges.records);
 
   return sortDebts(source.debts.records, 'name').map(debt => {
-    const status = statusOf(debt, today);
     const payments = paymentsOf(debt);
     const decisions = decisionsOf(debt).sort(
       (a, b) => a.createdAt - b.createdAt,
     );
     return {
       debt: notes ? debt : { ...debt, notes: '' },
-      status,
-      pausedUntil: status === 'paused' ? debt.pausedUntil : null,
+      status: statusOf(debt, today),
+      pausedUntil: pauseEnd(debt, today),
       paid: sumOf(payments),
       latestDecision: decisions.at(-1),
       contacts: contactsOf(debt),

@@ -1,6 +1,6 @@
+import { inOneLine } from '../text';
 import type { Wording } from '../wording';
 import {
-  inOneLine,
   isFilled,
   sameTable,
   type Block,

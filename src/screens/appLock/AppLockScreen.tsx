@@ -1,7 +1,7 @@
 import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
 import { selectDevice } from '@/store/selectors';
 import {
@@ -26,12 +26,10 @@ export default function AppLockScreen(): ReactNode {
   const { biometry, prompt } = useBiometry();
   const { switchOn, switchOff, replacePin } = useLockChanges();
   const isOwner = useOwnerCheck();
-  const [failure, setFailure] = useState<string | null>(null);
-  const attempt = useAttempt(setFailure);
+  const { attempt, failure } = useInlineAttempt();
 
   const asOwner = (change: () => Promise<void>): Promise<void> =>
     attempt(async () => {
-      setFailure(null);
       if (await isOwner()) {
         await change();
       }

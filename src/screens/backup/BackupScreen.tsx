@@ -1,9 +1,9 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/days';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
 import { selectDevice } from '@/store/selectors';
 import { keepCode, readCode } from '@/store/thunks/lock/code';
@@ -45,8 +45,7 @@ export default function BackupScreen({
   const { present } = useOverlay();
   const isOwner = useOwnerCheck();
   const backUp = useBackUp();
-  const [failure, setFailure] = useState<string | null>(null);
-  const attempt = useAttempt(setFailure);
+  const { attempt, failure } = useInlineAttempt();
 
   const issueCode = (): Promise<string | undefined> =>
     present<string>(close => (
@@ -58,7 +57,6 @@ export default function BackupScreen({
     ));
 
   async function create(): Promise<void> {
-    setFailure(null);
     // A new code would also replace a PIN, so only the owner may be given one.
     const code =
       (await dispatch(readCode())) ??

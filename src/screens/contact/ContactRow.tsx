@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { bandOf } from '@/domain/contacts';
 import { dayOf } from '@/domain/days';
 import type { Channel, Contact, Debt } from '@/domain/records';
+import { inOneLine } from '@/domain/text';
 import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { Chip } from '../components/Chip';
@@ -40,7 +41,7 @@ export function ContactRow({ debt, contact }: Props): ReactNode {
       wordy
       icon={ICONS[channel]}
       title={`${t(`terms.channel.${channel}`)} · ${t(`terms.tone.${tone}`)}`}
-      detail={[moment, contact.person].filter(Boolean).join(' · ')}
+      detail={inOneLine([moment, contact.person])}
       aside={
         <Chip
           label={t('terms.pressure', { level: pressure })}

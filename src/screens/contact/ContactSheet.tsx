@@ -23,7 +23,6 @@ import {
 import { Button } from '../components/Button';
 import { FormSheet } from '../components/form/FormSheet';
 import { useEntryForm } from '../components/form/useEntryForm';
-import { useDialog } from '../components/overlay/useDialog';
 import { ContactFields } from './ContactFields';
 
 export interface ContactOptions {
@@ -49,7 +48,6 @@ export function ContactSheet({
   const { clock } = useServices();
   const store = useAppStore();
   const dispatch = useAppDispatch();
-  const dialog = useDialog();
   const toast = useToast();
   // If a draft's contact can no longer be read, its text goes into a new one.
   const [contact] = useState(() =>
@@ -87,22 +85,18 @@ export function ContactSheet({
     },
   });
 
-  async function askToDelete({ id, at }: Contact): Promise<void> {
-    const sure = await dialog.confirm({
-      title: t('contact.delete.title'),
-      text: t('contact.delete.text', { moment: format.moment(at) }),
-      yes: t('common.delete'),
-      destructive: true,
-    });
-    if (sure) {
-      await form.finishWith(
-        () => dispatch(deleteContact(id, draft)),
-        () => {
-          toast(t('contact.delete.done'));
-          onClose();
-        },
-      );
-    }
+  function askToDelete({ id, at }: Contact): Promise<void> {
+    return form.confirmDelete(
+      {
+        title: t('contact.delete.title'),
+        text: t('contact.delete.text', { moment: format.moment(at) }),
+      },
+      () => dispatch(deleteContact(id, draft)),
+      () => {
+        toast(t('contact.delete.done'));
+        onClose();
+      },
+    );
   }
 
   return (

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isFlagged } from '@/domain/debts';
 import { REVIEW_FIELDS, type Debt, type ReviewField } from '@/domain/records';
+import { valueText } from '@/domain/wording';
 import { useWording } from '@/hooks/useWording';
 import { RADIUS, SPACE, useTheme } from '@/theme';
 import { Icon } from '../components/Icon';
@@ -42,20 +43,14 @@ interface Props {
 }
 
 export function FieldColumn({ debt, kind }: Props): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const { colors, stacked, cardRoom } = useTheme();
   const { icon, empty } = LOOKS[kind];
   const names = REVIEW_FIELDS.filter(name => columnOf(debt, name) === kind);
   const tone = names.length > 0 ? LOOKS[kind].tone : 'neutral';
   const room = (stacked ? cardRoom : (cardRoom - SPACE.sm) / 2) - 2 * SPACE.sm;
   const title = t(`terms.${kind}`);
-
-  function inWords(value: Debt[ReviewField]): string {
-    if (value === null) {
-      return t('terms.notEntered');
-    }
-    return typeof value === 'number' ? format.money(value) : format.day(value);
-  }
 
   return (
     <View
@@ -82,7 +77,7 @@ export function FieldColumn({ debt, kind }: Props): ReactNode {
               : t(`terms.field.${name}`)}
           </Text>
           <Text bold room={room}>
-            {inWords(debt[name])}
+            {valueText(debt[name], wording)}
           </Text>
         </View>
       ))}

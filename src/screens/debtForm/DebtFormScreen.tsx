@@ -13,7 +13,6 @@ import { ChoiceField } from '../components/form/ChoiceField';
 import { FormScreen } from '../components/form/FormScreen';
 import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
-import { useDialog } from '../components/overlay/useDialog';
 import type { ScreenProps } from '../components/screenProps';
 import { ReviewedField } from './ReviewedField';
 import { STAKE_FIELDS, StakeFields } from './StakeFields';
@@ -25,7 +24,6 @@ export default function DebtFormScreen({
   const { debtId, focus } = route.params ?? {};
   const { t, format } = useWording();
   const dispatch = useAppDispatch();
-  const dialog = useDialog();
   const toast = useToast();
   const debt = useDebt(debtId);
 
@@ -52,26 +50,22 @@ export default function DebtFormScreen({
     }
   }, [focus, setFocus]);
 
-  async function askToDelete({ id, creditor }: Debt): Promise<void> {
-    const sure = await dialog.confirm({
-      title: t('debtForm.delete.title'),
-      text: t('debtForm.delete.text', { creditor }),
-      yes: t('common.delete'),
-      destructive: true,
-    });
-    if (sure) {
-      await form.finishWith(
-        () => dispatch(deleteDebt(id)),
-        () => {
-          toast(t('debtForm.delete.done'));
-          // The plan may hold typing of its own. Any other screen below is about this debt.
-          const { routes } = navigation.getState();
-          navigation.popTo(
-            routes.some(({ name }) => name === 'Plan') ? 'Plan' : 'Tabs',
-          );
-        },
-      );
-    }
+  function askToDelete({ id, creditor }: Debt): Promise<void> {
+    return form.confirmDelete(
+      {
+        title: t('debtForm.delete.title'),
+        text: t('debtForm.delete.text', { creditor }),
+      },
+      () => dispatch(deleteDebt(id)),
+      () => {
+        toast(t('debtForm.delete.done'));
+        // The plan may hold typing of its own. Any other screen below is about this debt.
+        const { routes } = navigation.getState();
+        navigation.popTo(
+          routes.some(({ name }) => name === 'Plan') ? 'Plan' : 'Tabs',
+        );
+      },
+    );
   }
 
   return (

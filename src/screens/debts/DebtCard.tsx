@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Day } from '@/domain/days';
-import { isFlagged, statusOf, trustedBalance } from '@/domain/debts';
+import { isFlagged, pauseEnd, statusOf, trustedBalance } from '@/domain/debts';
 import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
@@ -19,7 +19,7 @@ interface Props {
 
 export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
   const { t, format } = useWording();
-  const status = statusOf(debt, today);
+  const pausedUntil = pauseEnd(debt, today);
   const balance = trustedBalance(debt);
   const overdue = !debt.settled && !!debt.dueDate && debt.dueDate < today;
   const due = debt.dueDate
@@ -49,12 +49,12 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
           >
             {debt.priority ? `${due} · ${t('debts.priority')}` : due}
           </Text>
-          <StatusChip status={status} />
+          <StatusChip status={statusOf(debt, today)} />
         </Spread>
-        {status === 'paused' && debt.pausedUntil !== null && (
+        {pausedUntil !== null && (
           <Text size="caption" ink="neutral">
             {t('debts.pausedHere', {
-              date: format.shortDay(debt.pausedUntil, today),
+              date: format.shortDay(pausedUntil, today),
             })}
           </Text>
         )}

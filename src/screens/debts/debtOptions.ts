@@ -2,6 +2,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { sortDebts } from '@/domain/debtList';
 import { trustedBalance } from '@/domain/debts';
 import type { Debt } from '@/domain/records';
+import { inOneLine } from '@/domain/text';
 import type { Wording } from '@/domain/wording';
 import type { PickerOption } from '../components/overlay/PickerSheet';
 
@@ -17,9 +18,11 @@ export function debtOptions(
       value: debt.id,
       icon: Wallet,
       label: debt.creditor,
-      detail: [debt.collector, debt.reference, debt.settled && settled]
-        .filter(Boolean)
-        .join(' · '),
+      detail: inOneLine([
+        debt.collector,
+        debt.reference,
+        debt.settled && settled,
+      ]),
       figure: balance === null ? undefined : format.money(balance),
     };
   });

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { LIMITS } from '@/domain/limits';
+import { debtLimitText } from '@/domain/wording';
 import { useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import { selectRoomForDebts } from '@/store/selectors';
+import { selectIsFull } from '@/store/selectors';
 import type { ButtonAction } from '../components/Button';
 import { useDialog } from '../components/overlay/useDialog';
 
 /** The "Add debt" action. At the limit it says so before anything is typed. */
 export function useAddDebt(): ButtonAction {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const navigation = useNavigation();
   const dialog = useDialog();
-  const full = useAppSelector(state => selectRoomForDebts(state) <= 0);
+  const full = useAppSelector(selectIsFull);
   const label = t('actions.addDebt');
   return {
     label,
@@ -21,7 +22,7 @@ export function useAddDebt(): ButtonAction {
       full
         ? dialog.tell({
             title: label,
-            text: t('debts.limit', { limit: format.count(LIMITS.debts) }),
+            text: debtLimitText(wording),
           })
         : navigation.navigate('DebtForm'),
   };

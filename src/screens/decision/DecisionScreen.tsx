@@ -1,6 +1,7 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import type { Decision } from '@/domain/records';
+import { valueText } from '@/domain/wording';
 import { useDebt, useSettings } from '@/hooks/store';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
@@ -23,7 +24,8 @@ interface Props {
 }
 
 function Snapshot({ decision }: Props): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const settings = useSettings();
   const { availableFunds: funds, currency } = decision;
   const inputs = [
@@ -33,10 +35,7 @@ function Snapshot({ decision }: Props): ReactNode {
       t('quorum.proposedAmount'),
       format.money(decision.proposedAmount, decision),
     ],
-    [
-      t('quorum.availableFunds'),
-      funds === null ? t('terms.notEntered') : format.money(funds, decision),
-    ],
+    [t('quorum.availableFunds'), valueText(funds, wording, decision)],
     [t('quorum.source'), t(`terms.source.${decision.source}`)],
   ];
   return (

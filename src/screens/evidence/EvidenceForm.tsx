@@ -22,7 +22,6 @@ import { ChoiceField } from '../components/form/ChoiceField';
 import { FormScreen } from '../components/form/FormScreen';
 import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
-import { useDialog } from '../components/overlay/useDialog';
 import { PhotoCard } from './PhotoCard';
 import { usePhotoField } from './usePhotoField';
 
@@ -40,7 +39,6 @@ export function EvidenceForm({
   const { t } = useWording();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const dialog = useDialog();
   const toast = useToast();
   const debt = useDebt(debtId);
   const { type, title, body, photoPath } = evidence ?? {
@@ -83,19 +81,15 @@ export function EvidenceForm({
     );
   }
 
-  async function askToDelete(stored: Evidence): Promise<void> {
-    const sure = await dialog.confirm({
-      title: t('evidence.delete.title'),
-      text: t('evidence.delete.text', { title }),
-      yes: t('common.delete'),
-      destructive: true,
-    });
-    if (sure) {
-      await form.finishWith(
-        () => dispatch(deleteEvidence(stored)),
-        () => leaveWith(t('evidence.delete.done')),
-      );
-    }
+  function askToDelete(stored: Evidence): Promise<void> {
+    return form.confirmDelete(
+      {
+        title: t('evidence.delete.title'),
+        text: t('evidence.delete.text', { title }),
+      },
+      () => dispatch(deleteEvidence(stored)),
+      () => leaveWith(t('evidence.delete.done')),
+    );
   }
 
   return (

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { FORMATS, type Format } from '@/domain/summary/formats';
 import { summarize, type Summary, type Ticks } from '@/domain/summary/summary';
 import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useRead } from '@/hooks/useRead';
 import { useWording } from '@/hooks/useWording';
 import { readSummarySource, shareSummary } from '@/store/thunks/export';
@@ -32,11 +32,9 @@ function ShareButton({ summary, format }: ShareProps): ReactNode {
   const wording = useWording();
   const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
-  const [failure, setFailure] = useState('');
-  const attempt = useAttempt(setFailure);
+  const { attempt, failure } = useInlineAttempt();
 
   async function share(): Promise<void> {
-    setFailure('');
     setBusy(true);
     // Wording a large record holds up drawing, so the busy label goes first.
     await new Promise<void>(resolve => setTimeout(resolve, FRAME_MS));

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { daysBetween } from '@/domain/days';
 import type { Deadline } from '@/domain/deadlines';
 import { isFlagged, statusOf, trustedBalance } from '@/domain/debts';
+import { inOneLine } from '@/domain/text';
 import { useAppSelector, useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectAgenda } from '@/store/selectors';
@@ -48,7 +49,7 @@ function Group({ title, deadlines }: GroupProps): ReactNode {
     ];
     return {
       icon: kind === 'due' ? Calendar : Mail,
-      detail: facts.filter(Boolean).join(' · '),
+      detail: inOneLine(facts),
       figure: balance === null ? undefined : format.money(balance),
       tone: doubtful || days < 0 ? ('caution' as const) : undefined,
     };

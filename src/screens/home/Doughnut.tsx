@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle } from 'react-native-svg';
+import { sumOf } from '@/domain/money/sum';
 import { FILL, useTheme, type Tone } from '@/theme';
 
 export interface Slice {
@@ -21,7 +22,7 @@ interface Props {
 export function Doughnut({ slices, size }: Props): ReactNode {
   const { colors } = useTheme();
   const shown = slices.filter(({ amount }) => amount > 0);
-  const total = shown.reduce((sum, { amount }) => sum + amount, 0);
+  const total = sumOf(shown);
   const gap = shown.length > 1 ? GAP : 0;
   let drawn = 0;
 

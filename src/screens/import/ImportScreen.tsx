@@ -3,11 +3,15 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import List from 'lucide-react-native/icons/list';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
-import { LIMITS } from '@/domain/limits';
+import { debtLimitText } from '@/domain/wording';
 import { useAppSelector, useAppStore } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
-import { selectDebts, selectRoomForDebts } from '@/store/selectors';
+import {
+  selectDebts,
+  selectIsFull,
+  selectRoomForDebts,
+} from '@/store/selectors';
 import { chooseSheet } from '@/store/thunks/importDebts';
 import { Button } from '../components/Button';
 import { RowCard } from '../components/Card';
@@ -25,9 +29,10 @@ const TIPS = [
 ] as const;
 
 export default function ImportScreen(): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const store = useAppStore();
-  const full = useAppSelector(state => selectRoomForDebts(state) <= 0);
+  const full = useAppSelector(selectIsFull);
   const [file, setFile] = useState<ChosenSheet | null>(null);
   const [filesChosen, setFilesChosen] = useState(0);
   const [reading, setReading] = useState(false);
@@ -61,9 +66,7 @@ export default function ImportScreen(): ReactNode {
       <SheetPreview key={filesChosen} {...file} onChooseAnother={choose} />
     );
   }
-  const problem = full
-    ? t('debts.limit', { limit: format.count(LIMITS.debts) })
-    : failure;
+  const problem = full ? debtLimitText(wording) : failure;
   return (
     <Screen
       title={t('actions.importDebts')}

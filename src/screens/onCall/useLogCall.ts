@@ -1,9 +1,9 @@
 import type { DraftKey } from '@/domain/drafts';
 import { amountText } from '@/domain/forms/fields';
-import { LIMITS } from '@/domain/limits';
+import { debtLimitText } from '@/domain/wording';
 import { useAppStore } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import { selectDraft, selectRoomForDebts } from '@/store/selectors';
+import { selectDraft, selectIsFull } from '@/store/selectors';
 import { keepDraft } from '@/store/thunks/drafts';
 import { acceptDraft } from '../components/form/useDraftOffer';
 import { useDialog } from '../components/overlay/useDialog';
@@ -14,7 +14,8 @@ export function useLogCall(): (
   debtId: string | undefined,
   typedAmount: string,
 ) => Promise<string | undefined> {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const store = useAppStore();
   const dialog = useDialog();
   const openSheet = useContactSheet();
@@ -48,10 +49,10 @@ export function useLogCall(): (
   }
 
   return async (debtId, typedAmount) => {
-    if (!debtId && selectRoomForDebts(store.getState()) <= 0) {
+    if (!debtId && selectIsFull(store.getState())) {
       await dialog.tell({
         title: t('call.log'),
-        text: t('debts.limit', { limit: format.count(LIMITS.debts) }),
+        text: debtLimitText(wording),
       });
       return undefined;
     }

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { PaymentDetails } from '@/domain/payments/effect';
 import { nextDueDate } from '@/domain/payments/nextDueDate';
 import type { Debt } from '@/domain/records';
 import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
 import type { Thunk } from '@/store/job';
 import { setSettled } from '@/store/thunks/debts';
@@ -44,8 +44,7 @@ export function NextStepsSheet({
   const dispatch = useAppDispatch();
   const today = useToday();
   const debt = useDebt(paid.id) ?? paid;
-  const [failure, setFailure] = useState('');
-  const attempt = useAttempt(setFailure);
+  const { attempt, failure } = useInlineAttempt();
 
   const { dueDate } = paid;
   const nextDue = isNew && !debt.settled && nextDueDate(paid);
@@ -55,7 +54,6 @@ export function NextStepsSheet({
   };
 
   function take(step: Thunk): void {
-    setFailure('');
     attempt(() => dispatch(step));
   }
 

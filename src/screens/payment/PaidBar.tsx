@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { isFlagged } from '@/domain/debts';
+import { sumOf } from '@/domain/money/sum';
 import type { Debt, Payment } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
 import { FILL, SPACE, useTheme } from '@/theme';
@@ -19,7 +20,7 @@ const HEIGHT = 10;
 export function PaidBar({ debt, payments }: Props): ReactNode {
   const { t, format } = useWording();
   const { colors } = useTheme();
-  const paid = payments.reduce((sum, { amount }) => sum + amount, 0);
+  const paid = sumOf(payments);
   const remaining = debt.confirmedBalance;
   const flagged = isFlagged(debt, 'confirmedBalance');
 

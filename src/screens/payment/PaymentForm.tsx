@@ -17,7 +17,6 @@ import { FormSheet } from '../components/form/FormSheet';
 import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { TapShield } from '../components/overlay/TapShield';
-import { useDialog } from '../components/overlay/useDialog';
 import { useOverlay } from '../components/overlay/useOverlay';
 import { Text } from '../components/Text';
 import { NextStepsSheet } from './NextStepsSheet';
@@ -44,7 +43,6 @@ export function PaymentForm({
   const dispatch = useAppDispatch();
   const { present } = useOverlay();
   const attempt = useAttempt();
-  const dialog = useDialog();
   const toast = useToast();
   const today = useToday();
   const save = useSavePayment(debt.id, payment?.id);
@@ -103,21 +101,17 @@ export function PaymentForm({
       { debt, payments: payments.records },
       stored,
     );
-    const sure = await dialog.confirm({
-      title: t('payment.delete.title'),
-      text: deletionText(wording, debt, effect.debt),
-      yes: t('common.delete'),
-      destructive: true,
-    });
-    if (sure) {
-      await form.finishWith(
-        () => dispatch(deletePayment(debt.id, stored.id)),
-        () => {
-          toast(t('payment.delete.done'));
-          onClose();
-        },
-      );
-    }
+    await form.confirmDelete(
+      {
+        title: t('payment.delete.title'),
+        text: deletionText(wording, debt, effect.debt),
+      },
+      () => dispatch(deletePayment(debt.id, stored.id)),
+      () => {
+        toast(t('payment.delete.done'));
+        onClose();
+      },
+    );
   }
 
   return (

@@ -6,11 +6,9 @@ import { useAppDispatch, useSettings, useToday } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
-import { pauseDebt, resumeDebt } from '@/store/thunks/debts';
+import { pauseDebt } from '@/store/thunks/debts';
 import { Button } from '../components/Button';
-import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
-import { OUTCOME_LOOK } from './outcomeLook';
 
 interface Props {
   debt: Debt;
@@ -48,31 +46,6 @@ export function PauseHint({ debt }: Props): ReactNode {
       <Text size="caption" ink="neutral" center>
         {`${t('quorum.pause.offer', { date })} ${t('terms.pauseMeaning')}`}
       </Text>
-    )
-  );
-}
-
-export function PausedNotice({ debt }: Props): ReactNode {
-  const { t, format } = useWording();
-  const dispatch = useAppDispatch();
-  const attempt = useAttempt();
-  const today = useToday();
-  const resume = {
-    label: t('quorum.pause.resume'),
-    onPress: () => attempt(() => dispatch(resumeDebt(debt.id))),
-  };
-  return (
-    debt.pausedUntil !== null &&
-    statusOf(debt, today) === 'paused' && (
-      <Notice
-        tone="neutral"
-        icon={OUTCOME_LOOK.pause.icon}
-        title={t('terms.pausedUntil', {
-          date: format.shortDay(debt.pausedUntil, today),
-        })}
-        text={t('terms.pauseMeaning')}
-        actions={[resume]}
-      />
     )
   );
 }

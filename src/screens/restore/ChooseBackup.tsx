@@ -4,7 +4,7 @@ import { codeSchema } from '@/domain/forms/recoveryCode';
 import type { Wording } from '@/domain/wording';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
 import { Refusal } from '@/store/refusal';
 import { selectDevice } from '@/store/selectors';
@@ -50,8 +50,7 @@ export function ChooseBackup({
   // With a database that will not open, this is the only way to a code that the phone still has.
   const hasCode = useAppSelector(state => !!selectDevice(state).codeVerifier);
   const withProgress = useProgress();
-  const [pickFailure, setPickFailure] = useState<string | null>(null);
-  const attempt = useAttempt(setPickFailure);
+  const { attempt, failure: pickFailure } = useInlineAttempt();
   // A failure is about the file that was tried, and goes when another is chosen.
   const [tried, setTried] = useState<ChosenFile>();
   useAnnouncement(file && t('restore.chosen'));
@@ -76,7 +75,6 @@ export function ChooseBackup({
   });
 
   async function choose(): Promise<void> {
-    setPickFailure(null);
     const chosen = await dispatch(chooseBackup());
     if (chosen) {
       onChosen(chosen);

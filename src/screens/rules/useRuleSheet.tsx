@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { ruleSchema } from '@/domain/forms/rule';
 import type { Rule } from '@/domain/records';
 import { useAppDispatch } from '@/hooks/store';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { addRule, editRule } from '@/store/thunks/rules';
 import { FormSheet } from '../components/form/FormSheet';
 import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
-import { useOverlay } from '../components/overlay/useOverlay';
+import { useSheet } from '../components/overlay/useSheet';
 
 interface Props {
   rule?: Rule;
@@ -50,8 +49,6 @@ function RuleSheet({ rule, onClose }: Props): ReactNode {
 
 /** Opens the sheet on a custom rule, or on a new one. */
 export function useRuleSheet(): (rule?: Rule) => Promise<void> {
-  const { present } = useOverlay();
-  const attempt = useAttempt();
-  return rule =>
-    attempt(() => present(close => <RuleSheet rule={rule} onClose={close} />));
+  const present = useSheet();
+  return rule => present(close => <RuleSheet rule={rule} onClose={close} />);
 }

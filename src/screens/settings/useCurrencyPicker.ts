@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CURRENCIES, unitOf } from '@/domain/money/currencies';
 import type { Language, MoneyUnit } from '@/domain/records';
+import { inOneLine } from '@/domain/text';
 import { CURRENCY_NAMES } from '@/i18n/currencyNames';
 import { usePicker } from '../components/overlay/usePicker';
 
@@ -14,7 +15,7 @@ export function useCurrencyPicker(): CurrencyPicker {
   const pickFrom = usePicker();
   const names = CURRENCY_NAMES[i18n.language as Language];
   const describe = (currency: string): string =>
-    [currency, names[currency]].filter(Boolean).join(' · ');
+    inOneLine([currency, names[currency]]);
 
   return {
     describe,

@@ -1,4 +1,5 @@
 import { createMMKV } from 'react-native-mmkv';
+import { ignoreFailure } from '@/domain/queue';
 import type { Preferences } from '@/services';
 import { excludeFromBackup, folderPath } from './sandbox';
 
@@ -9,7 +10,7 @@ export function createPreferences(): Preferences {
     path: folderPath('preferences'),
   });
   // A full disk must not stop the app. Each start and each kept file tries again.
-  excludeFromBackup().catch(() => {});
+  excludeFromBackup().catch(ignoreFailure);
 
   return {
     get: key => store.getString(key),

@@ -2,7 +2,6 @@ import { v4 as uuid } from 'uuid';
 import { plusDays, type Day } from '@/domain/days';
 import { newDebt, typedOver } from '@/domain/debts';
 import { dropDraft } from '@/domain/drafts';
-import { LIMITS } from '@/domain/limits';
 import { detachFromDispute } from '@/domain/payments/retypedDispute';
 import { ignoreFailure } from '@/domain/queue';
 import {
@@ -13,6 +12,7 @@ import {
   type Debt,
   type DebtDetails,
 } from '@/domain/records';
+import { debtLimitText } from '@/domain/wording';
 import { emptyTables } from '../applyChanges';
 import { currentDebt, queued, type Job, type Thunk } from '../job';
 import { historyLoaded } from '../reducers/histories';
@@ -22,9 +22,7 @@ import { historyOf } from './history';
 
 export function requireRoomForDebts({ getState }: Job, count: number): void {
   if (count > selectRoomForDebts(getState())) {
-    throw new Refusal(({ t, format }) =>
-      t('debts.limit', { limit: format.count(LIMITS.debts) }),
-    );
+    throw new Refusal(debtLimitText);
   }
 }
 

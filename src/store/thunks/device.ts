@@ -7,10 +7,17 @@ export function deviceChange(job: Job, fields: Partial<DeviceState>): Change {
   return put('device', { ...selectDevice(job.getState()), ...fields });
 }
 
+export function writeDevice(
+  job: Job,
+  fields: Partial<DeviceState>,
+): Promise<void> {
+  return job.write([deviceChange(job, fields)]);
+}
+
 /** Changes the store's copy alone, for what the lock must know even without a database. */
 export function holdDevice(job: Job, fields: Partial<DeviceState>): void {
   job.dispatch(written([deviceChange(job, fields)]));
 }
 
 export const dismissBackupNudge = (): Thunk =>
-  queued(job => job.write([deviceChange(job, { nudgeDismissedAt: job.now })]));
+  queued(job => writeDevice(job, { nudgeDismissedAt: job.now }));

@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { budgetOf, planLinesOf, type Budget } from '@/domain/plan/budget';
 import {
-  changedFields,
+  differ,
   insert,
   remove,
   type PlanLine,
@@ -16,7 +16,7 @@ export const readPlan = (): Thunk<Rows<PlanLine>> =>
 export const savePlan = (budget: Budget): Thunk =>
   queued(async ({ services, write }) => {
     const { records } = await services.repository.read('planLines');
-    if (Object.keys(changedFields(budgetOf(records), budget)).length > 0) {
+    if (differ(budgetOf(records), budget)) {
       await write([
         ...records.map(({ id }) => remove('planLines', id)),
         ...planLinesOf(budget, uuid).map(line => insert('planLines', line)),

@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import type { AnyObject, AnyObjectSchema, ObjectSchema } from 'yup';
 import type { FormContext } from '@/domain/forms/fields';
-import { changedFields } from '@/domain/records';
+import { changedFields, differ } from '@/domain/records';
 import { useAppStore } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
@@ -37,10 +37,11 @@ interface Options<Values, Output extends AnyObject, Result> {
 /** What a form's frame needs, whatever its fields are. */
 export interface FormControls {
   submit: () => Promise<void>;
-  /** Ends the form with another change, such as a deletion. On failure it stays open. */
-  finishWith: <R>(
-    change: () => Promise<R>,
-    then?: (result: R) => void,
+  /** Asks first, then ends the form with a deletion. On failure it stays open. */
+  confirmDelete: (
+    question: { title: string; text: string },
+    change: () => Promise<unknown>,
+    then: () => void,
   ) => Promise<void>;
   /** Asks first if anything was changed. True means that the form may close. */
   mayLeave: () => Promise<boolean>;
@@ -55,9 +56,6 @@ export interface FormControls {
 
 export type EntryForm<Values extends FieldValues, Output> = FormControls &
   UseFormReturn<Values, unknown, Output>;
-
-const differ = <T extends object>(a: T, b: T): boolean =>
-  Object.keys(changedFields(a, b)).length > 0;
 
 const messagesIn = (errors: object): string[] =>
   Object.values(errors).flatMap(
@@ -98,7 +96,10 @@ export function useEntryForm<
   const understood = (values: Values): Output =>
     schema.cast(values, { assert: false });
 
-  const finishWith: FormControls['finishWith'] = async (change, then) => {
+  async function finishWith<R>(
+    change: () => Promise<R>,
+    then: (result: R) => void,
+  ): Promise<void> {
     if (editing.current) {
       editing.current = false;
       setFailure(null);
@@ -107,6 +108,17 @@ export function useEntryForm<
         setFailure(failureText(error, wording));
         drafting.keep();
       });
+    }
+  }
+
+  const confirmDelete: FormControls['confirmDelete'] = async (
+    question,
+    change,
+    then,
+  ) => {
+    const yes = t('common.delete');
+    if (await dialog.confirm({ ...question, yes, destructive: true })) {
+      await finishWith(change, then);
     }
   };
 
@@ -171,7 +183,7 @@ export function useEntryForm<
   return {
     ...form,
     submit: () => submit(),
-    finishWith,
+    confirmDelete,
     mayLeave,
     hasUnsavedChanges,
     onChange: callback =>

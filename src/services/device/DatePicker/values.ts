@@ -1,5 +1,4 @@
-import { formatISO } from 'date-fns/formatISO';
-import { partsOf } from '@/domain/days';
+import { instantOf, localTimeOf } from '@/domain/localTime';
 import type { DatePickerProps } from '@/services/datePicker';
 
 interface Dates {
@@ -14,9 +13,8 @@ const LENGTHS = {
 };
 
 function toDate(text: string, timeIfNone: string): Date {
-  const [day, time = timeIfNone] = text.split('T');
-  const [hour, minute] = time.split(':').map(Number);
-  return new Date(...partsOf(day), hour, minute);
+  const localTime = text.includes('T') ? text : `${text}T${timeIfNone}`;
+  return new Date(instantOf(localTime));
 }
 
 /** A native picker's date as the field's value. Android's time dialog knows no limits. */
@@ -26,7 +24,7 @@ export function toValue(
 ): string {
   const [first, chosen, last] = [
     `${min}T00:00`,
-    formatISO(date),
+    localTimeOf(date),
     `${max}T23:59`,
   ].map(text => text.slice(0, LENGTHS[mode]));
   if (chosen < first) {

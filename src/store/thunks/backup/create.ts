@@ -18,7 +18,7 @@ import { USER_TABLES } from '@/domain/records';
 import { queued, readTables, type Thunk } from '../../job';
 import { selectSettings, selectToday } from '../../selectors';
 import { shareFile } from '../../share';
-import { deviceChange } from '../device';
+import { writeDevice } from '../device';
 import { backupRefusal } from './refusals';
 import { hashAll, unpackAndVerify } from './unpack';
 import { stopIfCancelled, stretch, type Watch } from './watch';
@@ -82,9 +82,7 @@ const makeFile =
 
 const noteBackup = (): Thunk =>
   queued(job =>
-    job.write([
-      deviceChange(job, { lastBackupAt: job.now, changedSince: null }),
-    ]),
+    writeDevice(job, { lastBackupAt: job.now, changedSince: null }),
   );
 
 /** Makes a backup and hands it to the share sheet. Resolves with null if either was cancelled. */

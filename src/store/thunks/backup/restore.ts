@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 import { replaceAllWith, withPhotosRenamed } from '@/domain/backup/replacement';
 import { ignoreFailure } from '@/domain/queue';
 import { queued, type Job, type Thunk } from '../../job';
-import { deviceChange } from '../device';
+import { deviceChange, writeDevice } from '../device';
 import { incomingFolder } from '../install';
 import { openAfresh } from '../start';
 import { applyLanguage } from '../surroundings';
@@ -71,7 +71,7 @@ async function replaceDatabase(
   // A file that is only now being made cannot be a damaged one.
   await openAfresh(job, 'unavailable');
   if (device && job.getState().app.phase === 'ready') {
-    await job.write([deviceChange(job, device)]).catch(ignoreFailure);
+    await writeDevice(job, device).catch(ignoreFailure);
   }
 }
 

@@ -4,7 +4,7 @@ import type { DeviceState } from '@/domain/records';
 import { queued, type Job, type Thunk } from '../../job';
 import { Refusal } from '../../refusal';
 import { selectDevice } from '../../selectors';
-import { deviceChange } from '../device';
+import { writeDevice } from '../device';
 
 async function isCurrent(job: Job, code: string): Promise<boolean> {
   return (await verifierOf(code)) === selectDevice(job.getState()).codeVerifier;
@@ -25,7 +25,7 @@ export async function putCodeInForce(
   alongWith?: Partial<DeviceState>,
 ): Promise<void> {
   const codeVerifier = await verifierOf(code);
-  await job.write([deviceChange(job, { ...alongWith, codeVerifier })]);
+  await writeDevice(job, { ...alongWith, codeVerifier });
   await job.services.keychain.write('recoveryCode', code).catch(ignoreFailure);
 }
 

@@ -5,7 +5,7 @@ import type { BiometricPrompt } from '@/services/keychain';
 import { queued, type Thunk } from '../../job';
 import { accessGranted } from '../../reducers/lock';
 import { Refusal } from '../../refusal';
-import { deviceChange } from '../device';
+import { writeDevice } from '../device';
 import { putCodeInForce } from './code';
 
 export const switchLockOn = (pin: string, code: string): Thunk =>
@@ -19,7 +19,7 @@ export const switchLockOff = (): Thunk =>
   queued(async job => {
     const { keychain } = job.services;
     const off = { lockOn: false, biometricsOn: false };
-    await job.write([deviceChange(job, off)]);
+    await writeDevice(job, off);
     await keychain.remove('pin').catch(ignoreFailure);
     await keychain.disableBiometrics().catch(ignoreFailure);
   });
@@ -33,13 +33,11 @@ export const switchBiometricsOn =
     if (!(await services.keychain.enableBiometrics(prompt))) {
       throw new Refusal(({ t }) => t('lock.biometricsDeclined'));
     }
-    await dispatch(
-      queued(job => job.write([deviceChange(job, { biometricsOn: true })])),
-    );
+    await dispatch(queued(job => writeDevice(job, { biometricsOn: true })));
   };
 
 export const switchBiometricsOff = (): Thunk =>
   queued(async job => {
-    await job.write([deviceChange(job, { biometricsOn: false })]);
+    await writeDevice(job, { biometricsOn: false });
     await job.services.keychain.disableBiometrics().catch(ignoreFailure);
   });

@@ -4,7 +4,7 @@ import { ignoreFailure } from '@/domain/queue';
 import { deviceShape, faultIn } from '@/domain/records';
 import type { Job } from '../../job';
 import { selectDevice } from '../../selectors';
-import { deviceChange, holdDevice } from '../device';
+import { holdDevice, writeDevice } from '../device';
 
 async function copyTries({ services }: Job, tries: Tries): Promise<void> {
   const copy = [tries.wrongTries, tries.lastWrongTryAt].join();
@@ -15,7 +15,7 @@ async function copyTries({ services }: Job, tries: Tries): Promise<void> {
 export async function keepTries(job: Job, tries: Tries): Promise<void> {
   await copyTries(job, tries).catch(ignoreFailure);
   if (job.getState().app.phase === 'ready') {
-    await job.write([deviceChange(job, tries)]).catch(ignoreFailure);
+    await writeDevice(job, tries).catch(ignoreFailure);
   }
   holdDevice(job, tries);
 }

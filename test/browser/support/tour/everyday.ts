@@ -170,11 +170,7 @@ export const decisions = {
       press('terms.source.housing', 'quorum.save'),
       see('quorum.saved'),
     ],
-    [
-      'Quorum: paused',
-      press('quorum.pause.action'),
-      see('quorum.pause.resume'),
-    ],
+    ['Quorum: paused', press('quorum.pause.action'), see('detail.resume')],
     [
       'Quorum: data missing',
       press('quorum.debt', 'Northgate Recovery'),
