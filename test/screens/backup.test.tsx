@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { CODE, OTHER_CODE, PIN } from '../../dev/sample/secrets';
 import {
   enterPins,
@@ -14,15 +14,17 @@ import {
   recordOn,
   textsIn,
 } from '../backup/support';
-import { launch, launchWith, press, settle, type } from '../support/app';
+import {
+  launch,
+  launchWith,
+  press,
+  pressTwice,
+  settle,
+  type,
+} from '../support/app';
 
 const OLD = aRecord('Alder Energy');
 const NEW = aRecord('Harbor Dental', ['b.jpg', 'c.jpg']);
-
-const tapTwice = name => {
-  const button = screen.getByRole('button', { name });
-  return settle(() => [1, 2].forEach(() => fireEvent.press(button)));
-};
 
 async function checkFile(phone, code = CODE) {
   phone.nextPick(await backupOf(NEW));
@@ -59,7 +61,7 @@ describe('backup', () => {
     await press('Continue');
     expect(screen.getByText('Last made Mar 8, 2027')).toBeVisible();
 
-    await tapTwice('Create backup');
+    await pressTwice('Create backup');
     expect(phone.shared).toHaveLength(2);
     expect(await textsIn(phone.shared[1].bytes, code)).toHaveProperty([
       'a.jpg',
@@ -147,7 +149,7 @@ describe('restore', () => {
 
     await press('OK');
     await press('Check backup');
-    await tapTwice('Restore');
+    await pressTwice('Restore');
     await expectRestored(phone);
   });
 

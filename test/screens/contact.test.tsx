@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   launchWith,
   leave,
   pickDate,
   press,
+  pressTwice,
   restart,
-  settle,
   tapNotification,
   type,
   wait,
@@ -26,18 +26,10 @@ async function startContact(tone = 'Insistent') {
   await press('4');
 }
 
-function doubleTap(name) {
-  const button = screen.getByRole('button', { name });
-  return settle(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-}
-
 test('a contact is saved once, and its amount never changes the balance', async () => {
   const phone = await openDebt();
   const words = '<b>x</b> {{words}} $t(common.back)';
-  await doubleTap('Add contact');
+  await pressTwice('Add contact');
   await press('Letter');
   await press('Calm');
   await press('0');
@@ -45,7 +37,7 @@ test('a contact is saved once, and its amount never changes the balance', async 
   await type('Amount mentioned', '709,50', { stay: true });
   expect(screen.getByText(/\$209\.50 more than/)).toBeVisible();
   await type('Confirmed response', words);
-  await doubleTap('Save contact');
+  await pressTwice('Save contact');
   expect(await phone.read('contacts')).toEqual([
     {
       id: expect.any(String),

@@ -8,6 +8,7 @@ import {
   leave,
   pickDate,
   press,
+  shown,
   type,
   wait,
 } from '../support/app';
@@ -70,7 +71,7 @@ async function pickedDayStays(options) {
 
 async function setupStartsToday(options) {
   await launch(createPhone(options));
-  expect(screen.getByLabelText('Start date').props.value).toBe('2027-03-20');
+  expect(shown('Start date')).toBe('2027-03-20');
 }
 
 async function reminderOnClockChange(options) {

@@ -1,17 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   launchWith,
   leave,
   pickDate,
   press,
+  pressTwice,
   restart,
-  settle,
+  shown,
   type,
   wait,
 } from '../support/app';
 import { aDebt } from '../support/records';
-
-const shown = label => screen.getByLabelText(label).props.value;
 
 async function openNewDebt(records = {}, options) {
   const phone = await launchWith(records, options);
@@ -62,11 +61,7 @@ test('an error between two fields goes when either is changed', async () => {
 
 test('two taps on Save write one row', async () => {
   const phone = await openNewDebt();
-  const save = screen.getByRole('button', { name: 'Save debt' });
-  await settle(() => {
-    fireEvent.press(save);
-    fireEvent.press(save);
-  });
+  await pressTwice('Save debt');
   expect(await phone.read('debts')).toHaveLength(1);
 });
 

@@ -1,5 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchWith, press, restart, settle, type, wait } from '../support/app';
+import {
+  launchWith,
+  press,
+  pressTwice,
+  restart,
+  settle,
+  shown,
+  type,
+  wait,
+} from '../support/app';
 import { atEveryStep } from '../support/faults';
 import {
   openQuorum,
@@ -10,17 +19,12 @@ import {
 } from '../support/quorum';
 import { aDecision } from '../support/records';
 
-const shown = label => screen.getByLabelText(label).props.value;
 const BEFORE_MIDNIGHT = { now: Date.parse('2027-03-08T23:59Z') };
 
 test('taps on Save with unchanged inputs write one row, however they are spaced', async () => {
   const phone = await openQuorum(soundDebt(), {}, BEFORE_MIDNIGHT);
   await propose();
-  const save = screen.getByRole('button', { name: 'Save decision' });
-  await settle(() => {
-    fireEvent.press(save);
-    fireEvent.press(save);
-  });
+  await pressTwice('Save decision');
   await press('Save decision');
   await wait(120_000);
   await type('Proposed payment', '100,0', { stay: true });

@@ -1,11 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import {
   launchWith,
   leave,
   press,
+  pressTwice,
   restart,
   settle,
+  shown,
   type,
   wait,
 } from '../support/app';
@@ -15,7 +17,6 @@ import { aDebt, someEvidence } from '../support/records';
 const PNG = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const REFUSED = 'Camera not allowed — you can keep using text';
 
-const shown = label => screen.getByLabelText(label).props.value;
 const button = name => screen.queryByRole('button', { name });
 
 async function open(name) {
@@ -45,8 +46,7 @@ test('two taps save one row and only the last photo', async () => {
   await press('Add photo');
   phone.nextPick(PNG);
   await press('Choose image');
-  const save = button('Save evidence');
-  await settle(() => [save, save].forEach(same => fireEvent.press(same)));
+  await pressTwice('Save evidence');
   const rows = await phone.read('evidence');
   expect(rows).toMatchObject([{ photoPath: expect.stringMatching(/\.png$/) }]);
   expect(await phone.fileNames()).toEqual([`photos/${rows[0].photoPath}`]);

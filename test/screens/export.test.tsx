@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { launchWith, press, restart, settle } from '../support/app';
+import { screen } from '@testing-library/react-native';
+import { launchWith, press, pressTwice, restart } from '../support/app';
 import { atEveryStep } from '../support/faults';
 import { aContact, aDebt, aDecision, aPayment } from '../support/records';
 import { PLAN_LINES } from '../support/summary';
@@ -132,11 +132,7 @@ test.each([
 test('two taps open one share sheet, and cancelling keeps nothing', async () => {
   const phone = await openExport();
   phone.nextShare('cancelled');
-  const share = screen.getByRole('button', { name: 'Share' });
-  await settle(() => {
-    fireEvent.press(share);
-    fireEvent.press(share);
-  });
+  await pressTwice('Share');
   expect(phone.shared).toHaveLength(1);
   expect(await phone.fileNames()).toEqual([]);
 });

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
-import { launchWith, press, restart, settle } from '../support/app';
+import { launchWith, press, pressTwice, restart } from '../support/app';
 import { atEveryStep } from '../support/faults';
 import { aDebt, someSettings } from '../support/records';
 import { exported } from '../support/summary';
@@ -35,11 +35,7 @@ test('a spreadsheet is previewed, imported as needing review, and shown in the D
   expect(await phone.fileNames()).toEqual([]);
   expect(await phone.read('debts')).toEqual([]);
 
-  const button = importButton();
-  await settle(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await pressTwice('Import');
   expect(phone.callsTo('repository.write')).toHaveLength(1);
   expect(await phone.read('debts')).toMatchObject([
     {

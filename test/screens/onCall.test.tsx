@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { launchWith, leave, press, restart, type, wait } from '../support/app';
+import {
+  launchWith,
+  leave,
+  press,
+  restart,
+  shown,
+  type,
+  wait,
+} from '../support/app';
 import { atEveryStep } from '../support/faults';
 import { aContact, aDebt, aRule, NOW } from '../support/records';
 
@@ -11,7 +19,6 @@ const debt = aDebt({
 });
 const other = aDebt({ creditor: 'Harbor Dental' });
 const sees = text => expect(screen.getByText(text)).toBeVisible();
-const amountShown = () => screen.getByLabelText('Amount mentioned').props.value;
 
 async function takeCall(records = { debts: [debt] }) {
   const phone = await launchWith(records);
@@ -84,7 +91,7 @@ test('a typed amount survives a closed sheet and a change of caller', async () =
   await press(/Harbor Dental/);
   await type('Amount mentioned', '1450', { stay: true });
   await press('Log this call');
-  expect(amountShown()).toBe('$1,450.00');
+  expect(shown('Amount mentioned')).toBe('$1,450.00');
   await press('Close');
   await press('Change caller');
   await press(/Alder Energy/);
@@ -103,7 +110,7 @@ test('an unclear amount is kept as typed, and leaving it asks first', async () =
   await press('Close');
   await press('Back');
   await press('Keep editing');
-  expect(amountShown()).toBe('1.450');
+  expect(shown('Amount mentioned')).toBe('1.450');
   await press('Back');
   await press('Discard');
   sees('Next due dates');

@@ -1,21 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   launchWith,
   leave,
   pickDate,
   press,
   pressBack,
+  pressTwice,
   restart,
-  settle,
+  shown,
   type,
   wait,
 } from '../support/app';
 import { aDebt, someSettings, TODAY } from '../support/records';
 
-const shown = label => screen.getByLabelText(label).props.value;
 const button = name => screen.queryByRole('button', { name });
-const tapTwice = target =>
-  settle(() => [target, target].forEach(same => fireEvent.press(same)));
 
 async function typePayment(amount, fields, records, options) {
   const phone = await launchWith(
@@ -37,7 +35,7 @@ async function expectStored(phone, debt, payments) {
 test('saving lowers the balance once, however many taps', async () => {
   const phone = await typePayment('120.50');
   await type('Note', 'By transfer');
-  await tapTwice(button('Save payment'));
+  await pressTwice('Save payment');
   await expectStored(phone, { confirmedBalance: 37950 }, [
     { amount: 12050, applied: 12050, paidOn: TODAY, note: 'By transfer' },
   ]);
@@ -134,7 +132,7 @@ test('a repeating due date moves on once for each payment, and its reminder foll
     phone.failNext('repository.write');
     await press(/Move due date/);
     expect(screen.getByText(/could not be saved/)).toBeVisible();
-    await tapTwice(button(/Move due date/));
+    await pressTwice(/Move due date/);
     expect(button(/Move due date/)).toBeNull();
     expect(await phone.read('debts')).toMatchObject([{ dueDate }]);
     expect(await phone.reminders()).toMatchObject([

@@ -1,12 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LIMITS } from '@/domain/limits';
 import { budgetOf } from '@/domain/plan/budget';
-import { launchWith, press, restart, settle, type } from '../support/app';
+import {
+  launchWith,
+  press,
+  pressTwice,
+  restart,
+  settle,
+  shown,
+  type,
+} from '../support/app';
 import { atEveryStep } from '../support/faults';
 import { aDebt } from '../support/records';
 import { PLAN_LINES } from '../support/summary';
 
-const shown = label => screen.getByLabelText(label).props.value;
 const row = name => screen.getByRole('button', { name });
 const saved = async phone => budgetOf(await phone.read('planLines'));
 
@@ -121,10 +128,7 @@ test('a failed save keeps the form, and two taps then write once', async () => {
   phone.failNext('repository.write');
   await press('Save plan');
   expect(screen.getByText(/could not be saved/)).toBeVisible();
-  await settle(() => {
-    fireEvent.press(row('Save plan'));
-    fireEvent.press(row('Save plan'));
-  });
+  await pressTwice('Save plan');
   expect(await saved(phone)).toEqual({
     income: 213700,
     costs: [{ label: 'Rent', amount: 90000 }],

@@ -5,6 +5,7 @@ import {
   pickDate,
   press,
   settle,
+  shown,
   type,
   wait,
 } from '../support/app';
@@ -17,7 +18,6 @@ import {
 } from '../support/quorum';
 import { aContact, aRule, someEvidence } from '../support/records';
 
-const shown = label => screen.getByLabelText(label).props.value;
 const tick = () =>
   screen.getByRole('checkbox', { name: 'Date agreed in writing' });
 

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { launchWith, press, restart, settle, type } from '../support/app';
+import { screen } from '@testing-library/react-native';
+import { launchWith, press, pressTwice, restart, type } from '../support/app';
 import { outcome, propose, results, soundDebt } from '../support/quorum';
 import { aContact, aRule, someEvidence } from '../support/records';
 
@@ -53,11 +53,7 @@ test('a custom rule is added once, switched, edited and deleted, and its text st
   const phone = await openRules();
   await press('Add rule');
   await type('Your rule', ' Ask Sam ');
-  const save = screen.getByRole('button', { name: 'Save rule' });
-  await settle(() => {
-    fireEvent.press(save);
-    fireEvent.press(save);
-  });
+  await pressTwice('Save rule');
   await press('Ask Sam');
 
   const text = '<b>x</b> {{rule}} $t(common.ok)';

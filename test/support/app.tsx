@@ -8,8 +8,10 @@
 //
 //   await press('Save debt')              a string or RegExp; a button, tab, radio, switch…
 //   await press('Paused', { role: 'radio', inside: element })   when the name alone is ambiguous
+//   await pressTwice('Save debt')         two taps before the app can react to the first
 //   await type('Creditor', 'Alder')       replaces the text and leaves the field ({ stay: true })
 //   await pickDate('Due date', '2027-03-25')     or '2027-03-25T18:40'
+//   shown('Creditor')                     the text in a field
 //   await pressBack()                     resolves with whether the app handled it
 //   await leave(); await comeBack()       the foreground
 //   await tapNotification(debt.id)
@@ -124,6 +126,16 @@ export async function press(name, { role = PRESSABLE, inside } = {}) {
   const control = await scope(inside).findByRole(role, { name });
   await settle(() => fireEvent.press(control));
 }
+
+export function pressTwice(name) {
+  const button = screen.getByRole('button', { name });
+  return settle(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+export const shown = label => screen.getByLabelText(label).props.value;
 
 async function findInput(label, inside) {
   const labelled = await scope(inside).findAllByLabelText(label);

@@ -1,4 +1,3 @@
-// import { choose, expect, openApp, test } from './support';
 import { test as base, expect } from '@playwright/test';
 
 export { expect };
