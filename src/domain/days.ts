@@ -7,7 +7,7 @@ export type Day = string;
 /** A moment, in milliseconds since 1970. */
 export type Instant = number;
 
-const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const DAY_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const UTC_DAY_MS = 86_400_000;
 
 export const FIRST_DAY: Day = `${LIMITS.firstYear}-01-01`;
@@ -35,7 +35,8 @@ export function isDay(value: unknown): value is Day {
   return (
     typeof value === 'string' &&
     DAY_PATTERN.test(value) &&
-    utcDay(utcMidnight(value)) === value
+    // Every month has 28 days, and start-up checks thousands of dates.
+    (value.slice(8) <= '28' || utcDay(utcMidnight(value)) === value)
   );
 }
 

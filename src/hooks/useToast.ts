@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { startTransition, useCallback } from 'react';
 import Toast from 'react-native-toast-message';
 import { useServices } from './useServices';
 
@@ -9,7 +9,8 @@ export function useToast(): (message: string, kind?: ToastKind) => void {
   const { screenReader } = useServices();
   return useCallback(
     (message, kind = 'success') => {
-      Toast.show({ type: kind, text1: message });
+      // The change that it reports is drawn first.
+      startTransition(() => Toast.show({ type: kind, text1: message }));
       screenReader.announce(message);
     },
     [screenReader],

@@ -1,6 +1,7 @@
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Formatter } from '@/domain/formatter';
+import { rememberWords } from '@/domain/rememberWords';
 import type { Wording } from '@/domain/wording';
 
 const WordingContext = createContext<Wording | null>(null);
@@ -13,7 +14,7 @@ interface Props {
 /** One subscription to the language serves every component below. */
 export function WordingProvider({ format, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const wording = useMemo(() => ({ t, format }), [t, format]);
+  const wording = useMemo(() => rememberWords({ t, format }), [t, format]);
   return <WordingContext value={wording}>{children}</WordingContext>;
 }
 

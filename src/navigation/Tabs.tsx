@@ -26,8 +26,12 @@ const tabLayout = (props: { children: ReactNode }): ReactElement => (
   <TabLayer>{whileFocused(props)}</TabLayer>
 );
 
-export function Tabs(): ReactNode {
+function Home(): ReactNode {
   usePreload();
+  return <HomeScreen />;
+}
+
+export function Tabs(): ReactNode {
   useReminderTaps();
   return (
     <Tab.Navigator
@@ -35,7 +39,7 @@ export function Tabs(): ReactNode {
       screenLayout={tabLayout}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Home" component={Home} />
       <Tab.Screen name="Debts" component={Debts} />
       <Tab.Screen name="Rules" component={Rules} />
       <Tab.Screen name="Settings" component={Settings} />

@@ -1,16 +1,25 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ignoreFailure } from '@/domain/queue';
 import { DebtDetail, DebtForm, Debts, OnCall, Quorum } from './lazyScreens';
+import type { TabRoutes } from './routes';
 
-const EVERYDAY_SCREENS = [Debts, DebtDetail, OnCall, DebtForm, Quorum];
+const EVERYDAY_SCREENS = [DebtDetail, OnCall, DebtForm, Quorum];
 const GAP_MS = 60;
 
-/** Once Home is up, loads the screens that follow it, one at a time so that taps get through. */
+/** Once Home is up, draws the debt list and loads the screens that follow, one at a time so that taps get through. */
 export function usePreload(): void {
+  const tabs = useNavigation<BottomTabNavigationProp<TabRoutes>>();
   useEffect(() => {
-    const timers = EVERYDAY_SCREENS.map(({ preload }, index) =>
-      setTimeout(() => preload().catch(ignoreFailure), (index + 2) * GAP_MS),
+    const steps = [
+      () =>
+        Debts.preload().then(() => tabs.isFocused() && tabs.preload('Debts')),
+      ...EVERYDAY_SCREENS.map(({ preload }) => preload),
+    ];
+    const timers = steps.map((step, index) =>
+      setTimeout(() => step().catch(ignoreFailure), (index + 3) * GAP_MS),
     );
     return () => timers.forEach(timer => clearTimeout(timer));
-  }, []);
+  }, [tabs]);
 }

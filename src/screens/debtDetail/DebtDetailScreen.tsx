@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useDebt } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { Button } from '../components/Button';
+import { Later } from '../components/layout/Later';
 import { Screen } from '../components/layout/Screen';
 import type { ScreenProps } from '../components/screenProps';
 import { ClosingActions } from './ClosingActions';
@@ -40,9 +41,11 @@ export default function DebtDetailScreen({
       }
     >
       <FiguresCard debt={debt} />
-      <FactsCard debt={debt} />
-      <HistorySections debt={debt} resume={resume} />
-      <ClosingActions debt={debt} />
+      <Later>
+        <FactsCard debt={debt} />
+        <HistorySections debt={debt} resume={resume} />
+        <ClosingActions debt={debt} />
+      </Later>
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { ChoiceField } from '../components/form/ChoiceField';
 import { FormScreen } from '../components/form/FormScreen';
 import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
+import { Later } from '../components/layout/Later';
 import type { ScreenProps } from '../components/screenProps';
 import { ReviewedField } from './ReviewedField';
 import { STAKE_FIELDS, StakeFields } from './StakeFields';
@@ -93,49 +94,51 @@ export default function DebtFormScreen({
           hint={t('terms.disputedMeaning')}
         />
       </Card>
-      <Card>
-        <ReviewedField control={control} name="dueDate" />
-        <ChoiceField
+      <Later now={!!focus}>
+        <Card>
+          <ReviewedField control={control} name="dueDate" />
+          <ChoiceField
+            control={control}
+            name="repeat"
+            label={t('terms.field.repeat')}
+            options={REPEATS.map(value => ({
+              value,
+              label: t(`terms.repeat.${value}`),
+            }))}
+          />
+          <ReviewedField control={control} name="desiredMinPayment" />
+        </Card>
+        <Card>
+          <ReviewedField
+            control={control}
+            name="originalAmount"
+            affects="disputedAmount"
+          />
+          <ReviewedField
+            control={control}
+            name="receivedDate"
+            affects="dueDate"
+          />
+          <TextField
+            multiline
+            control={control}
+            name="notes"
+            label={t('terms.field.notes')}
+          />
+        </Card>
+        <StakeFields
           control={control}
-          name="repeat"
-          label={t('terms.field.repeat')}
-          options={REPEATS.map(value => ({
-            value,
-            label: t(`terms.repeat.${value}`),
-          }))}
+          startOpen={form.getValues(STAKE_FIELDS).some(Boolean)}
         />
-        <ReviewedField control={control} name="desiredMinPayment" />
-      </Card>
-      <Card>
-        <ReviewedField
-          control={control}
-          name="originalAmount"
-          affects="disputedAmount"
-        />
-        <ReviewedField
-          control={control}
-          name="receivedDate"
-          affects="dueDate"
-        />
-        <TextField
-          multiline
-          control={control}
-          name="notes"
-          label={t('terms.field.notes')}
-        />
-      </Card>
-      <StakeFields
-        control={control}
-        startOpen={form.getValues(STAKE_FIELDS).some(Boolean)}
-      />
-      {debt && (
-        <Button
-          kind="danger"
-          icon={Trash}
-          label={t('debtForm.delete.action')}
-          onPress={() => askToDelete(debt)}
-        />
-      )}
+        {debt && (
+          <Button
+            kind="danger"
+            icon={Trash}
+            label={t('debtForm.delete.action')}
+            onPress={() => askToDelete(debt)}
+          />
+        )}
+      </Later>
     </FormScreen>
   );
 }

@@ -14,6 +14,7 @@ import { RowCard } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { FigureCard } from '../components/FigureCard';
 import { Columns } from '../components/layout/Columns';
+import { Later } from '../components/layout/Later';
 import { Screen } from '../components/layout/Screen';
 import { UnreadableNotice } from '../components/Notice';
 import { Row } from '../components/Row';
@@ -129,10 +130,10 @@ export function HomeScreen(): ReactNode {
           <Button {...addDebt} />
         </EmptyState>
       ) : (
-        <>
+        <Later>
           <Agenda />
           <NextSteps since={since} />
-        </>
+        </Later>
       )}
     </Screen>
   );

@@ -12,10 +12,14 @@ async function numberFrom(driver: SqlDriver, sql: string): Promise<number> {
 
 /** 0 for a blank file. Throws if the file is cut short or not ours. */
 async function versionOf(driver: SqlDriver): Promise<number> {
-  const parts = await numberFrom(driver, 'SELECT count(*) FROM sqlite_master');
-  const owner = await numberFrom(driver, 'PRAGMA application_id');
-  const version = await numberFrom(driver, 'PRAGMA user_version');
-  const pageSize = await numberFrom(driver, 'PRAGMA page_size');
+  const [parts, owner, version, pageSize] = await Promise.all(
+    [
+      'SELECT count(*) FROM sqlite_master',
+      'PRAGMA application_id',
+      'PRAGMA user_version',
+      'PRAGMA page_size',
+    ].map(sql => numberFrom(driver, sql)),
+  );
 
   const blank = parts === 0 && owner === 0 && version === 0;
   const ours = owner === APPLICATION_ID && version > 0;

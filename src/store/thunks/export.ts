@@ -3,7 +3,6 @@ import { ignoreFailure } from '@/domain/queue';
 import { HISTORY_TABLES } from '@/domain/records';
 import type { Region } from '@/domain/region';
 import { FORMATS, type Format } from '@/domain/summary/formats';
-import { rememberWords } from '@/domain/summary/rememberWords';
 import type { Summary, SummarySource } from '@/domain/summary/summary';
 import type { Wording } from '@/domain/wording';
 import type { Paper } from '@/services';
@@ -44,7 +43,7 @@ export const shareSummary =
     const path = files.path('outbox', `${name}.${extension}`);
 
     try {
-      const text = content(summary, rememberWords(wording));
+      const text = content(summary, wording);
       await (format === 'pdf'
         ? printer.toPdf(text, path, paperFor(selectRegion(getState())))
         : files.writeText(path, text));

@@ -93,8 +93,18 @@ export function useEntryForm<
   });
   const drafting = useDraft(draft, form, initial, editing);
 
-  const understood = (values: Values): Output =>
-    schema.cast(values, { assert: false });
+  const before: Output = useMemo(
+    () => schema.cast(initial, { assert: false }),
+    [schema, initial],
+  );
+
+  function validOutput(): Output | null {
+    try {
+      return schema.validateSync(form.getValues());
+    } catch {
+      return null;
+    }
+  }
 
   async function finishWith<R>(
     change: () => Promise<R>,
@@ -122,37 +132,42 @@ export function useEntryForm<
     }
   };
 
-  const submit = form.handleSubmit(
-    values => {
-      // A copy, because the form changes lists of fields in place.
-      const typed = JSON.parse(JSON.stringify(form.getValues()));
-      return finishWith(
-        () => save(values, changedFields(understood(initial), values)),
-        result => {
-          if (staysOpen) {
-            editing.current = true;
-            setInitial(typed);
-          }
-          onSaved?.(result);
-        },
-      );
-    },
-    errors => {
-      const messages = messagesIn(errors);
-      screenReader.announce([t('fields.notSaved'), ...messages].join(' '));
-    },
+  function saveValid(values: Output): Promise<void> {
+    // A copy, because the form changes lists of fields in place.
+    const typed = JSON.parse(JSON.stringify(form.getValues()));
+    return finishWith(
+      () => save(values, changedFields(before, values)),
+      result => {
+        if (staysOpen) {
+          editing.current = true;
+          form.clearErrors();
+          setInitial(typed);
+        }
+        onSaved?.(result);
+      },
+    );
+  }
+
+  const submitAndShowErrors = form.handleSubmit(saveValid, errors =>
+    screenReader.announce(
+      [t('fields.notSaved'), ...messagesIn(errors)].join(' '),
+    ),
   );
 
+  // The library redraws every field as it submits, which a valid form can do without.
+  function submit(): Promise<void> {
+    const values = validOutput();
+    return values ? saveValid(values) : submitAndShowErrors();
+  }
+
   // Leaving a field after the save rewrites its amount, which changes nothing.
-  const onlyRewritten = (values: Values): boolean =>
-    !!staysOpen &&
-    schema.isValidSync(values) &&
-    !differ(understood(initial), understood(values));
+  function onlyRewritten(): boolean {
+    const values = staysOpen && validOutput();
+    return !!values && !differ(before, values);
+  }
 
   const hasUnsavedChanges = (): boolean =>
-    editing.current &&
-    differ(initial, form.getValues()) &&
-    !onlyRewritten(form.getValues());
+    editing.current && differ(initial, form.getValues()) && !onlyRewritten();
 
   const confirmDiscard = (): Promise<boolean> =>
     dialog.confirm({
@@ -182,7 +197,7 @@ export function useEntryForm<
 
   return {
     ...form,
-    submit: () => submit(),
+    submit,
     confirmDelete,
     mayLeave,
     hasUnsavedChanges,

@@ -8,6 +8,8 @@ const KEEP_FIRST_TAP = Platform.select({
   native: { keyboardShouldPersistTaps: 'handled' as const },
 });
 
+const DRAW_AHEAD = 100;
+
 /** Fills its parent, and mounts only the rows that show. */
 export function List<T>(props: LegendListProps<T>): ReactNode {
   const { width, height } = useTheme();
@@ -15,6 +17,7 @@ export function List<T>(props: LegendListProps<T>): ReactNode {
     <LegendList
       {...KEEP_FIRST_TAP}
       recycleItems
+      drawDistance={DRAW_AHEAD}
       estimatedListSize={{ width, height }}
       style={styles.list}
       {...props}

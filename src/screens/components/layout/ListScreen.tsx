@@ -15,6 +15,8 @@ interface Props<T> extends FrameProps {
   extraData?: unknown;
 }
 
+const HEADER_AND_CARD = 260;
+
 /** A `Screen` whose children are followed by a list that mounts only what shows. */
 export function ListScreen<T>({
   items,
@@ -37,6 +39,7 @@ export function ListScreen<T>({
             <Content style={styles.item}>{renderItem(item)}</Content>
           )}
           estimatedItemSize={rowHeight * scale + SPACE.sm}
+          estimatedHeaderSize={HEADER_AND_CARD * scale}
           ListHeaderComponent={top}
           ListFooterComponent={bottom}
         />

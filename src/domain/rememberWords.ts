@@ -1,7 +1,7 @@
 import type { ParseKeys, TFunction, TOptions } from 'i18next';
-import type { Wording } from '../wording';
+import type { Wording } from './wording';
 
-/** For the length of one export, which asks for the same labels and days thousands of times. */
+/** Screens and exports ask for the same labels and days thousands of times, and each look-up is slow. */
 export function rememberWords({ t, format }: Wording): Wording {
   const labels: Record<string, string> = {};
   const days: Record<string, string> = {};
