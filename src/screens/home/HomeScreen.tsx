@@ -126,9 +126,17 @@ export function HomeScreen(): ReactNode {
       <UnfinishedEntries />
       <Figures />
       {records.length + unreadable === 0 ? (
-        <EmptyState title={t('debts.empty.title')} text={t('debts.empty.text')}>
-          <Button {...addDebt} />
-        </EmptyState>
+        <>
+          <Text size="caption" ink="neutral" center>
+            {t('home.disputedMeaning')}
+          </Text>
+          <EmptyState
+            title={t('debts.empty.title')}
+            text={t('debts.empty.text')}
+          >
+            <Button {...addDebt} />
+          </EmptyState>
+        </>
       ) : (
         <Later>
           <Agenda />
