@@ -2,24 +2,32 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ignoreFailure } from '@/domain/queue';
+import { useAppStore } from '@/hooks/store';
+import { selectDebts } from '@/store/selectors';
 import { DebtDetail, DebtForm, Debts, OnCall, Quorum } from './lazyScreens';
 import type { TabRoutes } from './routes';
 
 const EVERYDAY_SCREENS = [DebtDetail, OnCall, DebtForm, Quorum];
 const GAP_MS = 60;
+/** A shorter list is quick enough to draw when it is asked for. */
+const SCREENFUL = 7;
 
 /** Once Home is up, draws the debt list and loads the screens that follow, one at a time so that taps get through. */
 export function usePreload(): void {
   const tabs = useNavigation<BottomTabNavigationProp<TabRoutes>>();
+  const store = useAppStore();
   useEffect(() => {
+    const longList = selectDebts(store.getState()).length >= SCREENFUL;
     const steps = [
       () =>
-        Debts.preload().then(() => tabs.isFocused() && tabs.preload('Debts')),
+        Debts.preload().then(
+          () => longList && tabs.isFocused() && tabs.preload('Debts'),
+        ),
       ...EVERYDAY_SCREENS.map(({ preload }) => preload),
     ];
     const timers = steps.map((step, index) =>
       setTimeout(() => step().catch(ignoreFailure), (index + 3) * GAP_MS),
     );
     return () => timers.forEach(timer => clearTimeout(timer));
-  }, [tabs]);
+  }, [store, tabs]);
 }

@@ -143,7 +143,7 @@ test.describe('the panel in a wide window', () => {
     page,
   }) => {
     await openApp(page, { record });
-    const name = page.getByText('Harbor Dental');
+    const name = page.getByText('Harbor Dental').first();
     const size = () =>
       name.evaluate(text => parseFloat(getComputedStyle(text).fontSize));
     const usual = await size();

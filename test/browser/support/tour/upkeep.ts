@@ -163,7 +163,7 @@ export const files = {
       give('common.chooseFile', LIST),
       see('import.question.hint'),
     ],
-    ['PickerSheet: columns', press('Colour'), see('terms.field.notes')],
+    ['PickerSheet: columns', press('Colour'), see('terms.field.creditor')],
     [
       'Import: full',
       close,
