@@ -3,11 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ignoreFailure } from '@/domain/queue';
 import { useAppStore } from '@/hooks/store';
+import { loadPicker } from '@/screens/components/overlay/usePicker';
 import { selectDebts } from '@/store/selectors';
-import { DebtDetail, DebtForm, Debts, OnCall, Quorum } from './lazyScreens';
+import {
+  DebtDetail,
+  DebtForm,
+  Debts,
+  OnCall,
+  Plan,
+  Quorum,
+} from './lazyScreens';
 import type { TabRoutes } from './routes';
 
-const EVERYDAY_SCREENS = [DebtDetail, OnCall, DebtForm, Quorum];
+const EVERYDAY_SCREENS = [DebtDetail, OnCall, DebtForm, Quorum, Plan];
 const GAP_MS = 60;
 /** A shorter list is quick enough to draw when it is asked for. */
 const SCREENFUL = 7;
@@ -23,6 +31,7 @@ export function usePreload(): void {
         Debts.preload().then(
           () => longList && tabs.isFocused() && tabs.preload('Debts'),
         ),
+      loadPicker,
       ...EVERYDAY_SCREENS.map(({ preload }) => preload),
     ];
     const timers = steps.map((step, index) =>

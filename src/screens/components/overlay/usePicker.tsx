@@ -1,14 +1,17 @@
 import type { PickerProps } from './PickerSheet';
 import { useSheet } from './useSheet';
 
+/** Home opens pickers too, and must start without the list library. */
+export const loadPicker = (): Promise<typeof import('./PickerSheet')> =>
+  import('./PickerSheet');
+
 /** Lets the user pick from a list, in a sheet. Resolves with undefined when they close it. */
 export function usePicker(): <T extends string>(
   picker: PickerProps<T>,
 ) => Promise<T | undefined> {
   const present = useSheet();
   return async picker => {
-    // Home opens pickers too, and must start without the list library.
-    const { PickerSheet } = await import('./PickerSheet');
+    const { PickerSheet } = await loadPicker();
     return present(close => <PickerSheet {...picker} onClose={close} />);
   };
 }
