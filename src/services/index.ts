@@ -46,7 +46,7 @@ export interface Printer {
 }
 
 export type PreferenceKey =
-  'setupDone' | 'settings' | 'resetPending' | 'wrongTries';
+  'setupDone' | 'settings' | 'resetPending' | 'restoreBegun' | 'wrongTries';
 
 /** Small values that are read synchronously. The database wins where they disagree. */
 export interface Preferences {

@@ -101,14 +101,20 @@ test('lost preferences do not lead to Setup', async () => {
   expect(await phone.fileNames()).toEqual(['photos/a.jpg']);
 });
 
-test('photos are kept when their database has gone', async () => {
-  const phone = await launchWithPhoto();
-  await phone.disk.remove(DATABASE_FILE);
-  await restart(phone);
-  expect(await phone.fileNames()).toEqual([
-    expect.stringMatching(/^setAside\/.*a\.jpg$/),
-  ]);
-});
+test.each([false, true])(
+  'photos are kept when their database has gone (preferences too: %s)',
+  async both => {
+    const phone = await launchWithPhoto();
+    if (both) {
+      phone.services.preferences.clear();
+    }
+    await phone.disk.remove(DATABASE_FILE);
+    await restart(phone);
+    expect(await phone.fileNames()).toEqual([
+      expect.stringMatching(/^setAside\/.*a\.jpg$/),
+    ]);
+  },
+);
 
 test('unreadable settings fall back on their copy, and without it on Setup', async () => {
   const phone = await launchWithPhoto();

@@ -9,7 +9,10 @@ export async function sweepPhotos(job: Job): Promise<void> {
   if (photos.length === 0) {
     return;
   }
-  if (isBlank(job) && preferences.get('setupDone')) {
+  // A restore from Setup that was cut short leaves only copies of a backup's photos.
+  const onlyCopies =
+    preferences.get('restoreBegun') && !preferences.get('setupDone');
+  if (isBlank(job) && !onlyCopies) {
     // Their database was lost or set aside, and they may be the only proof left.
     return files.move(files.path('photos'), asidePhotos(job));
   }

@@ -18,7 +18,8 @@ async function replaceInPlace(
   { folder, contents, photos }: Unpacked,
   watch: Watch,
 ): Promise<void> {
-  const { files } = job.services;
+  const { files, preferences } = job.services;
+  preferences.set('restoreBegun', 'yes');
   const pathOf = (name: string): string => files.path('photos', name);
   const present = await files.list(files.path('photos'));
   const taken = new Set(present.map(({ name }) => name));
