@@ -5,7 +5,6 @@ import { shallowEqual } from 'react-redux';
 import {
   BLANK_QUORUM,
   quorumSchema,
-  readProposal,
   type QuorumValues,
 } from '@/domain/forms/quorum';
 import type { Proposal } from '@/domain/quorum/quorum';
@@ -25,12 +24,12 @@ export type QuorumForm = EntryForm<QuorumValues, Proposal> & {
 
 /** The quorum's inputs. They stay after a save, and leaving asks only about what is not saved. */
 export function useQuorumForm(debtId: string): QuorumForm {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const { screenReader } = useServices();
   const dispatch = useAppDispatch();
   const [saved, setSaved] = useState<Decision>();
   // A second tap can come before the screen has been redrawn.
-  const last = useRef<{ proposal: Proposal; decision: Decision }>(undefined);
+  const last = useRef<Decision>(undefined);
 
   const form = useEntryForm({
     schema: quorumSchema,
@@ -41,11 +40,10 @@ export function useQuorumForm(debtId: string): QuorumForm {
       text: t('quorum.leave.text'),
     },
     async save(proposal) {
-      const decision = await dispatch(
-        saveDecision(debtId, proposal, last.current?.decision),
+      last.current = await dispatch(
+        saveDecision(debtId, proposal, last.current),
       );
-      last.current = { proposal, decision };
-      return decision;
+      return last.current;
     },
     onSaved(decision) {
       Keyboard.dismiss();
@@ -57,14 +55,9 @@ export function useQuorumForm(debtId: string): QuorumForm {
   // A covered quorum is removed only when its debt is deleted, which leaves nothing to ask about.
   const inFront = useIsFocused();
   const isBlank = (): boolean => shallowEqual(form.getValues(), BLANK_QUORUM);
-  // By amount, not by text: leaving a field after the save rewrites 50 as $50.00.
-  const isSaved = (): boolean =>
-    last.current?.decision.debtId === debtId &&
-    shallowEqual(last.current.proposal, readProposal(form.getValues(), format));
   useLeaveGuard({
     ...form,
-    hasUnsavedChanges: () =>
-      inFront && form.hasUnsavedChanges() && !isBlank() && !isSaved(),
+    hasUnsavedChanges: () => inFront && form.hasUnsavedChanges() && !isBlank(),
   });
 
   function startAfresh(): void {
