@@ -3,7 +3,10 @@ import { useEffect } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useOverlay } from '@/screens/components/overlay/useOverlay';
 
-/** Opens a tapped reminder's debt. It never buries a form: a sheet is waited for, and a screen asks before it goes. */
+/** These stay underneath with what was typed: none can save a stale copy of a debt or an entry. */
+const KEPT = ['Tabs', 'Quorum', 'Plan'];
+
+/** Opens a tapped reminder's debt. An open sheet is waited for, and a changed form asks before it goes. */
 export function useReminderTaps(): void {
   const { scheduler } = useServices();
   const { whenClear } = useOverlay();
@@ -13,9 +16,14 @@ export function useReminderTaps(): void {
       scheduler.onOpen(async debtId => {
         await whenClear();
         const detail = { name: 'DebtDetail', params: { debtId } };
-        navigation.dispatch(({ routes: [tabs] }) =>
+        navigation.dispatch(({ routes }) =>
           CommonActions.reset({
-            routes: [{ key: tabs.key, name: tabs.name }, detail],
+            routes: [
+              ...routes
+                .filter(({ name }) => KEPT.includes(name))
+                .map(({ key, name, params }) => ({ key, name, params })),
+              detail,
+            ],
           }),
         );
       }),

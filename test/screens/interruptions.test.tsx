@@ -154,3 +154,14 @@ test('a payment can be edited after flying west', async () => {
     { paidOn: '2027-03-09', note: 'By card' },
   ]);
 });
+
+test('a tapped reminder keeps the inputs of a quorum under another screen', async () => {
+  const { other } = await openDebt();
+  await press('Run quorum');
+  await type('Proposed payment', '50');
+  await press('Add evidence');
+  await tapNotification(other.id);
+  expect(heading('Pine Lettings')).toBeVisible();
+  await press('Back');
+  expect(screen.getByDisplayValue('$50.00')).toBeVisible();
+});
