@@ -6,6 +6,26 @@ const LAYERS = [
   'store',
   'services',
   'domain',
+  'helper',
+];
+
+// The same goes for areas, which have one name in `screens`, `store` and `domain`.
+// Any other folder in those three is shared, and every area may use it.
+const AREAS = [
+  'home',
+  'settings',
+  'safety',
+  'import',
+  'export',
+  'debts',
+  'history',
+  'quorum',
+  'contacts',
+  'agreements',
+  'ledger',
+  'plan',
+  'schedule',
+  'evidence',
 ];
 
 const NATIVE_LIBRARIES = [
@@ -48,6 +68,15 @@ const layersAbove = layer => ({
   ],
   message: `Imports point one way: ${LAYERS.join(' → ')}.`,
 });
+const areas = names => ({
+  group: names.flatMap(name => [
+    `@/screens/${name}/**`,
+    `@/store/${name}/**`,
+    `@/domain/${name}/**`,
+    `../**/${name}/**`,
+  ]),
+  message: `Areas point one way: ${AREAS.join(' → ')} → shared folders.`,
+});
 const views = {
   group: ['react', 'react-native', '@/theme', '@/i18n', '@/images'],
   message: 'The domain is plain TypeScript.',
@@ -63,6 +92,21 @@ const restrictImports = (files, ...patterns) => ({
     ],
   },
 });
+
+const layerRules = layer => [
+  nativeCode,
+  layersAbove(layer),
+  ...(['domain', 'helper'].includes(layer) ? [views] : []),
+];
+
+const areaOverrides = layer =>
+  AREAS.slice(1).map(area =>
+    restrictImports(
+      `src/${layer}/${area}/**`,
+      ...layerRules(layer),
+      areas(AREAS.slice(0, AREAS.indexOf(area))),
+    ),
+  );
 
 // Node and Chromium have these, so tests would pass and the phone would crash.
 const message = 'Hermes lacks this on at least one platform.';
@@ -122,9 +166,16 @@ module.exports = {
     },
     restrictImports(['App.tsx', 'src/**/*.{ts,tsx}'], nativeCode),
     ...LAYERS.map(layer =>
-      restrictImports(`src/${layer}/**`, nativeCode, layersAbove(layer)),
+      restrictImports(`src/${layer}/**`, ...layerRules(layer)),
     ),
-    restrictImports('src/domain/**', nativeCode, layersAbove('domain'), views),
+    restrictImports('src/domain/**', ...layerRules('domain'), areas(AREAS)),
+    restrictImports('src/domain/home/**', ...layerRules('domain')),
+    restrictImports(
+      'src/screens/components/**',
+      ...layerRules('screens'),
+      areas(AREAS),
+    ),
+    ...['screens', 'store', 'domain'].flatMap(areaOverrides),
     restrictImports('src/services/device/**', layersAbove('services')),
     restrictImports('index.js'),
   ],

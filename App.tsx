@@ -11,7 +11,7 @@ import { Root } from '@/navigation/Root';
 import type { Services } from '@/services';
 import type { DatePicker } from '@/services/datePicker';
 import { createStore } from '@/store';
-import { start } from '@/store/thunks/start';
+import { start } from '@/store/lifeCycle/start';
 
 interface Props {
   services: Services;

@@ -1,4 +1,4 @@
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 import type { Camera } from '@/services';
 import type { Sandbox } from '../standIns/sandbox';
 import { chooseFile } from './files';

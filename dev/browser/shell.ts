@@ -1,5 +1,5 @@
 import { getCurrencies } from 'react-native-localize';
-import type { Region } from '@/domain/region';
+import type { Region } from '@/domain/wording/region';
 import type { Shell } from '@/services';
 import { showDialog } from './dialog';
 

@@ -1,4 +1,4 @@
-import { clearAll } from '@/domain/backup/replacement';
+import { clearAll } from '@/domain/safety/backup/replacement';
 import type { Services } from '@/services';
 import { showDialog } from '../browser/dialog';
 import { sampleRecord } from '../sample/sampleRecord';

@@ -1,4 +1,4 @@
-import { dayOf, daysBetween, type Day } from '@/domain/days';
+import { dayOf, daysBetween, type Day } from '@/domain/time/days';
 import {
   CHECK_KEYS,
   type CheckKey,

@@ -1,6 +1,6 @@
-import { insertAll } from '@/domain/backup/replacement';
-import { dayOf, plusDays, type Instant } from '@/domain/days';
-import { newDebt } from '@/domain/debts';
+import { insertAll } from '@/domain/safety/backup/replacement';
+import { dayOf, plusDays, type Instant } from '@/domain/time/days';
+import { newDebt } from '@/domain/records/debtState';
 import {
   CHANNELS,
   EVIDENCE_TYPES,

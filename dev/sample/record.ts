@@ -1,6 +1,6 @@
-import type { UserRecords } from '@/domain/backup/contents';
-import { dayOf, plusDays, type Instant } from '@/domain/days';
-import { builtInRules } from '@/domain/rules';
+import type { UserRecords } from '@/domain/safety/backup/contents';
+import { dayOf, plusDays, type Instant } from '@/domain/time/days';
+import { builtInRules } from '@/domain/quorum/rules';
 
 /** A record as it is just after Setup, `daysAgo`. */
 export function emptyRecord(now: Instant, daysAgo: number): UserRecords {

@@ -1,7 +1,7 @@
 // A made-up person's record, dated from `now`.
-import { insertAll } from '@/domain/backup/replacement';
-import { atHour, dayOf, plusDays, type Instant } from '@/domain/days';
-import { BLANK_DEBT, newDebt } from '@/domain/debts';
+import { insertAll } from '@/domain/safety/backup/replacement';
+import { atHour, dayOf, plusDays, type Instant } from '@/domain/time/days';
+import { BLANK_DEBT, newDebt } from '@/domain/records/debtState';
 import type { Change, Contact, Debt, Evidence, Minor } from '@/domain/records';
 import { madeUpDecision } from './decision';
 import { emptyRecord } from './record';

@@ -1,5 +1,5 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import type { Day } from '@/domain/days';
+import type { Day } from '@/domain/time/days';
 import type { Debt, Settings } from '@/domain/records';
 import type { Store } from '@/store';
 import type { Dispatch } from '@/store/job';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { History } from '@/domain/records';
 import { selectHistory } from '@/store/selectors';
-import { loadHistory } from '@/store/thunks/history';
+import { loadHistory } from '@/store/loadHistory';
 import { useAppDispatch, useAppSelector } from './store';
 
 interface HistoryState {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { reconcileReminders } from '@/store/thunks/reminders';
-import { refreshSurroundings } from '@/store/thunks/surroundings';
+import { reconcileReminders } from '@/store/schedule/reminders';
+import { refreshSurroundings } from '@/store/surroundings';
 import { useAppDispatch } from './store';
 import { useServices } from './useServices';
 import { useForeground } from './useShellEvents';

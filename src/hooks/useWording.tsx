@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Formatter } from '@/domain/formatter';
-import { rememberWords } from '@/domain/rememberWords';
+import type { Formatter } from '@/domain/wording/formatter';
+import { rememberWords } from '@/domain/wording/rememberWords';
 import type { Wording } from '@/domain/wording';
 
 const WordingContext = createContext<Wording | null>(null);

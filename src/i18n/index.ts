@@ -1,7 +1,7 @@
 import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
 import { LANGUAGES, type Language, type Settings } from '@/domain/records';
-import type { Region } from '@/domain/region';
-import en from './en.json';
+import type { Region } from '@/domain/wording/region';
+import en from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,8 +11,8 @@ declare module 'i18next' {
 
 const TRANSLATIONS: Record<Language, () => Promise<{ default: object }>> = {
   en: async () => ({ default: en }),
-  es: () => import('./es.json'),
-  pt: () => import('./pt.json'),
+  es: () => import('./es'),
+  pt: () => import('./pt'),
 };
 
 export function createI18n(): I18n {

@@ -1,4 +1,4 @@
-import { CSV_HEADINGS } from '@/domain/summary/csvColumns';
+import { CSV_HEADINGS } from '@/domain/export/csvColumns';
 import { LANGUAGES } from '@/domain/records';
 import { createI18n, switchLanguage } from '.';
 
@@ -12,7 +12,7 @@ const flatten = (tree, path = '') =>
       : flatten(value, `${path}${name}.`),
   );
 const stringsOf = language =>
-  Object.fromEntries(flatten(require(`./${language}.json`)));
+  Object.fromEntries(flatten(require(`./${language}`).default));
 const placeholdersIn = text =>
   [...text.matchAll(PLACEHOLDER)].map(([, name]) => name).sort();
 

@@ -1,13 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { ignoreFailure } from '@/domain/queue';
+import { ignoreFailure } from '@/helper/queue';
 import { useAppSelector } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useSurroundings } from '@/hooks/useSurroundings';
 import { WordingProvider } from '@/hooks/useWording';
 import { CrashGuard } from '@/screens/components/CrashGuard';
 import { Toasts } from '@/screens/components/overlay/Toasts';
-import { LockGate } from '@/screens/lock/LockGate';
+import { LockGate } from '@/screens/safety/lock/LockGate';
 import {
   selectFormatter,
   selectKnownSettings,

@@ -1,46 +1,54 @@
 // Every screen but Home, so that start-up runs only the code that it shows.
 import { lazyScreen } from '@/screens/components/lazyScreen';
 
-export const Setup = lazyScreen(() => import('@/screens/setup/SetupScreen'));
+export const Setup = lazyScreen(() => import('@/screens/settings/SetupScreen'));
 export const Recovery = lazyScreen(
-  () => import('@/screens/recovery/RecoveryScreen'),
+  () => import('@/screens/safety/recovery/RecoveryScreen'),
 );
 export const Debts = lazyScreen(() => import('@/screens/debts/DebtsScreen'));
-export const Rules = lazyScreen(() => import('@/screens/rules/RulesScreen'));
+export const Rules = lazyScreen(
+  () => import('@/screens/quorum/rules/RulesScreen'),
+);
 export const Settings = lazyScreen(
   () => import('@/screens/settings/SettingsScreen'),
 );
 export const DebtForm = lazyScreen(
-  () => import('@/screens/debtForm/DebtFormScreen'),
+  () => import('@/screens/debts/form/DebtFormScreen'),
 );
 export const DebtDetail = lazyScreen(
-  () => import('@/screens/debtDetail/DebtDetailScreen'),
+  () => import('@/screens/debts/detail/DebtDetailScreen'),
 );
 export const DebtHistory = lazyScreen(
-  () => import('@/screens/debtHistory/DebtHistoryScreen'),
+  () => import('@/screens/history/DebtHistoryScreen'),
 );
 export const EvidenceForm = lazyScreen(
   () => import('@/screens/evidence/EvidenceFormScreen'),
 );
-export const Photo = lazyScreen(() => import('@/screens/photo/PhotoScreen'));
+export const Photo = lazyScreen(
+  () => import('@/screens/evidence/viewer/PhotoScreen'),
+);
 export const Quorum = lazyScreen(() => import('@/screens/quorum/QuorumScreen'));
 export const Decision = lazyScreen(
-  () => import('@/screens/decision/DecisionScreen'),
+  () => import('@/screens/quorum/DecisionScreen'),
 );
-export const OnCall = lazyScreen(() => import('@/screens/onCall/OnCallScreen'));
+export const OnCall = lazyScreen(
+  () => import('@/screens/contacts/onCall/OnCallScreen'),
+);
 export const Plan = lazyScreen(() => import('@/screens/plan/PlanScreen'));
 export const Export = lazyScreen(() => import('@/screens/export/ExportScreen'));
 export const Import = lazyScreen(() => import('@/screens/import/ImportScreen'));
-export const Backup = lazyScreen(() => import('@/screens/backup/BackupScreen'));
+export const Backup = lazyScreen(
+  () => import('@/screens/safety/backup/BackupScreen'),
+);
 export const Restore = lazyScreen(
-  () => import('@/screens/restore/RestoreScreen'),
+  () => import('@/screens/safety/restore/RestoreScreen'),
 );
 export const AppLock = lazyScreen(
-  () => import('@/screens/appLock/AppLockScreen'),
+  () => import('@/screens/safety/lock/AppLockScreen'),
 );
 export const Language = lazyScreen(
-  () => import('@/screens/language/LanguageScreen'),
+  () => import('@/screens/settings/LanguageScreen'),
 );
 export const Privacy = lazyScreen(
-  () => import('@/screens/privacy/PrivacyScreen'),
+  () => import('@/screens/settings/PrivacyScreen'),
 );

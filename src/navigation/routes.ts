@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { DraftKey } from '@/domain/drafts';
+import type { DraftKey } from '@/domain/forms/drafts';
 import type { Evidence, ReviewField } from '@/domain/records';
 
 export type TabRoutes = {

@@ -1,7 +1,7 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { ignoreFailure } from '@/domain/queue';
+import { ignoreFailure } from '@/helper/queue';
 import { useAppStore } from '@/hooks/store';
 import { loadPicker } from '@/screens/components/overlay/usePicker';
 import { selectDebts } from '@/store/selectors';

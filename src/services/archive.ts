@@ -1,3 +1,5 @@
+import type { Progress } from '@/helper/progress';
+
 export type ArchiveFailure =
   'wrongPassword' | 'damaged' | 'cancelled' | 'failed';
 
@@ -17,11 +19,8 @@ export interface ArchiveEntry {
   encrypted: boolean;
 }
 
-export interface ArchiveJob {
+export interface ArchiveJob extends Progress {
   password: string;
-  /** From 0 to 1. */
-  onProgress?: (done: number) => void;
-  signal?: AbortSignal;
 }
 
 /** AES-256 zip files. Each method rejects with an ArchiveError. */

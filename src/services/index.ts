@@ -1,6 +1,6 @@
-import type { Instant } from '@/domain/days';
+import type { Instant } from '@/domain/time/days';
 import type { ThemeChoice } from '@/domain/records';
-import type { Region } from '@/domain/region';
+import type { Region } from '@/domain/wording/region';
 import type { Archive } from './archive';
 import type { Files } from './files';
 import type { Keychain } from './keychain';

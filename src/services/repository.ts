@@ -1,4 +1,4 @@
-import type { Day } from '@/domain/days';
+import type { Day } from '@/domain/time/days';
 import type { Change, Minor, Rows, Table, Tables } from '@/domain/records';
 
 export type OpenFailure = 'damaged' | 'newer' | 'unavailable';

@@ -1,4 +1,4 @@
-import type { Instant } from '@/domain/days';
+import type { Instant } from '@/domain/time/days';
 
 export type NotificationPermission = 'granted' | 'refused' | 'unasked';
 

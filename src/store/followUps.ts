@@ -1,5 +1,5 @@
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
-import { ignoreFailure } from '@/domain/queue';
+import { ignoreFailure } from '@/helper/queue';
 import type { Change } from '@/domain/records';
 import { written } from './actions';
 import { queued, touches, type Dispatch, type Extra, type Thunk } from './job';
@@ -7,10 +7,10 @@ import { rememberSettings } from './preferences';
 import type { State } from './reducers';
 import { startEnded } from './reducers/app';
 import { selectIsSetUp, selectSettings } from './selectors';
-import { readPaid } from './thunks/paid';
-import { reconcileReminders } from './thunks/reminders';
-import { applyLanguage } from './thunks/surroundings';
-import { tidyUp } from './thunks/tidy';
+import { readPaid } from './ledger/paid';
+import { reconcileReminders } from './schedule/reminders';
+import { applyLanguage } from './surroundings';
+import { tidyUp } from './lifeCycle/tidy';
 
 const copySettings: Thunk = async (_dispatch, getState, { services }) => {
   if (selectIsSetUp(getState())) {

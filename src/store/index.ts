@@ -1,13 +1,13 @@
 import { configureStore, type Store as ReduxStore } from '@reduxjs/toolkit';
 import type { i18n as I18n } from 'i18next';
-import { createQueue } from '@/domain/queue';
+import { createQueue } from '@/helper/queue';
 import type { Services } from '@/services';
 import { createFollowUps } from './followUps';
 import type { Dispatch, Extra } from './job';
 import { recallSettings } from './preferences';
 import { reducer, type State } from './reducers';
 import { NOTHING_PAID, type AppState } from './reducers/app';
-import { readSurroundings } from './thunks/surroundings';
+import { readSurroundings } from './surroundings';
 
 export type Store = ReduxStore<State> & { dispatch: Dispatch };
 

@@ -1,7 +1,7 @@
 import type { Action, ThunkAction, ThunkDispatch } from '@reduxjs/toolkit';
 import type { i18n as I18n } from 'i18next';
-import { dayOf, type Day, type Instant } from '@/domain/days';
-import type { Queue } from '@/domain/queue';
+import { dayOf, type Day, type Instant } from '@/domain/time/days';
+import type { Queue } from '@/helper/queue';
 import {
   put,
   USER_TABLES,

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Day } from '@/domain/days';
-import { agendaOf } from '@/domain/deadlines';
-import { draftId, type DraftKey } from '@/domain/drafts';
-import { createFormatter } from '@/domain/formatter';
-import { LIMITS } from '@/domain/limits';
+import type { Day } from '@/domain/time/days';
+import { agendaOf } from '@/domain/schedule/deadlines';
+import { draftId, type DraftKey } from '@/domain/forms/drafts';
+import { createFormatter } from '@/domain/wording/formatter';
+import { LIMITS } from '@/domain/records/limits';
 import {
   NEW_DEVICE,
   type Debt,
@@ -13,9 +13,9 @@ import {
   type MoneyUnit,
   type Settings,
 } from '@/domain/records';
-import type { Region } from '@/domain/region';
-import { withBuiltInRules } from '@/domain/rules';
-import { totalsOf } from '@/domain/totals';
+import type { Region } from '@/domain/wording/region';
+import { withBuiltInRules } from '@/domain/quorum/rules';
+import { totalsOf } from '@/domain/debts/totals';
 import type { State } from './reducers';
 
 /** Setup starts on this when the phone names no currency. */

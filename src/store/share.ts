@@ -1,4 +1,4 @@
-import { ignoreFailure } from '@/domain/queue';
+import { ignoreFailure } from '@/helper/queue';
 import type { Services, SharedFile, ShareResult } from '@/services';
 
 /** Opens the share sheet, and resolves with false if it was cancelled. No file outlives its use. */

@@ -3,12 +3,12 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { USER_TABLES } from '@/domain/records';
-import { fold } from '@/domain/text';
-import { restoreBackup } from '@/store/thunks/backup/restore';
-import { checkCode } from '@/store/thunks/lock/code';
+import { fold } from '@/helper/text';
+import { restoreBackup } from '@/store/safety/backup/restore';
+import { checkCode } from '@/store/safety/lock/code';
 import { CODE } from '../../dev/sample/secrets';
 import { DATABASE_FILE } from '../../dev/standIns/sqlJsDriver';
-import { bytesOf, recordOn, startStore } from '../backup/support';
+import { bytesOf, recordOn, startStore } from '../safety/backup/support';
 import { contentOf } from '../repository/fixtures';
 import { createPhone } from '../support/phone';
 

@@ -1,6 +1,6 @@
 // Any valid record, edges included. Pass `ids` to choose its id and debtId.
 import fc from 'fast-check';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 import {
   BUILT_IN_RULES,
   CHANNELS,

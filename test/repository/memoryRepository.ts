@@ -1,6 +1,6 @@
 // The Repository written a second time, as plainly as possible, to hold the SQL one against.
 import { SHAPES, TABLES } from '@/domain/records';
-import { fold } from '@/domain/text';
+import { fold } from '@/helper/text';
 import type { Repository } from '@/services/repository';
 
 const copy = value => JSON.parse(JSON.stringify(value));

@@ -9,7 +9,7 @@ import {
   TABLES,
   update,
 } from '@/domain/records';
-import { fold } from '@/domain/text';
+import { fold } from '@/helper/text';
 import { createSqlRepository } from '@/services/database';
 import { createMemoryDisk } from '../../dev/standIns/disk';
 import { aDebt } from '../support/records';

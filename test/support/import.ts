@@ -1,6 +1,6 @@
 import { previewOf } from '@/domain/import/preview';
 import { readSheet } from '@/domain/import/sheet';
-import { createFormatter } from '@/domain/formatter';
+import { createFormatter } from '@/domain/wording/formatter';
 import { unitOf } from '@/domain/money/currencies';
 import { createI18n } from '@/i18n';
 import { CURRENCY_NAMES } from '@/i18n/currencyNames';

@@ -1,6 +1,6 @@
 // The test phone's database, as the app reaches it and as a test does from outside.
 import { insert, put, TABLES } from '@/domain/records';
-import { builtInRules } from '@/domain/rules';
+import { builtInRules } from '@/domain/quorum/rules';
 import { createSqlRepository } from '@/services/database';
 import { NOW, someSettings } from './records';
 import { driverOn, withRepository } from './sqlJs';

@@ -1,5 +1,5 @@
 // Valid records for tests. Pass only the fields that the test is about.
-import { BLANK_DEBT, newDebt } from '@/domain/debts';
+import { BLANK_DEBT, newDebt } from '@/domain/records/debtState';
 
 export const NOW = Date.parse('2027-03-08T12:00:00Z');
 export const TODAY = '2027-03-08';

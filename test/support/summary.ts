@@ -1,7 +1,7 @@
-import { createFormatter } from '@/domain/formatter';
+import { createFormatter } from '@/domain/wording/formatter';
 import { HISTORY_TABLES } from '@/domain/records';
-import { FORMATS } from '@/domain/summary/formats';
-import { summarize } from '@/domain/summary/summary';
+import { FORMATS } from '@/domain/export/formats';
+import { summarize } from '@/domain/export/summary';
 import { createI18n } from '@/i18n';
 import { aRegion, someSettings, TODAY } from './records';
 

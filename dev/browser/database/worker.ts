@@ -2,7 +2,7 @@
 import { expose } from 'comlink';
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import { ignoreFailure } from '@/domain/queue';
+import { ignoreFailure } from '@/helper/queue';
 import type { SqlDriver } from '@/services/database/driver';
 import { createChunkedDisk } from '../../standIns/chunkedDisk';
 import { createSqlJsDriver, DATABASE_FILE } from '../../standIns/sqlJsDriver';

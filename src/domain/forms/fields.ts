@@ -1,11 +1,11 @@
 // Rules for the text that a form holds. Each turns it into the value that is stored.
 import { mixed, string, type MixedSchema, type StringSchema } from 'yup';
-import { isDay, isWithinDayLimits, type Day, type Instant } from '../days';
-import type { Formatter } from '../formatter';
-import { LIMITS } from '../limits';
+import { isDay, isWithinDayLimits, type Day, type Instant } from '../time/days';
+import type { Formatter } from '../wording/formatter';
+import { LIMITS } from '../records/limits';
 import { parseAmount, type AmountProblem } from '../money/parse';
 import type { Minor } from '../records';
-import { characterCount } from '../text';
+import { characterCount } from '@/helper/text';
 import type { Wording } from '../wording';
 
 export interface FormContext extends Wording {

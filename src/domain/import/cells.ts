@@ -1,6 +1,6 @@
 import { plainCharacters } from '../money/characters';
 import { namesCurrency } from '../money/signs';
-import { fold } from '../text';
+import { fold } from '@/helper/text';
 import { looksLikeDate } from './dates';
 
 /** Dashes, with or without the currency sign that accounting formats add. */

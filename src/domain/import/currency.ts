@@ -1,7 +1,7 @@
 import { CURRENCIES, unitOf } from '../money/currencies';
 import { parseAmount, type AmountRules } from '../money/parse';
 import { namesCurrency, signsOf } from '../money/signs';
-import { fold } from '../text';
+import { fold } from '@/helper/text';
 
 const BRACKETED = /[([]\s*([^()[\]]{1,8}?)\s*[)\]]/g;
 const INTRODUCED = /\b(?:in|en|em|currency|moneda|moeda)\W+([a-z]{3})\b/gi;

@@ -1,6 +1,6 @@
-import { isDay, plusDays, type Day } from '../days';
+import { isDay, plusDays, type Day } from '../time/days';
 import { plainCharacters } from '../money/characters';
-import { fold } from '../text';
+import { fold } from '@/helper/text';
 
 const ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 type DateOrder = (typeof ORDERS)[number];

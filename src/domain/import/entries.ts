@@ -1,6 +1,6 @@
 // What the preview says about each row of a file.
 import { REVIEW_FIELDS, type Debt, type DebtDetails } from '../records';
-import { fold } from '../text';
+import { fold } from '@/helper/text';
 
 export type ImportedDebt = DebtDetails & Pick<Debt, 'settled' | 'pausedUntil'>;
 
@@ -28,7 +28,7 @@ export interface LeftOutEntry {
   reasons: string[];
 }
 
-export type Entry = DebtEntry | LeftOutEntry;
+export type ImportRow = DebtEntry | LeftOutEntry;
 
 /** The user's own ticks, by line. */
 export type RowTicks = Record<number, boolean | undefined>;
@@ -43,9 +43,9 @@ const keyOf = (text: string): string =>
 
 /** Marks debts whose creditor is saved already or stands higher up, unless the references differ. */
 export function markDuplicates(
-  entries: readonly Entry[],
+  entries: readonly ImportRow[],
   saved: readonly DebtDetails[],
-): Entry[] {
+): ImportRow[] {
   const SAVED = 0;
   const lines = new Map<string, number>();
 
@@ -101,7 +101,7 @@ export function debtOf(
 }
 
 export function tickedEntries(
-  entries: readonly Entry[],
+  entries: readonly ImportRow[],
   ticks: RowTicks,
 ): DebtEntry[] {
   return entries
@@ -110,8 +110,8 @@ export function tickedEntries(
 }
 
 /** Puts what needs the user's eye first, since the end of a long list is out of sight. */
-export function byAttention(entries: readonly Entry[]): Entry[] {
-  const place = (entry: Entry): number =>
+export function byAttention(entries: readonly ImportRow[]): ImportRow[] {
+  const place = (entry: ImportRow): number =>
     entry.type === 'unreadable' ? 0 : 'doubt' in entry && entry.doubt ? 1 : 2;
   return [...entries].sort((a, b) => place(a) - place(b) || a.line - b.line);
 }

@@ -1,6 +1,6 @@
 import type { AmountRules } from '../money/parse';
-import { once } from '../once';
-import { fold } from '../text';
+import { once } from '@/helper/once';
+import { fold } from '@/helper/text';
 import { isPlaceholder, kindOf, type Kind } from './cells';
 import { currencyInHeading, isCurrencyCode, isOurSign } from './currency';
 import {

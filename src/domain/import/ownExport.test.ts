@@ -3,12 +3,12 @@ import { createI18n, loadEveryLanguage } from '@/i18n';
 import { previewText } from '../../../test/support/import';
 import { aDebt, TODAY } from '../../../test/support/records';
 import { summaryOf, wording } from '../../../test/support/summary';
-import { plusDays } from '../days';
-import { BLANK_DEBT, statusOf } from '../debts';
-import { LIMITS } from '../limits';
+import { plusDays } from '../time/days';
+import { BLANK_DEBT, statusOf } from '../records/debtState';
+import { LIMITS } from '../records/limits';
 import { unitOf } from '../money/currencies';
 import { REPEATS, REVIEW_FIELDS } from '../records';
-import { toCsv } from '../summary/csv';
+import { toCsv } from '../export/csv';
 import { debtOf, tickedEntries } from './entries';
 
 const AWKWARD = [

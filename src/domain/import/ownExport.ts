@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { STATUSES } from '../debts';
+import { STATUSES } from '../records/debtState';
 import { REPEATS, REVIEW_FIELDS, type Debt } from '../records';
 import {
   CSV_COLUMNS,
@@ -8,8 +8,8 @@ import {
   reviewColumn,
   unguard,
   type CsvColumn,
-} from '../summary/csvColumns';
-import { fold } from '../text';
+} from '../export/csvColumns';
+import { fold } from '@/helper/text';
 import { FIELDS } from './fields';
 import { cellAt, type Row } from './rows';
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../records/limits';
 import type { DebtDetails } from '../records';
 import type { Wording } from '../wording';
 import { excerpt } from './cells';
@@ -8,7 +8,7 @@ import {
   currencyInTitle,
   isOurCurrency,
 } from './currency';
-import { markDuplicates, type Entry } from './entries';
+import { markDuplicates, type ImportRow } from './entries';
 import { AMOUNT_FIELDS, FIELDS, isAmong, type Columns } from './fields';
 import { leftOut, readEntries, type ReadColumn } from './readEntries';
 import { cellAt, type Row } from './rows';
@@ -33,7 +33,7 @@ interface Preview {
   /** How the file was read, where that is not plain to see. */
   remarks: string[];
   /** Every row that holds anything, the header aside. None while a question is open. */
-  entries: Entry[];
+  entries: ImportRow[];
 }
 
 interface PreviewContext extends ReadingContext {

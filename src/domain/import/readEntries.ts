@@ -1,11 +1,16 @@
 import { ValidationError } from 'yup';
-import { isWithinDayLimits } from '../days';
-import { BLANK_DEBT } from '../debts';
-import { debtSchema } from '../forms/debt';
+import { isWithinDayLimits } from '../time/days';
+import { BLANK_DEBT } from '../records/debtState';
+import { debtSchema } from '../debts/form';
 import type { MoneyFormat } from '../money/format';
 import type { Wording } from '../wording';
 import { excerpt } from './cells';
-import type { DebtEntry, Entry, ImportedDebt, LeftOutEntry } from './entries';
+import type {
+  DebtEntry,
+  ImportRow,
+  ImportedDebt,
+  LeftOutEntry,
+} from './entries';
 import { AMOUNT_FIELDS, isAmong, type Field } from './fields';
 import { cellAt, filledCells, type Row } from './rows';
 import type { Sheet, SheetRow } from './sheet';
@@ -102,12 +107,12 @@ export function readEntries(
   read: readonly ReadColumn[],
   { columns, headings }: Pick<Sheet, 'columns' | 'headings'>,
   wording: Wording,
-): Entry[] {
+): ImportRow[] {
   const debtIn = debtReader(read, wording);
   const summed = read.find(({ field }) => isAmong(AMOUNT_FIELDS, field));
   const sums = runningSums();
 
-  return rows.map((row, at): Entry => {
+  return rows.map((row, at): ImportRow => {
     const amount = summed?.values[at].amount ?? 0;
     const label = !row.own && sums.includes(amount) && totalLabel(row, columns);
     if (label === 'blank') {

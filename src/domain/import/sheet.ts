@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../records/limits';
 import type { AmountRules } from '../money/parse';
-import { CSV_HEADINGS } from '../summary/csvColumns';
+import { CSV_HEADINGS } from '../export/csvColumns';
 import { tidy } from './cells';
 import { FIELDS, type Columns } from './fields';
 import { matchByCells, matchColumns } from './headings';

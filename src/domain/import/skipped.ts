@@ -1,6 +1,6 @@
 // Rows of a table that are not debts.
 import type { Minor } from '../records';
-import { fold } from '../text';
+import { fold } from '@/helper/text';
 import { fieldAt, type Columns } from './fields';
 import { cellAt, filledCells, type Row } from './rows';
 

@@ -1,4 +1,4 @@
-import { plainPunctuation } from '../text';
+import { plainPunctuation } from '@/helper/text';
 
 // Babel spells a Unicode property out in full (1 kB here), so it is written once.
 const DIGIT = /\p{Nd}/u;

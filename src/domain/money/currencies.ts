@@ -1,5 +1,5 @@
 import * as dinero from 'dinero.js/currencies';
-import { compare } from '../order';
+import { compare } from '@/helper/order';
 import type { MoneyUnit } from '../records';
 
 /** Dinero still lists the lev, which the euro replaced. */

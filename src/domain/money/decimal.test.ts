@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../records/limits';
 import { rescale, toDecimal } from './decimal';
 
 test.each([

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../records/limits';
 import type { Minor } from '../records';
 
 export type Rescaled =

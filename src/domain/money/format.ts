@@ -1,7 +1,7 @@
-import { once } from '../once';
+import { once } from '@/helper/once';
 import type { Minor, MoneyUnit } from '../records';
-import type { Region } from '../region';
-import { unbroken } from '../text';
+import type { Region } from '../wording/region';
+import { unbroken } from '@/helper/text';
 import { plainCharacters } from './characters';
 import { toFigures } from './decimal';
 import { parseAmount, type AmountRules, type ParsedAmount } from './parse';

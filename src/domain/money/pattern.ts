@@ -1,4 +1,4 @@
-import { unbroken } from '../text';
+import { unbroken } from '@/helper/text';
 import { splitAtDigits } from './characters';
 
 /** How a locale writes amounts of one currency, its two marks aside. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { moneyIn, regionOf } from '../../../test/support/money';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../records/limits';
 import { CURRENCIES, unitOf } from './currencies';
 import { toDecimal } from './decimal';
 import { createMoneyFormat } from './format';

@@ -1,5 +1,5 @@
-import { once } from '../once';
-import { fold } from '../text';
+import { once } from '@/helper/once';
+import { fold } from '@/helper/text';
 import { LOCAL_SIGNS } from './localSigns';
 
 /** Signs that several countries share, and tell apart as in US$ or $US. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../records/limits';
 import { apportion } from './apportion';
 
 const total = amounts => amounts.reduce((sum, one) => sum + BigInt(one), 0n);

@@ -1,6 +1,6 @@
-import { trustedBalance, undisputed } from '../debts';
+import { trustedBalance, undisputed } from '../records/debtState';
 import { sumOf } from '../money/sum';
-import { compare } from '../order';
+import { compare } from '@/helper/order';
 import type { Debt, Minor } from '../records';
 import { apportion } from './apportion';
 import type { Budget } from './budget';

@@ -1,5 +1,5 @@
 // The plan in words, the same on its screen and in an export.
-import { isFlagged, undisputed } from '../debts';
+import { isFlagged, undisputed } from '../records/debtState';
 import type { Debt } from '../records';
 import type { Wording } from '../wording';
 import { belowDesired, type Plan, type PlanGroup, type PlanItem } from './plan';

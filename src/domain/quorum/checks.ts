@@ -1,7 +1,7 @@
 // A check is unknown when something it needs is absent, flagged or unreadable.
 // It fails only on known values.
-import { atHour, dayOf, daysBetween, plusDays, type Day } from '../days';
-import { isFlagged, undisputed } from '../debts';
+import { atHour, dayOf, daysBetween, plusDays, type Day } from '../time/days';
+import { isFlagged, undisputed } from '../records/debtState';
 import type { Check, Contact, DebtDetails, Minor, Rows } from '../records';
 
 export const REALISTIC_DAYS = 3;

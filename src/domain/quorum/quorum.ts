@@ -1,5 +1,5 @@
-import type { Day } from '../days';
-import { undisputed } from '../debts';
+import type { Day } from '../time/days';
+import { undisputed } from '../records/debtState';
 import {
   BUILT_IN_RULES,
   type BuiltInRule,

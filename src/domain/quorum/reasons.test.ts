@@ -7,7 +7,7 @@ import {
   someSettings,
   TODAY,
 } from '../../../test/support/records';
-import { createFormatter } from '../formatter';
+import { createFormatter } from '../wording/formatter';
 import {
   checkBalance,
   checkBasicExpenses,

@@ -1,5 +1,5 @@
-import { plusDays, type Day } from '../days';
-import { deadlinesOf } from '../deadlines';
+import { plusDays, type Day } from '../time/days';
+import { deadlinesOf } from '../schedule/deadlines';
 import type { Debt } from '../records';
 import type { Wording } from '../wording';
 

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '../days';
+import type { Day, Instant } from '../time/days';
 import * as is from './shape';
 import type { Minor, Shape } from './shape';
 

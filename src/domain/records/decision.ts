@@ -1,4 +1,4 @@
-import type { Day, Instant } from '../days';
+import type { Day, Instant } from '../time/days';
 import { CHANNELS, type Channel } from './history';
 import { BUILT_IN_RULES, type BuiltInRule } from './rule';
 import { moneyUnitShape, type MoneyUnit } from './settings';

@@ -1,4 +1,4 @@
-import type { Instant } from '../days';
+import type { Instant } from '../time/days';
 import * as is from './shape';
 import type { Shape } from './shape';
 

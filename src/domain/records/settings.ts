@@ -1,5 +1,5 @@
-import type { Day, Instant } from '../days';
-import { LIMITS } from '../limits';
+import type { Day, Instant } from '../time/days';
+import { LIMITS } from './limits';
 import * as is from './shape';
 import type { Minor, Shape } from './shape';
 

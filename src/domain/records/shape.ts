@@ -1,5 +1,5 @@
-import { isDay, type Day, type Instant } from '../days';
-import { LIMITS } from '../limits';
+import { isDay, type Day, type Instant } from '../time/days';
+import { LIMITS } from './limits';
 
 /** An amount in the currency's minor units: a whole number from 0 to the limit. */
 export type Minor = number;

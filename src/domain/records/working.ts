@@ -1,5 +1,5 @@
 // Records that the app keeps for its own work. Backups leave them out.
-import type { Instant } from '../days';
+import type { Instant } from '../time/days';
 import * as is from './shape';
 import type { Shape } from './shape';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Status } from '@/domain/debts';
+import type { Status } from '@/domain/records/debtState';
 import { useWording } from '@/hooks/useWording';
 import { RADIUS, SPACE, useTheme, type Tone } from '@/theme';
 import { Text } from './Text';

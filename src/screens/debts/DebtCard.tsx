@@ -1,7 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Day } from '@/domain/days';
-import { isFlagged, pauseEnd, statusOf, trustedBalance } from '@/domain/debts';
+import type { Day } from '@/domain/time/days';
+import {
+  isFlagged,
+  pauseEnd,
+  statusOf,
+  trustedBalance,
+} from '@/domain/records/debtState';
 import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
-import { mentions } from '@/domain/debtList';
+import { mentions } from '@/domain/records/debtList';
 import type { Debt } from '@/domain/records';
-import { fold } from '@/domain/text';
+import { fold } from '@/helper/text';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { searchHistory } from '@/store/thunks/history';
+import { searchHistory } from '@/store/loadHistory';
 
 interface Search {
   matches: readonly Debt[];

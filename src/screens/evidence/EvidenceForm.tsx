@@ -5,7 +5,7 @@ import {
   BLANK_EVIDENCE,
   evidenceSchema,
   type EvidenceDetails,
-} from '@/domain/forms/evidence';
+} from '@/domain/evidence/form';
 import { EVIDENCE_TYPES, type Evidence } from '@/domain/records';
 import { useAppDispatch, useDebt } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
@@ -15,7 +15,7 @@ import {
   addEvidence,
   deleteEvidence,
   editEvidence,
-} from '@/store/thunks/evidence';
+} from '@/store/evidence/evidence';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { ChoiceField } from '../components/form/ChoiceField';

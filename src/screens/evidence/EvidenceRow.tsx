@@ -6,7 +6,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { dayOf } from '@/domain/days';
+import { dayOf } from '@/domain/time/days';
 import type { Evidence, EvidenceType } from '@/domain/records';
 import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
@@ -13,7 +13,7 @@ import {
   chooseImage,
   takePhoto,
   type PhotoProblem,
-} from '@/store/thunks/evidence';
+} from '@/store/evidence/evidence';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
@@ -22,8 +22,8 @@ import { Spread } from '../components/layout/Spread';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { PhotoPlaceholder } from '../photo/PhotoPlaceholder';
-import { usePhoto } from '../photo/usePhoto';
+import { PhotoPlaceholder } from './viewer/PhotoPlaceholder';
+import { usePhoto } from './viewer/usePhoto';
 import type { PhotoField } from './usePhotoField';
 
 function Preview({

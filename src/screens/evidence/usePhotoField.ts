@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { EvidenceDetails } from '@/domain/forms/evidence';
-import { ignoreFailure } from '@/domain/queue';
+import type { EvidenceDetails } from '@/domain/evidence/form';
+import { ignoreFailure } from '@/helper/queue';
 import { useAppDispatch } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
@@ -10,7 +10,7 @@ import {
   discardPhoto,
   type PhotoProblem,
   type PhotoResult,
-} from '@/store/thunks/evidence';
+} from '@/store/evidence/evidence';
 import type { EntryForm } from '../components/form/useEntryForm';
 
 export interface PhotoField {

@@ -1,12 +1,12 @@
 import Share from 'lucide-react-native/icons/share-2';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { FORMATS, type Format } from '@/domain/summary/formats';
-import { summarize, type Summary, type Ticks } from '@/domain/summary/summary';
+import { FORMATS, type Format } from '@/domain/export/formats';
+import { summarize, type Summary, type Ticks } from '@/domain/export/summary';
 import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
 import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useRead } from '@/hooks/useRead';
 import { useWording } from '@/hooks/useWording';
-import { readSummarySource, shareSummary } from '@/store/thunks/export';
+import { readSummarySource, shareSummary } from '@/store/export/summary';
 import { useTheme } from '@/theme';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -17,7 +17,7 @@ import { ErrorNotice, UnreadableNotice } from '../components/Notice';
 import type { ScreenProps } from '../components/screenProps';
 import { Section } from '../components/Section';
 import { Text } from '../components/Text';
-import { useAddDebt } from '../debts/useAddDebt';
+import { useAddDebt } from '../components/debt/useAddDebt';
 import { ExportOptions } from './ExportOptions';
 import { excerptsOf, PreviewCard } from './PreviewCard';
 

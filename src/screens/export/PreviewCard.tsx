@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Section } from '@/domain/summary/blocks';
-import { linesOf } from '@/domain/summary/text';
+import type { Section } from '@/domain/export/blocks';
+import { linesOf } from '@/domain/export/text';
 import { SPACE, useTheme } from '@/theme';
 import { Card } from '../components/Card';
 import { Text } from '../components/Text';

@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { daysBetween } from '@/domain/days';
-import type { Deadline } from '@/domain/deadlines';
-import { isFlagged, statusOf, trustedBalance } from '@/domain/debts';
-import { inOneLine } from '@/domain/text';
+import { daysBetween } from '@/domain/time/days';
+import type { Deadline } from '@/domain/schedule/deadlines';
+import {
+  isFlagged,
+  statusOf,
+  trustedBalance,
+} from '@/domain/records/debtState';
+import { inOneLine } from '@/helper/text';
 import { useAppSelector, useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectAgenda } from '@/store/selectors';

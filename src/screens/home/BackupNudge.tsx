@@ -1,12 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { isBackupOverdue } from '@/domain/backupNudge';
+import { isBackupOverdue } from '@/domain/safety/backup/nudge';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
 import { selectDevice, selectToday } from '@/store/selectors';
-import { dismissBackupNudge } from '@/store/thunks/device';
+import { dismissBackupNudge } from '@/store/safety/device';
 import { Notice } from '../components/Notice';
 
 export function BackupNudge(): ReactNode {

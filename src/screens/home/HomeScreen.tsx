@@ -19,20 +19,20 @@ import { Screen } from '../components/layout/Screen';
 import { UnreadableNotice } from '../components/Notice';
 import { Row } from '../components/Row';
 import { Text } from '../components/Text';
-import { useAddDebt } from '../debts/useAddDebt';
-import { useCallerPicker } from '../onCall/useCallerPicker';
+import { useAddDebt } from '../components/debt/useAddDebt';
+import { useCallerPicker } from '../contacts/onCall/useCallerPicker';
 import { Agenda } from './Agenda';
 import { BackupNudge } from './BackupNudge';
 import { TotalsCard } from './TotalsCard';
 import { UnfinishedEntries } from './UnfinishedEntries';
-import { useDebtsBehind } from './useDebtsBehind';
+import { useOpenDebtsInTotal } from './useOpenDebtsInTotal';
 
 function Figures(): ReactNode {
   const { t, format } = useWording();
   const totals = useAppSelector(selectTotals);
   const unreadable = useAppSelector(state => state.records.debts.unreadable);
   const doubtful = format.money(totals.disputedUnconfirmed);
-  const show = useDebtsBehind();
+  const show = useOpenDebtsInTotal();
   const showDisputed = () =>
     show(t('home.disputed'), debt => debt.disputedAmount > 0);
   const showFlagged = () =>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Totals } from '@/domain/totals';
+import type { Totals } from '@/domain/debts/totals';
 import { useWording } from '@/hooks/useWording';
 import { FILL, SPACE, themedStyles, useTheme } from '@/theme';
 import { Card } from '../components/Card';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
-import { draftKeyOf } from '@/domain/drafts';
+import { draftKeyOf } from '@/domain/forms/drafts';
 import type { Draft } from '@/domain/records';
 import { useAppSelector, useDebt } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';

@@ -5,7 +5,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { statusOf } from '@/domain/debts';
+import { statusOf } from '@/domain/records/debtState';
 import { excerpt } from '@/domain/import/cells';
 import {
   debtOf,

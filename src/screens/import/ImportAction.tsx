@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { debtOf, type DebtEntry } from '@/domain/import/entries';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 import { useAppDispatch } from '@/hooks/store';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
-import { importDebts } from '@/store/thunks/importDebts';
+import { importDebts } from '@/store/import/importDebts';
 import { Button } from '../components/Button';
 import { ErrorNotice } from '../components/Notice';
 import type { ScreenProps } from '../components/screenProps';

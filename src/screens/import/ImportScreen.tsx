@@ -12,7 +12,7 @@ import {
   selectIsFull,
   selectRoomForDebts,
 } from '@/store/selectors';
-import { chooseSheet } from '@/store/thunks/importDebts';
+import { chooseSheet } from '@/store/import/importDebts';
 import { Button } from '../components/Button';
 import { RowCard } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import type { Entry } from '@/domain/import/entries';
+import type { ImportRow } from '@/domain/import/entries';
 import { useWording } from '@/hooks/useWording';
 import type { ButtonAction } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Section } from '../components/Section';
 
 interface Props {
-  entries: readonly Entry[];
+  entries: readonly ImportRow[];
   remarks: readonly string[];
   action: ButtonAction;
 }
@@ -14,7 +14,7 @@ interface Props {
 /** Heads the rows, and counts those that need a look. */
 export function RowCounts({ entries, remarks, action }: Props): ReactNode {
   const { t, format } = useWording();
-  const counted = (matches: (entry: Entry) => boolean) => {
+  const counted = (matches: (entry: ImportRow) => boolean) => {
     const count = entries.filter(matches).length;
     return { count, total: format.count(count) };
   };

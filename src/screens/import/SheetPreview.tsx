@@ -3,7 +3,7 @@ import {
   byAttention,
   isTicked,
   tickedEntries,
-  type Entry,
+  type ImportRow,
   type RowTicks,
 } from '@/domain/import/entries';
 import { previewOf, type Answers } from '@/domain/import/preview';
@@ -33,7 +33,7 @@ interface Props extends ChosenSheet {
   onChooseAnother: () => void;
 }
 
-const lineOf = ({ line }: Entry): string => String(line);
+const lineOf = ({ line }: ImportRow): string => String(line);
 
 export function SheetPreview({
   sheet,

@@ -7,8 +7,8 @@ import {
   costValues,
   type PlanAnswers,
   type PlanValues,
-} from '@/domain/forms/plan';
-import { LIMITS } from '@/domain/limits';
+} from '@/domain/plan/form';
+import { LIMITS } from '@/domain/records/limits';
 import type { Cost } from '@/domain/plan/budget';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { costSchema } from '@/domain/forms/plan';
+import { costSchema } from '@/domain/plan/form';
 import type { Cost } from '@/domain/plan/budget';
 import { useWording } from '@/hooks/useWording';
 import { AmountField } from '../components/form/AmountField';

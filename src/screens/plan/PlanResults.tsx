@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { planSchema, typedBudget } from '@/domain/forms/plan';
+import { planSchema, typedBudget } from '@/domain/plan/form';
 import { groupDebts, PLAN_GROUPS, planOf, type Plan } from '@/domain/plan/plan';
 import { planSteps, shortfalls } from '@/domain/plan/words';
 import { useAppSelector } from '@/hooks/store';
@@ -11,7 +11,7 @@ import { Card } from '../components/Card';
 import { Spread } from '../components/layout/Spread';
 import { Notice, UnreadableNotice } from '../components/Notice';
 import { Text } from '../components/Text';
-import { useAddDebt } from '../debts/useAddDebt';
+import { useAddDebt } from '../components/debt/useAddDebt';
 import type { PlanFieldsProps } from './CostFields';
 import { DebtGroup } from './DebtGroup';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { answeredBudget, planSchema, planValues } from '@/domain/forms/plan';
+import { answeredBudget, planSchema, planValues } from '@/domain/plan/form';
 import { budgetOf } from '@/domain/plan/budget';
 import type { PlanLine, Rows } from '@/domain/records';
 import { useAppDispatch } from '@/hooks/store';
 import { useRead } from '@/hooks/useRead';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
-import { readPlan, savePlan } from '@/store/thunks/plan';
+import { readPlan, savePlan } from '@/store/plan/plan';
 import { Card } from '../components/Card';
 import { AmountField } from '../components/form/AmountField';
 import { FormScreen } from '../components/form/FormScreen';

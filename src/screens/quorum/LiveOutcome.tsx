@@ -14,7 +14,7 @@ import { Chip } from '../components/Chip';
 import { Spread } from '../components/layout/Spread';
 import type { ScreenProps } from '../components/screenProps';
 import { Text } from '../components/Text';
-import { usePaymentSheet } from '../payment/usePaymentSheet';
+import { usePaymentSheet } from '../ledger/usePaymentSheet';
 import { OutcomeBanner } from './OutcomeBanner';
 import { useFindings } from './useFindings';
 import type { QuorumForm } from './useQuorumForm';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { plusDays } from '@/domain/days';
-import { statusOf } from '@/domain/debts';
+import { plusDays } from '@/domain/time/days';
+import { statusOf } from '@/domain/records/debtState';
 import type { Debt } from '@/domain/records';
 import { useAppDispatch, useSettings, useToday } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
-import { pauseDebt } from '@/store/thunks/debts';
+import { pauseDebt } from '@/store/debtState';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 

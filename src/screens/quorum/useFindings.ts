@@ -1,5 +1,5 @@
 import { useWatch, type Control } from 'react-hook-form';
-import { readProposal, type QuorumValues } from '@/domain/forms/quorum';
+import { readProposal, type QuorumValues } from '@/domain/quorum/form';
 import {
   findingsOf,
   type Findings,

@@ -6,13 +6,13 @@ import {
   BLANK_QUORUM,
   quorumSchema,
   type QuorumValues,
-} from '@/domain/forms/quorum';
+} from '@/domain/quorum/form';
 import type { Proposal } from '@/domain/quorum/quorum';
 import type { Decision } from '@/domain/records';
 import { useAppDispatch } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
-import { saveDecision } from '@/store/thunks/decisions';
+import { saveDecision } from '@/store/quorum/decisions';
 import { useEntryForm, type EntryForm } from '../components/form/useEntryForm';
 import { useLeaveGuard } from '../components/form/useLeaveGuard';
 

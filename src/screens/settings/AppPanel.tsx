@@ -11,11 +11,11 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
-import { changeSettings } from '@/store/thunks/settings';
+import { changeSettings } from '@/store/settings/settings';
 import { useSheet } from '../components/overlay/useSheet';
 import { usePicker } from '../components/overlay/usePicker';
-import { languageName } from '../language/languageName';
-import { ResetSheet } from '../recovery/ResetSheet';
+import { languageName } from './languageName';
+import { ResetSheet } from '../safety/recovery/ResetSheet';
 import { Panel, PanelRow } from './Panel';
 
 export function AppPanel(): ReactNode {

@@ -5,7 +5,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { dayOf } from '@/domain/days';
+import { dayOf } from '@/domain/time/days';
 import { useAppSelector, useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectDevice } from '@/store/selectors';

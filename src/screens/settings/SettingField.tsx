@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { TypedSettings } from '@/domain/forms/settings';
+import type { TypedSettings } from '@/domain/settings/form';
 import { useWording } from '@/hooks/useWording';
 import { AmountField } from '../components/form/AmountField';
 import { DateField } from '../components/form/DateField';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { amountText } from '@/domain/forms/fields';
-import { settingsSchema, type TypedSettings } from '@/domain/forms/settings';
+import { settingsSchema, type TypedSettings } from '@/domain/settings/form';
 import { useAppDispatch, useSettings } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import { changeSettings } from '@/store/thunks/settings';
+import { changeSettings } from '@/store/settings/settings';
 import { FormSheet } from '../components/form/FormSheet';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { SettingField } from './SettingField';

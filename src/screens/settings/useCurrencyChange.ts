@@ -2,7 +2,7 @@ import type { MoneyUnit } from '@/domain/records';
 import { useAppDispatch, useSettings } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
-import { changeCurrency } from '@/store/thunks/settings';
+import { changeCurrency } from '@/store/settings/settings';
 import { useDialog } from '../components/overlay/useDialog';
 import { useCurrencyPicker } from './useCurrencyPicker';
 

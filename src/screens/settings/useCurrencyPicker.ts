@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CURRENCIES, unitOf } from '@/domain/money/currencies';
 import type { Language, MoneyUnit } from '@/domain/records';
-import { inOneLine } from '@/domain/text';
+import { inOneLine } from '@/helper/text';
 import { CURRENCY_NAMES } from '@/i18n/currencyNames';
 import { usePicker } from '../components/overlay/usePicker';
 

@@ -1,6 +1,6 @@
 // Every parameter here is text: Android binds nothing else in a SELECT.
-import { FIRST_DAY, type Day } from '@/domain/days';
-import { LIMITS } from '@/domain/limits';
+import { FIRST_DAY, type Day } from '@/domain/time/days';
+import { LIMITS } from '@/domain/records/limits';
 import type { Table } from '@/domain/records';
 import type { RowFilter } from '../repository';
 import type { Statement } from './driver';

@@ -6,7 +6,7 @@ import {
   type Table,
   type Tables,
 } from '@/domain/records';
-import { fold } from '@/domain/text';
+import { fold } from '@/helper/text';
 import type { SqlRow, SqlValue } from './driver';
 import { fromStoredText, toStoredText } from './storedText';
 

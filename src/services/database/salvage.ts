@@ -1,4 +1,4 @@
-import { compare } from '@/domain/order';
+import { compare } from '@/helper/order';
 import type { Rows, Table, Tables } from '@/domain/records';
 import type { RowFilter } from '../repository';
 import type { SqlDriver } from './driver';

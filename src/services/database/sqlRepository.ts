@@ -1,4 +1,4 @@
-import { createQueue, ignoreFailure } from '@/domain/queue';
+import { createQueue, ignoreFailure } from '@/helper/queue';
 import { debtShape, photoName } from '@/domain/records';
 import {
   DamagedFileError,

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { launchCamera } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 import type { Camera, CameraResult } from '@/services';
 import { pathOfUri, remove } from './sandbox';
 

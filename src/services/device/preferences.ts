@@ -1,5 +1,5 @@
 import { createMMKV } from 'react-native-mmkv';
-import { ignoreFailure } from '@/domain/queue';
+import { ignoreFailure } from '@/helper/queue';
 import type { Preferences } from '@/services';
 import { excludeFromBackup, folderPath } from './sandbox';
 

@@ -5,7 +5,7 @@ import {
   uses24HourClock,
   type Locale,
 } from 'react-native-localize';
-import type { Region } from '@/domain/region';
+import type { Region } from '@/domain/wording/region';
 import { syncTimeZone } from './timeZone';
 
 /** The library's own tag can hold a vendor's region name, which makes `Intl` throw. */

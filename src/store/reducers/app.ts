@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Day } from '@/domain/days';
+import type { Day } from '@/domain/time/days';
 import type { Minor, Settings } from '@/domain/records';
-import type { Region } from '@/domain/region';
+import type { Region } from '@/domain/wording/region';
 import type { OpenFailure } from '@/services/repository';
 import type { NotificationPermission } from '@/services/scheduler';
 import { closed } from '../actions';

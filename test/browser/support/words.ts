@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { LANGUAGES } from '../../../src/domain/records';
 
 /** The phone's locale for each language of the app. */
@@ -13,7 +13,13 @@ const flat = (strings, prefix = '') =>
 
 /** A language's strings by their dotted keys. */
 export const wordsOf = language =>
-  new Map(flat(JSON.parse(readFileSync(`src/i18n/${language}.json`, 'utf8'))));
+  new Map(
+    readdirSync(`src/i18n/${language}`)
+      .filter(name => name.endsWith('.json'))
+      .flatMap(name =>
+        flat(JSON.parse(readFileSync(`src/i18n/${language}/${name}`, 'utf8'))),
+      ),
+  );
 
 const lengthOf = language => [...wordsOf(language).values()].join('').length;
 

@@ -1,6 +1,6 @@
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 import { insert, put, update } from '@/domain/records';
-import { fold } from '@/domain/text';
+import { fold } from '@/helper/text';
 import {
   aContact,
   aDebt,

@@ -1,4 +1,4 @@
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 import { insert, update } from '@/domain/records';
 import { aDebt, someEvidence } from '../../support/records';
 import { contentOf, holding, insertEach } from '../fixtures';

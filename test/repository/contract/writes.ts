@@ -1,4 +1,4 @@
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/records/limits';
 import { clear, insert, put, remove, update } from '@/domain/records';
 import { aContact, aDebt, aRule } from '../../support/records';
 import {

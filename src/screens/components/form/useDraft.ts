@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import type { DraftKey } from '@/domain/drafts';
-import { ignoreFailure } from '@/domain/queue';
+import type { DraftKey } from '@/domain/forms/drafts';
+import { ignoreFailure } from '@/helper/queue';
 import { changedFields } from '@/domain/records';
 import { useAppDispatch } from '@/hooks/store';
 import { useForeground } from '@/hooks/useShellEvents';
-import { keepDraft } from '@/store/thunks/drafts';
+import { keepDraft } from '@/store/drafts';
 
 const KEEP_WITHIN_MS = 500;
 

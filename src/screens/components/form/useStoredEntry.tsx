@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import type { DraftKey } from '@/domain/drafts';
+import type { DraftKey } from '@/domain/forms/drafts';
 import type { History, Rows } from '@/domain/records';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
 import { selectDraft } from '@/store/selectors';
-import { keepDraft } from '@/store/thunks/drafts';
+import { keepDraft } from '@/store/drafts';
 import { Loading } from '../Loading';
 import { Notice } from '../Notice';
 

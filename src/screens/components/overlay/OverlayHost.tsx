@@ -7,7 +7,7 @@ import { OverlayContext, type Overlay } from './useOverlay';
 
 type Pressed = Overlay['lastPressed']['current'];
 
-interface Entry {
+interface OpenOverlay {
   key: number;
   content: ReactNode;
 }
@@ -15,7 +15,7 @@ interface Entry {
 /** Stacks sheets and dialogs in the React tree, where a toast or the lock can cover them. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const { screenReader } = useServices();
-  const [entries, setEntries] = useState<Entry[]>([]);
+  const [entries, setEntries] = useState<OpenOverlay[]>([]);
   const lastPressed = useRef<Pressed>(null);
   const returnTo = useRef<Pressed>(null);
 

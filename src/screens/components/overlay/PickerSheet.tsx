@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { fold } from '@/domain/text';
+import { fold } from '@/helper/text';
 import { useWording } from '@/hooks/useWording';
 import { SIZE, SPACE, themedStyles, useTheme, type Tone } from '@/theme';
 import type { Glyph } from '../Icon';

@@ -1,4 +1,4 @@
-import { instantOf, localTimeOf } from '@/domain/localTime';
+import { instantOf, localTimeOf } from '@/domain/time/localTime';
 import type { DatePickerProps } from '@/services/datePicker';
 
 interface Dates {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { DATABASE_FILE } from '../../../../dev/standIns/sqlJsDriver';
-import { draftId } from '../../../../src/domain/drafts';
+import { draftId } from '@/domain/forms/drafts';
 import { NEW_DEVICE, put } from '../../../../src/domain/records';
 import { driverOn } from '../../../support/sqlJs';
 import { changeDatabase } from '../disk';

@@ -1,0 +1,116 @@
+import { unparse } from 'papaparse';
+import { dayOf } from '../time/days';
+import { isFlagged } from '../records/debtState';
+import { toDecimal } from '../money/decimal';
+import { sumOf } from '../money/sum';
+import { REVIEW_FIELDS, type Minor } from '../records';
+import type { Wording } from '../wording';
+import { known, type Section } from './blocks';
+import {
+  CSV_COLUMNS,
+  CSV_HEADINGS,
+  EMPTY_FLAGGED,
+  FORMULA,
+  reviewColumn,
+  type CsvColumn,
+} from './csvColumns';
+import type { DebtSummary, Summary, Ticks } from './summary';
+
+type Cells = Partial<Record<CsvColumn, string | number | null>>;
+
+interface Sheet {
+  headings: string[];
+  row: (entry: DebtSummary, index: number) => string[];
+}
+
+const ONLY_IF_TICKED: Partial<Record<CsvColumn, keyof Ticks>> = {
+  notes: 'notes',
+  income: 'budget',
+  costs: 'budget',
+  planned: 'budget',
+};
+
+function sheetOf(summary: Summary, { t }: Wording): Sheet {
+  const { unit, ticks, budget, plan, unreadable } = summary;
+  const columns = CSV_COLUMNS.filter(column => {
+    const tick = ONLY_IF_TICKED[column];
+    return !tick || ticks[tick];
+  });
+  const decimal = (amount: Minor | null = null): string | null =>
+    amount === null ? null : toDecimal(amount, unit.exponent);
+  const planned = new Map(
+    plan?.priority
+      .filter(({ debt }) => debt.desiredMinPayment !== null)
+      .concat(plan.shared)
+      .map(({ debt, amount }) => [debt.id, amount]),
+  );
+
+  function row(entry: DebtSummary, index: number): string[] {
+    const { debt, latestDecision: decision } = entry;
+    const cells: Cells = {
+      notice: index + 1,
+      creditor: debt.creditor,
+      status: t(`terms.status.${entry.status}`),
+      currency: unit.currency,
+      repeat: t(`terms.repeat.${debt.repeat}`),
+      respondBy: debt.respondBy,
+      pausedUntil: entry.pausedUntil,
+      priority: t(debt.priority ? 'export.yes' : 'export.no'),
+      collector: debt.collector,
+      reference: debt.reference,
+      totalPaid: decimal(entry.paid),
+      payments: entry.payments.length,
+      contacts: entry.contacts.length,
+      evidence: entry.evidence.length,
+      decisions: entry.decisions.length,
+      startDate: summary.startDate,
+      preparedOn: summary.preparedOn,
+      unreadable: unreadable.debts + unreadable.entries,
+      notes: debt.notes,
+      income: decimal(budget?.income),
+      costs: budget?.costs.length ? decimal(sumOf(budget.costs)) : null,
+      planned: decimal(planned.get(debt.id)),
+      ...(decision && {
+        decisionOutcome: t(`terms.outcome.${decision.outcome}`),
+        decisionDate: dayOf(decision.createdAt),
+        decisionAmount: toDecimal(decision.proposedAmount, decision.exponent),
+        decisionCurrency: decision.currency,
+      }),
+    };
+    for (const field of REVIEW_FIELDS) {
+      const value = debt[field];
+      const text = typeof value === 'number' ? decimal(value) : value;
+      if (isFlagged(debt, field)) {
+        cells[reviewColumn(field)] = text ?? EMPTY_FLAGGED;
+      } else {
+        cells[field] = text;
+      }
+    }
+    return columns.map(column => String(cells[column] ?? ''));
+  }
+
+  return { headings: columns.map(column => t(CSV_HEADINGS[column])), row };
+}
+
+export function toCsv(summary: Summary, wording: Wording): string {
+  const { headings, row } = sheetOf(summary, wording);
+  const rows = [headings, ...summary.debts.map(row)];
+  return `\ufeff${unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+}
+
+/** The filled cells of each row under their headings, which a phone's width can show. */
+export function csvSections(summary: Summary, wording: Wording): Section[] {
+  const { headings, row } = sheetOf(summary, wording);
+  const [notice, ...labels] = headings;
+  return [
+    [() => ({ kind: 'notice', text: notice })],
+    ...summary.debts.map((entry, index): Section => [
+      () => {
+        const [number, ...cells] = row(entry, index);
+        const title = wording.t('export.csv.row', { number });
+        const facts = known(cells.map((cell, at) => [labels[at], cell]));
+        return { kind: 'facts', groups: [{ title, facts }] };
+      },
+    ]),
+  ];
+}

@@ -1,0 +1,94 @@
+import { isFlagged } from '../records/debtState';
+import { REVIEW_FIELDS, type Debt, type ReviewField } from '../records';
+import { valueText, type Wording } from '../wording';
+import { known, type Block, type Fact, type Section } from './blocks';
+import type { DebtSummary } from './summary';
+
+/** Whether there is anything to say of a field. A disputed portion of 0 is no dispute. */
+function isTold(debt: Debt, field: ReviewField): boolean {
+  const nothing = field === 'disputedAmount' ? 0 : null;
+  return isFlagged(debt, field) || debt[field] !== nothing;
+}
+
+/** For a column that holds confirmed and doubtful values alike. */
+export function cellText(
+  debt: Debt,
+  field: ReviewField,
+  wording: Wording,
+): string {
+  const value = isTold(debt, field) ? valueText(debt[field], wording) : '';
+  return isFlagged(debt, field)
+    ? wording.t('export.doubtful', { value })
+    : value;
+}
+
+function details(entry: DebtSummary, { t, format }: Wording): Fact[] {
+  const { debt, status, contacts, evidence, payments } = entry;
+  const count = ({ length }: unknown[]) => length > 0 && format.count(length);
+  return known([
+    [t('export.status'), t(`terms.status.${status}`)],
+    [
+      t('export.balance'),
+      !isTold(debt, 'confirmedBalance') && t('terms.notEntered'),
+    ],
+    [t('terms.field.priority'), debt.priority && t('export.yes')],
+    [t('terms.field.collector'), debt.collector],
+    [t('terms.field.reference'), debt.reference],
+    [t('terms.field.respondBy'), debt.respondBy && format.day(debt.respondBy)],
+    [
+      t('terms.field.repeat'),
+      debt.repeat !== 'none' && t(`terms.repeat.${debt.repeat}`),
+    ],
+    [t('export.totalPaid'), payments.length > 0 && format.money(entry.paid)],
+    [t('export.csv.contacts'), count(contacts)],
+    [t('export.csv.evidence'), count(evidence)],
+  ]);
+}
+
+function figures(debt: Debt, wording: Wording): Block {
+  const { t } = wording;
+  const factsIf = (flagged: boolean): Fact[] =>
+    REVIEW_FIELDS.filter(
+      field => isTold(debt, field) && isFlagged(debt, field) === flagged,
+    ).map(field => [
+      t(
+        field === 'confirmedBalance'
+          ? 'export.balance'
+          : `terms.field.${field}`,
+      ),
+      valueText(debt[field], wording),
+    ]);
+  return {
+    kind: 'facts',
+    groups: [
+      { title: t('terms.confirmed'), facts: factsIf(false) },
+      { title: t('terms.needsReview'), facts: factsIf(true), doubtful: true },
+    ],
+  };
+}
+
+/** Everything about a debt that comes before its history. */
+export function debtSection(entry: DebtSummary, wording: Wording): Section {
+  const { t, format } = wording;
+  const { debt, pausedUntil } = entry;
+  const section: Section = [
+    () => ({ kind: 'heading', text: debt.creditor }),
+    () => ({ kind: 'details', facts: details(entry, wording) }),
+    () => figures(debt, wording),
+  ];
+  if (pausedUntil) {
+    section.push(() => ({
+      kind: 'passage',
+      title: t('terms.pausedUntil', { date: format.day(pausedUntil) }),
+      text: t('export.pauseMeaning'),
+    }));
+  }
+  if (debt.notes) {
+    section.push(() => ({
+      kind: 'passage',
+      title: t('terms.field.notes'),
+      text: debt.notes,
+    }));
+  }
+  return section;
+}

@@ -1,0 +1,67 @@
+import { inOneLine } from '@/helper/text';
+import type { Wording } from '../wording';
+import {
+  isFilled,
+  sameTable,
+  type Block,
+  type Fact,
+  type RowBlock,
+} from './blocks';
+import { textSections } from './sections';
+import type { Summary } from './summary';
+
+const INDENT = '  ';
+
+/** `depth` is how far the line is set in, under the one that it belongs to. */
+interface Line {
+  text: string;
+  depth: number;
+}
+
+const at =
+  (depth: number) =>
+  (text: string): Line => ({ text, depth });
+
+const factText = ([label, value]: Fact): string => `${label}: ${value}`;
+
+function rowLines({ head, cells, more = [] }: RowBlock): Line[] {
+  const named = head.columns.map(({ heading, holds }, index) => {
+    const cell = cells[index];
+    return holds && cell ? factText([heading, cell]) : cell;
+  });
+  return [at(1)(inOneLine(named)), ...more.map(at(2))];
+}
+
+/** A block as lines of text, for the text file and for the preview of every format. */
+export function linesOf(block: Block, previous: Block | undefined): Line[] {
+  switch (block.kind) {
+    case 'details':
+      return block.facts.map(factText).map(at(0));
+    case 'facts':
+      return block.groups
+        .filter(isFilled)
+        .flatMap(({ title, facts }) => [
+          at(0)(title),
+          ...facts.map(factText).map(at(1)),
+        ]);
+    case 'passage':
+      return [at(0)(block.title), at(1)(block.text)];
+    case 'row':
+      return sameTable(block, previous)
+        ? rowLines(block)
+        : [at(0)(block.head.caption), ...rowLines(block)];
+    default:
+      return [at(0)(block.text)];
+  }
+}
+
+export function toText(summary: Summary, wording: Wording): string {
+  const sections = textSections(summary, wording).map(section =>
+    section
+      .map(piece => piece())
+      .flatMap((block, index, blocks) => linesOf(block, blocks[index - 1]))
+      .map(({ text, depth }) => text.replace(/^(?=.)/gm, INDENT.repeat(depth)))
+      .join('\n'),
+  );
+  return `${sections.join('\n\n')}\n`;
+}

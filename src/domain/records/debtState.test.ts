@@ -1,0 +1,47 @@
+import { aDebt, NOW, TODAY } from '../../../test/support/records';
+import { statusOf, fieldsAfterEdit } from './debtState';
+import { totalsOf } from '../debts/totals';
+
+test('status is settled, paused, under review or active, in that order', () => {
+  const flagged = { reviewFlags: ['dueDate'] };
+  const paused = { ...flagged, pausedUntil: TODAY };
+  expect(statusOf(aDebt({ ...paused, settled: true }), TODAY)).toBe('settled');
+  expect(statusOf(aDebt(paused), TODAY)).toBe('paused');
+  expect(statusOf(aDebt(paused), '2027-03-09')).toBe('review');
+  expect(statusOf(aDebt(), TODAY)).toBe('active');
+});
+
+test('only a typed balance starts a new revision, dated by the local day', () => {
+  global.setTimeZone('Pacific/Auckland');
+  const debt = aDebt();
+  expect(fieldsAfterEdit(debt, { notes: 'x' }, NOW)).toEqual({
+    notes: 'x',
+    updatedAt: NOW,
+  });
+  expect(fieldsAfterEdit(debt, { confirmedBalance: 0 }, NOW)).toMatchObject({
+    balanceRevision: debt.balanceRevision + 1,
+    balanceTypedOn: '2027-03-09',
+  });
+});
+
+test('totals keep doubtful and settled figures out, and stop at 0 per debt', () => {
+  expect(
+    totalsOf([
+      aDebt({ confirmedBalance: 500, disputedAmount: 200 }),
+      aDebt({ confirmedBalance: 100, disputedAmount: 150 }),
+      aDebt({
+        confirmedBalance: 70,
+        disputedAmount: 30,
+        reviewFlags: ['confirmedBalance'],
+      }),
+      aDebt({ confirmedBalance: 9, settled: true, reviewFlags: ['dueDate'] }),
+    ]),
+  ).toEqual({
+    confirmed: 600,
+    undisputed: 300,
+    disputed: 380,
+    disputedUnconfirmed: 30,
+    unconfirmed: 70,
+    reviewCount: 1,
+  });
+});

@@ -1,0 +1,86 @@
+import { dayOf, partsOf, type Day, type Instant } from '../time/days';
+import type { Debt, DebtDetails, Minor, ReviewField } from '.';
+
+export const STATUSES = ['active', 'review', 'paused', 'settled'] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const BLANK_DEBT: DebtDetails = {
+  creditor: '',
+  receivedDate: null,
+  dueDate: null,
+  originalAmount: null,
+  confirmedBalance: null,
+  disputedAmount: 0,
+  desiredMinPayment: null,
+  notes: '',
+  reviewFlags: [],
+  repeat: 'none',
+  collector: '',
+  reference: '',
+  priority: false,
+  respondBy: null,
+};
+
+export function isFlagged(debt: DebtDetails, name: ReviewField): boolean {
+  return debt.reviewFlags.includes(name);
+}
+
+export function statusOf(
+  debt: Pick<Debt, 'settled' | 'pausedUntil' | 'reviewFlags'>,
+  today: Day,
+): Status {
+  if (debt.settled) {
+    return 'settled';
+  }
+  if (debt.pausedUntil !== null && today <= debt.pausedUntil) {
+    return 'paused';
+  }
+  return debt.reviewFlags.length > 0 ? 'review' : 'active';
+}
+
+/** The last day of the pause, or null unless the debt is paused today. */
+export function pauseEnd(debt: Debt, today: Day): Day | null {
+  return statusOf(debt, today) === 'paused' ? debt.pausedUntil : null;
+}
+
+/** The balance when it is present and needs no review, otherwise null. */
+export function trustedBalance(debt: DebtDetails): Minor | null {
+  return isFlagged(debt, 'confirmedBalance') ? null : debt.confirmedBalance;
+}
+
+/** The balance less the disputed portion, stopping at 0. */
+export function undisputed(debt: DebtDetails): Minor {
+  return Math.max(0, (debt.confirmedBalance ?? 0) - debt.disputedAmount);
+}
+
+/** The fields to write when the user types `typed` over a debt. */
+export function fieldsAfterEdit(
+  debt: Pick<Debt, 'balanceRevision'>,
+  typed: Partial<DebtDetails>,
+  now: Instant,
+): Partial<Debt> {
+  const fields: Partial<Debt> = { ...typed, updatedAt: now };
+  if (typed.dueDate !== undefined) {
+    fields.dueDayOfMonth = typed.dueDate ? partsOf(typed.dueDate)[2] : null;
+  }
+  if (typed.confirmedBalance !== undefined) {
+    fields.balanceRevision = debt.balanceRevision + 1;
+    fields.balanceTypedOn = typed.confirmedBalance === null ? null : dayOf(now);
+  }
+  return fields;
+}
+
+export function newDebt(id: string, details: DebtDetails, now: Instant): Debt {
+  const blank: Debt = {
+    ...BLANK_DEBT,
+    id,
+    settled: false,
+    pausedUntil: null,
+    dueDayOfMonth: null,
+    balanceRevision: 0,
+    balanceTypedOn: null,
+    createdAt: now,
+    updatedAt: now,
+  };
+  return { ...blank, ...fieldsAfterEdit(blank, details, now) };
+}

@@ -1,0 +1,94 @@
+// Checks structure only. Nothing is held against the clock, which may be wrong on either phone.
+import {
+  faultIn,
+  reasonShapes,
+  SHAPES,
+  USER_TABLES,
+  type Check,
+  type Shape,
+  type UserTable,
+} from '../../records';
+import * as is from '../../records/shape';
+import {
+  hasItsDebtIn,
+  byTable,
+  checkCounts,
+  FORMAT,
+  photosNamedIn,
+  VERSION,
+  type Contents,
+  type UserRecords,
+} from './contents';
+import { isPhoto } from './directory';
+import { BackupFault, refuseUnless } from './fault';
+
+type Fields = Record<string, unknown>;
+
+function knownFields<T extends object>(shape: object, value: T): T {
+  const entries = Object.keys(shape).map(name => [
+    name,
+    value[name as keyof T],
+  ]);
+  return Object.fromEntries(entries);
+}
+
+function knownCheck({ key, result, reason }: Check): Check {
+  const shape = { code: is.text, ...reasonShapes[reason.code] };
+  return { key, result, reason: knownFields(shape, reason) };
+}
+
+function recordOf(table: UserTable, row: object): object {
+  const shape: Shape<Fields> = SHAPES[table];
+  refuseUnless(faultIn(shape, row) === null, 'badRecord');
+  const record: { checks?: Check[] } = knownFields(shape, row);
+  return record.checks
+    ? { ...record, checks: record.checks.map(knownCheck) }
+    : record;
+}
+
+function recordsOf(tables: unknown): UserRecords {
+  const unchecked = byTable(table => {
+    const rows = (tables as Fields | null)?.[table];
+    refuseUnless(Array.isArray(rows), 'badRecord');
+    return rows;
+  });
+  checkCounts(unchecked);
+  const records = byTable(table =>
+    unchecked[table].map(row => recordOf(table, row)),
+  );
+
+  const hasItsDebt = hasItsDebtIn(records.debts);
+  for (const rows of USER_TABLES.map(table => records[table])) {
+    const ids = new Set(rows.map(({ id }) => id));
+    refuseUnless(
+      ids.size === rows.length && rows.every(hasItsDebt),
+      'badRecord',
+    );
+  }
+  refuseUnless(records.settings.length === 1, 'badRecord');
+  refuseUnless([...photosNamedIn(records)].every(isPhoto), 'badRecord');
+  return records;
+}
+
+function fieldsOf(json: string): Fields {
+  try {
+    // Trimming also drops a BOM.
+    return JSON.parse(json.trim()) ?? {};
+  } catch {
+    throw new BackupFault('altered');
+  }
+}
+
+/** Returns valid records with no unknown fields, or throws a BackupFault. */
+export function parseContents(json: string): Contents {
+  const { format, version, createdAt, leftOut, records } = fieldsOf(json);
+  refuseUnless(format === FORMAT && is.count.accepts(version), 'notABackup');
+  refuseUnless(version <= VERSION, 'newer');
+  refuseUnless(
+    version === VERSION &&
+      is.instant.accepts(createdAt) &&
+      is.count.accepts(leftOut),
+    'badRecord',
+  );
+  return { format, version, createdAt, leftOut, records: recordsOf(records) };
+}

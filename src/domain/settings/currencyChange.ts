@@ -1,0 +1,57 @@
+import { rescale, type Rescaled } from '../money/decimal';
+import {
+  SHAPES,
+  update,
+  USER_TABLES,
+  type Change,
+  type Minor,
+  type RowsByTable,
+  type Tables,
+  type UserTable,
+} from '../records';
+
+const moneyFields = (table: UserTable): string[] =>
+  Object.entries(SHAPES[table])
+    .filter(([, field]) => field.storage === 'money')
+    .map(([name]) => name);
+
+/** Decisions are not among them: each keeps the currency it was saved in. */
+export const MONEY_TABLES = USER_TABLES.filter(
+  table => moneyFields(table).length > 0,
+);
+
+/** The amount that stands in the way of a change of currency. */
+export interface Obstacle {
+  problem: Extract<Rescaled, { ok: false }>['problem'];
+  table: UserTable;
+  record: Tables[UserTable];
+  amount: Minor;
+}
+
+/** The writes that keep every face value when the number of decimals changes. */
+export function rescaleAll(
+  tables: RowsByTable<UserTable>,
+  fromExponent: number,
+  toExponent: number,
+): Change[] | Obstacle {
+  const changes: Change[] = [];
+  for (const table of MONEY_TABLES) {
+    const names = moneyFields(table);
+    for (const record of tables[table].records) {
+      const fields: Record<string, Minor> = {};
+      for (const [name, amount] of Object.entries(record)) {
+        if (amount && names.includes(name)) {
+          const result = rescale(amount, fromExponent, toExponent);
+          if (!result.ok) {
+            return { problem: result.problem, table, record, amount };
+          }
+          fields[name] = result.amount;
+        }
+      }
+      if (Object.keys(fields).length > 0) {
+        changes.push(update(table, record.id, fields));
+      }
+    }
+  }
+  return changes;
+}

@@ -1,0 +1,74 @@
+import { dayOf, utcMidnight, type Day, type Instant } from '../time/days';
+import { createMoneyFormat, type MoneyFormat } from '../money/format';
+import { once } from '@/helper/once';
+import type { Minor, MoneyUnit } from '../records';
+import type { Region } from './region';
+import { unbroken } from '@/helper/text';
+
+/** Writes figures and dates the way the phone's region does. */
+export interface Formatter {
+  /** Reads and writes amounts in the chosen currency. */
+  amounts: MoneyFormat;
+  /** In the chosen currency, or in `unit` for a decision that keeps its own. */
+  money(amount: Minor, unit?: MoneyUnit): string;
+  count(value: number): string;
+  day(day: Day): string;
+  /** Leaves the year out when it is the year of `today`. */
+  shortDay(day: Day, today: Day): string;
+  time(instant: Instant): string;
+  moment(instant: Instant): string;
+}
+
+export function createFormatter(region: Region, chosen: MoneyUnit): Formatter {
+  // All in UTC: a formatter keeps the zone it was made in, and the phone may travel.
+  const dates = (options: Intl.DateTimeFormatOptions) => {
+    const intl = once(
+      () =>
+        new Intl.DateTimeFormat(region.locale, { ...options, timeZone: 'UTC' }),
+    );
+    // Montserrat has no narrow no-break space.
+    return (utc: number): string =>
+      intl()
+        .format(utc)
+        .replace(/\u202f/g, '\u00a0');
+  };
+  const short = dates({ month: 'short', day: 'numeric' });
+  const long = dates({ year: 'numeric', month: 'short', day: 'numeric' });
+  const year = dates({ year: 'numeric' });
+  const clock = dates({
+    hour: region.uses24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: region.uses24HourClock ? 'h23' : 'h12',
+  });
+  const numbers = once(() => new Intl.NumberFormat(region.locale));
+
+  const moneyFormats: Record<string, MoneyFormat> = {};
+  const moneyIn = ({ currency, exponent }: MoneyUnit): MoneyFormat =>
+    (moneyFormats[currency + exponent] ??= createMoneyFormat(region, {
+      currency,
+      exponent,
+    }));
+
+  // The region's calendar may not start its year in January.
+  const years: Record<Day, string> = {};
+  const yearOf = (value: Day): string =>
+    (years[value] ??= year(utcMidnight(value)));
+  const day = (value: Day): string => long(utcMidnight(value));
+  const time = (instant: Instant): string => {
+    const local = new Date(instant);
+    return unbroken(
+      clock(Date.UTC(1970, 0, 1, local.getHours(), local.getMinutes())),
+    );
+  };
+
+  return {
+    amounts: moneyIn(chosen),
+    money: (amount, unit = chosen) => moneyIn(unit).format(amount),
+    count: value => unbroken(numbers().format(value)),
+    day,
+    shortDay: (value, today) =>
+      yearOf(value) === yearOf(today) ? short(utcMidnight(value)) : day(value),
+    time,
+    moment: instant => `${day(dayOf(instant))}, ${time(instant)}`,
+  };
+}

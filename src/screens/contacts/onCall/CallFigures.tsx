@@ -1,0 +1,46 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Scale from 'lucide-react-native/icons/scale';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { isFlagged, trustedBalance } from '@/domain/records/debtState';
+import type { Debt } from '@/domain/records';
+import { useWording } from '@/hooks/useWording';
+import { FigureCard } from '../../components/FigureCard';
+import { Columns } from '../../components/layout/Columns';
+import { Notice } from '../../components/Notice';
+
+/** Only a confirmed figure is set large, so that a doubtful one is not read out by mistake. */
+export function CallFigures({ debt }: { debt: Debt }): ReactNode {
+  const { t, format } = useWording();
+  const confirmed = trustedBalance(debt) !== null;
+
+  function describe(name: 'confirmedBalance' | 'disputedAmount') {
+    const value = debt[name];
+    const figure = t('terms.notConfirmed');
+    if (value === null) {
+      return { figure };
+    }
+    const amount = format.money(value);
+    return isFlagged(debt, name)
+      ? { figure, note: t('home.partNeedsReview', { amount }) }
+      : { figure: amount };
+  }
+
+  return (
+    <>
+      {debt.settled && <Notice tone="good" text={t('call.settled')} />}
+      <Columns>
+        <FigureCard
+          icon={confirmed ? CircleCheck : Search}
+          label={t(confirmed ? 'terms.confirmed' : 'detail.balance')}
+          {...describe('confirmedBalance')}
+        />
+        <FigureCard
+          icon={Scale}
+          label={t('home.disputed')}
+          {...describe('disputedAmount')}
+        />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { DraftKey } from '@/domain/forms/drafts';
+import { amountText } from '@/domain/forms/fields';
+import { debtLimitText } from '@/domain/wording';
+import { useAppStore } from '@/hooks/store';
+import { useWording } from '@/hooks/useWording';
+import { selectDraft, selectIsFull } from '@/store/selectors';
+import { keepDraft } from '@/store/drafts';
+import { acceptDraft } from '../../components/form/useDraftOffer';
+import { useDialog } from '../../components/overlay/useDialog';
+import { useContactSheet } from '../useContactSheet';
+
+/** Opens the contact sheet for this call. Resolves with the debt's id if it was logged. */
+export function useLogCall(): (
+  debtId: string | undefined,
+  typedAmount: string,
+) => Promise<string | undefined> {
+  const wording = useWording();
+  const { t, format } = wording;
+  const store = useAppStore();
+  const dialog = useDialog();
+  const openSheet = useContactSheet();
+
+  /** An earlier draft would lay its own time and amount over this call's. */
+  async function isClearOfDrafts(debtId?: string): Promise<boolean> {
+    const key: DraftKey = { form: 'contact', debtId };
+    const draft = selectDraft(store.getState(), key);
+    if (!draft) {
+      return true;
+    }
+    const answer = await dialog.ask<'finish' | 'discard'>({
+      title: t('call.unfinished.title'),
+      text: t('call.unfinished.text'),
+      answers: [
+        {
+          label: t('call.unfinished.finish'),
+          value: 'finish',
+          kind: 'primary',
+        },
+        { label: t('common.discard'), value: 'discard', kind: 'danger' },
+      ],
+    });
+    if (answer === 'finish') {
+      acceptDraft(draft);
+      await openSheet({ debtId });
+    } else if (answer === 'discard') {
+      await store.dispatch(keepDraft(key, {}));
+    }
+    return answer === 'discard';
+  }
+
+  return async (debtId, typedAmount) => {
+    if (!debtId && selectIsFull(store.getState())) {
+      await dialog.tell({
+        title: t('call.log'),
+        text: debtLimitText(wording),
+      });
+      return undefined;
+    }
+    const parsed = format.amounts.parse(typedAmount);
+    // Text that is no amount goes along as typed, and the sheet says what to change.
+    const amountMentioned = parsed.ok
+      ? amountText(format, parsed.amount)
+      : typedAmount;
+    return (await isClearOfDrafts(debtId))
+      ? openSheet({ debtId, amountMentioned })
+      : undefined;
+  };
+}

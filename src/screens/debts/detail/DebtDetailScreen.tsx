@@ -1,0 +1,51 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useDebt } from '@/hooks/store';
+import { useWording } from '@/hooks/useWording';
+import { Button } from '../../components/Button';
+import { Later } from '../../components/layout/Later';
+import { Screen } from '../../components/layout/Screen';
+import type { ScreenProps } from '../../components/screenProps';
+import { ClosingActions } from './ClosingActions';
+import { FactsCard } from './FactsCard';
+import { FiguresCard } from './FiguresCard';
+import { HistorySections } from './HistorySections';
+import { MissingDebtScreen } from '../../components/debt/MissingDebtScreen';
+
+export default function DebtDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'DebtDetail'>): ReactNode {
+  const { debtId, resume } = route.params;
+  const { t } = useWording();
+  const debt = useDebt(debtId);
+  if (!debt) {
+    return <MissingDebtScreen />;
+  }
+
+  return (
+    <Screen
+      title={debt.creditor}
+      action={{
+        icon: Pencil,
+        label: t('common.edit'),
+        onPress: () => navigation.navigate('DebtForm', { debtId }),
+      }}
+      footer={
+        <Button
+          icon={ListChecks}
+          label={t('actions.runQuorum')}
+          onPress={() => navigation.navigate('Quorum', { debtId })}
+        />
+      }
+    >
+      <FiguresCard debt={debt} />
+      <Later>
+        <FactsCard debt={debt} />
+        <HistorySections debt={debt} resume={resume} />
+        <ClosingActions debt={debt} />
+      </Later>
+    </Screen>
+  );
+}

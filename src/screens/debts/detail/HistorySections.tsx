@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactNode } from 'react';
+import type { DraftKey } from '@/domain/forms/drafts';
+import type { Debt } from '@/domain/records';
+import { useHistory } from '@/hooks/useHistory';
+import { useWording } from '@/hooks/useWording';
+import { Button } from '../../components/Button';
+import { RowCard } from '../../components/Card';
+import { Loading } from '../../components/Loading';
+import { Section } from '../../components/Section';
+import {
+  entriesOf,
+  HISTORY_LISTS,
+  type ListProps,
+} from '../../history/historyLists';
+import { ListSummary } from '../../history/ListSummary';
+import { useAddEntry } from '../../history/useAddEntry';
+import { useResume } from './useResume';
+
+const SHOWN = 3;
+
+function HistorySection(props: ListProps): ReactNode {
+  const { debt, list } = props;
+  const { t, format } = useWording();
+  const navigation = useNavigation();
+  const add = useAddEntry(debt.id, list);
+  const entries = entriesOf(props);
+  const title = t(`detail.list.${list}`);
+  const seeAll = t('common.seeAll', { total: format.count(entries.length) });
+
+  return (
+    // "Run quorum" is in the footer already.
+    <Section title={title} action={list === 'decisions' ? undefined : add}>
+      <ListSummary {...props} count={entries.length} />
+      {entries.length > 0 && (
+        <RowCard>
+          {entries.slice(0, SHOWN).map(({ id, draw }) => (
+            <Fragment key={id}>{draw()}</Fragment>
+          ))}
+          {entries.length > SHOWN && (
+            <Button
+              kind="link"
+              label={seeAll}
+              name={`${seeAll}: ${title}`}
+              onPress={() =>
+                navigation.navigate('DebtHistory', { debtId: debt.id, list })
+              }
+            />
+          )}
+        </RowCard>
+      )}
+    </Section>
+  );
+}
+
+interface Props {
+  debt: Debt;
+  resume: DraftKey | undefined;
+}
+
+/** Loads apart from the figures above it, so that they never wait for it. */
+export function HistorySections({ debt, resume }: Props): ReactNode {
+  const { history, ...loading } = useHistory(debt.id);
+  useResume(debt.id, history && resume);
+  return history ? (
+    HISTORY_LISTS.map(list => (
+      <HistorySection key={list} debt={debt} history={history} list={list} />
+    ))
+  ) : (
+    <Loading {...loading} />
+  );
+}

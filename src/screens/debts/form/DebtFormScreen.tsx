@@ -1,0 +1,144 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, type ReactNode } from 'react';
+import { BLANK_DEBT } from '@/domain/records/debtState';
+import { debtSchema, debtValues } from '@/domain/debts/form';
+import { REPEATS, type Debt } from '@/domain/records';
+import { useAppDispatch, useDebt } from '@/hooks/store';
+import { useToast } from '@/hooks/useToast';
+import { useWording } from '@/hooks/useWording';
+import { addDebt, deleteDebt, editDebt } from '@/store/debts/debts';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { useEntryForm } from '../../components/form/useEntryForm';
+import { Later } from '../../components/layout/Later';
+import type { ScreenProps } from '../../components/screenProps';
+import { ReviewedField } from './ReviewedField';
+import { STAKE_FIELDS, StakeFields } from './StakeFields';
+
+export default function DebtFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'DebtForm'>): ReactNode {
+  const { debtId, focus } = route.params ?? {};
+  const { t, format } = useWording();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const debt = useDebt(debtId);
+
+  const form = useEntryForm({
+    schema: debtSchema,
+    initial: debtValues(debt ?? BLANK_DEBT, format),
+    draft: { form: 'debt', debtId },
+    save: async (details, changed) =>
+      debtId ? dispatch(editDebt(debtId, changed)) : dispatch(addDebt(details)),
+    onSaved(newId) {
+      toast(t('debtForm.saved'));
+      if (newId) {
+        navigation.replace('DebtDetail', { debtId: newId });
+      } else {
+        navigation.goBack();
+      }
+    },
+  });
+  const { control, setFocus } = form;
+
+  useEffect(() => {
+    if (focus) {
+      setFocus(focus);
+    }
+  }, [focus, setFocus]);
+
+  function askToDelete({ id, creditor }: Debt): Promise<void> {
+    return form.confirmDelete(
+      {
+        title: t('debtForm.delete.title'),
+        text: t('debtForm.delete.text', { creditor }),
+      },
+      () => dispatch(deleteDebt(id)),
+      () => {
+        toast(t('debtForm.delete.done'));
+        // The plan may hold typing of its own. Any other screen below is about this debt.
+        const { routes } = navigation.getState();
+        navigation.popTo(
+          routes.some(({ name }) => name === 'Plan') ? 'Plan' : 'Tabs',
+        );
+      },
+    );
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={debtId ? t('debtForm.edit') : t('actions.addDebt')}
+      saveLabel={t('debtForm.save')}
+    >
+      <Card>
+        <TextField
+          control={control}
+          name="creditor"
+          autoCapitalize="words"
+          label={t('terms.field.creditor')}
+          hint={t('debtForm.creditorHint')}
+        />
+        <ReviewedField
+          control={control}
+          name="confirmedBalance"
+          hint={t('debtForm.balanceHint')}
+        />
+        <ReviewedField
+          control={control}
+          name="disputedAmount"
+          hint={t('terms.disputedMeaning')}
+        />
+      </Card>
+      <Later now={!!focus}>
+        <Card>
+          <ReviewedField control={control} name="dueDate" />
+          <ChoiceField
+            control={control}
+            name="repeat"
+            label={t('terms.field.repeat')}
+            options={REPEATS.map(value => ({
+              value,
+              label: t(`terms.repeat.${value}`),
+            }))}
+          />
+          <ReviewedField control={control} name="desiredMinPayment" />
+        </Card>
+        <Card>
+          <ReviewedField
+            control={control}
+            name="originalAmount"
+            affects="disputedAmount"
+          />
+          <ReviewedField
+            control={control}
+            name="receivedDate"
+            affects="dueDate"
+          />
+          <TextField
+            multiline
+            control={control}
+            name="notes"
+            label={t('terms.field.notes')}
+          />
+        </Card>
+        <StakeFields
+          control={control}
+          startOpen={form.getValues(STAKE_FIELDS).some(Boolean)}
+        />
+        {debt && (
+          <Button
+            kind="danger"
+            icon={Trash}
+            label={t('debtForm.delete.action')}
+            onPress={() => askToDelete(debt)}
+          />
+        )}
+      </Later>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { useWording } from '@/hooks/useWording';
+import { Card, RowCard } from '../../components/Card';
+import { CheckField } from '../../components/form/ChoiceField';
+import { DateField } from '../../components/form/DateField';
+import { TextField } from '../../components/form/TextField';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import type { DebtControl } from './ReviewedField';
+
+export const STAKE_FIELDS = [
+  'collector',
+  'reference',
+  'priority',
+  'respondBy',
+] as const;
+
+interface Props {
+  control: DebtControl;
+  startOpen: boolean;
+}
+
+/** Optional fields, folded away until they are wanted. They never fold back over an error. */
+export function StakeFields({ control, startOpen }: Props): ReactNode {
+  const { t } = useWording();
+  const [open, setOpen] = useState(startOpen);
+  if (!open) {
+    return (
+      <RowCard>
+        <Row
+          chevron
+          title={t('debtForm.more')}
+          detail={t('debtForm.moreHint')}
+          onPress={() => setOpen(true)}
+        />
+      </RowCard>
+    );
+  }
+  return (
+    <Card>
+      <Text heading={2} size="body">
+        {t('debtForm.more')}
+      </Text>
+      <TextField
+        control={control}
+        name="collector"
+        autoCapitalize="words"
+        label={t('terms.field.collector')}
+      />
+      <TextField
+        control={control}
+        name="reference"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        label={t('terms.field.reference')}
+      />
+      <DateField
+        optional
+        control={control}
+        name="respondBy"
+        label={t('terms.field.respondBy')}
+        hint={t('debtForm.respondByHint')}
+      />
+      <CheckField
+        control={control}
+        name="priority"
+        label={t('terms.field.priority')}
+        hint={t('debtForm.priorityHint')}
+      />
+    </Card>
+  );
+}

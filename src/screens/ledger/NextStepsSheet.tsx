@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import type { PaymentDetails } from '@/domain/ledger/effect';
+import { nextDueDate } from '@/domain/schedule/nextDueDate';
+import type { Debt } from '@/domain/records';
+import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useInlineAttempt } from '@/hooks/useAttempt';
+import { useWording } from '@/hooks/useWording';
+import type { Thunk } from '@/store/job';
+import { setSettled } from '@/store/debtState';
+import { moveDueDate } from '@/store/ledger/payments';
+import { Button } from '../components/Button';
+import { ErrorNotice, Notice } from '../components/Notice';
+import { Sheet } from '../components/overlay/Sheet';
+import { balanceText } from './words';
+
+interface Props {
+  /** The debt as the payment left it. */
+  paid: Debt;
+  details: PaymentDetails;
+  isNew: boolean;
+  onClose: () => void;
+}
+
+function StepTaken({ text }: { text: string }): ReactNode {
+  useAnnouncement(text);
+  return <Notice tone="good" text={text} />;
+}
+
+/** Everything that may follow a saved payment, in one place. None of it is needed. */
+export function NextStepsSheet({
+  paid,
+  details,
+  isNew,
+  onClose,
+}: Props): ReactNode {
+  const wording = useWording();
+  const { t, format } = wording;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const debt = useDebt(paid.id) ?? paid;
+  const { attempt, failure } = useInlineAttempt();
+
+  const { dueDate } = paid;
+  const nextDue = isNew && !debt.settled && nextDueDate(paid);
+  const facts = {
+    amount: format.money(details.amount),
+    date: format.day(details.paidOn),
+  };
+
+  function take(step: Thunk): void {
+    attempt(() => dispatch(step));
+  }
+
+  function addReceipt(): void {
+    onClose();
+    navigation.navigate('EvidenceForm', {
+      debtId: debt.id,
+      suggested: {
+        type: 'receipt',
+        title: t('payment.next.receiptTitle', facts),
+      },
+    });
+  }
+
+  return (
+    <Sheet
+      title={t('payment.saved')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice text={failure} />
+          <Button label={t('common.done')} onPress={onClose} />
+        </>
+      }
+    >
+      <Notice
+        tone="good"
+        title={t('payment.next.paid', facts)}
+        text={balanceText(wording, debt)}
+      />
+      {paid.confirmedBalance === 0 &&
+        (debt.settled ? (
+          <StepTaken text={t('payment.next.settled')} />
+        ) : (
+          <Button
+            kind="secondary"
+            icon={CircleCheck}
+            label={t('actions.markSettled')}
+            onPress={() => take(setSettled(debt.id, true))}
+          />
+        ))}
+      {dueDate &&
+        nextDue &&
+        (debt.dueDate === nextDue ? (
+          <StepTaken
+            text={t('payment.next.moved', { date: format.day(nextDue) })}
+          />
+        ) : (
+          <Button
+            kind="secondary"
+            icon={Calendar}
+            label={t('payment.next.move', {
+              date: format.shortDay(nextDue, today),
+            })}
+            onPress={() => take(moveDueDate(debt.id, dueDate))}
+          />
+        ))}
+      <Button
+        kind="secondary"
+        icon={ReceiptText}
+        label={t('payment.next.receipt')}
+        onPress={addReceipt}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { isFlagged } from '@/domain/records/debtState';
+import { sumOf } from '@/domain/money/sum';
+import type { Debt, Payment } from '@/domain/records';
+import { useWording } from '@/hooks/useWording';
+import { FILL, SPACE, useTheme } from '@/theme';
+import { Spread } from '../components/layout/Spread';
+import { Text } from '../components/Text';
+
+interface Props {
+  debt: Debt;
+  payments: readonly Payment[];
+}
+
+const HEIGHT = 10;
+
+/** Paid against remaining. With no balance there is nothing to draw, so only the words show. */
+export function PaidBar({ debt, payments }: Props): ReactNode {
+  const { t, format } = useWording();
+  const { colors } = useTheme();
+  const paid = sumOf(payments);
+  const remaining = debt.confirmedBalance;
+  const flagged = isFlagged(debt, 'confirmedBalance');
+
+  return (
+    <View style={styles.chart}>
+      <Spread>
+        <Text bold ink="good">
+          {t('payment.bar.paid', { amount: format.money(paid) })}
+        </Text>
+        <Text ink={flagged ? 'caution' : 'neutral'}>
+          {remaining === null
+            ? t('payment.bar.noBalance')
+            : t(`payment.bar.${flagged ? 'flagged' : 'remaining'}`, {
+                amount: format.money(remaining),
+              })}
+        </Text>
+      </Spread>
+      {remaining !== null && (
+        <View aria-hidden style={styles.bar}>
+          <Svg width="100%" height={HEIGHT}>
+            <Rect
+              width="100%"
+              height={HEIGHT}
+              fill={flagged ? FILL.caution : colors.divider}
+            />
+            {paid > 0 && (
+              <Rect
+                width={`${((100 * paid) / (paid + remaining)).toFixed(2)}%`}
+                height={HEIGHT}
+                fill={FILL.good}
+              />
+            )}
+          </Svg>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACE.sm },
+  bar: { borderRadius: HEIGHT / 2, overflow: 'hidden' },
+});

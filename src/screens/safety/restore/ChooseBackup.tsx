@@ -1,0 +1,118 @@
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import { useState, type ReactNode } from 'react';
+import { codeSchema } from '@/domain/safety/lock/codeForm';
+import type { Wording } from '@/domain/wording';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useInlineAttempt } from '@/hooks/useAttempt';
+import { useWording } from '@/hooks/useWording';
+import { Refusal } from '@/store/refusal';
+import { selectDevice } from '@/store/selectors';
+import {
+  checkBackup,
+  chooseBackup,
+  type CheckedBackup,
+  type ChosenFile,
+} from '@/store/safety/backup/check';
+import { CodeField } from '../backup/CodeField';
+import { useProgress } from '../backup/useProgress';
+import { ViewCodeRow } from '../backup/ViewCodeRow';
+import { Button } from '../../components/Button';
+import { Card, RowCard } from '../../components/Card';
+import { useEntryForm } from '../../components/form/useEntryForm';
+import { Screen } from '../../components/layout/Screen';
+import { ErrorNotice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+
+interface Props {
+  file?: ChosenFile;
+  code: string;
+  onChosen: (file: ChosenFile) => void;
+  onChecked: (backup: CheckedBackup, code: string) => void;
+}
+
+function sizeText({ t, format }: Wording, bytes: number): string {
+  return bytes < 1e6
+    ? t('restore.kilobytes', { size: format.count(Math.ceil(bytes / 1e3)) })
+    : t('restore.megabytes', { size: format.count(Math.round(bytes / 1e6)) });
+}
+
+export function ChooseBackup({
+  file,
+  code,
+  onChosen,
+  onChecked,
+}: Props): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const dispatch = useAppDispatch();
+  // With a database that will not open, this is the only way to a code that the phone still has.
+  const hasCode = useAppSelector(state => !!selectDevice(state).codeVerifier);
+  const withProgress = useProgress();
+  const { attempt, failure: pickFailure } = useInlineAttempt();
+  // A failure is about the file that was tried, and goes when another is chosen.
+  const [tried, setTried] = useState<ChosenFile>();
+  useAnnouncement(file && t('restore.chosen'));
+
+  const form = useEntryForm({
+    schema: codeSchema,
+    initial: { code },
+    async save(typed) {
+      setTried(file);
+      if (!file) {
+        throw new Refusal(() => t('restore.noFile'));
+      }
+      const backup = await withProgress(
+        { title: t('restore.checking'), cancellable: true },
+        progress => dispatch(checkBackup(file.path, typed.code, progress)),
+      );
+      if (!backup) {
+        throw new Refusal(() => t('restore.cancelled'));
+      }
+      onChecked(backup, typed.code);
+    },
+  });
+
+  async function choose(): Promise<void> {
+    const chosen = await dispatch(chooseBackup());
+    if (chosen) {
+      onChosen(chosen);
+    }
+  }
+
+  return (
+    <Screen
+      title={t('actions.restore')}
+      footer={
+        <>
+          <ErrorNotice text={tried === file ? form.failure : null} />
+          <Button label={t('restore.check')} onPress={form.submit} />
+        </>
+      }
+    >
+      <Card>
+        <Text>{t('restore.intro')}</Text>
+        {file && (
+          <Row
+            icon={FileArchive}
+            title={t('restore.chosen')}
+            detail={sizeText(wording, file.size)}
+          />
+        )}
+        <ErrorNotice text={pickFailure} />
+        <Button
+          kind="secondary"
+          label={t('common.chooseFile')}
+          onPress={() => attempt(choose)}
+        />
+        <CodeField form={form} hint={t('restore.codeHint')} />
+      </Card>
+      {hasCode && (
+        <RowCard>
+          <ViewCodeRow />
+        </RowCard>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { v4 as uuid } from 'uuid';
+import { ignoreFailure } from '@/helper/queue';
+import {
+  isSameVerdict,
+  runQuorum,
+  type Proposal,
+} from '@/domain/quorum/quorum';
+import { insert, type Decision } from '@/domain/records';
+import { currentDebt, queued, type Thunk } from '../job';
+import { selectRules, selectSettings } from '../selectors';
+import { historyOf } from '../loadHistory';
+import { refreshSurroundings } from '../surroundings';
+
+/** Runs the quorum afresh and saves it, unless that would only repeat `previous`. */
+export const saveDecision = (
+  debtId: string,
+  proposal: Proposal,
+  previous?: Decision,
+): Thunk<Decision> =>
+  queued(async job => {
+    // Midnight may have passed unnoticed, and the screen must agree with what is saved.
+    job.dispatch(refreshSurroundings()).catch(ignoreFailure);
+    const verdict = runQuorum(proposal, {
+      debt: currentDebt(job, debtId),
+      history: await historyOf(job, debtId),
+      rules: selectRules(job.getState()),
+      settings: selectSettings(job.getState()),
+      today: job.today,
+    });
+    if (previous && isSameVerdict(previous, verdict)) {
+      return previous;
+    }
+    const decision = { ...verdict, id: uuid(), createdAt: job.now };
+    await job.write([insert('decisions', decision)]);
+    return decision;
+  });

@@ -1,0 +1,78 @@
+// From choosing a file to knowing what it holds. Nothing here changes the record.
+import { v4 as uuid } from 'uuid';
+import { contentsOf, photosNamedIn } from '@/domain/safety/backup/contents';
+import { refuseUnless } from '@/domain/safety/backup/fault';
+import { tallyOf, type Tally } from '@/domain/safety/backup/tally';
+import { ignoreFailure } from '@/helper/queue';
+import { USER_TABLES } from '@/domain/records';
+import { queued, readTables, type Thunk } from '../../job';
+import { isBlank } from '../install';
+import { restoreRefusal } from './refusals';
+import { unpackAndVerify, type Unpacked } from './unpack';
+import { stopIfCancelled, type Progress } from '@/helper/progress';
+
+export interface ChosenFile {
+  path: string;
+  size: number;
+}
+
+export interface CheckedBackup extends Unpacked {
+  /** What is on the phone now. `leftOut` counts its unreadable rows. */
+  replaces: { tally: Tally; leftOut: number } | 'nothing' | 'unreadable';
+}
+
+/** Resolves with null if the picker was cancelled. */
+export const chooseBackup =
+  (): Thunk<ChosenFile | null> =>
+  async (_dispatch, _getState, { services: { files } }) => {
+    try {
+      const picked = await files.pick(await files.freeSpace());
+      refuseUnless(picked.type !== 'tooLarge', 'noSpace');
+      return picked.type === 'picked' ? picked : null;
+    } catch (error) {
+      throw restoreRefusal(error);
+    }
+  };
+
+/** Removes a chosen file or an unpacked folder, once any restore that uses it has ended. */
+export const discard = (path: string): Thunk =>
+  queued(({ services }) => services.files.remove(path).catch(ignoreFailure));
+
+const describeCurrent = (): Thunk<CheckedBackup['replaces']> =>
+  queued(async job => {
+    const { repository } = job.services;
+    const snapshot =
+      job.getState().app.phase === 'ready' &&
+      (await repository.isSound().catch(() => false)) &&
+      (await readTables(repository, USER_TABLES).catch(() => null));
+    if (!snapshot) {
+      return 'unreadable';
+    }
+    const { records, leftOut } = contentsOf(snapshot, job.now);
+    const tally = tallyOf(records, photosNamedIn(records).size);
+    return isBlank(job) ? 'nothing' : { tally, leftOut };
+  });
+
+/** Resolves with null if cancelled. Otherwise the caller must restore or `discard` the folder. */
+export const checkBackup =
+  (
+    zipPath: string,
+    code: string,
+    progress: Progress,
+  ): Thunk<CheckedBackup | null> =>
+  async (dispatch, _getState, { services }) => {
+    const folder = services.files.path('scratch', uuid());
+    try {
+      const source = { zipPath, code, folder };
+      const unpacked = await unpackAndVerify(services, source, progress);
+      const replaces = await dispatch(describeCurrent());
+      stopIfCancelled(progress);
+      return { ...unpacked, replaces };
+    } catch (error) {
+      await dispatch(discard(folder));
+      if (progress.signal?.aborted) {
+        return null;
+      }
+      throw restoreRefusal(error);
+    }
+  };

@@ -1,0 +1,78 @@
+import {
+  MONEY_TABLES,
+  rescaleAll,
+  type Obstacle,
+} from '@/domain/settings/currencyChange';
+import { LIMITS } from '@/domain/records/limits';
+import { ignoreFailure } from '@/helper/queue';
+import {
+  put,
+  type Change,
+  type MoneyUnit,
+  type Settings,
+} from '@/domain/records';
+import { queued, readTables, type Job, type Thunk } from '../job';
+import { Refusal } from '../refusal';
+import { selectDebt, selectSettings } from '../selectors';
+import { reconcileReminders } from '../schedule/reminders';
+
+type Editable = Omit<Settings, 'id' | keyof MoneyUnit>;
+
+// A whole row, which also mends one that could not be read.
+const settingsWith = (job: Job, fields: Partial<Settings>): Change =>
+  put('settings', { ...selectSettings(job.getState()), ...fields });
+
+export const changeSettings = (fields: Partial<Editable>): Thunk =>
+  queued(job => job.write([settingsWith(job, fields)]));
+
+/** A refusal changes nothing else: Settings shows a note, and reminders start once it is lifted. */
+export const askToNotify =
+  (): Thunk =>
+  async (dispatch, _getState, { services }) => {
+    await services.scheduler.requestPermission().catch(ignoreFailure);
+    await dispatch(reconcileReminders());
+  };
+
+function refusalFor(job: Job, obstacle: Obstacle, unit: MoneyUnit): Refusal {
+  const { problem, table, record, amount } = obstacle;
+  const debtId = 'debtId' in record ? record.debtId : record.id;
+  const debt = selectDebt(job.getState(), debtId);
+  return new Refusal(({ t, format }) => {
+    const elsewhere =
+      table === 'settings'
+        ? t('terms.setting.minBasicBalance')
+        : t('actions.monthlyPlan');
+    return t(`settings.currency.${problem}`, {
+      amount: format.money(amount),
+      place: debt?.creditor ?? elsewhere,
+      currency: unit.currency,
+      limit: format.money(LIMITS.amount, unit),
+    });
+  });
+}
+
+async function rescaling(job: Job, unit: MoneyUnit): Promise<Change[]> {
+  const settings = selectSettings(job.getState());
+  if (unit.exponent === settings.exponent) {
+    return [];
+  }
+  const tables = await readTables(job.services.repository, MONEY_TABLES);
+  tables.settings = { records: [settings], unreadable: 0 };
+  // Such a row would be left behind, out by a power of ten.
+  if (Object.values(tables).some(rows => rows.unreadable > 0)) {
+    throw new Refusal(({ t }) =>
+      t('settings.currency.unreadable', { currency: unit.currency }),
+    );
+  }
+  const result = rescaleAll(tables, settings.exponent, unit.exponent);
+  if (!Array.isArray(result)) {
+    throw refusalFor(job, result, unit);
+  }
+  return result;
+}
+
+/** Relabels every amount and converts none. */
+export const changeCurrency = (unit: MoneyUnit): Thunk =>
+  queued(async job =>
+    job.write([settingsWith(job, unit), ...(await rescaling(job, unit))]),
+  );
