@@ -1,6 +1,7 @@
 import type { Clock, Services } from '@/services';
 import type { SqlDriver } from '@/services/database/driver';
 import type { BiometricPrompt } from '@/services/keychain';
+import { createLog } from '@/services/log';
 import { createArchive } from '../standIns/archive';
 import { createKeychain } from '../standIns/keychain';
 import { createPreferences } from '../standIns/preferences';
@@ -47,6 +48,7 @@ async function requestReview() {
 
 export function createServices(driver: SqlDriver): PreviewServices {
   const sandbox = createSandbox(createBrowserDisk());
+  const preferences = createPreferences(localCell('preferences', {}));
   return {
     archive: createArchive(sandbox),
     camera: createCamera(sandbox),
@@ -56,7 +58,8 @@ export function createServices(driver: SqlDriver): PreviewServices {
       enrolled: () => (choices.fingerprint.get() ? 'fingerprint' : null),
       ask: askForFinger,
     }),
-    preferences: createPreferences(localCell('preferences', {})),
+    log: createLog(preferences, clock),
+    preferences,
     printer: createPrinter(sandbox),
     repository: createRepository(driver),
     review: { request: requestReview },

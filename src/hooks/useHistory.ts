@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { History } from '@/domain/records';
+import { logFailure } from '@/helper/log';
 import { selectHistory } from '@/store/selectors';
 import { loadHistory } from '@/store/loadHistory';
 import { useAppDispatch, useAppSelector } from './store';
@@ -21,7 +22,10 @@ export function useHistory(debtId: string | null | undefined): HistoryState {
 
   useEffect(() => {
     if (debtId && needed) {
-      dispatch(loadHistory(debtId)).catch(() => setFailedFor(debtId));
+      dispatch(loadHistory(debtId)).catch(error => {
+        logFailure('history.read')(error);
+        setFailedFor(debtId);
+      });
     }
   }, [debtId, dispatch, needed]);
 

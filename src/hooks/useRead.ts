@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { logFailure } from '@/helper/log';
 import type { Thunk } from '@/store/job';
 import { useAppDispatch } from './store';
 
@@ -17,7 +18,10 @@ export function useRead<T>(read: () => Thunk<T>): Read<T> {
   const [failed, setFailed] = useState(false);
   const retry = useCallback(() => {
     setFailed(false);
-    dispatch(read()).then(setValue, () => setFailed(true));
+    dispatch(read()).then(setValue, error => {
+      logFailure('records.read')(error);
+      setFailed(true);
+    });
   }, [dispatch, read]);
   useFocusEffect(retry);
   return { value, failed, retry };

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { useAppSelector } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useSurroundings } from '@/hooks/useSurroundings';
@@ -42,7 +42,7 @@ export function Root({ textScale }: { textScale: number }): ReactNode {
   const shut = useAppSelector(selectNeverUnlocked);
   useEffect(() => shell.applyTheme(theme), [shell, theme]);
   useEffect(() => {
-    shell.hideFromSwitcher().catch(ignoreFailure);
+    shell.hideFromSwitcher().catch(logFailure('shell.hideFromSwitcher'));
   }, [shell]);
   useSurroundings();
 

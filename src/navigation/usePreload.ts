@@ -1,7 +1,7 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { useAppStore } from '@/hooks/store';
 import { loadPicker } from '@/screens/components/overlay/usePicker';
 import { selectDebts } from '@/store/selectors';
@@ -35,7 +35,10 @@ export function usePreload(): void {
       ...EVERYDAY_SCREENS.map(({ preload }) => preload),
     ];
     const timers = steps.map((step, index) =>
-      setTimeout(() => step().catch(ignoreFailure), (index + 3) * GAP_MS),
+      setTimeout(
+        () => step().catch(logFailure('screen.preload')),
+        (index + 3) * GAP_MS,
+      ),
     );
     return () => timers.forEach(timer => clearTimeout(timer));
   }, [store, tabs]);

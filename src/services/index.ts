@@ -1,6 +1,7 @@
 import type { Instant } from '@/domain/time/days';
 import type { ThemeChoice } from '@/domain/records';
 import type { Region } from '@/domain/wording/region';
+import type { Log } from '@/helper/log';
 import type { Archive } from './archive';
 import type { Files } from './files';
 import type { Keychain } from './keychain';
@@ -46,7 +47,12 @@ export interface Printer {
 }
 
 export type PreferenceKey =
-  'setupDone' | 'settings' | 'resetPending' | 'restoreBegun' | 'wrongTries';
+  | 'setupDone'
+  | 'settings'
+  | 'resetPending'
+  | 'restoreBegun'
+  | 'wrongTries'
+  | 'log';
 
 /** Small values that are read synchronously. The database wins where they disagree. */
 export interface Preferences {
@@ -90,6 +96,7 @@ export interface Services {
   clock: Clock;
   files: Files;
   keychain: Keychain;
+  log: Log;
   preferences: Preferences;
   printer: Printer;
   repository: Repository;

@@ -5,6 +5,7 @@ export type OpenFailure = 'damaged' | 'newer' | 'unavailable';
 
 /** The database would not open. Its file is as it was found. */
 export class DatabaseOpenError extends Error {
+  name = 'DatabaseOpenError';
   readonly failure: OpenFailure;
 
   constructor(failure: OpenFailure, cause?: unknown) {
@@ -14,7 +15,9 @@ export class DatabaseOpenError extends Error {
 }
 
 /** The database opens, but a page that a write needs is damaged. */
-export class DamagedFileError extends Error {}
+export class DamagedFileError extends Error {
+  name = 'DamagedFileError';
+}
 
 export type RowFilter = { id: string } | { debtId: string };
 

@@ -1,5 +1,5 @@
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import type { Change } from '@/domain/records';
 import { written } from './actions';
 import { queued, touches, type Dispatch, type Extra, type Thunk } from './job';
@@ -39,7 +39,7 @@ function afterWrite(changes: readonly Change[]): Thunk[] {
 export function createFollowUps(extra: Extra): Middleware {
   const listener = createListenerMiddleware<State, Dispatch, Extra>({ extra });
   const run = (thunks: Thunk[], dispatch: Dispatch): void =>
-    thunks.forEach(thunk => dispatch(thunk).catch(ignoreFailure));
+    thunks.forEach(thunk => dispatch(thunk).catch(logFailure('followUp')));
 
   listener.startListening({
     actionCreator: startEnded,

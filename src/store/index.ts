@@ -1,5 +1,6 @@
 import { configureStore, type Store as ReduxStore } from '@reduxjs/toolkit';
 import type { i18n as I18n } from 'i18next';
+import { setLog } from '@/helper/log';
 import { createQueue } from '@/helper/queue';
 import type { Services } from '@/services';
 import { createFollowUps } from './followUps';
@@ -12,6 +13,7 @@ import { readSurroundings } from './surroundings';
 export type Store = ReduxStore<State> & { dispatch: Dispatch };
 
 export function createStore(services: Services, i18n: I18n): Store {
+  setLog(services.log);
   const extra: Extra = {
     services,
     i18n,

@@ -1,4 +1,4 @@
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import type { Services, SharedFile, ShareResult } from '@/services';
 
 /** Opens the share sheet, and resolves with false if it was cancelled. No file outlives its use. */
@@ -13,7 +13,7 @@ export async function shareFile(
   } finally {
     // A file that another app may still be reading waits for the next start.
     if (result !== 'handedOver') {
-      await files.remove(file.path).catch(ignoreFailure);
+      await files.remove(file.path).catch(logFailure('share.removeFile'));
     }
   }
 }

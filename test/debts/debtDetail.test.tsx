@@ -16,6 +16,7 @@ import {
   someEvidence,
   someSettings,
 } from '../support/records';
+import { planted } from '../support/log';
 
 const debt = aDebt();
 const column = name => within(screen.getByLabelText(name));
@@ -208,7 +209,7 @@ describe('with reminders on', () => {
     await pickDate('Due date', dueDate);
     jest
       .spyOn(phone.services.scheduler, 'schedule')
-      .mockRejectedValue(new Error('No alarms'));
+      .mockRejectedValue(planted(new Error('No alarms')));
     await press('Save debt');
     expect(screen.getByText(/phone did not accept it/)).toBeVisible();
   });

@@ -4,6 +4,7 @@ import { DATABASE_FILE } from '../../dev/standIns/sqlJsDriver';
 import { phoneWithCode, startStore } from './backup/support';
 import { launch, press, type } from '../support/app';
 import { aDebt, aDecision, aPayment } from '../support/records';
+import { expectLogged } from '../support/log';
 
 const PAGE = 4096;
 
@@ -49,6 +50,7 @@ test('the debts on other pages are read, and the rest are counted', async () => 
 
 test('a save that meets the damage says so, and names the way out', async () => {
   await launch(await phoneWithDamaged('debts'));
+  expectLogged('action');
   await press('Add debt');
   await type('Creditor', 'Harbor Dental');
   await press('Save debt');

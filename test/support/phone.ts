@@ -28,11 +28,13 @@
 // Faults
 //   phone.failNext('repository.write', error?)
 //   const release = phone.holdNext('archive.pack')     the call waits until released
+//   expectLogged('database.open')       see log.ts
 //   atEveryStep(…)                      see faults.ts
 //   await phone.idle()                  resolves when no service call is running
 //   phone.reboot()                      kills the app; `phone.services` is then a new set
 import { randomBytes, randomUUID } from 'node:crypto';
 import { basename } from 'node:path/posix';
+import { createLog } from '@/services/log';
 import { createArchive } from '../../dev/standIns/archive';
 import { memoryCell } from '../../dev/standIns/cell';
 import { createMemoryDisk } from '../../dev/standIns/disk';
@@ -41,6 +43,7 @@ import { createKeychain } from '../../dev/standIns/keychain';
 import { createPreferences } from '../../dev/standIns/preferences';
 import { createSandbox } from '../../dev/standIns/sandbox';
 import { createScheduler } from '../../dev/standIns/scheduler';
+import { watchLog } from './log';
 import { createPhoneDatabase } from './phoneDatabase';
 import { aRegion, NOW } from './records';
 import { createSwitchboard } from './switchboard';
@@ -220,6 +223,8 @@ export function createPhone(options = {}) {
         scheduler,
         repository: database.connect(),
       });
+      // Not through the switchboard: logging a failure is not a step that can be failed.
+      phone.services.log = watchLog(createLog(lasting.preferences, clock));
     },
   };
 

@@ -1,5 +1,6 @@
 // Every service call passes through here, to be logged, waited for or made to go wrong.
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { planted } from './log';
 
 /** The calls that change something which outlives the app. */
 const STEPS = new Set(
@@ -50,7 +51,7 @@ export function createSwitchboard() {
     if (interruption && STEPS.has(name) && --interruption.stepsLeft === 0) {
       interruption.at = name;
       life.over = interruption.how === 'stop';
-      return { error: new Error(`The test failed ${name}`) };
+      return { error: planted(new Error(`The test failed ${name}`)) };
     }
     const index = traps.findIndex(trap => trap.name === name);
     return index < 0 ? {} : traps.splice(index, 1)[0];
@@ -106,7 +107,7 @@ export function createSwitchboard() {
     },
 
     failNext(name, error = new Error(`The test failed ${name}`)) {
-      setTrap({ name, error });
+      setTrap({ name, error: planted(error) });
     },
 
     holdNext(name) {

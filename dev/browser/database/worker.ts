@@ -2,7 +2,6 @@
 import { expose } from 'comlink';
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import { ignoreFailure } from '@/helper/queue';
 import type { SqlDriver } from '@/services/database/driver';
 import { createChunkedDisk } from '../../standIns/chunkedDisk';
 import { createSqlJsDriver, DATABASE_FILE } from '../../standIns/sqlJsDriver';
@@ -32,7 +31,8 @@ export interface DatabaseThread extends SqlDriver {
 expose({
   ...driver,
   readAhead() {
-    reading = disk.get(DATABASE_FILE).catch(ignoreFailure);
+    // `open` reads again, and reports any failure.
+    reading = disk.get(DATABASE_FILE).catch(() => {});
   },
   open: pragmas => reading.then(() => driver.open(pragmas)),
 } satisfies DatabaseThread);

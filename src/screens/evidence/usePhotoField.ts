@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { EvidenceDetails } from '@/domain/evidence/form';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { useAppDispatch } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
@@ -44,7 +44,7 @@ export function usePhotoField(
   });
   useEffect(() => {
     open.current = true;
-    dropIfLost().catch(ignoreFailure);
+    dropIfLost().catch(logFailure('evidence.findPhoto'));
     return () => {
       open.current = false;
     };

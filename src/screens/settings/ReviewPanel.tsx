@@ -6,7 +6,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import type { ReactNode } from 'react';
 import type { TypedSettings } from '@/domain/settings/form';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { useAppDispatch, useAppSelector, useSettings } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
@@ -33,7 +33,8 @@ function PermissionNote(): ReactNode {
         }
       : {
           label: t('common.openSettings'),
-          onPress: () => shell.openSettings().catch(ignoreFailure),
+          onPress: () =>
+            shell.openSettings().catch(logFailure('shell.openSettings')),
         };
   return (
     permission !== 'granted' && (

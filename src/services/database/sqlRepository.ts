@@ -1,4 +1,5 @@
-import { createQueue, ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
+import { createQueue } from '@/helper/queue';
 import { debtShape, photoName } from '@/domain/records';
 import {
   DamagedFileError,
@@ -55,7 +56,7 @@ export function createSqlRepository(driver: SqlDriver): Repository {
       await driver.query({ sql: JOURNAL_MODE });
     } catch (error) {
       // Closed, a refused file cannot be written to. The first error is the one to report.
-      await driver.close().catch(ignoreFailure);
+      await driver.close().catch(logFailure('database.close'));
       throw toOpenError(error);
     }
   }

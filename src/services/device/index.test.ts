@@ -68,7 +68,7 @@ test('the entry point hands App its services and picker, and listens in the back
   const { type, props } = getRoot()();
   expect([name, type]).toEqual(['Fernfold', App]);
   expect(props.DatePicker.name).toBe('DatePicker');
-  expect(Object.values(props.services).filter(Boolean)).toHaveLength(13);
+  expect(Object.values(props.services).filter(Boolean)).toHaveLength(14);
 });
 
 test('start-up evaluates no library that only one action needs', () => {

@@ -1,5 +1,6 @@
 import type { Services } from '@/services';
 import { createSqlRepository } from '@/services/database';
+import { createLog } from '../log';
 import { archive } from './archive';
 import { camera } from './camera';
 import { clock } from './clock';
@@ -15,13 +16,15 @@ import { shell } from './shell';
 import { createSqliteDriver } from './sqliteDriver';
 
 export function createDeviceServices(): Services {
+  const preferences = createPreferences();
   return {
     archive,
     camera,
     clock,
     files,
     keychain,
-    preferences: createPreferences(),
+    log: createLog(preferences, clock),
+    preferences,
     printer,
     repository: createSqlRepository(createSqliteDriver()),
     review,

@@ -1,5 +1,5 @@
 import { createMMKV } from 'react-native-mmkv';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import type { Preferences } from '@/services';
 import { excludeFromBackup, folderPath } from './sandbox';
 
@@ -10,7 +10,7 @@ export function createPreferences(): Preferences {
     path: folderPath('preferences'),
   });
   // A full disk must not stop the app. Each start and each kept file tries again.
-  excludeFromBackup().catch(ignoreFailure);
+  excludeFromBackup().catch(logFailure('files.excludeFromCloud'));
 
   return {
     get: key => store.getString(key),

@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 import { newDebt, fieldsAfterEdit } from '@/domain/records/debtState';
 import { dropDraft } from '@/domain/forms/drafts';
 import { detachFromDispute } from '@/domain/ledger/retypedDispute';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import {
   HISTORY_TABLES,
   insert,
@@ -60,6 +60,8 @@ export const deleteDebt = (debtId: string): Thunk =>
     await write([remove('debts', debtId)]);
     // Rows go first. A photo that is left over is swept at the next start.
     for (const name of photos) {
-      await files.remove(files.path('photos', name)).catch(ignoreFailure);
+      await files
+        .remove(files.path('photos', name))
+        .catch(logFailure('files.remove'));
     }
   });

@@ -4,7 +4,7 @@ import { dropDraft } from '@/domain/forms/drafts';
 import type { EvidenceDetails } from '@/domain/evidence/form';
 import { LIMITS } from '@/domain/records/limits';
 import { imageExtension, SIGNATURE_BYTES } from '@/domain/evidence/photos';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import {
   insert,
   remove,
@@ -35,7 +35,7 @@ async function takeIn(files: Files, path: string): Promise<PhotoResult> {
     await files.move(path, files.path('scratch', name));
     return { type: 'ready', name };
   } finally {
-    await files.remove(path).catch(ignoreFailure);
+    await files.remove(path).catch(logFailure('files.remove'));
   }
 }
 
@@ -58,7 +58,9 @@ function removeWaiting(
   { services: { files } }: Job,
   name: string,
 ): Promise<void> {
-  return files.remove(files.path('scratch', name)).catch(ignoreFailure);
+  return files
+    .remove(files.path('scratch', name))
+    .catch(logFailure('files.remove'));
 }
 
 function removeUnused(
@@ -74,7 +76,7 @@ function removeUnused(
         await files.remove(files.path('photos', name));
       }
     })
-    .catch(ignoreFailure);
+    .catch(logFailure('files.remove'));
 }
 
 /** Queued, so that it cannot take the file from under a save. */

@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { HISTORY_TABLES } from '@/domain/records';
 import type { Region } from '@/domain/wording/region';
 import { FORMATS, type Format } from '@/domain/export/formats';
@@ -48,7 +48,7 @@ export const shareSummary =
         ? printer.toPdf(text, path, paperFor(selectRegion(getState())))
         : files.writeText(path, text));
     } catch {
-      await files.remove(path).catch(ignoreFailure);
+      await files.remove(path).catch(logFailure('export.removeFile'));
       throw new Refusal(({ t }) => t('export.screen.fileFailed'));
     }
 

@@ -4,7 +4,7 @@ import type { ImportedDebt } from '@/domain/import/entries';
 import { fileProblemText } from '@/domain/import/preview';
 import { readSheet, type Sheet } from '@/domain/import/sheet';
 import { LIMITS } from '@/domain/records/limits';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { insert } from '@/domain/records';
 import { loadEveryLanguage } from '@/i18n';
 import type { Files } from '@/services/files';
@@ -30,7 +30,7 @@ async function pickText(files: Files): Promise<string | null> {
     return await files.readText(picked.path).catch(refuseUnopened);
   } finally {
     // A copy that is left over is swept at the next start.
-    await files.remove(picked.path).catch(ignoreFailure);
+    await files.remove(picked.path).catch(logFailure('import.removeFile'));
   }
 }
 

@@ -1,4 +1,4 @@
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { DatabaseOpenError } from '@/services/repository';
 import { closed, HELD_TABLES, loaded } from '../actions';
 import { queued, readTables, type Job, type Thunk } from '../job';
@@ -18,8 +18,8 @@ type Phase = 'ready' | StartFailure;
 async function finishReset({ services, dispatch }: Job): Promise<void> {
   const { files, keychain, preferences, repository, scheduler } = services;
   // Start-up clears these two again when it finds no record.
-  await scheduler.clear().catch(ignoreFailure);
-  await keychain.clear().catch(ignoreFailure);
+  await scheduler.clear().catch(logFailure('reset.reminders'));
+  await keychain.clear().catch(logFailure('reset.keychain'));
   await repository.destroy();
   await files.remove(files.path('photos'));
   await files.remove(files.path('setAside'));
@@ -98,7 +98,7 @@ export async function openAfresh(
 ): Promise<void> {
   job.dispatch(closed());
   const phase = await guard(job, await open(job, ifUnexplained));
-  await job.dispatch(applyLanguage()).catch(ignoreFailure);
+  await job.dispatch(applyLanguage()).catch(logFailure('language.load'));
   job.dispatch(startEnded(phase));
 }
 

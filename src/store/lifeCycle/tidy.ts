@@ -1,4 +1,4 @@
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { queued, type Job, type Thunk } from '../job';
 import {
   asidePhotos,
@@ -32,15 +32,17 @@ export const tidyUp = (): Thunk =>
   queued(async job => {
     const { files, keychain } = job.services;
     const { app, records } = job.getState();
-    await files.clearTemporary().catch(ignoreFailure);
+    await files.clearTemporary().catch(logFailure('start.clearTemporary'));
     // Only storage that did not answer can still be owed a waiting backup.
     if (app.phase !== 'unavailable') {
-      await files.remove(incomingFolder(job)).catch(ignoreFailure);
+      await files
+        .remove(incomingFolder(job))
+        .catch(logFailure('start.removeIncoming'));
     }
     if (app.phase !== 'ready') {
       return;
     }
-    await sweepPhotos(job).catch(ignoreFailure);
+    await sweepPhotos(job).catch(logFailure('files.sweep'));
     if (isFresh(job)) {
       await keychain.clear();
     } else if (records.device.records.some(({ lockOn }) => !lockOn)) {

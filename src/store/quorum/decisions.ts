@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import {
   isSameVerdict,
   runQuorum,
@@ -19,7 +19,9 @@ export const saveDecision = (
 ): Thunk<Decision> =>
   queued(async job => {
     // Midnight may have passed unnoticed, and the screen must agree with what is saved.
-    job.dispatch(refreshSurroundings()).catch(ignoreFailure);
+    job
+      .dispatch(refreshSurroundings())
+      .catch(logFailure('surroundings.refresh'));
     const verdict = runQuorum(proposal, {
       debt: currentDebt(job, debtId),
       history: await historyOf(job, debtId),

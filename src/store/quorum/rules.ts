@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { insert, put, remove, update, type Rule } from '@/domain/records';
 import { loaded } from '../actions';
 import { queued, type Job, type Thunk } from '../job';
@@ -40,6 +40,6 @@ export const switchRule = (rule: Rule, enabled: boolean): Thunk =>
     } else {
       // A built-in rule's row was lost or unreadable. Writing it anew may lower the unreadable count.
       await job.write([put('rules', { ...rule, enabled, createdAt: job.now })]);
-      await rereadRules(job).catch(ignoreFailure);
+      await rereadRules(job).catch(logFailure('rules.read'));
     }
   });

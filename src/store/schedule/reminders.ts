@@ -1,4 +1,4 @@
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { put, remove, type Reminder } from '@/domain/records';
 import { remindersFor } from '@/domain/schedule/reminders';
 import type { Notice, Scheduler } from '@/services/scheduler';
@@ -27,14 +27,14 @@ async function arrange(
     notice => holds(wanted, notice) && notice.body === words.body,
   );
   for (const { id } of pending.filter(notice => !kept.includes(notice))) {
-    await scheduler.cancel(id).catch(ignoreFailure);
+    await scheduler.cancel(id).catch(logFailure('reminder.cancel'));
   }
   const set = wanted.filter(reminder => holds(kept, reminder));
   for (const reminder of wanted.filter(item => !holds(kept, item))) {
     const { id, debtId, fireAt } = reminder;
     await scheduler
       .schedule(debtId, fireAt, { id, ...words })
-      .then(() => set.push(reminder), ignoreFailure);
+      .then(() => set.push(reminder), logFailure('reminder.schedule'));
   }
   return set;
 }
@@ -75,4 +75,4 @@ export const reconcileReminders =
         channelName: i18n.t('reminders.channel'),
       });
       await dispatch(recordReminders(set));
-    }).catch(ignoreFailure);
+    }).catch(logFailure('reminder.reconcile'));

@@ -4,7 +4,7 @@ import {
   type Obstacle,
 } from '@/domain/settings/currencyChange';
 import { LIMITS } from '@/domain/records/limits';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import {
   put,
   type Change,
@@ -29,7 +29,9 @@ export const changeSettings = (fields: Partial<Editable>): Thunk =>
 export const askToNotify =
   (): Thunk =>
   async (dispatch, _getState, { services }) => {
-    await services.scheduler.requestPermission().catch(ignoreFailure);
+    await services.scheduler
+      .requestPermission()
+      .catch(logFailure('reminder.permission'));
     await dispatch(reconcileReminders());
   };
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { DraftKey } from '@/domain/forms/drafts';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { changedFields } from '@/domain/records';
 import { useAppDispatch } from '@/hooks/store';
 import { useForeground } from '@/hooks/useShellEvents';
@@ -34,7 +34,7 @@ export function useDraft<Values extends FieldValues, Output>(
   // A draft is a safety net: failing to keep one must not disturb the typing.
   async function store(fields: Partial<Values>): Promise<void> {
     if (draft) {
-      await dispatch(keepDraft(draft, fields)).catch(ignoreFailure);
+      await dispatch(keepDraft(draft, fields)).catch(logFailure('draft.keep'));
     }
   }
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
 import type { BiometricPrompt, Biometry } from '@/services/keychain';
@@ -15,7 +15,7 @@ export function useBiometry(): Sensor {
   const { keychain } = useServices();
   const [biometry, setBiometry] = useState<Biometry | null>(null);
   useEffect(() => {
-    keychain.biometry().then(setBiometry, ignoreFailure);
+    keychain.biometry().then(setBiometry, logFailure('keychain.biometry'));
   }, [keychain]);
   const prompt = { title: t('lock.prompt'), cancel: t('common.cancel') };
   return { biometry, prompt };

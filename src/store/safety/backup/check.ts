@@ -3,7 +3,7 @@ import { v4 as uuid } from 'uuid';
 import { contentsOf, photosNamedIn } from '@/domain/safety/backup/contents';
 import { refuseUnless } from '@/domain/safety/backup/fault';
 import { tallyOf, type Tally } from '@/domain/safety/backup/tally';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { USER_TABLES } from '@/domain/records';
 import { queued, readTables, type Thunk } from '../../job';
 import { isBlank } from '../install';
@@ -36,7 +36,9 @@ export const chooseBackup =
 
 /** Removes a chosen file or an unpacked folder, once any restore that uses it has ended. */
 export const discard = (path: string): Thunk =>
-  queued(({ services }) => services.files.remove(path).catch(ignoreFailure));
+  queued(({ services }) =>
+    services.files.remove(path).catch(logFailure('restore.removeFiles')),
+  );
 
 const describeCurrent = (): Thunk<CheckedBackup['replaces']> =>
   queued(async job => {

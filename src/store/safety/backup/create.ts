@@ -13,7 +13,7 @@ import {
   totalSize,
 } from '@/domain/safety/backup/directory';
 import { sumsText } from '@/domain/safety/backup/sums';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { USER_TABLES } from '@/domain/records';
 import { queued, readTables, type Thunk } from '../../job';
 import { selectSettings, selectToday } from '../../selectors';
@@ -86,7 +86,7 @@ const makeFile =
       await files.move(zipPath, path);
       return gapsIn(contents, photos.size);
     } finally {
-      await files.remove(work).catch(ignoreFailure);
+      await files.remove(work).catch(logFailure('backup.removeFiles'));
     }
   };
 
@@ -111,7 +111,7 @@ export const createBackup =
         return null;
       }
       // The backup exists whether or not its date can be written.
-      await dispatch(noteBackup()).catch(ignoreFailure);
+      await dispatch(noteBackup()).catch(logFailure('backup.note'));
       return gaps;
     } catch (error) {
       if (progress.signal?.aborted) {

@@ -3,7 +3,7 @@ import {
   replaceAllWith,
   withPhotosRenamed,
 } from '@/domain/safety/backup/replacement';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { queued, type Job, type Thunk } from '../../job';
 import { deviceChange, writeDevice } from '../device';
 import { incomingFolder } from '../install';
@@ -45,12 +45,12 @@ async function replaceInPlace(
     ]);
   } catch (error) {
     for (const name of placed.values()) {
-      await files.remove(pathOf(name)).catch(ignoreFailure);
+      await files.remove(pathOf(name)).catch(logFailure('restore.removeFiles'));
     }
     throw error;
   }
-  await sweepPhotos(job).catch(ignoreFailure);
-  await job.dispatch(applyLanguage()).catch(ignoreFailure);
+  await sweepPhotos(job).catch(logFailure('files.sweep'));
+  await job.dispatch(applyLanguage()).catch(logFailure('language.load'));
 }
 
 /** Setting the old file aside is the deciding step. From then on, each start finishes the restore. */
@@ -65,17 +65,19 @@ async function replaceDatabase(
     await putInWaiting(job, backup, progress);
     await repository.setAside();
   } catch (error) {
-    await files.remove(incomingFolder(job)).catch(ignoreFailure);
+    await files
+      .remove(incomingFolder(job))
+      .catch(logFailure('restore.removeFiles'));
     if (job.getState().app.phase === 'ready') {
       // Setting aside closes the database before it can fail.
-      await repository.open().catch(ignoreFailure);
+      await repository.open().catch(logFailure('database.reopen'));
     }
     throw error;
   }
   // A file that is only now being made cannot be a damaged one.
   await openAfresh(job, 'unavailable');
   if (device && job.getState().app.phase === 'ready') {
-    await writeDevice(job, device).catch(ignoreFailure);
+    await writeDevice(job, device).catch(logFailure('restore.writeDevice'));
   }
 }
 
@@ -94,6 +96,8 @@ export const restoreBackup = (
       await replace(job, backup, partOfProgress(progress, 0, 0.8));
       return job.getState().app.phase === 'ready';
     } finally {
-      await job.services.files.remove(backup.folder).catch(ignoreFailure);
+      await job.services.files
+        .remove(backup.folder)
+        .catch(logFailure('restore.removeFiles'));
     }
   });

@@ -1,5 +1,5 @@
 import { verifierOf } from '@/domain/safety/lock/verifier';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import type { DeviceState } from '@/domain/records';
 import { queued, type Job, type Thunk } from '../../job';
 import { Refusal } from '../../refusal';
@@ -26,7 +26,9 @@ export async function putCodeInForce(
 ): Promise<void> {
   const codeVerifier = await verifierOf(code);
   await writeDevice(job, { ...alongWith, codeVerifier });
-  await job.services.keychain.write('recoveryCode', code).catch(ignoreFailure);
+  await job.services.keychain
+    .write('recoveryCode', code)
+    .catch(logFailure('keychain.writeCode'));
 }
 
 export const keepCode = (code: string): Thunk =>

@@ -1,6 +1,6 @@
 // The database's row decides each change. A PIN left behind with the lock off goes at the next start.
 import { NO_TRIES } from '@/domain/safety/lock/pin';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import type { BiometricPrompt } from '@/services/keychain';
 import { queued, type Thunk } from '../../job';
 import { accessGranted } from '../../reducers/lock';
@@ -20,8 +20,10 @@ export const switchLockOff = (): Thunk =>
     const { keychain } = job.services;
     const off = { lockOn: false, biometricsOn: false };
     await writeDevice(job, off);
-    await keychain.remove('pin').catch(ignoreFailure);
-    await keychain.disableBiometrics().catch(ignoreFailure);
+    await keychain.remove('pin').catch(logFailure('keychain.removePin'));
+    await keychain
+      .disableBiometrics()
+      .catch(logFailure('keychain.disableBiometrics'));
   });
 
 export const changePin = (pin: string): Thunk =>
@@ -39,5 +41,7 @@ export const switchBiometricsOn =
 export const switchBiometricsOff = (): Thunk =>
   queued(async job => {
     await writeDevice(job, { biometricsOn: false });
-    await job.services.keychain.disableBiometrics().catch(ignoreFailure);
+    await job.services.keychain
+      .disableBiometrics()
+      .catch(logFailure('keychain.disableBiometrics'));
   });

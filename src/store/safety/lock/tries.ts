@@ -1,6 +1,6 @@
 // The preferences hold a copy of the count, for when the database is full or will not open.
 import type { Tries } from '@/domain/safety/lock/pin';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import { deviceShape, faultIn } from '@/domain/records';
 import type { Job } from '../../job';
 import { selectDevice } from '../../selectors';
@@ -13,9 +13,9 @@ async function copyTries({ services }: Job, tries: Tries): Promise<void> {
 
 /** Never fails: storage that cannot be written must neither stop the count nor keep the owner out. */
 export async function keepTries(job: Job, tries: Tries): Promise<void> {
-  await copyTries(job, tries).catch(ignoreFailure);
+  await copyTries(job, tries).catch(logFailure('lock.copyTries'));
   if (job.getState().app.phase === 'ready') {
-    await writeDevice(job, tries).catch(ignoreFailure);
+    await writeDevice(job, tries).catch(logFailure('lock.writeTries'));
   }
   holdDevice(job, tries);
 }

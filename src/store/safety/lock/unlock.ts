@@ -1,6 +1,6 @@
 // The three ways in: the PIN, a finger or face, and the recovery code.
 import { NO_TRIES, waitLeft } from '@/domain/safety/lock/pin';
-import { ignoreFailure } from '@/helper/queue';
+import { logFailure } from '@/helper/log';
 import type { BiometricPrompt } from '@/services/keychain';
 import { queued, type Job, type Thunk } from '../../job';
 import { accessGranted } from '../../reducers/lock';
@@ -61,7 +61,9 @@ export const replaceForgottenPin = (
   queued(async job => {
     const { keychain } = job.services;
     await requireCurrentCode(job, code);
-    await keychain.write('recoveryCode', code).catch(ignoreFailure);
+    await keychain
+      .write('recoveryCode', code)
+      .catch(logFailure('keychain.writeCode'));
     const kept = await keychain.write('pin', pin).then(
       () => true,
       () => false,
