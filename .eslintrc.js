@@ -169,7 +169,7 @@ module.exports = {
       restrictImports(`src/${layer}/**`, ...layerRules(layer)),
     ),
     restrictImports('src/domain/**', ...layerRules('domain'), areas(AREAS)),
-    restrictImports('src/domain/home/**', ...layerRules('domain')),
+    restrictImports('src/domain/{home,upgrade}/**', ...layerRules('domain')),
     restrictImports(
       'src/screens/components/**',
       ...layerRules('screens'),

@@ -108,7 +108,6 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
         type: oneOf(EVIDENCE_TYPES),
         title: oneOf(words.TITLES),
         body: prose(8),
-        photoPath: null,
         createdAt,
       });
     } else if (kind < 0.87) {

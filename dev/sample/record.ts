@@ -22,6 +22,7 @@ export function emptyRecord(now: Instant, daysAgo: number): UserRecords {
     rules: builtInRules(now),
     planLines: [],
     debts: [],
+    attachments: [],
     contacts: [],
     evidence: [],
     decisions: [],

@@ -1,4 +1,4 @@
-import { HISTORY_TABLES, USER_TABLES } from '@/domain/records';
+import { ENTRY_TABLES, USER_TABLES } from '@/domain/records';
 import { createPhone } from '../../test/support/phone';
 import { NOW } from '../../test/support/records';
 import { generatedRecord } from './generatedRecord';
@@ -18,16 +18,14 @@ it.each([
   const tables = await Promise.all(USER_TABLES.map(table => phone.read(table)));
 
   expect(tables.flat()).toEqual(changes.map(({ record }) => record));
-  expect(HISTORY_TABLES.map(table => countIn(changes, [table]))).not.toContain(
-    0,
-  );
+  expect(ENTRY_TABLES.map(table => countIn(changes, [table]))).not.toContain(0);
 });
 
 it('generates the size asked for, the same for the same seed', () => {
   const changes = generate(7);
 
   expect(countIn(changes, ['debts'])).toBe(50);
-  expect(countIn(changes, HISTORY_TABLES)).toBe(500);
+  expect(countIn(changes, ENTRY_TABLES)).toBe(500);
   expect(generate(7)).toEqual(changes);
   expect(generate(8)).not.toEqual(changes);
 });

@@ -42,7 +42,6 @@ export function sampleRecord(now: Instant): Change[] {
     record.evidence.push({
       ...entryOf(of),
       ...fields,
-      photoPath: null,
       createdAt: at(offset),
     });
   }

@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { DraftKey } from '@/domain/forms/drafts';
-import type { Evidence, ReviewField } from '@/domain/records';
+import type { EntryTable, Evidence, ReviewField } from '@/domain/records';
 
 export type TabRoutes = {
   Home: undefined;
@@ -15,8 +14,11 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** A new debt leads on to its detail; an edit goes back. */
   DebtForm: { debtId?: string; focus?: ReviewField } | undefined;
-  /** `resume` opens the sheet that a draft belongs to. */
-  DebtDetail: { debtId: string; resume?: DraftKey };
+  /** `resume` opens the editor that a draft belongs to. */
+  DebtDetail: {
+    debtId: string;
+    resume?: { table: EntryTable; entryId?: string };
+  };
   DebtHistory: {
     debtId: string;
     list: 'contacts' | 'evidence' | 'decisions' | 'payments';

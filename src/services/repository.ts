@@ -37,8 +37,8 @@ export interface Repository {
   /** Ids of debts with a contact or evidence whose folded text contains `folded`. */
   searchHistory(folded: string): Promise<string[]>;
 
-  /** Every photo name on an evidence row, readable or not, of one debt or of all. */
-  photoNames(debtId?: string): Promise<string[]>;
+  /** The name in every attachment, whether or not the rest of its row can be read. */
+  fileNames(): Promise<string[]>;
 
   /** Reads the whole file, and says whether every page of it is undamaged. */
   isSound(): Promise<boolean>;

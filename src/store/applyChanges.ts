@@ -2,8 +2,6 @@ import type { Change, Rows, Table, Tables } from '@/domain/records';
 
 type AnyRecord = Tables[Table];
 
-const NO_ROWS: Rows<never> = { records: [], unreadable: 0 };
-
 function applyToTable(
   rows: Rows<AnyRecord>,
   changes: readonly Change[],
@@ -52,11 +50,4 @@ export function deletesDebt(
       (change.type === 'clear' ||
         (change.type === 'remove' && change.id === debtId)),
   );
-}
-
-export function emptyTables<T extends Table>(
-  tables: readonly T[],
-): Record<T, Rows<never>> {
-  const entries = tables.map(table => [table, NO_ROWS]);
-  return Object.fromEntries(entries);
 }

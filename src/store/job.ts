@@ -12,9 +12,11 @@ import {
 } from '@/domain/records';
 import type { Services } from '@/services';
 import type { Repository, RowFilter } from '@/services/repository';
+import { logFailure } from '@/helper/log';
 import { written } from './actions';
 import type { State } from './reducers';
 import { selectDebt, selectDevice } from './selectors';
+import { filesAtStake, removeUnused } from './keptFiles';
 
 export interface Extra {
   services: Services;
@@ -34,7 +36,7 @@ export interface Job {
   getState: () => State;
   now: Instant;
   today: Day;
-  /** Writes all of the changes or none, and only then updates the store. */
+  /** Writes all of the changes or none, and only then updates the store and removes unused files. */
   write: (changes: readonly Change[]) => Promise<void>;
 }
 
@@ -68,8 +70,13 @@ export function queued<R>(run: (job: Job) => Promise<R>): Thunk<R> {
       const write: Job['write'] = async changes => {
         if (changes.length > 0) {
           const all = [...changes, ...backupMark(changes, getState(), now)];
+          // A file that a failure here leaves behind is swept at the next start.
+          const failed = logFailure('files.remove');
+          const context = { services, getState };
+          const files = await filesAtStake(context, all).catch(failed);
           await services.repository.write(all);
           dispatch(written(all));
+          await removeUnused(context, files ?? []).catch(failed);
         }
       };
       const today = dayOf(now);

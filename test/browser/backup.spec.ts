@@ -2,15 +2,14 @@ import AxeBuilder from '@axe-core/playwright';
 import { readFile } from 'node:fs/promises';
 import { sampleRecord } from '../../dev/sample/sampleRecord';
 import { OTHER_PIN, PIN } from '../../dev/sample/secrets';
-import { insert } from '../../src/domain/records';
-import { NOW, someEvidence } from '../support/records';
+import { evidenceWithFiles, insertsOf, NOW } from '../support/records';
 import { expect, openApp, test } from './support';
 
 const PHOTO = 'android/app/src/main/res/mipmap-xhdpi/ic_launcher.png';
-const letter = { title: 'Scanned letter', photoPath: 'letter.png' };
+const letter = { title: 'Scanned letter' };
 const record = [
   ...sampleRecord(NOW),
-  insert('evidence', someEvidence({ id: 'harbor' }, letter)),
+  ...insertsOf(evidenceWithFiles({ id: 'harbor' }, ['letter.png'], letter)),
 ];
 
 const press = (page, name, role = 'button') =>
@@ -37,7 +36,7 @@ test('back up, reset and restore brings back the record and its photo', async ({
   page,
 }) => {
   const photo = await readFile(PHOTO);
-  await openApp(page, { record, photos: { [letter.photoPath]: photo } });
+  await openApp(page, { record, photos: { 'letter.png': photo } });
   await press(page, 'Settings', 'tab');
   await press(page, /^Backup/);
   await press(page, 'Create backup');

@@ -118,7 +118,7 @@ test('an unclear amount is kept as typed, and leaving it asks first', async () =
 
 describe('an earlier draft is not mixed into this call', () => {
   const fields = { tone: 'calm', pressure: 0, amountMentioned: '$1.00' };
-  const drafts = [{ id: `contact:${debt.id}:`, debtId: debt.id, fields }];
+  const drafts = [{ id: `contacts:${debt.id}:`, debtId: debt.id, fields }];
 
   test.each([
     [

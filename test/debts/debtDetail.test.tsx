@@ -13,6 +13,7 @@ import {
   aDecision,
   aPayment,
   NOW,
+  evidenceWithFiles,
   someEvidence,
   someSettings,
 } from '../support/records';
@@ -132,7 +133,7 @@ test('a decision keeps its currency and opens, and no photo is drawn', async () 
     {},
     {
       decisions: [aDecision(debt, { currency: 'JPY', exponent: 0 })],
-      evidence: [someEvidence(debt, { photoPath: 'a.jpg' })],
+      ...evidenceWithFiles(debt, ['a.jpg']),
       photos: { 'a.jpg': PHOTO },
     },
   );
@@ -169,7 +170,7 @@ test('a payment’s draft opens its sheet from Home', async () => {
   const fields = { note: 'At the desk' };
   await launchWith({
     debts: [debt],
-    drafts: [{ id: `payment:${debt.id}:`, debtId: debt.id, fields }],
+    drafts: [{ id: `payments:${debt.id}:`, debtId: debt.id, fields }],
   });
   await press('Continue');
   expect(screen.getByDisplayValue('At the desk')).toBeVisible();

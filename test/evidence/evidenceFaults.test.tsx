@@ -7,7 +7,7 @@ import {
   aDebt,
   aDecision,
   aPayment,
-  someEvidence,
+  evidenceWithFiles,
   someSettings,
 } from '../support/records';
 
@@ -19,11 +19,11 @@ async function openDebt() {
     settings: [someSettings({ remindersOn: true })],
     debts: [debt],
     contacts: [aContact(debt)],
-    evidence: [someEvidence(debt, { photoPath: 'old.jpg' })],
+    ...evidenceWithFiles(debt, ['old.jpg']),
     decisions: [aDecision(debt)],
     payments: [aPayment(debt)],
     drafts: [
-      { id: `payment:${debt.id}:`, debtId: debt.id, fields: { note: 'x' } },
+      { id: `payments:${debt.id}:`, debtId: debt.id, fields: { note: 'x' } },
     ],
     photos: { 'old.jpg': PHOTO },
   });
@@ -33,9 +33,12 @@ async function openDebt() {
 
 /** Each photo as 'old' or 'new', after checking that files and rows match one for one. */
 async function photosOn(phone) {
-  const names = (await phone.read('evidence')).map(row => row.photoPath);
+  const names = (await phone.read('attachments')).map(row => row.name);
+  const drafted = (await phone.read('drafts')).flatMap(
+    row => row.fields.files ?? [],
+  );
   expect(await phone.fileNames()).toEqual(
-    names.map(name => `photos/${name}`).sort(),
+    [...names, ...drafted].map(name => `photos/${name}`).sort(),
   );
   return names.map(name => (name === 'old.jpg' ? 'old' : 'new'));
 }
@@ -66,7 +69,7 @@ test.each([
     await wait(1000);
     const step = await withFault(phone, () => press(confirm));
     await restart(phone);
-    const undone = ['files.copy', 'repository.write'].includes(step);
+    const undone = step === 'repository.write';
     expect(await photosOn(phone)).toEqual(undone ? ['old'] : after);
     expect(await phone.read('drafts')).toHaveLength(undone ? 2 : 1);
   });

@@ -11,13 +11,14 @@ import { DATABASE_FILE } from '../../dev/standIns/sqlJsDriver';
 import { bytesOf, recordOn, startStore } from '../safety/backup/support';
 import { contentOf } from '../repository/fixtures';
 import { createPhone } from '../support/phone';
+import { factsOf1 } from './facts1';
 
 /** When the files were made. On a later day the app would drop their reminders. */
 const now = Date.parse('2027-03-08T12:00:00Z');
 
-describe.each(['1'])('version %s', version => {
+describe.each([['1', factsOf1]])('version %s', (version, factsOf) => {
   const read = name => readFileSync(join(__dirname, version, name));
-  const expected = JSON.parse(read('records.json'));
+  const expected = factsOf(JSON.parse(read('records.json')));
   const tables = Object.keys(expected);
   const photo = bytesOf(read('letter.jpg'));
 
@@ -31,7 +32,9 @@ describe.each(['1'])('version %s', version => {
     );
     expect((await recordOn(phone)).photos).toEqual({ 'letter.jpg': photo });
 
-    const { debtId, body } = expected.evidence.find(item => item.photoPath);
+    const { debtId, body } = expected.evidence.find(
+      ({ id }) => id === expected.attachments[0].entryId,
+    );
     expect(await repository.searchHistory(fold(body))).toEqual([debtId]);
   }
 

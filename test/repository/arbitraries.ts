@@ -164,7 +164,6 @@ const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
     type: oneOf(EVIDENCE_TYPES),
     title: filledText,
     body: anyText,
-    photoPath: optional(fc.uuid().map(name => `${name}.jpg`)),
     createdAt: instant,
   },
   decisions: {
@@ -197,6 +196,13 @@ const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
     oldBalance: optional(money),
     newBalance: optional(money),
     createdAt: instant,
+  },
+  attachments: {
+    id,
+    debtId,
+    entryId: id,
+    name: fc.uuid().map(name => `${name}.jpg`),
+    position: count,
   },
   reminders: { id, debtId, kind: oneOf(['due', 'respondBy']), fireAt: instant },
   drafts: {

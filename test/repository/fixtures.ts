@@ -4,6 +4,7 @@ import {
   aContact,
   aDebt,
   aDecision,
+  anAttachment,
   aPayment,
   aRule,
   NOW,
@@ -17,11 +18,13 @@ export const loadSql = () => (sql ??= initSqlJs());
 /** A debt, and one record in each table that refers to it. */
 export function aDebtWithEverything() {
   const debt = aDebt();
+  const evidence = someEvidence(debt);
   const key = kind => ({ id: `${kind}:${debt.id}`, debtId: debt.id });
   return {
     debts: debt,
     contacts: aContact(debt),
-    evidence: someEvidence(debt, { photoPath: `${debt.id}.jpg` }),
+    evidence,
+    attachments: anAttachment(evidence, `${debt.id}.jpg`),
     decisions: aDecision(debt),
     payments: aPayment(debt),
     balanceChanges: {

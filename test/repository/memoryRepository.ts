@@ -1,5 +1,6 @@
 // The Repository written a second time, as plainly as possible, to hold the SQL one against.
-import { SHAPES, TABLES } from '@/domain/records';
+import { ENTRY_KINDS } from '@/domain/history/kinds';
+import { ENTRY_TABLES, SHAPES, TABLES } from '@/domain/records';
 import { fold } from '@/helper/text';
 import type { Repository } from '@/services/repository';
 
@@ -112,21 +113,16 @@ export function createMemoryRepository(): Repository {
       return { total, unreadable: 0 };
     },
     async searchHistory(folded) {
-      const mention = (...texts) =>
-        texts.some(text => contains(fold(text), folded));
-      const found = [
-        ...rowsOf('contacts').filter(row =>
-          mention(row.person, row.confirmedResponse),
+      const found = ENTRY_TABLES.flatMap(table =>
+        rowsOf(table).filter(row =>
+          ENTRY_KINDS[table].searched.some(name =>
+            contains(fold(row[name]), folded),
+          ),
         ),
-        ...rowsOf('evidence').filter(row => mention(row.title, row.body)),
-      ];
+      );
       return [...new Set(found.map(({ debtId }) => debtId))];
     },
-    async photoNames(debtId) {
-      return rowsOf('evidence', debtId === undefined ? {} : { debtId })
-        .map(({ photoPath }) => photoPath)
-        .filter(name => name !== null);
-    },
+    fileNames: async () => rowsOf('attachments').map(({ name }) => name),
     isSound: async () => true,
 
     setAside: forget,

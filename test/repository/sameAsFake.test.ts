@@ -89,7 +89,7 @@ async function observe(repository, steps, day, text) {
     seen.push(
       await repository.paidSince(day),
       (await repository.searchHistory(fold(text.slice(0, 1)))).sort(),
-      (await repository.photoNames()).sort(),
+      (await repository.fileNames()).sort(),
     );
   }
   return [...seen, await contentOf(repository)];

@@ -29,7 +29,7 @@ async function phoneWithDamaged(name) {
   return phone;
 }
 
-test.each(['drafts', 'reminders', 'rules', 'paymentsByDay'])(
+test.each(['drafts', 'reminders', 'rules', 'paymentsOfDay'])(
   'a damaged page of %s leaves the debts in sight',
   async name => {
     await launch(await phoneWithDamaged(name));
@@ -59,7 +59,7 @@ test('a save that meets the damage says so, and names the way out', async () => 
 
 test.each([
   ['decisions', 0],
-  ['paymentsByDay', 1],
+  ['paymentsOfDay', 1],
 ])('backing up and restoring mends damage in %s', async (name, decisions) => {
   const phone = await launch(await phoneWithDamaged(name));
   await press('Settings');

@@ -3,14 +3,14 @@ import { DATABASE_FILE } from '../../dev/standIns/sqlJsDriver';
 import { launchWith, press, restart, type, wait } from '../support/app';
 import { atEveryStep } from '../support/faults';
 import { PHOTO } from '../support/phone';
-import { aDebt, someEvidence, someSettings } from '../support/records';
+import { aDebt, evidenceWithFiles, someSettings } from '../support/records';
 
 function launchWithPhoto() {
   const debt = aDebt({ dueDate: '2027-03-25' });
   return launchWith({
     settings: [someSettings({ remindersOn: true })],
     debts: [debt],
-    evidence: [someEvidence(debt, { photoPath: 'a.jpg' })],
+    ...evidenceWithFiles(debt, ['a.jpg']),
     drafts: [{ id: 'debt::', debtId: null, fields: { creditor: 'Half' } }],
     photos: { 'a.jpg': PHOTO },
   });

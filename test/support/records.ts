@@ -1,5 +1,6 @@
 // Valid records for tests. Pass only the fields that the test is about.
 import { BLANK_DEBT, newDebt } from '@/domain/records/debtState';
+import { insert } from '@/domain/records';
 
 export const NOW = Date.parse('2027-03-08T12:00:00Z');
 export const TODAY = '2027-03-08';
@@ -65,10 +66,29 @@ export const someEvidence = (debt, fields = {}) => ({
   type: 'receipt',
   title: 'January statement',
   body: '',
-  photoPath: null,
   createdAt: NOW,
   ...fields,
 });
+
+export const anAttachment = (entry, name, position = 0) => ({
+  id: nextId('attachment'),
+  debtId: entry.debtId,
+  entryId: entry.id,
+  name,
+  position,
+});
+
+/** The `evidence` and `attachments` tables, with an item for each file name. */
+export function evidenceWithFiles(debt, names, fields = {}) {
+  const evidence = names.map(() => someEvidence(debt, fields));
+  const attachments = names.map((name, at) => anAttachment(evidence[at], name));
+  return { evidence, attachments };
+}
+
+export const insertsOf = tables =>
+  Object.entries(tables).flatMap(([table, rows]) =>
+    rows.map(row => insert(table, row)),
+  );
 
 export const aPayment = (debt, fields = {}) => ({
   id: nextId('payment'),

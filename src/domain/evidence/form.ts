@@ -1,19 +1,21 @@
-import { object, string, type ObjectSchema } from 'yup';
+import { array, object, string, type ObjectSchema } from 'yup';
 import { LIMITS } from '../records/limits';
 import { EVIDENCE_TYPES, type Evidence } from '../records';
 import type { Wording } from '../wording';
 import { choice, text } from '../forms/fields';
 
-export type EvidenceDetails = Pick<
+export interface EvidenceDetails extends Pick<
   Evidence,
-  'type' | 'title' | 'body' | 'photoPath'
->;
+  'type' | 'title' | 'body'
+> {
+  files: string[];
+}
 
 export const BLANK_EVIDENCE: EvidenceDetails = {
   type: 'other',
   title: '',
   body: '',
-  photoPath: null,
+  files: [],
 };
 
 export function evidenceSchema(
@@ -25,6 +27,6 @@ export function evidenceSchema(
       wording.t('evidence.titleRequired'),
     ),
     body: text(wording, LIMITS.evidenceText),
-    photoPath: string().defined().nullable(),
+    files: array(string().defined()).defined(),
   });
 }

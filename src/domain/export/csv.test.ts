@@ -58,8 +58,9 @@ test('the latest decision keeps its own currency', () => {
     debts: [debt],
     payments: [aPayment(debt), aPayment(debt, { amount: 7 })],
     decisions: [
+      // Saved first, while the clock was years ahead.
+      aDecision(debt, { createdAt: NOW + 1e11 }),
       aDecision(debt, { outcome: 'pause' }),
-      aDecision(debt, { createdAt: NOW - 1 }),
     ],
   };
   expect(

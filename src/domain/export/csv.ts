@@ -14,7 +14,8 @@ import {
   reviewColumn,
   type CsvColumn,
 } from './csvColumns';
-import type { DebtSummary, Summary, Ticks } from './summary';
+import type { DebtSummary, Summary } from './summary';
+import type { Ticks } from '../records/entryKind';
 
 type Cells = Partial<Record<CsvColumn, string | number | null>>;
 
@@ -59,10 +60,10 @@ function sheetOf(summary: Summary, { t }: Wording): Sheet {
       collector: debt.collector,
       reference: debt.reference,
       totalPaid: decimal(entry.paid),
-      payments: entry.payments.length,
-      contacts: entry.contacts.length,
-      evidence: entry.evidence.length,
-      decisions: entry.decisions.length,
+      payments: entry.history.payments.records.length,
+      contacts: entry.history.contacts.records.length,
+      evidence: entry.history.evidence.records.length,
+      decisions: entry.history.decisions.records.length,
       startDate: summary.startDate,
       preparedOn: summary.preparedOn,
       unreadable: unreadable.debts + unreadable.entries,

@@ -23,7 +23,8 @@ export function cellText(
 }
 
 function details(entry: DebtSummary, { t, format }: Wording): Fact[] {
-  const { debt, status, contacts, evidence, payments } = entry;
+  const { debt, status } = entry;
+  const { contacts, evidence, payments } = entry.history;
   const count = ({ length }: unknown[]) => length > 0 && format.count(length);
   return known([
     [t('export.status'), t(`terms.status.${status}`)],
@@ -39,9 +40,12 @@ function details(entry: DebtSummary, { t, format }: Wording): Fact[] {
       t('terms.field.repeat'),
       debt.repeat !== 'none' && t(`terms.repeat.${debt.repeat}`),
     ],
-    [t('export.totalPaid'), payments.length > 0 && format.money(entry.paid)],
-    [t('export.csv.contacts'), count(contacts)],
-    [t('export.csv.evidence'), count(evidence)],
+    [
+      t('export.totalPaid'),
+      payments.records.length > 0 && format.money(entry.paid),
+    ],
+    [t('export.csv.contacts'), count(contacts.records)],
+    [t('export.csv.evidence'), count(evidence.records)],
   ]);
 }
 

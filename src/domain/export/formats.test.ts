@@ -4,6 +4,7 @@ import {
   aDecision,
   aPayment,
   NOW,
+  evidenceWithFiles,
   someEvidence,
 } from '../../../test/support/records';
 import { exported, PLAN_LINES } from '../../../test/support/summary';
@@ -32,7 +33,7 @@ describe.each(FORMAT_NAMES)('%s', format => {
   const records = {
     debts: [debt],
     payments: [aPayment(debt, { note: 'lent by Mum' })],
-    evidence: [someEvidence(debt, { body: 'long text', photoPath: 'a.jpg' })],
+    ...evidenceWithFiles(debt, ['a.jpg'], { body: 'long text' }),
     planLines: PLAN_LINES,
   };
   const BUDGET = /2,?137|2,?037|Rent|100\.00/;

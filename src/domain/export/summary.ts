@@ -6,17 +6,19 @@ import { sumOf } from '../money/sum';
 import { budgetOf, type Budget } from '../plan/budget';
 import { groupDebts, planOf, type Plan } from '../plan/plan';
 import {
+  emptyTables,
   HISTORY_TABLES,
   type Debt,
   type Decision,
+  type History,
   type HistoryTable,
   type Minor,
   type MoneyUnit,
   type RowsByTable,
   type Settings,
-  type Tables,
 } from '../records';
 import { totalsOf, type Totals } from '../debts/totals';
+import type { Ticks } from '../records/entryKind';
 
 export interface SummarySource extends RowsByTable<
   HistoryTable | 'debts' | 'planLines'
@@ -26,14 +28,8 @@ export interface SummarySource extends RowsByTable<
   oneDebt: boolean;
 }
 
-export interface Ticks {
-  notes: boolean;
-  budget: boolean;
-}
-
-type Entries = { [T in HistoryTable]: Tables[T][] };
-
-export interface DebtSummary extends Entries {
+export interface DebtSummary {
+  history: History;
   debt: Debt;
   status: Status;
   /** Null once the pause has ended. */
@@ -57,16 +53,19 @@ export interface Summary {
   unreadable: { debts: number; entries: number };
 }
 
-function byDebt<R extends { debtId: string }>(
-  records: readonly R[],
-): (debt: Debt) => R[] {
-  const groups = new Map<string, R[]>();
-  for (const record of records) {
-    const group = groups.get(record.debtId) ?? [];
-    groups.set(record.debtId, group);
-    group.push(record);
+/** Each debt's own rows. Unreadable ones are counted once, for the whole summary. */
+function historiesByDebt(source: SummarySource): Map<string, History> {
+  const histories = new Map<string, History>(
+    source.debts.records.map(({ id }) => [id, emptyTables(HISTORY_TABLES)]),
+  );
+  for (const table of HISTORY_TABLES) {
+    for (const record of source[table].records) {
+      const own: object[] | undefined = histories.get(record.debtId)?.[table]
+        .records;
+      own?.push(record);
+    }
   }
-  return ({ id }) => groups.get(id) ?? [];
+  return histories;
 }
 
 function summarizeDebts(
@@ -74,28 +73,17 @@ function summarizeDebts(
   { notes }: Ticks,
   today: Day,
 ): DebtSummary[] {
-  const contactsOf = byDebt(source.contacts.records);
-  const evidenceOf = byDebt(source.evidence.records);
-  const decisionsOf = byDebt(source.decisions.records);
-  const paymentsOf = byDebt(source.payments.records);
-  const changesOf = byDebt(source.balanceChanges.records);
-
+  const histories = historiesByDebt(source);
   return sortDebts(source.debts.records, 'name').map(debt => {
-    const payments = paymentsOf(debt);
-    const decisions = decisionsOf(debt).sort(
-      (a, b) => a.createdAt - b.createdAt,
-    );
+    const history = histories.get(debt.id) as History;
     return {
       debt: notes ? debt : { ...debt, notes: '' },
+      history,
       status: statusOf(debt, today),
       pausedUntil: pauseEnd(debt, today),
-      paid: sumOf(payments),
-      latestDecision: decisions.at(-1),
-      contacts: contactsOf(debt),
-      evidence: evidenceOf(debt),
-      decisions,
-      payments: notes ? payments : payments.map(one => ({ ...one, note: '' })),
-      balanceChanges: changesOf(debt),
+      paid: sumOf(history.payments.records),
+      // By the order of saving, which a wrong clock cannot upset.
+      latestDecision: history.decisions.records.at(-1),
     };
   });
 }

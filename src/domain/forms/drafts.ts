@@ -1,6 +1,12 @@
-import { remove, type Change, type Draft } from '../records';
+import {
+  fileName,
+  remove,
+  type Change,
+  type Draft,
+  type EntryTable,
+} from '../records';
 
-export type DraftForm = 'debt' | 'contact' | 'evidence' | 'payment';
+export type DraftForm = 'debt' | EntryTable;
 
 /** Which form a draft belongs to. An id is absent while its record is new. */
 export interface DraftKey {
@@ -25,4 +31,9 @@ export function draftKeyOf({ id }: Draft): DraftKey {
 /** Goes into the same write as the save, so that a saved entry is never offered back. */
 export function dropDraft(key: DraftKey): Change {
   return remove('drafts', draftId(key));
+}
+
+/** A form lists its files by name in a field called `files`, so that they are kept with its draft. */
+export function filesInDraft({ fields }: Draft): string[] {
+  return [fields.files].flat().filter(fileName.accepts);
 }

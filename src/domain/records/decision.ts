@@ -1,5 +1,5 @@
 import type { Day, Instant } from '../time/days';
-import { CHANNELS, type Channel } from './history';
+import { CHANNELS, type Channel } from './contact';
 import { BUILT_IN_RULES, type BuiltInRule } from './rule';
 import { moneyUnitShape, type MoneyUnit } from './settings';
 import * as is from './shape';

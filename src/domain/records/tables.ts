@@ -1,15 +1,14 @@
+import { attachmentShape, type Attachment } from './attachment';
+import { contactShape, type Contact } from './contact';
 import { debtShape, type Debt } from './debt';
 import { decisionShape, type Decision } from './decision';
+import { evidenceShape, type Evidence } from './evidence';
 import {
   balanceChangeShape,
-  contactShape,
-  evidenceShape,
   paymentShape,
   type BalanceChange,
-  type Contact,
-  type Evidence,
   type Payment,
-} from './history';
+} from './ledger';
 import { planLineShape, type PlanLine } from './plan';
 import { ruleShape, type Rule } from './rule';
 import {
@@ -26,22 +25,36 @@ import {
   type Reminder,
 } from './working';
 
-export interface Tables {
-  settings: Settings;
-  device: DeviceState;
-  rules: Rule;
-  planLines: PlanLine;
-  debts: Debt;
+/** The kinds of entry in a debt's history. Add one here, and the compiler names what it still needs. */
+export interface Entries {
   contacts: Contact;
   evidence: Evidence;
   decisions: Decision;
   payments: Payment;
   balanceChanges: BalanceChange;
+}
+
+export interface Tables extends Entries {
+  settings: Settings;
+  device: DeviceState;
+  rules: Rule;
+  planLines: PlanLine;
+  debts: Debt;
+  attachments: Attachment;
   reminders: Reminder;
   drafts: Draft;
 }
 
+export type EntryTable = keyof Entries;
 export type Table = keyof Tables;
+
+const ENTRY_SHAPES: { [T in EntryTable]: Shape<Entries[T]> } = {
+  contacts: contactShape,
+  evidence: evidenceShape,
+  decisions: decisionShape,
+  payments: paymentShape,
+  balanceChanges: balanceChangeShape,
+};
 
 /** Parents come before the tables that refer to them. */
 export const SHAPES: { [T in Table]: Shape<Tables[T]> } = {
@@ -50,25 +63,18 @@ export const SHAPES: { [T in Table]: Shape<Tables[T]> } = {
   rules: ruleShape,
   planLines: planLineShape,
   debts: debtShape,
-  contacts: contactShape,
-  evidence: evidenceShape,
-  decisions: decisionShape,
-  payments: paymentShape,
-  balanceChanges: balanceChangeShape,
+  ...ENTRY_SHAPES,
+  attachments: attachmentShape,
   reminders: reminderShape,
   drafts: draftShape,
 };
 
 export const TABLES = Object.keys(SHAPES) as Table[];
 
+export const ENTRY_TABLES = Object.keys(ENTRY_SHAPES) as EntryTable[];
+
 /** Loaded one debt at a time, so that start-up does not grow with them. */
-export const HISTORY_TABLES = [
-  'contacts',
-  'evidence',
-  'decisions',
-  'payments',
-  'balanceChanges',
-] as const;
+export const HISTORY_TABLES = [...ENTRY_TABLES, 'attachments'] as const;
 export type HistoryTable = (typeof HISTORY_TABLES)[number];
 
 /** The user's own record: what a backup holds and a restore replaces. */
@@ -90,3 +96,10 @@ export interface Rows<R> {
 export type RowsByTable<T extends Table> = { [K in T]: Rows<Tables[K]> };
 export type History = RowsByTable<HistoryTable>;
 export type Snapshot = RowsByTable<UserTable>;
+
+export function emptyTables<T extends Table>(
+  tables: readonly T[],
+): RowsByTable<T> {
+  const entries = tables.map(table => [table, { records: [], unreadable: 0 }]);
+  return Object.fromEntries(entries);
+}

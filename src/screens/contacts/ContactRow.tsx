@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { bandOf } from '@/domain/contacts/contacts';
 import { dayOf } from '@/domain/time/days';
-import type { Channel, Contact, Debt } from '@/domain/records';
+import type { Channel, Contact } from '@/domain/records';
 import { inOneLine } from '@/helper/text';
 import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
@@ -16,7 +16,7 @@ import { Row } from '../components/Row';
 import { Text } from '../components/Text';
 import { AboveBalance } from './AboveBalance';
 import { BAND_TONES } from './bandTones';
-import { useContactSheet } from './useContactSheet';
+import type { EntryRowProps } from '../components/entryView';
 
 const ICONS: Record<Channel, Glyph> = {
   call: Phone,
@@ -26,14 +26,12 @@ const ICONS: Record<Channel, Glyph> = {
   other: Ellipsis,
 };
 
-interface Props {
-  debt: Debt;
-  contact: Contact;
-}
-
-export function ContactRow({ debt, contact }: Props): ReactNode {
+export function ContactRow({
+  debt,
+  entry: contact,
+  onPress,
+}: EntryRowProps<Contact>): ReactNode {
   const { t, format } = useWording();
-  const openSheet = useContactSheet();
   const { at, channel, tone, pressure, amountMentioned } = contact;
   const moment = `${format.shortDay(dayOf(at), useToday())}, ${format.time(at)}`;
   return (
@@ -48,7 +46,7 @@ export function ContactRow({ debt, contact }: Props): ReactNode {
           tone={BAND_TONES[bandOf(pressure)]}
         />
       }
-      onPress={() => openSheet({ debtId: debt.id, contactId: contact.id })}
+      onPress={onPress}
     >
       {amountMentioned !== null && (
         <Text size="caption" ink="neutral">

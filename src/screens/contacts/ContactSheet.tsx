@@ -55,7 +55,7 @@ export function ContactSheet({
       ({ id }) => id === contactId,
     ),
   );
-  const draft: DraftKey = { form: 'contact', debtId, entryId: contactId };
+  const draft: DraftKey = { form: 'contacts', debtId, entryId: contactId };
 
   const form = useEntryForm({
     schema: debtId ? contactSchema : newCallerSchema,

@@ -28,12 +28,14 @@ import { usePhotoField } from './usePhotoField';
 interface Props {
   debtId: string;
   evidence?: Evidence;
+  files: string[];
   suggested?: Pick<Evidence, 'type' | 'title'>;
 }
 
 export function EvidenceForm({
   debtId,
   evidence,
+  files,
   suggested,
 }: Props): ReactNode {
   const { t } = useWording();
@@ -41,7 +43,7 @@ export function EvidenceForm({
   const dispatch = useAppDispatch();
   const toast = useToast();
   const debt = useDebt(debtId);
-  const { type, title, body, photoPath } = evidence ?? {
+  const { type, title, body } = evidence ?? {
     ...BLANK_EVIDENCE,
     ...suggested,
   };
@@ -56,7 +58,7 @@ export function EvidenceForm({
 
   const form = useEntryForm({
     schema: evidenceSchema,
-    initial: { type, title, body, photoPath },
+    initial: { type, title, body, files },
     draft: {
       form: 'evidence',
       debtId,
@@ -67,7 +69,7 @@ export function EvidenceForm({
     onSaved: () => leaveWith(t('evidence.saved')),
   });
   const { control } = form;
-  const photo = usePhotoField(form, photoPath);
+  const photo = usePhotoField(form);
 
   async function save(
     details: EvidenceDetails,

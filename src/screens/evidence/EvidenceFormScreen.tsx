@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWording } from '@/hooks/useWording';
+import { filesOf } from '@/domain/records';
+import { useHistory } from '@/hooks/useHistory';
 import { Screen } from '../components/layout/Screen';
 import type { ScreenProps } from '../components/screenProps';
 import { EvidenceForm } from './EvidenceForm';
@@ -14,9 +16,16 @@ export default function EvidenceFormScreen({
     { form: 'evidence', debtId, entryId: evidenceId },
     history => history.evidence,
   );
+  const { history } = useHistory(evidenceId && debtId);
+  const files = filesOf(history?.attachments.records ?? [], evidenceId);
   return placeholder ? (
     <Screen title={t('evidence.edit')}>{placeholder}</Screen>
   ) : (
-    <EvidenceForm debtId={debtId} evidence={entry} suggested={suggested} />
+    <EvidenceForm
+      debtId={debtId}
+      evidence={entry}
+      files={files}
+      suggested={suggested}
+    />
   );
 }

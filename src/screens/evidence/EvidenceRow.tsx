@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import FileText from 'lucide-react-native/icons/file-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -7,11 +6,12 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time/days';
-import type { Evidence, EvidenceType } from '@/domain/records';
+import { filesOf, type Evidence, type EvidenceType } from '@/domain/records';
 import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import type { Glyph } from '../components/Icon';
 import { Row } from '../components/Row';
+import type { EntryRowProps } from '../components/entryView';
 
 const ICONS: Record<EvidenceType, Glyph> = {
   receipt: ReceiptText,
@@ -23,22 +23,24 @@ const ICONS: Record<EvidenceType, Glyph> = {
 };
 
 /** Shows an icon and never the photo, so that a long list decodes no images. */
-export function EvidenceRow({ evidence }: { evidence: Evidence }): ReactNode {
+export function EvidenceRow({
+  entry,
+  history,
+  onPress,
+}: EntryRowProps<Evidence>): ReactNode {
   const { t, format } = useWording();
-  const navigation = useNavigation();
   const today = useToday();
-  const { id, debtId, type, title, photoPath, createdAt } = evidence;
+  const { id, type, title, createdAt } = entry;
+  const [photo] = filesOf(history.attachments.records, id);
   return (
     <Row
       icon={ICONS[type]}
       title={title}
-      detail={t(photoPath ? 'evidence.rowWithPhoto' : 'evidence.row', {
+      detail={t(photo ? 'evidence.rowWithPhoto' : 'evidence.row', {
         type: t(`terms.evidenceType.${type}`),
         date: format.shortDay(dayOf(createdAt), today),
       })}
-      onPress={() =>
-        navigation.navigate('EvidenceForm', { debtId, evidenceId: id })
-      }
+      onPress={onPress}
     />
   );
 }

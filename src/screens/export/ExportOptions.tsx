@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FORMAT_NAMES, type Format } from '@/domain/export/formats';
-import type { Ticks } from '@/domain/export/summary';
+import type { Ticks } from '@/domain/records/entryKind';
 import { useWording } from '@/hooks/useWording';
 import { Card } from '../components/Card';
 import { Segments } from '../components/Segments';

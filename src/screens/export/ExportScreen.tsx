@@ -1,13 +1,14 @@
 import Share from 'lucide-react-native/icons/share-2';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { FORMATS, type Format } from '@/domain/export/formats';
-import { summarize, type Summary, type Ticks } from '@/domain/export/summary';
+import { summarize, type Summary } from '@/domain/export/summary';
 import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
 import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useRead } from '@/hooks/useRead';
 import { useWording } from '@/hooks/useWording';
 import { readSummarySource, shareSummary } from '@/store/export/summary';
 import { useTheme } from '@/theme';
+import type { Ticks } from '@/domain/records/entryKind';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { ListScreen } from '../components/layout/ListScreen';

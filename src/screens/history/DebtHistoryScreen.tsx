@@ -8,7 +8,8 @@ import { ListScreen } from '../components/layout/ListScreen';
 import { Loading } from '../components/Loading';
 import type { ScreenProps } from '../components/screenProps';
 import { MissingDebtScreen } from '../components/debt/MissingDebtScreen';
-import { entriesOf } from './historyLists';
+import { EntryRow } from './EntryRow';
+import { entriesOf } from './views';
 import { ListSummary } from './ListSummary';
 import { useAddEntry } from './useAddEntry';
 
@@ -36,8 +37,14 @@ export default function DebtHistoryScreen({
       subtitle={debt.creditor}
       footer={<Button {...add} />}
       items={entries}
-      keyOf={({ id }) => id}
-      renderItem={({ draw }) => <RowCard>{draw()}</RowCard>}
+      keyOf={({ entry }) => entry.id}
+      renderItem={item =>
+        history && (
+          <RowCard key={item.entry.id}>
+            <EntryRow item={item} debt={debt} history={history} />
+          </RowCard>
+        )
+      }
       rowHeight={ROW_HEIGHT}
     >
       {history ? (

@@ -5,7 +5,7 @@ import { UnreadableNotice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { PressureChart } from '../contacts/PressureChart';
 import { PaidBar } from '../ledger/PaidBar';
-import type { ListProps } from './historyLists';
+import type { ListProps } from './views';
 
 interface Props extends ListProps {
   /** How many rows follow. */

@@ -3,7 +3,7 @@ import { useWording } from '@/hooks/useWording';
 import type { ButtonAction } from '../components/Button';
 import { useContactSheet } from '../contacts/useContactSheet';
 import { usePaymentSheet } from '../ledger/usePaymentSheet';
-import type { HistoryList } from './historyLists';
+import type { HistoryList } from '../components/entryView';
 
 /** The action that adds to one of a debt's lists. */
 export function useAddEntry(debtId: string, list: HistoryList): ButtonAction {

@@ -11,8 +11,7 @@ import { Notice } from '../components/Notice';
 function UnfinishedEntry({ kept }: { kept: Draft }): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
-  const draft = draftKeyOf(kept);
-  const { form, debtId, entryId } = draft;
+  const { form, debtId, entryId } = draftKeyOf(kept);
   const debt = useDebt(debtId);
 
   function resume(): void {
@@ -21,10 +20,11 @@ function UnfinishedEntry({ kept }: { kept: Draft }): ReactNode {
       navigation.navigate('DebtForm', { debtId });
     } else if (!debtId) {
       navigation.navigate('OnCall', { resume: true });
-    } else if (form === 'evidence') {
-      navigation.navigate('EvidenceForm', { debtId, evidenceId: entryId });
     } else {
-      navigation.navigate('DebtDetail', { debtId, resume: draft });
+      navigation.navigate('DebtDetail', {
+        debtId,
+        resume: { table: form, entryId },
+      });
     }
   }
 

@@ -1,23 +1,21 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
-import type { LedgerEntry } from '@/domain/ledger/ledger';
+import { dayOf } from '@/domain/time/days';
 import type { BalanceChange, Payment } from '@/domain/records';
 import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { Row } from '../components/Row';
 import { Text } from '../components/Text';
-import { usePaymentSheet } from './usePaymentSheet';
+import type { EntryRowProps } from '../components/entryView';
 
-interface Dated<Entry> {
-  entry: Entry;
-  date: string;
-}
-
-function PaymentRow({ entry, date }: Dated<Payment>): ReactNode {
+export function PaymentRow({
+  entry,
+  onPress,
+}: EntryRowProps<Payment>): ReactNode {
   const { t, format } = useWording();
-  const openSheet = usePaymentSheet();
-  const { id, debtId, amount, applied, note } = entry;
+  const date = format.shortDay(entry.paidOn, useToday());
+  const { amount, applied, note } = entry;
   const effect = applied === 0 ? 'notApplied' : 'partApplied';
   return (
     <Row
@@ -30,7 +28,7 @@ function PaymentRow({ entry, date }: Dated<Payment>): ReactNode {
           : t(`payment.row.${effect}`, { date, applied: format.money(applied) })
       }
       figure={format.money(amount)}
-      onPress={() => openSheet({ debtId, paymentId: id })}
+      onPress={onPress}
     >
       {!!note && (
         <Text size="caption" ink="neutral" numberOfLines={2}>
@@ -41,8 +39,12 @@ function PaymentRow({ entry, date }: Dated<Payment>): ReactNode {
   );
 }
 
-function BalanceRow({ entry, date }: Dated<BalanceChange>): ReactNode {
+export function BalanceRow({
+  entry,
+  onPress,
+}: EntryRowProps<BalanceChange>): ReactNode {
   const { t, format } = useWording();
+  const date = format.shortDay(dayOf(entry.createdAt), useToday());
   const { oldBalance, newBalance } = entry;
   const typed = oldBalance === null ? 'entered' : 'changed';
   return (
@@ -55,16 +57,7 @@ function BalanceRow({ entry, date }: Dated<BalanceChange>): ReactNode {
           : t('payment.row.was', { date, balance: format.money(oldBalance) })
       }
       figure={newBalance === null ? undefined : format.money(newBalance)}
+      onPress={onPress}
     />
-  );
-}
-
-export function LedgerRow({ entry }: { entry: LedgerEntry }): ReactNode {
-  const { format } = useWording();
-  const date = format.shortDay(entry.day, useToday());
-  return entry.kind === 'payment' ? (
-    <PaymentRow entry={entry} date={date} />
-  ) : (
-    <BalanceRow entry={entry} date={date} />
   );
 }

@@ -58,7 +58,7 @@ export function PaymentForm({
       note: payment?.note ?? '',
     },
     draft: {
-      form: 'payment',
+      form: 'payments',
       debtId: debt.id,
       entryId: payment?.id,
       alsoKeep: payment ? [] : ['amount', 'paidOn'],

@@ -22,7 +22,7 @@ export function PaymentSheet({ debtId, paymentId, ...rest }: Props): ReactNode {
   const { t } = useWording();
   const debt = useDebt(debtId);
   const { entry, placeholder } = useStoredEntry(
-    { form: 'payment', debtId, entryId: paymentId },
+    { form: 'payments', debtId, entryId: paymentId },
     history => history.payments,
   );
   const title = paymentId ? t('payment.edit') : t('actions.recordPayment');

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time/days';
 import type { Decision } from '@/domain/records';
@@ -6,21 +5,22 @@ import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { Row } from '../components/Row';
 import { OUTCOME_LOOK } from './outcomeLook';
+import type { EntryRowProps } from '../components/entryView';
 
-export function DecisionRow({ decision }: { decision: Decision }): ReactNode {
+export function DecisionRow({
+  entry: decision,
+  onPress,
+}: EntryRowProps<Decision>): ReactNode {
   const { t, format } = useWording();
-  const navigation = useNavigation();
   const today = useToday();
-  const { id, debtId, outcome, proposedAmount, createdAt } = decision;
+  const { outcome, proposedAmount, createdAt } = decision;
   return (
     <Row
       {...OUTCOME_LOOK[outcome]}
       title={t(`terms.outcome.${outcome}`)}
       detail={format.shortDay(dayOf(createdAt), today)}
       figure={format.money(proposedAmount, decision)}
-      onPress={() =>
-        navigation.navigate('Decision', { debtId, decisionId: id })
-      }
+      onPress={onPress}
     />
   );
 }

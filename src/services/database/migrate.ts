@@ -1,6 +1,17 @@
+import { TABLES } from '@/domain/records';
+import {
+  upgradeRows,
+  VERSION,
+  type LooseTables,
+} from '@/domain/upgrade/upgrade';
+import { logFailure } from '@/helper/log';
 import { DatabaseOpenError } from '../repository';
-import type { SqlDriver } from './driver';
-import type { Migration } from './migrations';
+import type { SqlDriver, Statement } from './driver';
+import { VERSION_1 } from './migrations';
+import { discardTable, readOldRows, toColumnsUnchecked } from './oldRows';
+import { ifDamaged } from './salvage';
+import { schemaStatements } from './schema';
+import { insertRows } from './writes';
 
 /** "Fern" in ASCII. It marks the file as ours. */
 const APPLICATION_ID = 0x4665726e;
@@ -31,21 +42,63 @@ async function versionOf(driver: SqlDriver): Promise<number> {
   return version;
 }
 
-/** Brings the open database to the last version in one transaction, or leaves it as it is. */
-export async function migrate(
-  driver: SqlDriver,
-  migrations: readonly Migration[],
-): Promise<void> {
+const plain = (sql: string): Statement => ({ sql });
+
+function creation(): Statement[] {
+  return [
+    ...schemaStatements(),
+    `PRAGMA application_id = ${APPLICATION_ID}`,
+    `PRAGMA user_version = ${VERSION}`,
+  ].map(plain);
+}
+
+/** Rebuilds every table, since SQLite 3.9 can neither drop nor rename a column. */
+async function upgrade(driver: SqlDriver, from: number): Promise<void> {
+  const names = VERSION_1.flatMap(
+    sql => sql.match(/^CREATE TABLE (\w+)/)?.[1] ?? [],
+  );
+  const old: LooseTables = {};
+  for (const name of names) {
+    old[name] = await readOldRows(driver, name);
+  }
+  const rows = upgradeRows(old, from);
+  const inserts = TABLES.flatMap(table =>
+    insertRows(
+      table,
+      (rows[table] ?? []).map(row => toColumnsUnchecked(table, row)),
+    ),
+  );
+  const replace = (clearWay: (name: string) => string): Promise<void> =>
+    driver.transact([
+      ...names.map(clearWay).map(plain),
+      ...creation(),
+      ...inserts,
+    ]);
+
+  // Otherwise dropping `debts` would first delete its history row by row, and meet any damage there.
+  await driver.query(plain('PRAGMA foreign_keys = OFF'));
+  await replace(name => `DROP TABLE ${name}`).catch(
+    ifDamaged(async () => {
+      await replace(name => `ALTER TABLE ${name} RENAME TO ${name}${from}`);
+      for (const name of names) {
+        await discardTable(driver, name + from).catch(
+          logFailure('database.discardOld'),
+        );
+      }
+    }),
+  );
+  await driver.query(plain('PRAGMA foreign_keys = ON'));
+}
+
+/** Brings the open database to today's version in one transaction, or leaves it as it is. */
+export async function migrate(driver: SqlDriver): Promise<void> {
   const version = await versionOf(driver);
-  if (version > migrations.length) {
+  if (version > VERSION) {
     throw new DatabaseOpenError('newer');
   }
-  if (version < migrations.length) {
-    const steps = [
-      ...migrations.slice(version).flat(),
-      `PRAGMA application_id = ${APPLICATION_ID}`,
-      `PRAGMA user_version = ${migrations.length}`,
-    ];
-    await driver.transact(steps.map(sql => ({ sql })));
+  if (version === 0) {
+    await driver.transact(creation());
+  } else if (version < VERSION) {
+    await upgrade(driver, version);
   }
 }

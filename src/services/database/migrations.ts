@@ -2,7 +2,7 @@
 export type Migration = readonly string[];
 
 // Long text comes last in a row, so that the other columns are read without it.
-const VERSION_1: Migration = [
+export const VERSION_1: Migration = [
   `CREATE TABLE settings (
     id TEXT NOT NULL PRIMARY KEY,
     currency TEXT NOT NULL,
@@ -140,9 +140,3 @@ const VERSION_1: Migration = [
   'CREATE INDEX draftsByDebt ON drafts (debtId)',
   'CREATE INDEX paymentsByDay ON payments (paidOn, amount)',
 ];
-
-/**
- * Add to the end, and never edit a released one. Keep to SQLite 3.9, which
- * Android 7 has. Foreign keys are on, so dropping `debts` would empty its histories.
- */
-export const MIGRATIONS: readonly Migration[] = [VERSION_1];

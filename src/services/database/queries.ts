@@ -33,13 +33,6 @@ export function selectRowAt(table: Table, place: number): Statement {
   return { sql: `${sql} WHERE rowid = ?`, params: [String(place)] };
 }
 
-export function selectPhotoNames(debtId?: string): Statement {
-  const sql = 'SELECT photoPath FROM evidence WHERE photoPath IS NOT NULL';
-  return debtId === undefined
-    ? { sql }
-    : { sql: `${sql} AND debtId = ?`, params: [debtId] };
-}
-
 /**
  * Reads two ends of an index: from `day` on, and before the first year, where
  * damaged dates sort too. `total` adds in floating point, so unlike `sum` it

@@ -1,4 +1,6 @@
+import { ENTRY_KINDS } from '@/domain/history/kinds';
 import {
+  ENTRY_TABLES,
   SHAPES,
   type Rows,
   type Shape,
@@ -13,20 +15,24 @@ import { fromStoredText, toStoredText } from './storedText';
 type Fields = Record<string, unknown>;
 
 /** Each of these has a folded twin of its own, so that updating one leaves the other right. */
-export const SEARCHED: { [T in Table]?: (keyof Tables[T] & string)[] } = {
-  contacts: ['person', 'confirmedResponse'],
-  evidence: ['title', 'body'],
-};
+export const SEARCHED: { [T in Table]?: readonly string[] } =
+  Object.fromEntries(
+    ENTRY_TABLES.map(table => [table, ENTRY_KINDS[table].searched]).filter(
+      ([, names]) => names.length > 0,
+    ),
+  );
 
 /** Android cannot read back a row above 2 MB, and a UTF-16 unit takes up to 3 bytes. */
 const MOST_TEXT_IN_ROW = 600_000;
 
 export const foldedColumn = (name: string): string => `${name}Folded`;
 
+export const foldedText = (text: string): string => toStoredText(fold(text));
+
 export const fieldNames = (table: Table): string[] =>
   Object.keys(SHAPES[table]);
 
-function encode(storage: Storage, value: unknown): SqlValue {
+export function encode(storage: Storage, value: unknown): SqlValue {
   if (value === null) {
     return null;
   }
@@ -35,7 +41,7 @@ function encode(storage: Storage, value: unknown): SqlValue {
 }
 
 /** What cannot be decoded comes back as something that no field of that storage accepts. */
-function decode(storage: Storage, stored: unknown): unknown {
+export function decode(storage: Storage, stored: unknown): unknown {
   if (storage === 'boolean' && (stored === 0 || stored === 1)) {
     return stored === 1;
   }
@@ -57,7 +63,7 @@ export function toColumns(
   names: readonly string[] = fieldNames(table),
 ): Record<string, SqlValue> {
   const shape: Shape<Fields> = SHAPES[table];
-  const searched: string[] | undefined = SEARCHED[table];
+  const searched = SEARCHED[table];
   const columns: Record<string, SqlValue> = {};
   for (const name of names) {
     const field = shape[name];
@@ -74,7 +80,7 @@ export function toColumns(
     }
     columns[name] = stored;
     if (searched?.includes(name)) {
-      columns[foldedColumn(name)] = toStoredText(fold(value as string));
+      columns[foldedColumn(name)] = foldedText(value as string);
     }
   }
   const textLength = Object.values(columns).reduce<number>(

@@ -1,6 +1,6 @@
 import { logFailure } from '@/helper/log';
 import { createQueue } from '@/helper/queue';
-import { debtShape, photoName } from '@/domain/records';
+import { debtShape, fileName } from '@/domain/records';
 import {
   DamagedFileError,
   DatabaseOpenError,
@@ -8,13 +8,7 @@ import {
 } from '../repository';
 import type { SqlDriver, SqlRow, Statement } from './driver';
 import { migrate } from './migrate';
-import { MIGRATIONS } from './migrations';
-import {
-  selectDebtsMentioning,
-  selectPaidSince,
-  selectPhotoNames,
-  selectRows,
-} from './queries';
+import { selectDebtsMentioning, selectPaidSince, selectRows } from './queries';
 import { toRecords } from './rows';
 import { ifDamaged, isDamage, salvage } from './salvage';
 import { statementsFor } from './writes';
@@ -52,7 +46,7 @@ export function createSqlRepository(driver: SqlDriver): Repository {
     try {
       await driver.close();
       await driver.open(PRAGMAS);
-      await migrate(driver, MIGRATIONS);
+      await migrate(driver);
       await driver.query({ sql: JOURNAL_MODE });
     } catch (error) {
       // Closed, a refused file cannot be written to. The first error is the one to report.
@@ -91,10 +85,10 @@ export function createSqlRepository(driver: SqlDriver): Repository {
       return rows.map(row => row.debtId).filter(debtShape.id.accepts);
     },
 
-    async photoNames(debtId) {
-      const rows = await query(selectPhotoNames(debtId));
+    async fileNames() {
+      const rows = await query({ sql: 'SELECT name FROM attachments' });
       // Callers delete these files, so a damaged name must not pass as a path.
-      return rows.map(row => row.photoPath).filter(photoName.accepts);
+      return rows.map(row => row.name).filter(fileName.accepts);
     },
 
     isSound: () =>

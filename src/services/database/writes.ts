@@ -4,7 +4,7 @@ import type { Change, Table } from '@/domain/records';
 import type { SqlValue, Statement } from './driver';
 import { toColumns } from './rows';
 
-type Columns = Record<string, SqlValue>;
+export type Columns = Record<string, SqlValue>;
 
 /** SQLite's limit before version 3.32. */
 const MOST_PARAMS = 999;
@@ -64,29 +64,38 @@ function changeRows(change: Exclude<Change, { type: 'insert' }>): Statement[] {
   }
 }
 
-/** Neighbouring inserts share a statement, because a phone compiles each one afresh. */
-export function statementsFor(changes: readonly Change[]): Statement[] {
+/** Rows share a statement, because a phone compiles each one afresh. All must have the same columns. */
+export function insertRows(
+  table: Table,
+  rows: readonly Columns[],
+): Statement[] {
+  const width = Object.keys(rows[0] ?? {}).length;
+  const perStatement = Math.floor(MOST_PARAMS / width);
   const statements: Statement[] = [];
-  let growing: { table: Table; statement: Required<Statement> } | undefined;
-  for (const change of changes) {
-    if (change.type !== 'insert') {
-      growing = undefined;
-      statements.push(...changeRows(change));
-      continue;
-    }
-    const { table } = change;
-    const columns = toColumns(table, change.record);
-    const values = Object.values(columns);
-    if (
-      growing?.table === table &&
-      growing.statement.params.length + values.length <= MOST_PARAMS
-    ) {
-      growing.statement.sql += `,${slots(values.length)}`;
-      growing.statement.params.push(...values);
-    } else {
-      growing = { table, statement: insertRow('INSERT', table, columns) };
-      statements.push(growing.statement);
-    }
+  for (let at = 0; at < rows.length; at += perStatement) {
+    const batch = rows.slice(at, at + perStatement);
+    const { sql } = insertRow('INSERT', table, batch[0]);
+    statements.push({
+      sql: sql + `,${slots(width)}`.repeat(batch.length - 1),
+      params: batch.flatMap(Object.values),
+    });
   }
   return statements;
+}
+
+export function statementsFor(changes: readonly Change[]): Statement[] {
+  let waiting: Columns[] = [];
+  return changes.flatMap((change, at) => {
+    if (change.type !== 'insert') {
+      return changeRows(change);
+    }
+    waiting.push(toColumns(change.table, change.record));
+    const next = changes[at + 1];
+    if (next?.type === 'insert' && next.table === change.table) {
+      return [];
+    }
+    const rows = waiting;
+    waiting = [];
+    return insertRows(change.table, rows);
+  });
 }

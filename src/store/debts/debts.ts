@@ -2,15 +2,14 @@ import { v4 as uuid } from 'uuid';
 import { newDebt, fieldsAfterEdit } from '@/domain/records/debtState';
 import { dropDraft } from '@/domain/forms/drafts';
 import { detachFromDispute } from '@/domain/ledger/retypedDispute';
-import { logFailure } from '@/helper/log';
 import {
+  emptyTables,
   HISTORY_TABLES,
   insert,
   remove,
   update,
   type DebtDetails,
 } from '@/domain/records';
-import { emptyTables } from '../applyChanges';
 import { currentDebt, queued, type Thunk } from '../job';
 import { historyLoaded } from '../reducers/histories';
 import { requireRoomForDebts } from '../debtState';
@@ -55,13 +54,4 @@ export const editDebt = (debtId: string, typed: Partial<DebtDetails>): Thunk =>
   });
 
 export const deleteDebt = (debtId: string): Thunk =>
-  queued(async ({ services: { files, repository }, write }) => {
-    const photos = await repository.photoNames(debtId);
-    await write([remove('debts', debtId)]);
-    // Rows go first. A photo that is left over is swept at the next start.
-    for (const name of photos) {
-      await files
-        .remove(files.path('photos', name))
-        .catch(logFailure('files.remove'));
-    }
-  });
+  queued(({ write }) => write([remove('debts', debtId)]));

@@ -77,7 +77,7 @@ export const savePayment = (
     if ('changed' in result) {
       await job.write([
         ...changesFor(job, account, result),
-        dropDraft({ form: 'payment', debtId, entryId: paymentId }),
+        dropDraft({ form: 'payments', debtId, entryId: paymentId }),
       ]);
     }
     return result;
@@ -90,7 +90,7 @@ export const deletePayment = (debtId: string, paymentId: string): Thunk =>
     await job.write([
       remove('payments', paymentId),
       ...changesFor(job, account, effect),
-      dropDraft({ form: 'payment', debtId, entryId: paymentId }),
+      dropDraft({ form: 'payments', debtId, entryId: paymentId }),
     ]);
   });
 

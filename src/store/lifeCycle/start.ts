@@ -11,6 +11,7 @@ import { incomingFolder, isBlank, isFresh } from '../safety/install';
 import { recallLock } from '../safety/lock/recall';
 import { readPaid } from '../ledger/paid';
 import { applyLanguage } from '../surroundings';
+import { keptPath } from '../keptFiles';
 
 type Phase = 'ready' | StartFailure;
 
@@ -21,7 +22,7 @@ async function finishReset({ services, dispatch }: Job): Promise<void> {
   await scheduler.clear().catch(logFailure('reset.reminders'));
   await keychain.clear().catch(logFailure('reset.keychain'));
   await repository.destroy();
-  await files.remove(files.path('photos'));
+  await files.remove(keptPath(files));
   await files.remove(files.path('setAside'));
   await files.clearTemporary();
   preferences.clear();

@@ -6,24 +6,18 @@ import {
   isBlank,
   isFresh,
 } from '../safety/install';
+import { keptPath, sweepFiles } from '../keptFiles';
 
-/** Removes photos that no row refers to. A read that fails stops it before anything goes. */
-export async function sweepPhotos(job: Job): Promise<void> {
-  const { files, preferences, repository } = job.services;
-  const photos = await files.list(files.path('photos'));
-  if (photos.length === 0) {
-    return;
-  }
-  // A restore from Setup that was cut short leaves only copies of a backup's photos.
+async function tidyFiles(job: Job): Promise<void> {
+  const { files, preferences } = job.services;
+  // A restore from Setup that was cut short leaves only copies of a backup's files.
   const onlyCopies =
     preferences.get('restoreBegun') && !preferences.get('setupDone');
-  if (isBlank(job) && !onlyCopies) {
+  if (!isBlank(job) || onlyCopies) {
+    await sweepFiles(job);
+  } else if ((await files.list(keptPath(files))).length > 0) {
     // Their database was lost or set aside, and they may be the only proof left.
-    return files.move(files.path('photos'), asidePhotos(job));
-  }
-  const used = new Set(await repository.photoNames());
-  for (const { name } of photos.filter(photo => !used.has(photo.name))) {
-    await files.remove(files.path('photos', name));
+    await files.move(keptPath(files), asidePhotos(job));
   }
 }
 
@@ -42,7 +36,7 @@ export const tidyUp = (): Thunk =>
     if (app.phase !== 'ready') {
       return;
     }
-    await sweepPhotos(job).catch(logFailure('files.sweep'));
+    await tidyFiles(job).catch(logFailure('files.sweep'));
     if (isFresh(job)) {
       await keychain.clear();
     } else if (records.device.records.some(({ lockOn }) => !lockOn)) {

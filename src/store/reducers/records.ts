@@ -1,5 +1,5 @@
 import type { Action } from '@reduxjs/toolkit';
-import { remove } from '@/domain/records';
+import { emptyTables, remove } from '@/domain/records';
 import {
   closed,
   HELD_TABLES,
@@ -7,7 +7,7 @@ import {
   written,
   type HeldRecords,
 } from '../actions';
-import { applyChanges, deletesDebt, emptyTables } from '../applyChanges';
+import { applyChanges, deletesDebt } from '../applyChanges';
 
 const NOTHING: HeldRecords = emptyTables(HELD_TABLES);
 

@@ -17,6 +17,7 @@ const DAMAGE = {
   decisions: ["checks = '[{}]'", "ruleHits = 'null'"],
   payments: ['amount = 12.5'],
   balanceChanges: ['newBalance = 9223372036854775807'],
+  attachments: ['position = -1'],
   reminders: ["fireAt = x'00ff'"],
   drafts: ["fields = '{'"],
 };
@@ -71,15 +72,17 @@ export function damagedRowsContract(stored) {
   });
 
   it('names the photo of a damaged row', async () => {
-    const { repository } = await openAfter("UPDATE evidence SET type = ''");
-    expect(await repository.photoNames()).toEqual([records.evidence.photoPath]);
+    const { repository } = await openAfter(
+      'UPDATE attachments SET position = -1',
+    );
+    expect(await repository.fileNames()).toEqual([records.attachments.name]);
   });
 
   it('never gives a path as a photo name', async () => {
     const { repository } = await openAfter(
-      "UPDATE evidence SET photoPath = '../other.jpg'",
+      "UPDATE attachments SET name = '../other.jpg'",
     );
-    expect(await repository.photoNames()).toEqual([]);
+    expect(await repository.fileNames()).toEqual([]);
   });
 
   it.each([

@@ -74,14 +74,14 @@ export function fileContract(createStorage) {
 
   it('counts what lies on a damaged page, and still reads the rest', async () => {
     const { repository } = await stored(insertEach(records), bytes => {
-      const at = textOf(bytes).indexOf(records.evidence.title);
+      const at = textOf(bytes).indexOf(records.attachments.name);
       const start = at - (at % PAGE);
       return bytes.fill(255, start, start + PAGE);
     });
     await repository.open();
-    expect((await repository.read('evidence')).unreadable).toBe(1);
+    expect((await repository.read('attachments')).unreadable).toBe(1);
     expect(await repository.isSound()).toBe(false);
-    await expect(repository.photoNames()).rejects.toThrow('malformed');
+    await expect(repository.fileNames()).rejects.toThrow('malformed');
     expect((await repository.read('debts')).records).toEqual([records.debts]);
   });
 

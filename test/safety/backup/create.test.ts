@@ -44,7 +44,7 @@ test('a backup holds the record and its photos, and nothing of this phone', asyn
   expect(Object.keys(texts).join()).toBe('data.json,a.jpg,b.jpg,SHA256SUMS');
   expect(JSON.parse(texts['data.json'])).toEqual({
     format: 'fernfold-backup',
-    version: 1,
+    version: 2,
     createdAt: NOW,
     leftOut: 0,
     records: { ...RECORD, photos: undefined },
@@ -76,7 +76,7 @@ test('an unreadable debt is counted with its history, and the rest can be restor
   });
   await phone.sql("UPDATE debts SET repeat = '?' WHERE id != ?", [other.id]);
   await phone.sql("UPDATE settings SET theme = '?'");
-  expect(await backUp()).toEqual({ leftOut: 6, missingPhotos: 0 });
+  expect(await backUp()).toEqual({ leftOut: 8, missingPhotos: 0 });
   const { contents } = await check(phone.shared[0].bytes);
   expect(contents.records).toMatchObject({
     debts: [other],

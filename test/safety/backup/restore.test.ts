@@ -18,9 +18,9 @@ const NEW = aRecord('Harbor Dental', ['both.jpg', 'new.jpg']);
 const ZIP = backupOf(NEW);
 
 /** Each photo's bytes in place of its name, which a restore may change. */
-const asSeen = ({ photos, evidence, ...tables }) => ({
+const asSeen = ({ photos, attachments, ...tables }) => ({
   ...tables,
-  evidence: evidence.map(row => ({ ...row, photoPath: photos[row.photoPath] })),
+  attachments: attachments.map(row => ({ ...row, name: photos[row.name] })),
   photoCount: Object.keys(photos).length,
 });
 

@@ -27,7 +27,7 @@ function tablesAround(debts) {
 }
 
 function withPhotos(tables) {
-  const names = tables.evidence.flatMap(({ photoPath }) => photoPath ?? []);
+  const names = tables.attachments.map(({ name }) => name);
   const bytes = names.map(name => [name, fc.uint8Array({ minLength: 1 })]);
   return fc
     .record(Object.fromEntries(bytes))

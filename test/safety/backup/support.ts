@@ -14,6 +14,7 @@ import { failureText } from '@/store/refusal';
 import { selectFormatter } from '@/store/selectors';
 import { checkBackup, chooseBackup } from '@/store/safety/backup/check';
 import { start } from '@/store/lifeCycle/start';
+import { VERSION } from '@/domain/upgrade/upgrade';
 import { CODE, PIN } from '../../../dev/sample/secrets';
 import { createPhone } from '../../support/phone';
 import {
@@ -22,7 +23,7 @@ import {
   aDecision,
   aPayment,
   NOW,
-  someEvidence,
+  evidenceWithFiles,
   someSettings,
 } from '../../support/records';
 
@@ -40,7 +41,7 @@ export function aRecord(creditor, photoNames = ['a.jpg']) {
     rules: builtInRules(NOW),
     debts: [debt],
     contacts: [aContact(debt)],
-    evidence: photoNames.map(photoPath => someEvidence(debt, { photoPath })),
+    ...evidenceWithFiles(debt, photoNames),
     decisions: [aDecision(debt)],
     payments: [aPayment(debt)],
     photos: Object.fromEntries(
@@ -70,7 +71,7 @@ export const unencrypted = phone =>
 
 /** A backup's files by name. `fields` replace those at the top of its JSON. */
 export function backupFiles({ photos, ...records }, fields) {
-  const head = { format: 'fernfold-backup', version: 1, createdAt: NOW };
+  const head = { format: 'fernfold-backup', version: VERSION, createdAt: NOW };
   const json = JSON.stringify({ ...head, leftOut: 0, records, ...fields });
   const files = { 'data.json': json, ...photos };
   const lines = Object.entries(files).map(

@@ -7,9 +7,9 @@ import {
   type UserTable,
 } from '../../records';
 import { refuseUnless } from './fault';
+import { VERSION } from '../../upgrade/upgrade';
 
 export const FORMAT = 'fernfold-backup';
-export const VERSION = 1;
 
 export type UserRecords = { [T in UserTable]: Tables[T][] };
 
@@ -56,8 +56,8 @@ export function contentsOf(snapshot: Snapshot, now: Instant): Contents {
   return { format: FORMAT, version: VERSION, createdAt: now, leftOut, records };
 }
 
-export function photosNamedIn({ evidence }: UserRecords): Set<string> {
-  return new Set(evidence.flatMap(({ photoPath }) => photoPath ?? []));
+export function photosNamedIn({ attachments }: UserRecords): Set<string> {
+  return new Set(attachments.map(({ name }) => name));
 }
 
 /** What a backup lacks of the record that it was made from. */

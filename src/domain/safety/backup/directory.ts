@@ -1,6 +1,6 @@
 // The files in a backup's zip, judged by its directory alone.
 import { LIMITS } from '../../records/limits';
-import { photoName } from '../../records';
+import { fileName } from '../../records';
 import { refuseUnless } from './fault';
 
 export const DATA_FILE = 'data.json';
@@ -18,7 +18,7 @@ interface Sized {
 }
 
 export const isPhoto = (name: string): boolean =>
-  name !== DATA_FILE && photoName.accepts(name);
+  name !== DATA_FILE && fileName.accepts(name);
 
 export const totalSize = (entries: readonly Sized[]): number =>
   entries.reduce((sum, { size }) => sum + size, 0);

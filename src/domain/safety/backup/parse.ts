@@ -15,12 +15,13 @@ import {
   checkCounts,
   FORMAT,
   photosNamedIn,
-  VERSION,
   type Contents,
   type UserRecords,
 } from './contents';
 import { isPhoto } from './directory';
 import { BackupFault, refuseUnless } from './fault';
+import { upgradeRows, VERSION, type LooseTables } from '../../upgrade/upgrade';
+import { BACKUP_TABLES_1 } from '../../upgrade/version1';
 
 type Fields = Record<string, unknown>;
 
@@ -70,6 +71,16 @@ function recordsOf(tables: unknown): UserRecords {
   return records;
 }
 
+/** An older backup's rows as today's. They are checked afterwards, like any others. */
+function upgraded(tables: unknown, version: number): LooseTables {
+  const isRow = (row: unknown): boolean => typeof row === 'object' && !!row;
+  for (const table of BACKUP_TABLES_1) {
+    const rows = (tables as Fields | null)?.[table];
+    refuseUnless(Array.isArray(rows) && rows.every(isRow), 'badRecord');
+  }
+  return upgradeRows(tables as LooseTables, version);
+}
+
 function fieldsOf(json: string): Fields {
   try {
     // Trimming also drops a BOM.
@@ -85,10 +96,9 @@ export function parseContents(json: string): Contents {
   refuseUnless(format === FORMAT && is.count.accepts(version), 'notABackup');
   refuseUnless(version <= VERSION, 'newer');
   refuseUnless(
-    version === VERSION &&
-      is.instant.accepts(createdAt) &&
-      is.count.accepts(leftOut),
+    version > 0 && is.instant.accepts(createdAt) && is.count.accepts(leftOut),
     'badRecord',
   );
-  return { format, version, createdAt, leftOut, records: recordsOf(records) };
+  const current = version < VERSION ? upgraded(records, version) : records;
+  return { format, version, createdAt, leftOut, records: recordsOf(current) };
 }

@@ -21,9 +21,9 @@ export function withPhotosRenamed(
   records: UserRecords,
   newNames: ReadonlyMap<string, string>,
 ): UserRecords {
-  const evidence = records.evidence.map(item => {
-    const photoPath = item.photoPath && newNames.get(item.photoPath);
-    return photoPath ? { ...item, photoPath } : item;
-  });
-  return { ...records, evidence };
+  const attachments = records.attachments.map(attachment => ({
+    ...attachment,
+    name: newNames.get(attachment.name) ?? attachment.name,
+  }));
+  return { ...records, attachments };
 }

@@ -22,7 +22,7 @@ export function useLogCall(): (
 
   /** An earlier draft would lay its own time and amount over this call's. */
   async function isClearOfDrafts(debtId?: string): Promise<boolean> {
-    const key: DraftKey = { form: 'contact', debtId };
+    const key: DraftKey = { form: 'contacts', debtId };
     const draft = selectDraft(store.getState(), key);
     if (!draft) {
       return true;

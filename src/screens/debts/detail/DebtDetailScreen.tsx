@@ -12,6 +12,7 @@ import { FactsCard } from './FactsCard';
 import { FiguresCard } from './FiguresCard';
 import { HistorySections } from './HistorySections';
 import { MissingDebtScreen } from '../../components/debt/MissingDebtScreen';
+import { ResumeDraft } from './ResumeDraft';
 
 export default function DebtDetailScreen({
   navigation,
@@ -43,9 +44,10 @@ export default function DebtDetailScreen({
       <FiguresCard debt={debt} />
       <Later>
         <FactsCard debt={debt} />
-        <HistorySections debt={debt} resume={resume} />
+        <HistorySections debt={debt} />
         <ClosingActions debt={debt} />
       </Later>
+      {resume && <ResumeDraft debtId={debtId} {...resume} />}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode } from 'react';
-import type { DraftKey } from '@/domain/forms/drafts';
+import type { ReactNode } from 'react';
 import type { Debt } from '@/domain/records';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
@@ -8,19 +7,16 @@ import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { Loading } from '../../components/Loading';
 import { Section } from '../../components/Section';
-import {
-  entriesOf,
-  HISTORY_LISTS,
-  type ListProps,
-} from '../../history/historyLists';
+import { HISTORY_LISTS } from '../../components/entryView';
+import { EntryRow } from '../../history/EntryRow';
+import { entriesOf, type ListProps } from '../../history/views';
 import { ListSummary } from '../../history/ListSummary';
 import { useAddEntry } from '../../history/useAddEntry';
-import { useResume } from './useResume';
 
 const SHOWN = 3;
 
 function HistorySection(props: ListProps): ReactNode {
-  const { debt, list } = props;
+  const { debt, history, list } = props;
   const { t, format } = useWording();
   const navigation = useNavigation();
   const add = useAddEntry(debt.id, list);
@@ -34,8 +30,13 @@ function HistorySection(props: ListProps): ReactNode {
       <ListSummary {...props} count={entries.length} />
       {entries.length > 0 && (
         <RowCard>
-          {entries.slice(0, SHOWN).map(({ id, draw }) => (
-            <Fragment key={id}>{draw()}</Fragment>
+          {entries.slice(0, SHOWN).map(item => (
+            <EntryRow
+              key={item.entry.id}
+              item={item}
+              debt={debt}
+              history={history}
+            />
           ))}
           {entries.length > SHOWN && (
             <Button
@@ -53,15 +54,9 @@ function HistorySection(props: ListProps): ReactNode {
   );
 }
 
-interface Props {
-  debt: Debt;
-  resume: DraftKey | undefined;
-}
-
 /** Loads apart from the figures above it, so that they never wait for it. */
-export function HistorySections({ debt, resume }: Props): ReactNode {
+export function HistorySections({ debt }: { debt: Debt }): ReactNode {
   const { history, ...loading } = useHistory(debt.id);
-  useResume(debt.id, history && resume);
   return history ? (
     HISTORY_LISTS.map(list => (
       <HistorySection key={list} debt={debt} history={history} list={list} />

@@ -26,6 +26,7 @@ import {
   partOfProgress,
   type Progress,
 } from '@/helper/progress';
+import { keptPath, presentFiles } from '../../keptFiles';
 
 /** One job, so that no row or photo changes between the snapshot and the end of packing. */
 const pack = (
@@ -42,10 +43,7 @@ const pack = (
     checkCounts(contents.records);
 
     const json = JSON.stringify(contents);
-    const named = photosNamedIn(contents.records);
-    const photos = (await files.list(files.path('photos'))).filter(
-      ({ name, size }) => named.has(name) && size > 0,
-    );
+    const photos = await presentFiles(files, photosNamedIn(contents.records));
     const entries = [{ name: DATA_FILE, size: json.length }, ...photos];
     // The zip takes its room before it is unpacked for the check.
     checkSizes(entries, (await files.freeSpace()) - totalSize(entries));
@@ -55,7 +53,7 @@ const pack = (
     const zipPath = `${folder}/unchecked.zip`;
     const paths = [
       dataPath,
-      ...photos.map(({ name }) => files.path('photos', name)),
+      ...photos.map(({ name }) => keptPath(files, name)),
     ];
     await files.writeText(dataPath, json);
     const sums = await hashAll(files, paths, partOfProgress(progress, 0, 0.2));

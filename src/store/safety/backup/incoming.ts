@@ -8,6 +8,7 @@ import type { Job } from '../../job';
 import { asidePhotos, incomingFolder } from '../install';
 import type { Unpacked } from './unpack';
 import type { Progress } from '@/helper/progress';
+import { keptPath } from '../../keptFiles';
 
 /** The data file goes last: with it there, the backup is whole. */
 export async function putInWaiting(
@@ -38,15 +39,15 @@ export async function takeInWaiting(job: Job): Promise<void> {
   const { records } = parseContents(json);
 
   const named = photosNamedIn(records);
-  for (const { name } of await files.list(files.path('photos'))) {
+  for (const { name } of await files.list(keptPath(files))) {
     const takenInAlready = named.has(name) && !waiting.has(name);
     if (!takenInAlready) {
       const aside = `${asidePhotos(job)}/${name}`;
-      await files.move(files.path('photos', name), aside);
+      await files.move(keptPath(files, name), aside);
     }
   }
   for (const name of [...waiting].filter(isPhoto)) {
-    await files.move(`${incoming}/${name}`, files.path('photos', name));
+    await files.move(`${incoming}/${name}`, keptPath(files, name));
   }
   await repository.write(replaceAllWith(records));
 }

@@ -1,4 +1,3 @@
-import { v4 as uuid } from 'uuid';
 import {
   replaceAllWith,
   withPhotosRenamed,
@@ -9,7 +8,12 @@ import { deviceChange, writeDevice } from '../device';
 import { incomingFolder } from '../install';
 import { openAfresh } from '../../lifeCycle/start';
 import { applyLanguage } from '../../surroundings';
-import { sweepPhotos } from '../../lifeCycle/tidy';
+import {
+  keptPath,
+  removeUnused,
+  restoreFile,
+  sweepFiles,
+} from '../../keptFiles';
 import type { CheckedBackup } from './check';
 import { putInWaiting } from './incoming';
 import type { Unpacked } from './unpack';
@@ -23,19 +27,13 @@ async function replaceInPlace(
 ): Promise<void> {
   const { files, preferences } = job.services;
   preferences.set('restoreBegun', 'yes');
-  const pathOf = (name: string): string => files.path('photos', name);
-  const present = await files.list(files.path('photos'));
+  const present = await files.list(keptPath(files));
   const taken = new Set(present.map(({ name }) => name));
   const placed = new Map<string, string>();
   try {
     for (const [index, [name, hash]] of [...photos].entries()) {
-      const hashNow =
-        taken.has(name) && (await files.hash(pathOf(name)).catch(() => null));
-      if (hashNow !== hash) {
-        const newName = taken.has(name) ? name.replace(/^[^.]+/, uuid()) : name;
-        placed.set(name, newName);
-        await files.move(`${folder}/${name}`, pathOf(newName));
-      }
+      const file = { path: `${folder}/${name}`, name, hash };
+      placed.set(name, await restoreFile(files, file, taken.has(name)));
       progress.onProgress?.((index + 1) / photos.size);
     }
     await job.write([
@@ -44,12 +42,12 @@ async function replaceInPlace(
       deviceChange(job, {}),
     ]);
   } catch (error) {
-    for (const name of placed.values()) {
-      await files.remove(pathOf(name)).catch(logFailure('restore.removeFiles'));
-    }
+    await removeUnused(job, [...placed.values()]).catch(
+      logFailure('restore.removeFiles'),
+    );
     throw error;
   }
-  await sweepPhotos(job).catch(logFailure('files.sweep'));
+  await sweepFiles(job).catch(logFailure('files.sweep'));
   await job.dispatch(applyLanguage()).catch(logFailure('language.load'));
 }
 

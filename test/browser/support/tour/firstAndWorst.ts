@@ -90,7 +90,7 @@ export const emptyRecord = {
 
 const contactDraft = debtId =>
   put('drafts', {
-    id: draftId({ form: 'contact', debtId }),
+    id: draftId({ form: 'contacts', debtId }),
     debtId,
     fields: { person: 'Billing team' },
   });

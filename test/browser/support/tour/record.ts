@@ -8,7 +8,8 @@ import {
   aDecision,
   aPayment,
   NOW,
-  someEvidence,
+  evidenceWithFiles,
+  insertsOf,
 } from '../../../support/records';
 
 const DAY = 86_400_000;
@@ -54,14 +55,10 @@ export const FULL = {
         }),
       ),
     ),
-    insert(
-      'evidence',
-      someEvidence(debt, { title: 'Scanned letter', photoPath: 'letter.png' }),
+    ...insertsOf(
+      evidenceWithFiles(debt, ['letter.png'], { title: 'Scanned letter' }),
     ),
-    insert(
-      'evidence',
-      someEvidence(debt, { title: 'Lost scan', photoPath: 'lost.png' }),
-    ),
+    ...insertsOf(evidenceWithFiles(debt, ['lost.png'], { title: 'Lost scan' })),
     insert(
       'decisions',
       aDecision(debt, { proposedAmount: MOST, availableFunds: MOST }),

@@ -1,0 +1,15 @@
+import { contactKind } from '../contacts/entry';
+import { evidenceKind } from '../evidence/entry';
+import { balanceChangeKind, paymentKind } from '../ledger/entry';
+import { decisionKind } from '../quorum/entry';
+import type { Entries, EntryTable } from '../records';
+import type { EntryKind } from '../records/entryKind';
+
+/** Search, exports and the lists know an entry only through this table. */
+export const ENTRY_KINDS: { [T in EntryTable]: EntryKind<Entries[T]> } = {
+  contacts: contactKind,
+  evidence: evidenceKind,
+  decisions: decisionKind,
+  payments: paymentKind,
+  balanceChanges: balanceChangeKind,
+};

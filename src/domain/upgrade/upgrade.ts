@@ -1,0 +1,31 @@
+// Turns the rows of an earlier version into today's. The database and a backup both come through here.
+import { withAttachments } from './evidence';
+import { withDraftsNamedByTable } from './drafts';
+import type { LooseTables, Step } from './step';
+
+export type { LooseTables };
+
+/** The steps from version 1 to 2, then from 2 to 3, and so on. Never edit a released list. */
+const UPGRADES: Step[][] = [
+  [
+    // First, so that the later steps find each draft under its new name.
+    withDraftsNamedByTable,
+    withAttachments,
+  ],
+];
+
+/** Of both the database and the backup. */
+export const VERSION = UPGRADES.length + 1;
+
+export function upgradeRows(tables: LooseTables, from: number): LooseTables {
+  // A backup has none of these three.
+  const start: LooseTables = {
+    device: [],
+    reminders: [],
+    drafts: [],
+    ...tables,
+  };
+  return UPGRADES.slice(from - 1)
+    .flat()
+    .reduce((rows, step) => ({ ...rows, ...step(rows) }), start);
+}

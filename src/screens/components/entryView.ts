@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+import type { Debt, History } from '@/domain/records';
+
+/** The sections of Debt detail, in order. */
+export const HISTORY_LISTS = [
+  'contacts',
+  'evidence',
+  'decisions',
+  'payments',
+] as const;
+export type HistoryList = (typeof HISTORY_LISTS)[number];
+
+export interface EntryRowProps<Entry> {
+  entry: Entry;
+  debt: Debt;
+  history: History;
+  /** Opens the entry's editor. */
+  onPress: () => void;
+}
+
+/** With no `entryId` the entry is new. Any draft under the same ids is offered back. */
+export type OpenEditor = (debtId: string, entryId?: string) => unknown;
+
+/** How screens show one kind of entry. `screens/history/views.ts` lists them. */
+export interface EntryView<Entry> {
+  list: HistoryList;
+  Row: ComponentType<EntryRowProps<Entry>>;
+  useEditor: () => OpenEditor;
+}

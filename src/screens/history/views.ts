@@ -1,0 +1,34 @@
+import { timelineOf, type DatedEntry } from '@/domain/history/timeline';
+import {
+  ENTRY_TABLES,
+  type Debt,
+  type Entries,
+  type EntryTable,
+  type History,
+} from '@/domain/records';
+import type { EntryView, HistoryList } from '../components/entryView';
+import { contactView } from '../contacts/view';
+import { evidenceView } from '../evidence/view';
+import { balanceChangeView, paymentView } from '../ledger/view';
+import { decisionView } from '../quorum/view';
+
+/** Lists and waiting drafts reach an entry's row and editor only through this table. */
+export const ENTRY_VIEWS: { [T in EntryTable]: EntryView<Entries[T]> } = {
+  contacts: contactView,
+  evidence: evidenceView,
+  decisions: decisionView,
+  payments: paymentView,
+  balanceChanges: balanceChangeView,
+};
+
+export interface ListProps {
+  debt: Debt;
+  history: History;
+  list: HistoryList;
+}
+
+/** The entries of one of a debt's lists, newest first. */
+export function entriesOf({ history, list }: ListProps): DatedEntry[] {
+  const tables = ENTRY_TABLES.filter(table => ENTRY_VIEWS[table].list === list);
+  return timelineOf(history, tables).reverse();
+}

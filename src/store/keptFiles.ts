@@ -1,0 +1,110 @@
+// The one owner of the user's files. A file is kept while an attachment or a draft names it.
+// It arrives before the row that names it and goes after that row, so no row names a missing file.
+import { v4 as uuid } from 'uuid';
+import { filesInDraft } from '@/domain/forms/drafts';
+import type { Change } from '@/domain/records';
+import { logFailure } from '@/helper/log';
+import type { FileEntry, Files } from '@/services/files';
+import type { Job } from './job';
+
+type Context = Pick<Job, 'services' | 'getState'>;
+
+/** The folder of kept files, or one file in it. */
+export const keptPath = (files: Files, name?: string): string =>
+  files.path('photos', name);
+
+/** Moves a temporary file in, and resolves with its new name. Write a draft or attachment that names it next. */
+export async function keepFile(
+  files: Files,
+  path: string,
+  extension: string,
+): Promise<string> {
+  const name = `${uuid()}.${extension}`;
+  await files.move(path, keptPath(files, name));
+  return name;
+}
+
+/** Those of the named files that are really there, for a backup. */
+export async function presentFiles(
+  files: Files,
+  names: ReadonlySet<string>,
+): Promise<FileEntry[]> {
+  const present = await files.list(keptPath(files));
+  return present.filter(({ name, size }) => names.has(name) && size > 0);
+}
+
+/** Moves a backup's file in beside the present ones, and resolves with the name that it got. */
+export async function restoreFile(
+  files: Files,
+  { path, name, hash }: Record<'path' | 'name' | 'hash', string>,
+  nameIsTaken: boolean,
+): Promise<string> {
+  if (!nameIsTaken) {
+    await files.move(path, keptPath(files, name));
+    return name;
+  }
+  const hashNow = await files
+    .hash(keptPath(files, name))
+    .catch(logFailure('files.hash'));
+  return hashNow === hash ? name : keepFile(files, path, name.split('.')[1]);
+}
+
+async function namesInUse({
+  services,
+  getState,
+}: Context): Promise<Set<string>> {
+  const drafted = getState().records.drafts.records.flatMap(filesInDraft);
+  return new Set([...drafted, ...(await services.repository.fileNames())]);
+}
+
+/** Removes those of `names` that nothing uses. A read that fails stops it before anything goes. */
+export async function removeUnused(
+  context: Context,
+  names: readonly string[],
+): Promise<void> {
+  if (names.length > 0) {
+    const { files } = context.services;
+    const used = await namesInUse(context);
+    for (const name of names.filter(one => !used.has(one))) {
+      await files.remove(keptPath(files, name));
+    }
+  }
+}
+
+/** Removes every file that nothing names, such as one left by a change that was cut short. */
+export async function sweepFiles(context: Context): Promise<void> {
+  const { files } = context.services;
+  const present = await files.list(keptPath(files));
+  await removeUnused(
+    context,
+    present.map(({ name }) => name),
+  );
+}
+
+/** The files that may be unused once `changes` are written. Ask before writing them. */
+export async function filesAtStake(
+  context: Context,
+  changes: readonly Change[],
+): Promise<string[]> {
+  const removesAttachments = changes.some(
+    ({ type, table }) =>
+      type === 'remove' && (table === 'attachments' || table === 'debts'),
+  );
+  if (removesAttachments) {
+    return [...(await namesInUse(context))];
+  }
+  return context.getState().records.drafts.records.flatMap(draft => {
+    const change = changes.find(
+      one =>
+        one.table === 'drafts' &&
+        draft.id === ('record' in one ? one.record.id : 'id' in one && one.id),
+    );
+    const stay =
+      change?.type === 'put' && change.table === 'drafts'
+        ? filesInDraft(change.record)
+        : [];
+    return change
+      ? filesInDraft(draft).filter(name => !stay.includes(name))
+      : [];
+  });
+}

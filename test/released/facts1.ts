@@ -1,0 +1,16 @@
+// Each fact of version 1's `records.json`, in the form that it has today. This is written apart
+// from the app's own upgrade, so that it can check it.
+export function factsOf1(old) {
+  const without = (name, rows) =>
+    rows.map(row =>
+      Object.fromEntries(Object.entries(row).filter(([key]) => key !== name)),
+    );
+  return {
+    ...old,
+    evidence: without('photoPath', old.evidence),
+    attachments: [
+      { debtId: 'debt-1', entryId: 'evidence-3', name: 'letter.jpg' },
+    ],
+    drafts: [{ ...old.drafts[0], id: 'contacts:debt-1:' }],
+  };
+}

@@ -1,0 +1,147 @@
+import { remove, TABLES } from '@/domain/records';
+import { migrate } from '@/services/database/migrate';
+import { DATABASE_FILE } from '../../dev/standIns/sqlJsDriver';
+import { contentOf } from '../repository/fixtures';
+import { driverOn, withRepository } from '../support/sqlJs';
+import {
+  diskWith,
+  RECORDS_1,
+  version1File,
+  withPageSpoiled,
+  withRootSpoiled,
+} from './support';
+
+async function connect(disk) {
+  const driver = driverOn(disk);
+  await driver.open([]);
+  return driver;
+}
+
+const upgraded = async bytes =>
+  withRepository(await diskWith(await bytes), contentOf);
+
+const unreadableIn = content =>
+  Object.fromEntries(
+    TABLES.map(table => [table, content[table].unreadable]).filter(
+      ([, count]) => count > 0,
+    ),
+  );
+
+test('the file is written once, so a stop leaves it wholly before or after', async () => {
+  const disk = await diskWith(await version1File());
+  jest.spyOn(disk, 'set');
+  await migrate(await connect(disk));
+  await migrate(await connect(disk));
+  expect(disk.set).toHaveBeenCalledTimes(1);
+});
+
+test('a statement that fails leaves version 1, and a retry finishes', async () => {
+  const bytes = await version1File();
+  const disk = await diskWith(bytes);
+  const driver = await connect(disk);
+  let count = 1;
+  for (let failing = 0; failing < count; failing++) {
+    const transact = statements => {
+      count = statements.length;
+      return driver.transact(
+        statements.with(failing, { sql: 'DELETE FROM nowhere' }),
+      );
+    };
+    await expect(migrate({ ...driver, transact })).rejects.toThrow('nowhere');
+    expect(Buffer.compare(await disk.get(DATABASE_FILE), bytes)).toBe(0);
+  }
+  expect(await withRepository(disk, contentOf)).toEqual(await upgraded(bytes));
+});
+
+test('an upgraded file has the schema of a new one', async () => {
+  const schemaOf = async bytes => {
+    const driver = await connect(await diskWith(bytes));
+    await migrate(driver);
+    return driver.query({ sql: 'SELECT sql FROM sqlite_master ORDER BY name' });
+  };
+  expect(await schemaOf(await version1File())).toEqual(
+    await schemaOf(new Uint8Array()),
+  );
+});
+
+test.each([
+  ['contacts', 'pressure = 9'],
+  ['contacts', "person = x'00ff'"],
+  ['evidence', "title = ''"],
+  ['decisions', "checks = '[oops'"],
+  ['payments', "amount = 'lots'"],
+  ['planLines', 'amount = -1'],
+  ['debts', 'settled = 7'],
+  ['drafts', "fields = '{'"],
+])('a row of %s with %s stays, and is counted', async (table, set) => {
+  const content = await upgraded(
+    version1File(`UPDATE ${table} SET ${set} WHERE rowid = 1`),
+  );
+  expect(unreadableIn(content)).toEqual({ [table]: 1 });
+  expect(content[table].records).toHaveLength(RECORDS_1[table].length - 1);
+});
+
+test('an unreadable evidence row keeps its photo', async () => {
+  const { attachments } = await upgraded(
+    version1File("UPDATE evidence SET type = ''"),
+  );
+  expect(attachments.records).toMatchObject([{ name: 'letter.jpg' }]);
+});
+
+test.each(Object.keys(RECORDS_1))(
+  'with the page of %s damaged, its rows are counted and the file opens',
+  async table => {
+    const content = await upgraded(
+      withRootSpoiled(await version1File(), table),
+    );
+    const counts = Object.values(unreadableIn(content));
+    expect(counts).toContain(RECORDS_1[table].length);
+    expect(content.debts.records.length + content.debts.unreadable).toBe(
+      RECORDS_1.debts.length,
+    );
+  },
+);
+
+test.each(['contactsByDebt', 'paymentsByDay', 'sqlite_autoindex_debts_1'])(
+  'with the index %s damaged, nothing is lost',
+  async index => {
+    const bytes = await version1File();
+    expect(await upgraded(withRootSpoiled(bytes, index))).toEqual(
+      await upgraded(bytes),
+    );
+  },
+);
+
+test('rows beside a damaged page come through, and leave no copy behind', async () => {
+  const rows = Array.from(
+    { length: 12 },
+    (_, n) =>
+      `('long-${n}', 'pine', 'other', NULL, 0, 'Title ${n}.', '', '${'x'.repeat(3000)}', '')`,
+  );
+  const bytes = await version1File(`INSERT INTO evidence VALUES ${rows}`);
+  const disk = await diskWith(
+    withPageSpoiled(bytes, Buffer.from(bytes).indexOf('Title 11.')),
+  );
+  await withRepository(disk, async repository => {
+    const { records, unreadable } = await repository.read('evidence', {
+      debtId: 'pine',
+    });
+    expect([records.length, unreadable]).toEqual([12, 1]);
+    await repository.write([remove('debts', 'alder')]);
+    expect(
+      (await repository.read('contacts', { debtId: 'alder' })).records,
+    ).toEqual([]);
+  });
+  expect(
+    Buffer.from(await disk.get(DATABASE_FILE)).includes('Latest statement'),
+  ).toBe(false);
+});
+
+test('a draft that removed its photo still does', async () => {
+  const { drafts } = await upgraded(
+    version1File(
+      `INSERT INTO drafts VALUES ('evidence:debt-1:evidence-3', 'debt-1', '{"body":"x","photoPath":null}')`,
+    ),
+  );
+  expect(drafts.records[1].fields).toEqual({ body: 'x', files: [] });
+});
