@@ -1,5 +1,5 @@
 import { createAction, type Action } from '@reduxjs/toolkit';
-import type { History } from '@/domain/records';
+import type { Change, History } from '@/domain/records';
 import { closed, written } from '../actions';
 import { applyChanges, deletesDebt } from '../applyChanges';
 
@@ -13,6 +13,16 @@ export const historyLoaded = createAction<DebtHistory>('histories/loaded');
 /** Memory stays flat however many debts are opened. */
 const KEPT = 4;
 
+/** Whether an entry leaves this history or joins it. The history is then read again. */
+function movesEntry(change: Change, { debtId, history }: DebtHistory): boolean {
+  if (change.type !== 'update' || !('debtId' in change.fields)) {
+    return false;
+  }
+  const rows = history[change.table as keyof History];
+  const isHere = rows?.records.some(({ id }) => id === change.id);
+  return !!rows && isHere !== (change.fields.debtId === debtId);
+}
+
 /** The histories of the debts opened last, newest first. */
 export function histories(
   state: DebtHistory[] = [],
@@ -24,6 +34,7 @@ export function histories(
   if (written.match(action)) {
     return state
       .filter(({ debtId }) => !deletesDebt(action.payload, debtId))
+      .filter(held => !action.payload.some(change => movesEntry(change, held)))
       .map(({ debtId, history }) => {
         const own = action.payload.filter(
           change =>
