@@ -101,11 +101,14 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
         tone: oneOf(TONES),
         confirmedResponse: prose(2),
         pressure: between(0, 5),
+        evidenceId: null,
       });
     } else if (kind < 0.7) {
       record.evidence.push({
         ...entry,
+        number: ++debt.lastEvidenceNumber,
         type: oneOf(EVIDENCE_TYPES),
+        datedOn: dayOf(createdAt),
         title: oneOf(words.TITLES),
         body: prose(8),
         createdAt,

@@ -31,6 +31,7 @@ export function sampleRecord(now: Instant): Change[] {
       tone: 'neutral',
       confirmedResponse: '',
       pressure: 1,
+      evidenceId: null,
       ...fields,
     });
   }
@@ -42,6 +43,8 @@ export function sampleRecord(now: Instant): Change[] {
     record.evidence.push({
       ...entryOf(of),
       ...fields,
+      number: ++of.lastEvidenceNumber,
+      datedOn: day(offset),
       createdAt: at(offset),
     });
   }

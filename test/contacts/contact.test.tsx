@@ -46,6 +46,7 @@ test('a contact is saved once, and its amount never changes the balance', async 
       channel: 'letter',
       tone: 'calm',
       pressure: 0,
+      evidenceId: null,
       person: 'Billing team',
       amountMentioned: 70950,
       confirmedResponse: words,

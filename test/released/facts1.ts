@@ -7,7 +7,17 @@ export function factsOf1(old) {
     );
   return {
     ...old,
-    evidence: without('photoPath', old.evidence),
+    debts: old.debts.map(debt => ({
+      ...debt,
+      lastEvidenceNumber: old.evidence.filter(row => row.debtId === debt.id)
+        .length,
+    })),
+    contacts: old.contacts.map(row => ({ ...row, evidenceId: null })),
+    evidence: without('photoPath', old.evidence).map(row => ({
+      ...row,
+      number: 1,
+      datedOn: new Date(row.createdAt).toLocaleDateString('sv'),
+    })),
     attachments: [
       { debtId: 'debt-1', entryId: 'evidence-3', name: 'letter.jpg' },
     ],

@@ -1,6 +1,7 @@
 // Valid records for tests. Pass only the fields that the test is about.
 import { BLANK_DEBT, newDebt } from '@/domain/records/debtState';
 import { insert } from '@/domain/records';
+import { dayOf } from '@/domain/time/days';
 
 export const NOW = Date.parse('2027-03-08T12:00:00Z');
 export const TODAY = '2027-03-08';
@@ -57,13 +58,16 @@ export const aContact = (debt, fields = {}) => ({
   tone: 'neutral',
   confirmedResponse: '',
   pressure: 1,
+  evidenceId: null,
   ...fields,
 });
 
 export const someEvidence = (debt, fields = {}) => ({
   id: nextId('evidence'),
   debtId: debt.id,
+  number: 1,
   type: 'receipt',
+  datedOn: dayOf(fields.createdAt ?? NOW),
   title: 'January statement',
   body: '',
   createdAt: NOW,

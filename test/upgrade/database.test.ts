@@ -145,3 +145,19 @@ test('a draft that removed its photo still does', async () => {
   );
   expect(drafts.records[1].fields).toEqual({ body: 'x', files: [] });
 });
+
+test('evidence is numbered within its debt, in the order it was added', async () => {
+  const { evidence, debts } = await upgraded(
+    version1File(
+      `INSERT INTO evidence VALUES ('first', 'pine', 'other', NULL, 0, 'a', 'a', '', '')`,
+    ),
+  );
+  const ofPine = evidence.records.filter(({ debtId }) => debtId === 'pine');
+  expect(ofPine.map(({ id, number }) => [id, number])).toEqual([
+    ['sample-9', 2],
+    ['first', 1],
+  ]);
+  expect(debts.records.find(({ id }) => id === 'pine')).toMatchObject({
+    lastEvidenceNumber: 2,
+  });
+});

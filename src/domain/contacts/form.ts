@@ -1,4 +1,10 @@
-import { mixed, object, type MixedSchema, type ObjectSchema } from 'yup';
+import {
+  mixed,
+  object,
+  string,
+  type MixedSchema,
+  type ObjectSchema,
+} from 'yup';
 import type { ContactDetails } from './contacts';
 import { FIRST_DAY, isDay, type Instant } from '../time/days';
 import type { Formatter } from '../wording/formatter';
@@ -36,6 +42,7 @@ export interface ContactValues {
   person: string;
   amountMentioned: string;
   confirmedResponse: string;
+  evidenceId: string | null;
 }
 
 export type ContactAnswers = ContactDetails &
@@ -77,6 +84,7 @@ export function contactSchema(
     person: text(context, LIMITS.name),
     amountMentioned: amount(context),
     confirmedResponse: text(context, LIMITS.response),
+    evidenceId: string().defined().nullable(),
   });
 }
 
@@ -102,6 +110,7 @@ export function blankContact(instant: Instant): ContactValues {
     person: '',
     amountMentioned: '',
     confirmedResponse: '',
+    evidenceId: null,
   };
 }
 
@@ -117,6 +126,7 @@ export function contactValues(
     person: contact.person,
     amountMentioned: amountText(format, contact.amountMentioned),
     confirmedResponse: contact.confirmedResponse,
+    evidenceId: contact.evidenceId,
   };
 }
 
@@ -130,5 +140,6 @@ export function contactDetails(answers: ContactAnswers): ContactDetails {
     person: answers.person,
     amountMentioned: answers.amountMentioned,
     confirmedResponse: answers.confirmedResponse,
+    evidenceId: answers.evidenceId,
   };
 }

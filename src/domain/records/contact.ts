@@ -25,6 +25,7 @@ export interface Contact {
   tone: ContactTone;
   confirmedResponse: string;
   pressure: number;
+  evidenceId: string | null;
 }
 
 export const contactShape: Shape<Contact> = {
@@ -37,4 +38,5 @@ export const contactShape: Shape<Contact> = {
   tone: is.oneOf(TONES),
   confirmedResponse: is.text,
   pressure: is.integer(0, LIMITS.pressure),
+  evidenceId: is.optional(is.id),
 };

@@ -45,6 +45,8 @@ export interface Debt extends DebtDetails {
   /** Rises with each typed balance. A payment reverses only within its own revision. */
   balanceRevision: number;
   balanceTypedOn: Day | null;
+  /** The highest number that its evidence has had, so that a deleted item's is not used again. */
+  lastEvidenceNumber: number;
   createdAt: Instant;
   updatedAt: Instant;
 }
@@ -70,6 +72,7 @@ export const debtShape: Shape<Debt> = {
   dueDayOfMonth: is.optional(is.integer(1, 31)),
   balanceRevision: is.count,
   balanceTypedOn: is.optional(is.day),
+  lastEvidenceNumber: is.count,
   createdAt: is.instant,
   updatedAt: is.instant,
 };

@@ -79,6 +79,7 @@ export function newDebt(id: string, details: DebtDetails, now: Instant): Debt {
     dueDayOfMonth: null,
     balanceRevision: 0,
     balanceTypedOn: null,
+    lastEvidenceNumber: 0,
     createdAt: now,
     updatedAt: now,
   };

@@ -1,3 +1,5 @@
+import * as is from '../records/shape';
+import { dayOf } from '../time/days';
 import type { LooseRow, Step } from './step';
 
 /** Version 1 kept no draft's new photo past a restart, so only a removal carries over. */
@@ -22,3 +24,28 @@ export const withAttachments: Step = ({ evidence, drafts }) => ({
     })),
   drafts: drafts.map(withFiles),
 });
+
+/** Each debt's evidence is numbered in the order it was added, and dated the day it was added. */
+export const withEvidenceNumbers: Step = ({ debts, evidence, contacts }) => {
+  const addedAt = ({ createdAt }: LooseRow): number =>
+    is.instant.accepts(createdAt) ? createdAt : 0;
+  const lastOfDebt = new Map<unknown, number>();
+  const numbers = new Map<LooseRow, number>();
+  for (const row of [...evidence].sort((a, b) => addedAt(a) - addedAt(b))) {
+    const number = (lastOfDebt.get(row.debtId) ?? 0) + 1;
+    lastOfDebt.set(row.debtId, number);
+    numbers.set(row, number);
+  }
+  return {
+    evidence: evidence.map(row => ({
+      ...row,
+      number: numbers.get(row),
+      datedOn: dayOf(addedAt(row)),
+    })),
+    debts: debts.map(row => ({
+      ...row,
+      lastEvidenceNumber: lastOfDebt.get(row.id) ?? 0,
+    })),
+    contacts: contacts.map(row => ({ ...row, evidenceId: null })),
+  };
+};

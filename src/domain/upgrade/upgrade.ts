@@ -1,5 +1,5 @@
 // Turns the rows of an earlier version into today's. The database and a backup both come through here.
-import { withAttachments } from './evidence';
+import { withAttachments, withEvidenceNumbers } from './evidence';
 import { withDraftsNamedByTable } from './drafts';
 import type { LooseTables, Step } from './step';
 
@@ -11,6 +11,7 @@ const UPGRADES: Step[][] = [
     // First, so that the later steps find each draft under its new name.
     withDraftsNamedByTable,
     withAttachments,
+    withEvidenceNumbers,
   ],
 ];
 

@@ -14,6 +14,8 @@ import { Row } from '../components/Row';
 import type { EntryRowProps } from '../components/entryView';
 
 const ICONS: Record<EvidenceType, Glyph> = {
+  letter: FileText,
+  statement: FileText,
   receipt: ReceiptText,
   contract: FileText,
   screenshot: Smartphone,

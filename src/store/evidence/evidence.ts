@@ -7,7 +7,7 @@ import { logFailure } from '@/helper/log';
 import { insert, update, type Evidence } from '@/domain/records';
 import type { Files } from '@/services/files';
 import { attaching, removing } from '../entries';
-import { queued, type Thunk } from '../job';
+import { currentDebt, queued, type Thunk } from '../job';
 import { keepFile, removeUnused } from '../keptFiles';
 
 export type PhotoProblem =
@@ -54,8 +54,17 @@ export const addEvidence = (
   { files, ...details }: EvidenceDetails,
 ): Thunk =>
   queued(async job => {
-    const evidence = { ...details, id: uuid(), debtId, createdAt: job.now };
+    const number = currentDebt(job, debtId).lastEvidenceNumber + 1;
+    const evidence = {
+      ...details,
+      id: uuid(),
+      debtId,
+      number,
+      datedOn: job.today,
+      createdAt: job.now,
+    };
     await job.write([
+      update('debts', debtId, { lastEvidenceNumber: number }),
       insert('evidence', evidence),
       ...(await attaching(job, evidence, files)),
       dropDraft({ form: 'evidence', debtId }),
