@@ -31,6 +31,7 @@ const AREAS = [
 const NATIVE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
   '@react-native-community/datetimepicker',
+  '@react-native-documents/picker',
   'react-native-capture-protection',
   'react-native-get-random-values',
   'react-native-html-to-pdf',

@@ -3,6 +3,7 @@ const ESM_PACKAGES = [
   '@react-native[\\w-]*',
   '@react-navigation',
   '@dr\\.pogodin',
+  '@exodus',
   '@legendapp',
   '@noble',
   '@reduxjs',

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/domain/records/limits';
 import type { Camera } from '@/services';
 import type { Sandbox } from '../standIns/sandbox';
-import { chooseFile } from './files';
+import { chooseFiles } from './files';
 import { choices } from './state';
 
 /** Scales and re-encodes as the phone's camera does, which drops any location. */
@@ -30,7 +30,7 @@ export function createCamera(sandbox: Sandbox): Camera {
       if (!choices.camera.get()) {
         return { type: 'refused', permanent: false };
       }
-      const file = await chooseFile('image/*');
+      const [file] = await chooseFiles(false, 'image/*');
       if (!file) {
         return { type: 'cancelled' };
       }

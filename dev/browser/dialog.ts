@@ -8,6 +8,14 @@ export function element<Tag extends keyof HTMLElementTagNameMap>(
   return node;
 }
 
+const DOWNLOAD_MS = 60_000;
+
+export function download(file: Blob, name: string): void {
+  const href = URL.createObjectURL(file);
+  element('a', { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+}
+
 interface Dialog {
   title: string;
   content: (Node | string)[];

@@ -1,6 +1,8 @@
 import type { Printer, Sharing } from '@/services';
+import { nameInPath } from '@/services/files';
 import type { Sandbox } from '../standIns/sandbox';
-import { element, showDialog } from './dialog';
+import { download, element, showDialog } from './dialog';
+import { choices, goesAhead } from './state';
 
 const SHOWN_CHARACTERS = 50_000;
 
@@ -39,7 +41,10 @@ function showSheet(summary: string, content: Node[]): Promise<string> {
 export function createSharing(sandbox: Sandbox): Sharing {
   return {
     async share({ path, mimeType, title }) {
-      const name = path.slice(path.lastIndexOf('/') + 1);
+      if (!(await goesAhead(choices.shareSheet))) {
+        return 'cancelled';
+      }
+      const name = nameInPath(path);
       const file = new Blob([await sandbox.read(path)], { type: mimeType });
       const show = (summary: string, content: Node[]) =>
         showSheet(`${title}: ${summary}`, content);
@@ -47,12 +52,11 @@ export function createSharing(sandbox: Sandbox): Sharing {
       if (mimeType === 'application/pdf') {
         show(name, printable(await file.text()));
       } else {
-        const href = URL.createObjectURL(file);
-        element('a', { href, download: name }).click();
+        download(file, name);
         show(
           `${name} (${file.size.toLocaleString()} bytes) was downloaded.`,
           mimeType.startsWith('text/') ? [readable(await file.text())] : [],
-        ).then(() => URL.revokeObjectURL(href));
+        );
       }
       return 'finished';
     },

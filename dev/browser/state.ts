@@ -36,12 +36,32 @@ export function useCell<T>(cell: Cell<T>): T {
   return useSyncExternalStore(subscribe, cell.get);
 }
 
+/** How one of the system's windows can end, with the panel's label for each. */
+export const ENDINGS = {
+  works: 'Works',
+  cancelled: 'Is cancelled',
+  fails: 'Fails',
+  silent: 'Never answers',
+};
+export type Ending = keyof typeof ENDINGS;
+
+/** Ends as the panel says. Resolves with false for a window that is cancelled. */
+export async function goesAhead(cell: Cell<Ending>): Promise<boolean> {
+  const ending = cell.get();
+  if (ending === 'fails') {
+    throw new Error('The preview panel failed this window');
+  }
+  return ending === 'silent' ? new Promise(() => {}) : ending === 'works';
+}
+
 /** The panel's controls. */
 export const choices = {
   camera: localCell('camera', true),
   notifications: localCell('notifications', true),
   fingerprint: localCell('fingerprint', true),
   failNextWrite: localCell('failNextWrite', false),
+  saveDialog: localCell<Ending>('saveDialog', 'works'),
+  shareSheet: localCell<Ending>('shareSheet', 'works'),
   textScale: localCell('textScale', 1),
 };
 

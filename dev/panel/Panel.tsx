@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import type { PreviewServices } from '../browser/services';
-import { choices, notices, useCell } from '../browser/state';
+import {
+  choices,
+  ENDINGS,
+  notices,
+  useCell,
+  type Ending,
+} from '../browser/state';
 import type { Cell } from '../standIns/cell';
 import './panel.css';
 
@@ -17,6 +23,24 @@ function Toggle({ label, cell }: { label: string; cell: Cell<boolean> }) {
         checked={useCell(cell)}
         onChange={({ target }) => cell.set(target.checked)}
       />
+    </label>
+  );
+}
+
+function EndingChoice({ label, cell }: { label: string; cell: Cell<Ending> }) {
+  return (
+    <label className="row">
+      {label}
+      <select
+        value={useCell(cell)}
+        onChange={({ target }) => cell.set(target.value as Ending)}
+      >
+        {Object.entries(ENDINGS).map(([value, text]) => (
+          <option key={value} value={value}>
+            {text}
+          </option>
+        ))}
+      </select>
     </label>
   );
 }
@@ -86,6 +110,8 @@ export default function Panel({ services }: Props): ReactElement {
       </section>
       <section>
         <Toggle label="Fail the next write" cell={choices.failNextWrite} />
+        <EndingChoice label="Saving a file" cell={choices.saveDialog} />
+        <EndingChoice label="Sharing" cell={choices.shareSheet} />
         <button onClick={loadSample}>Load sample data</button>
       </section>
       <section>

@@ -39,6 +39,15 @@
     cursor: pointer;
   }
 
+  select {
+    min-height: 28px;
+    border: 1px solid var(--muted);
+    border-radius: 6px;
+    background: var(--page);
+    color: inherit;
+    font: 12px Montserrat-Medium;
+  }
+
   ul {
     margin: 0;
     padding: 0;

@@ -1,10 +1,19 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import type { FileEntry, Files } from '@/services/files';
+import {
+  nameInPath,
+  takeEach,
+  type FileEntry,
+  type Files,
+  type PickedFile,
+  type SaveResult,
+  type TooLarge,
+} from '@/services/files';
 import type { Sandbox } from './sandbox';
 
 interface Host {
-  /** What the user picked, or null if they cancelled. */
-  chooseFile(): Promise<Blob | null>;
+  /** What the user picked: nothing if they cancelled. */
+  chooseFiles(several: boolean): Promise<File[]>;
+  saveFile(file: File): Promise<SaveResult>;
   imageUri(path: string, bytes: Uint8Array<ArrayBuffer>): string;
 }
 
@@ -14,6 +23,19 @@ export function createFiles(sandbox: Sandbox, host: Host): Files {
 
   async function remove(path: string) {
     await Promise.all((await sandbox.pathsAt(path)).map(sandbox.removeFile));
+  }
+
+  async function takeIn(
+    file: File,
+    maxBytes: number,
+  ): Promise<PickedFile | TooLarge> {
+    const { name, size } = file;
+    if (size > maxBytes) {
+      return { type: 'tooLarge', name };
+    }
+    const path = sandbox.path('scratch', crypto.randomUUID());
+    await sandbox.write(path, new Uint8Array(await file.arrayBuffer()));
+    return { type: 'picked', name, path, size };
   }
 
   return {
@@ -50,7 +72,15 @@ export function createFiles(sandbox: Sandbox, host: Host): Files {
       }
       return entries;
     },
+    async listFolders(folder) {
+      const names = (await sandbox.pathsAt(folder))
+        .map(path => path.slice(folder.length + 1).split('/'))
+        .filter(parts => parts.length > 1)
+        .map(([name]) => name);
+      return [...new Set(names)];
+    },
     writeText: sandbox.write,
+    readBytes: sandbox.read,
     readText: async path =>
       new TextDecoder('utf-8', { ignoreBOM: true }).decode(
         await sandbox.read(path),
@@ -65,16 +95,16 @@ export function createFiles(sandbox: Sandbox, host: Host): Files {
     },
     freeSpace: async () => sandbox.freeSpace(),
     async pick(maxBytes) {
-      const file = await host.chooseFile();
-      if (!file) {
-        return { type: 'cancelled' };
-      }
-      if (file.size > maxBytes) {
-        return { type: 'tooLarge' };
-      }
-      const path = sandbox.path('scratch', crypto.randomUUID());
-      await sandbox.write(path, new Uint8Array(await file.arrayBuffer()));
-      return { type: 'picked', path, size: file.size };
+      const [file] = await host.chooseFiles(false);
+      return file ? takeIn(file, maxBytes) : { type: 'cancelled' };
     },
+    pickMany: async (maxBytes, maxCount) =>
+      takeEach(await host.chooseFiles(true), maxCount, file =>
+        takeIn(file, maxBytes),
+      ),
+    save: async (path, type) =>
+      host.saveFile(
+        new File([await sandbox.read(path)], nameInPath(path), { type }),
+      ),
   };
 }

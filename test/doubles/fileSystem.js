@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { documentDialogsDouble } from './documentDialogs';
 import { nativeError } from './platform';
 
 const sandboxes = [];
@@ -24,12 +25,7 @@ const FOLDERS = {
   },
 };
 
-const PICKED = {
-  android: 'content://documents/document/primary%3AMy%20debts.csv',
-  ios: 'bookmark://Ym9v+az/AA==',
-};
-
-/** The native side of @dr.pogodin/react-native-fs, on a real temporary folder. */
+/** The native side of @dr.pogodin/react-native-fs, on a real temporary folder, with the file dialogs. */
 export function fileSystemDouble(os) {
   const android = os === 'android';
   // The name shows up any address that is not encoded and decoded properly.
@@ -42,8 +38,10 @@ export function fileSystemDouble(os) {
   }
 
   const excluded = new Set();
-  const chosen = join(root, 'chosen');
-  const open = path => (path === PICKED[os] ? chosen : path);
+  const dialogs = documentDialogsDouble(os, {
+    outside: join(root, 'outside'),
+    temporary: folders.TemporaryDirectoryPath,
+  });
   const describe = path => {
     const info = fs.statSync(path);
     return { size: info.size, type: info.isDirectory() ? '1' : '0' };
@@ -66,8 +64,8 @@ export function fileSystemDouble(os) {
       FileTypeRegular: '0',
       FileTypeDirectory: '1',
     }),
-    exists: async path => fs.existsSync(android ? path : open(path)),
-    stat: async path => describe(android ? path : open(path)),
+    exists: async path => fs.existsSync(path),
+    stat: async path => describe(path),
     async mkdir(path, options) {
       fs.mkdirSync(path, { recursive: true });
       if (options.NSURLIsExcludedFromBackupKey) {
@@ -83,7 +81,7 @@ export function fileSystemDouble(os) {
     },
     async copyFile(from, to) {
       refuseToReplaceOnIos(to);
-      write(to, fs.readFileSync(open(from)));
+      write(to, fs.readFileSync(dialogs.open(from)));
     },
     async moveFile(from, to) {
       refuseToReplaceOnIos(to);
@@ -94,33 +92,26 @@ export function fileSystemDouble(os) {
         .readdirSync(path)
         .map(name => ({ name, ...describe(join(path, name)) })),
     writeFile: async (path, data) => write(path, Buffer.from(data, 'base64')),
-    readFile: async path => fs.readFileSync(path, 'base64'),
+    appendFile: async (path, data) =>
+      write(
+        path,
+        Buffer.concat([fs.readFileSync(path), Buffer.from(data, 'base64')]),
+      ),
     async read(path, length, position) {
-      if (position > 0 && !disk.canSeek) {
-        throw nativeError('RNFS', 'Illegal seek');
-      }
-      const start = android ? Math.min(position, 2 ** 31 - 1) : position;
-      const end = length > 0 || android ? start + length : undefined;
-      return fs
-        .readFileSync(open(path))
-        .subarray(start, end)
-        .toString('base64');
+      const end = length > 0 || android ? position + length : undefined;
+      return fs.readFileSync(path).subarray(position, end).toString('base64');
     },
     hash: async (path, algorithm) =>
       createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
     getFSInfo: async () => ({ totalSpace: 64e9, freeSpace: disk.free }),
-    pickFile: async () => (fs.existsSync(chosen) ? [PICKED[os]] : []),
   };
 
   const disk = {
-    modules: { ReactNativeFs: native },
+    modules: { ReactNativeFs: native, RNDocumentPicker: dialogs.native },
     cache: folders.CachesDirectoryPath,
     temporary: folders.TemporaryDirectoryPath,
     free: 5e9,
-    /** False for a provider that streams its files. */
-    canSeek: true,
-    /** What the user picks next. Until then they cancel. */
-    choose: content => fs.writeFileSync(chosen, content),
+    dialogs,
     put(path, content) {
       fs.mkdirSync(dirname(path), { recursive: true });
       fs.writeFileSync(path, content);

@@ -101,7 +101,7 @@ describe('the test phone', () => {
     phone.nextPick(bytes);
     phone.nextPick(bytes);
 
-    expect(await files.pick(4)).toEqual({ type: 'tooLarge' });
+    expect(await files.pick(4)).toEqual({ type: 'tooLarge', name: 'chosen' });
     expect(await files.readText((await files.pick(5)).path)).toBe(
       '\ufeffa\ufffd',
     );

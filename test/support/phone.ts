@@ -14,13 +14,16 @@
 //   await phone.fileNames()             such as ['photos/a.jpg']; `phone.disk` has the bytes
 //   await phone.reminders()             what is scheduled, soonest first
 //
-// What the user does in the system's windows. Unasked, they take PHOTO, cancel the picker and share.
+// What the user does in the system's windows. Unasked, they take PHOTO, cancel the picker, save and share.
 //   phone.nextPhoto(bytes | { type: 'refused', permanent: false })
-//   phone.nextPick(text | bytes)
+//   phone.nextPick(text | bytes, name?)
+//   phone.nextPickMany({ 'a.jpg': bytes, 'b.pdf': bytes })
+//   phone.nextSave({ type: 'cancelled' })
 //   phone.nextShare('cancelled')
 //
 // What the app did
 //   phone.shared                        [{ name, mimeType, title, bytes, text }]
+//   phone.saved                         [{ name, mimeType, bytes }]
 //   phone.printed                       [{ html, paper }]
 //   phone.announced                     ['…']
 //   phone.callsTo('review.request')     the arguments of each call
@@ -74,8 +77,8 @@ const listenOn = listeners => listener => {
 
 export function createPhone(options = {}) {
   const state = { ...DEFAULTS };
-  const next = { photos: [], picks: [], shares: [] };
-  const seen = { shared: [], printed: [], announced: [] };
+  const next = { photos: [], picks: [], saves: [], shares: [] };
+  const seen = { shared: [], saved: [], printed: [], announced: [] };
   const listeners = { foreground: new Set(), back: new Set() };
   const switchboard = createSwitchboard();
 
@@ -113,7 +116,15 @@ export function createPhone(options = {}) {
     },
     clock,
     files: createFiles(sandbox, {
-      chooseFile: async () => next.picks.shift() ?? null,
+      chooseFiles: async () => next.picks.shift() ?? [],
+      async saveFile(file) {
+        const result = next.saves.shift() ?? { type: 'saved', name: file.name };
+        if (result.type === 'saved') {
+          const bytes = new Uint8Array(await file.arrayBuffer());
+          seen.saved.push({ name: result.name, mimeType: file.type, bytes });
+        }
+        return result;
+      },
       imageUri: path => `file://${path}`,
     }),
     keychain: createKeychain(memoryCell({}), {
@@ -199,7 +210,15 @@ export function createPhone(options = {}) {
         .map(call => call.args),
 
     nextPhoto: result => next.photos.push(result),
-    nextPick: content => next.picks.push(new Blob([content])),
+    nextPick: (content, name = 'chosen') =>
+      phone.nextPickMany({ [name]: content }),
+    nextPickMany: contents =>
+      next.picks.push(
+        Object.entries(contents).map(
+          ([name, content]) => new File([content], name),
+        ),
+      ),
+    nextSave: result => next.saves.push(result),
     nextShare: result => next.shares.push(result),
 
     /** What the system tells the app. Screen tests use the helpers in `app.tsx`. */

@@ -1,26 +1,28 @@
 import {
+  appendFile,
   copyFile,
   exists,
   getFSInfo,
   hash,
   moveFile,
-  pickFile,
   read,
   readDir,
-  readFile,
   stat,
   TemporaryDirectoryPath,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { v4 as uuid } from 'uuid';
-import type { FileEntry, Files, Folder, PickResult } from '@/services/files';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { Platform } from 'react-native';
+import type { FileEntry, Files, Folder } from '@/services/files';
+import { documents } from './documents';
 import { fileUri, folderPath, remove, writeAnew } from './sandbox';
 
 /** What the camera and PDF libraries write into the system's temporary folder. */
 const LEFT_BEHIND = /\.(jpg|png|gif|pdf)$/;
 
-/** Android's `read` takes its position as a 32-bit integer. */
-const LAST_POSITION = 2 ** 31 - 1;
+/** Bytes cross to native code as base64. In pieces, they fit Android's small Java heap. */
+const PIECE_BYTES = 1_500_000;
 
 function pathIn(folder: Folder, name?: string): string {
   if (name?.split('/').includes('..')) {
@@ -29,11 +31,19 @@ function pathIn(folder: Folder, name?: string): string {
   return name ? `${folderPath(folder)}/${name}` : folderPath(folder);
 }
 
+const itemsIn = async (path: string) =>
+  (await exists(path)) ? readDir(path) : [];
+
 async function list(path: string): Promise<FileEntry[]> {
-  const entries = (await exists(path)) ? await readDir(path) : [];
-  return entries
-    .filter(entry => entry.isFile())
+  return (await itemsIn(path))
+    .filter(item => item.isFile())
     .map(({ name, size }) => ({ name, size }));
+}
+
+async function listFolders(path: string): Promise<string[]> {
+  return (await itemsIn(path))
+    .filter(item => item.isDirectory())
+    .map(({ name }) => name);
 }
 
 async function transfer(
@@ -48,32 +58,25 @@ async function transfer(
   }
 }
 
-/** `stat` cannot size a `content://` address, so this looks for a byte past the limit. */
-async function isKnownToExceed(uri: string, bytes: number): Promise<boolean> {
-  if (bytes > LAST_POSITION) {
-    return false;
+async function readStart(path: string, count: number): Promise<Uint8Array> {
+  const bytes = new Uint8Array(Math.min(count, (await stat(path)).size));
+  for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+    const length = Math.min(PIECE_BYTES, bytes.length - at);
+    bytes.set(fromBase64(await read(path, length, at, 'base64')), at);
   }
-  return read(uri, 1, bytes, 'base64').then(Boolean, () => false);
+  return bytes;
 }
 
-async function pick(maxBytes: number): Promise<PickResult> {
-  // Providers disagree on the types of CSV and zip files, so none is filtered out.
-  const [uri] = await pickFile({ mimeTypes: ['*/*'] });
-  if (!uri) {
-    return { type: 'cancelled' };
+const readBytes = (path: string): Promise<Uint8Array> =>
+  readStart(path, Infinity);
+
+async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  const pieceAt = (at: number): string =>
+    toBase64(bytes.subarray(at, at + PIECE_BYTES));
+  await writeFile(path, pieceAt(0), 'base64');
+  for (let at = PIECE_BYTES; at < bytes.length; at += PIECE_BYTES) {
+    await appendFile(path, pieceAt(at), 'base64');
   }
-  if (await isKnownToExceed(uri, maxBytes)) {
-    return { type: 'tooLarge' };
-  }
-  // The address is a token, `content://` or `bookmark://`: decoding would break it.
-  const path = pathIn('scratch', uuid());
-  await writeAnew(path, () => copyFile(uri, path));
-  const { size } = await stat(path);
-  if (size > maxBytes) {
-    await remove(path);
-    return { type: 'tooLarge' };
-  }
-  return { type: 'picked', path, size };
 }
 
 export const files: Files = {
@@ -91,21 +94,28 @@ export const files: Files = {
         await remove(`${TemporaryDirectoryPath}/${name}`);
       }
     }
+    // Where iOS puts its copy of a chosen file.
+    for (const name of await listFolders(TemporaryDirectoryPath)) {
+      if (name.endsWith('-Inbox')) {
+        await remove(`${TemporaryDirectoryPath}/${name}`);
+      }
+    }
   },
 
   list,
+  listFolders,
   writeText: (path, text) =>
-    writeAnew(path, () => writeFile(path, text, 'utf8')),
-  readText: path => readFile(path, 'utf8'),
+    writeAnew(path, () => writeBytes(path, utf8fromStringLoose(text))),
+  readText: async path => utf8toStringLoose(await readBytes(path)),
+  readBytes,
+  readStart,
+  hash: path => hash(path, 'sha256'),
 
-  async readStart(path, count) {
-    const length = Math.min(count, (await stat(path)).size);
-    // iOS takes a length of 0 for the whole file. The library's "ascii" is Latin-1.
-    const start = length > 0 ? await read(path, length, 0, 'ascii') : '';
-    return Uint8Array.from(start, character => character.charCodeAt(0));
+  async freeSpace() {
+    const { freeSpace, totalSpace } = await getFSInfo();
+    // iOS's figure leaves out what it would purge to make room, so there only a write can tell.
+    return Platform.OS === 'ios' ? totalSpace : freeSpace;
   },
 
-  hash: path => hash(path, 'sha256'),
-  freeSpace: async () => (await getFSInfo()).freeSpace,
-  pick,
+  ...documents,
 };

@@ -76,7 +76,9 @@ test('start-up evaluates no library that only one action needs', () => {
   expect(loaded).toContain('react-native-mmkv');
   expect(
     loaded.filter(name =>
-      /zip|pdf|share|image-picker|permissions|rate-app/.test(name),
+      /zip|pdf|documents|exodus|share|image-picker|permissions|rate-app/.test(
+        name,
+      ),
     ),
   ).toEqual([]);
 });
