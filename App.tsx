@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 import { ServicesContext } from '@/hooks/useServices';
 import { createI18n } from '@/i18n';
 import { Root } from '@/navigation/Root';
+import { TapShield } from '@/screens/components/TapShield';
 import type { Services } from '@/services';
 import type { DatePicker } from '@/services/datePicker';
 import { createStore } from '@/store';
@@ -35,7 +36,9 @@ export default function App(props: Props): ReactNode {
       <Provider store={running.store}>
         <I18nextProvider i18n={running.i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <Root textScale={props.textScale ?? 1} />
+            <TapShield>
+              <Root textScale={props.textScale ?? 1} />
+            </TapShield>
           </SafeAreaProvider>
         </I18nextProvider>
       </Provider>

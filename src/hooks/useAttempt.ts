@@ -5,7 +5,7 @@ import { useWording } from './useWording';
 
 type Attempt = (action: () => Promise<unknown>) => Promise<void>;
 
-/** Runs a button's action: a second tap is ignored while it runs, and a failure is shown. */
+/** Runs a button's action: it cannot start again while it runs, and a failure is shown. */
 export function useAttempt(showFailure?: (message: string) => void): Attempt {
   const wording = useWording();
   const toast = useToast();

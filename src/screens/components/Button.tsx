@@ -21,6 +21,8 @@ export interface ButtonAction {
   icon?: Glyph;
   /** A fuller name for screen readers, where several buttons share a label. It must contain the label. */
   name?: string;
+  /** Every tap counts, as on a counter. */
+  repeats?: boolean;
 }
 
 interface Props extends ButtonAction {
@@ -35,6 +37,7 @@ export function Button({
   onPress,
   icon,
   name,
+  repeats,
   kind = 'primary',
   disabled,
   paired,
@@ -46,6 +49,7 @@ export function Button({
     <Touchable
       aria-label={name}
       disabled={disabled}
+      repeats={repeats}
       onPress={onPress}
       style={[
         styles.button,
@@ -67,10 +71,8 @@ export function Button({
   );
 }
 
-interface IconButtonProps {
+interface IconButtonProps extends Omit<ButtonAction, 'name'> {
   icon: Glyph;
-  label: string;
-  onPress: () => void;
   /** On a white disc, for the blue band. */
   round?: boolean;
 }
@@ -79,12 +81,14 @@ export function IconButton({
   icon,
   label,
   onPress,
+  repeats,
   round,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
+      repeats={repeats}
       onPress={onPress}
       style={[styles.button, round && styles.disc]}
     >

@@ -10,9 +10,12 @@ import {
 import { SIZE } from '@/theme';
 import { useOutOfReach } from './overlay/Layer';
 import { useOverlay } from './overlay/useOverlay';
+import { useTapShield } from './TapShield';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** Every tap counts, as on a key. Otherwise a double tap acts once. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,9 +23,15 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 const UNFOCUSABLE = { accessible: false, focusable: false };
 
 /** Everything tappable: thumb-sized, visibly pressed, and a button unless told otherwise. */
-export function Touchable({ onPress, style, ...rest }: Props): ReactNode {
+export function Touchable({
+  onPress,
+  repeats,
+  style,
+  ...rest
+}: Props): ReactNode {
   const view = useRef<View>(null);
   const { lastPressed } = useOverlay();
+  const shield = useTapShield();
   const outOfReach = useOutOfReach();
   return (
     <Pressable
@@ -30,9 +39,11 @@ export function Touchable({ onPress, style, ...rest }: Props): ReactNode {
       role="button"
       {...rest}
       {...(outOfReach && UNFOCUSABLE)}
-      onPress={() => {
-        lastPressed.current = view;
-        onPress();
+      onPress={event => {
+        if (shield.admit(event, repeats)) {
+          lastPressed.current = view;
+          onPress();
+        }
       }}
       style={({ pressed }) => [
         styles.target,

@@ -24,8 +24,8 @@ export function DisputeSheet({
       (wording: Wording) => disputeSchema(wording, disputed),
       [disputed],
     ),
-    // Blank, so that a second tap on "Save payment" cannot answer for the user.
     initial: { still: '' },
+    draft: null,
     save: async ({ still }) => still,
     onSaved: onClose,
   });

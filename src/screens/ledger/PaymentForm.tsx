@@ -16,7 +16,6 @@ import { DateField } from '../components/form/DateField';
 import { FormSheet } from '../components/form/FormSheet';
 import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
-import { TapShield } from '../components/overlay/TapShield';
 import { useOverlay } from '../components/overlay/useOverlay';
 import { Text } from '../components/Text';
 import { NextStepsSheet } from './NextStepsSheet';
@@ -80,15 +79,12 @@ export function PaymentForm({
         );
       } else {
         present(close => (
-          <>
-            <NextStepsSheet
-              paid={after}
-              details={details}
-              isNew={!payment}
-              onClose={close}
-            />
-            <TapShield />
-          </>
+          <NextStepsSheet
+            paid={after}
+            details={details}
+            isNew={!payment}
+            onClose={close}
+          />
         ));
       }
     },

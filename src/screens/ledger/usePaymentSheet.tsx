@@ -1,4 +1,4 @@
-import { useSheet } from '../components/overlay/useSheet';
+import { useOverlay } from '../components/overlay/useOverlay';
 import { PaymentSheet, type PaymentOptions } from './PaymentSheet';
 
 /**
@@ -8,7 +8,7 @@ import { PaymentSheet, type PaymentOptions } from './PaymentSheet';
 export function usePaymentSheet(): (
   options: PaymentOptions,
 ) => Promise<boolean> {
-  const present = useSheet();
+  const { present } = useOverlay();
   return async options =>
     !!(await present<boolean>(close => (
       <PaymentSheet {...options} onClose={close} />

@@ -17,6 +17,7 @@ export function CostSheet({ onClose }: Props): ReactNode {
   const form = useEntryForm({
     schema: costSchema,
     initial: { label: '', amount: '' },
+    draft: null,
     save: async cost => cost,
     onSaved: onClose,
   });

@@ -27,6 +27,7 @@ function PlanForm({ lines }: { lines: Rows<PlanLine> }): ReactNode {
     schema: planSchema,
     initial: planValues(budgetOf(lines.records), wording),
     staysOpen: true,
+    draft: null,
     save: answers => dispatch(savePlan(answeredBudget(answers))),
     onSaved: () => toast(t('plan.saved')),
   });

@@ -39,6 +39,7 @@ export function useQuorumForm(debtId: string): QuorumForm {
       title: t('quorum.leave.title'),
       text: t('quorum.leave.text'),
     },
+    draft: null,
     async save(proposal) {
       last.current = await dispatch(
         saveDecision(debtId, proposal, last.current),

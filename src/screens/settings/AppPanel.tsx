@@ -12,7 +12,7 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { changeSettings } from '@/store/settings/settings';
-import { useSheet } from '../components/overlay/useSheet';
+import { useOverlay } from '../components/overlay/useOverlay';
 import { usePicker } from '../components/overlay/usePicker';
 import { languageName } from './languageName';
 import { ResetSheet } from '../safety/recovery/ResetSheet';
@@ -22,7 +22,7 @@ export function AppPanel(): ReactNode {
   const { t } = useWording();
   const { navigate } = useNavigation();
   const { review } = useServices();
-  const present = useSheet();
+  const { present } = useOverlay();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const pick = usePicker();

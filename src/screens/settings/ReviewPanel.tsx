@@ -14,7 +14,7 @@ import { useWording } from '@/hooks/useWording';
 import { askToNotify, changeSettings } from '@/store/settings/settings';
 import type { Glyph } from '../components/Icon';
 import { Notice } from '../components/Notice';
-import { useSheet } from '../components/overlay/useSheet';
+import { useOverlay } from '../components/overlay/useOverlay';
 import { Panel, PanelRow, PanelSwitch } from './Panel';
 import { SettingSheet } from './SettingSheet';
 import { useCurrencyChange } from './useCurrencyChange';
@@ -50,7 +50,7 @@ function PermissionNote(): ReactNode {
 export function ReviewPanel(): ReactNode {
   const { t, format } = useWording();
   const dispatch = useAppDispatch();
-  const present = useSheet();
+  const { present } = useOverlay();
   const attempt = useAttempt();
   const settings = useSettings();
   const { remindersOn, reminderLeadDays, pauseDays } = settings;

@@ -26,6 +26,7 @@ export function SettingSheet({ name, onClose }: Props): ReactNode {
       pauseDays: String(settings.pauseDays),
       reminderLeadDays: String(settings.reminderLeadDays),
     },
+    draft: null,
     save: (_values, changed) => dispatch(changeSettings(changed)),
     onSaved: onClose,
   });

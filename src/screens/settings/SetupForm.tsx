@@ -38,6 +38,7 @@ export function SetupForm({ unit, onUnitChange }: Props): ReactNode {
       startDate: useToday(),
       pauseDays: String(DEFAULT_PAUSE_DAYS),
     },
+    draft: null,
     async save(answers) {
       if (!chosen) {
         throw new Refusal(() => t('setup.chooseCurrency'));

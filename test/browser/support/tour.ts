@@ -24,12 +24,12 @@ export const TOUR = {
 /** Walks one leg, and calls `look` with each stop's name once the page is at rest there. */
 export async function walk(
   leg,
-  { page, problems, language, textScale = 1 },
+  { page, problems, language, tap, textScale = 1 },
   look,
 ) {
   const { record, photos, stops } = leg;
   await openApp(page, { record, photos, choices: { textScale } });
-  const user = { ...userOf(page, language), problems };
+  const user = { ...userOf(page, language, tap), problems };
   for (const [name, ...steps] of stops) {
     await test.step(name, async () => {
       for (const step of steps) {

@@ -4,11 +4,28 @@ const PRESSABLE = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
 const escaped = text => text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
 
+/** Runs in the page. Playwright would wait for the shield too, but scrolls about while it does. */
+async function untilUncovered(control) {
+  const covered = () => {
+    const { x, y, width, height } = control.getBoundingClientRect();
+    const top = document.elementFromPoint(x + width / 2, y + height / 2);
+    return top?.dataset.testid === 'tap-shield';
+  };
+  while (covered()) {
+    await new Promise(requestAnimationFrame);
+  }
+}
+
+export async function tapOnce(control) {
+  await control.evaluate(untilUncovered);
+  await control.click();
+}
+
 /**
  * Uses the app by what it says. Each name is a key in the language's JSON, whose
  * placeholders match anything, or else the words themselves.
  */
-export function userOf(page, language = 'en') {
+export function userOf(page, language = 'en', tap = tapOnce) {
   const words = wordsOf(language);
   const app = page.locator('#app');
   const pattern = name =>
@@ -44,7 +61,7 @@ export function userOf(page, language = 'en') {
     see: name => text(name).waitFor(),
     async press(...names) {
       for (const name of names) {
-        await control(name).click();
+        await tap(control(name));
       }
     },
     async type(name, value) {
@@ -54,7 +71,7 @@ export function userOf(page, language = 'en') {
     /** Presses a control that opens the camera or the file picker, and answers it. */
     async give(name, file) {
       const chooser = page.waitForEvent('filechooser');
-      await control(name).click();
+      await tap(control(name));
       await (await chooser).setFiles(file);
     },
     closeShareSheet: () =>

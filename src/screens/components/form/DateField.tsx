@@ -12,6 +12,7 @@ import { selectRegion } from '@/store/selectors';
 import { SIZE, SPACE, useTheme } from '@/theme';
 import { IconButton } from '../Button';
 import { useOutOfReach } from '../overlay/Layer';
+import { useTapShield } from '../TapShield';
 import { Outline, PickedValue, type FieldWords } from './Outline';
 import { useField, type FieldProps } from './useField';
 
@@ -38,6 +39,7 @@ export function DateField<Values extends FieldValues, Output>({
   const { dark } = useTheme();
   const { uses24HourClock } = useAppSelector(selectRegion);
   const today = useToday();
+  const shield = useTapShield();
   const outOfReach = useOutOfReach();
   const { field, error, frame, target } = useField(binding);
   const value: string = field.value;
@@ -57,7 +59,8 @@ export function DateField<Values extends FieldValues, Output>({
   }
 
   const shown = (
-    <View style={clearable && styles.besideClear}>
+    // The picker's own button knows nothing of the shield, and a second tap would fold it away.
+    <View onTouchEnd={shield.admit} style={clearable && styles.besideClear}>
       <PickedValue
         text={inWords()}
         placeholder={t('fields.noDate')}

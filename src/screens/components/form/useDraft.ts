@@ -23,7 +23,7 @@ interface Drafting {
 
 /** Keeps what is typed: soon after each change, on leaving the foreground, and if the form is torn down. */
 export function useDraft<Values extends FieldValues, Output>(
-  draft: DraftOptions<Values> | undefined,
+  draft: DraftOptions<Values> | null,
   { getValues, subscribe }: UseFormReturn<Values, unknown, Output>,
   initial: Values,
   editing: RefObject<boolean>,

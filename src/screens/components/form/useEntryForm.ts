@@ -24,8 +24,11 @@ interface Options<Values, Output extends AnyObject, Result> {
   schema: (context: FormContext) => ObjectSchema<Output>;
   /** Read once, when the form opens. */
   initial: Values;
-  /** Offers the text back after the app is killed. The save must write `dropDraft` too. */
-  draft?: DraftOptions<Values>;
+  /**
+   * Offers the text back after the app is killed. The save must write `dropDraft` too.
+   * Null is for a PIN, code or password, and for a form that holds none of the user's own work.
+   */
+  draft: DraftOptions<Values> | null;
   save: (values: Output, changed: Partial<Output>) => Promise<Result>;
   onSaved?: (result: Result) => void;
   /** The form stays on screen after a save, with what was saved as its new starting point. */
@@ -76,8 +79,8 @@ export function useEntryForm<
   const dialog = useDialog();
 
   const [initial, setInitial] = useState(options.initial);
-  const [kept, setKept] = useState(
-    () => draft && selectDraft(store.getState(), draft),
+  const [kept, setKept] = useState(() =>
+    draft ? selectDraft(store.getState(), draft) : undefined,
   );
   const [failure, setFailure] = useState<string | null>(null);
   // False while a save runs and after the form has ended.

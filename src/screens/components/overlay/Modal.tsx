@@ -1,4 +1,10 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   Animated,
   Platform,
@@ -12,6 +18,7 @@ import {
 import { useServices } from '@/hooks/useServices';
 import { useBackButton } from '@/hooks/useShellEvents';
 import { SPACE, themedStyles, useTheme } from '@/theme';
+import { useTapShield } from '../TapShield';
 import { Text } from '../Text';
 
 interface Props {
@@ -35,6 +42,8 @@ export function Modal({
   const styles = useStyles();
   const { reducedMotion } = useTheme();
   const [translateY] = useState(() => new Animated.Value(RISE));
+  const shield = useTapShield();
+  useLayoutEffect(() => shield.renew(), [shield]);
   useBackButton(onClose);
 
   useEffect(() => {
@@ -52,7 +61,7 @@ export function Modal({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={() => onClose()}
+        onPress={event => shield.admit(event) && onClose()}
         style={StyleSheet.absoluteFill}
       />
       <Animated.View

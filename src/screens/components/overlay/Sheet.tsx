@@ -17,7 +17,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A bottom sheet. Show it with `useSheet`, or with `useOverlay` inside `useAttempt`. */
+/** A bottom sheet. Show it with `useOverlay`. */
 export function Sheet({
   title,
   onClose,

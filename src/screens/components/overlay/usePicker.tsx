@@ -1,5 +1,5 @@
 import type { PickerProps } from './PickerSheet';
-import { useSheet } from './useSheet';
+import { useOverlay } from './useOverlay';
 
 /** Home opens pickers too, and must start without the list library. */
 export const loadPicker = (): Promise<typeof import('./PickerSheet')> =>
@@ -9,7 +9,7 @@ export const loadPicker = (): Promise<typeof import('./PickerSheet')> =>
 export function usePicker(): <T extends string>(
   picker: PickerProps<T>,
 ) => Promise<T | undefined> {
-  const present = useSheet();
+  const { present } = useOverlay();
   return async picker => {
     const { PickerSheet } = await loadPicker();
     return present(close => <PickerSheet {...picker} onClose={close} />);

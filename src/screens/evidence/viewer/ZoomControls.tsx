@@ -35,6 +35,7 @@ export function ZoomControls({ zoom, stage, onMove }: Props): ReactNode {
     <Footer style={styles.bar}>
       <View style={styles.group}>
         <IconButton
+          repeats
           round
           icon={ZoomOut}
           label={t('evidence.zoom.out')}
@@ -46,6 +47,7 @@ export function ZoomControls({ zoom, stage, onMove }: Props): ReactNode {
           })}
         </Text>
         <IconButton
+          repeats
           round
           icon={ZoomIn}
           label={t('evidence.zoom.in')}
@@ -56,6 +58,7 @@ export function ZoomControls({ zoom, stage, onMove }: Props): ReactNode {
         {zoom > 1 ? (
           ARROWS.map(({ way, icon, x, y }) => (
             <IconButton
+              repeats
               round
               key={way}
               icon={icon}

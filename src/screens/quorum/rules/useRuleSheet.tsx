@@ -8,7 +8,7 @@ import { addRule, editRule } from '@/store/quorum/rules';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { useEntryForm } from '../../components/form/useEntryForm';
-import { useSheet } from '../../components/overlay/useSheet';
+import { useOverlay } from '../../components/overlay/useOverlay';
 
 interface Props {
   rule?: Rule;
@@ -22,6 +22,7 @@ function RuleSheet({ rule, onClose }: Props): ReactNode {
   const form = useEntryForm({
     schema: ruleSchema,
     initial: { text: rule?.text ?? '' },
+    draft: null,
     save: ({ text }) =>
       dispatch(rule ? editRule(rule.id, text) : addRule(text)),
     onSaved() {
@@ -49,6 +50,6 @@ function RuleSheet({ rule, onClose }: Props): ReactNode {
 
 /** Opens the sheet on a custom rule, or on a new one. */
 export function useRuleSheet(): (rule?: Rule) => Promise<void> {
-  const present = useSheet();
+  const { present } = useOverlay();
   return rule => present(close => <RuleSheet rule={rule} onClose={close} />);
 }

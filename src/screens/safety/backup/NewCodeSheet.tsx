@@ -28,6 +28,7 @@ export function NewCodeSheet({ note, save, onClose }: Props): ReactNode {
   const form = useEntryForm({
     schema: codeSchema,
     initial: { code: '' },
+    draft: null,
     async save(typed) {
       if (typed.code !== code) {
         throw new Refusal(() => t('backup.code.differs'));

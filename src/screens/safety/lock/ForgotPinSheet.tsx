@@ -24,6 +24,7 @@ export function ForgotPinSheet({ onClose }: Props): ReactNode {
   const form = useEntryForm({
     schema: codeSchema,
     initial: { code: '' },
+    draft: null,
     save: ({ code }) => dispatch(checkCode(code)).then(() => code),
     onSaved: onClose,
   });

@@ -36,6 +36,7 @@ export function Keypad({
 
   const digitKey = (digit: string): ReactNode => (
     <Touchable
+      repeats
       key={digit}
       disabled={disabled}
       onPress={() => onDigit(digit)}
@@ -46,6 +47,7 @@ export function Keypad({
   );
   const iconKey = ({ label, icon, onPress }: IconKey): ReactNode => (
     <Touchable
+      repeats
       key={label}
       aria-label={label}
       onPress={onPress}

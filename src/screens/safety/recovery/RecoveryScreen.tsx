@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
-import { useSheet } from '../../components/overlay/useSheet';
+import { useOverlay } from '../../components/overlay/useOverlay';
 import type { ScreenProps } from '../../components/screenProps';
 import { Text } from '../../components/Text';
 import { ResetSheet } from './ResetSheet';
@@ -18,7 +18,7 @@ export default function RecoveryScreen({
 }: ScreenProps<'Recovery'>): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
-  const present = useSheet();
+  const { present } = useOverlay();
   const failure = useAppSelector(state => state.app.phase as StartFailure);
 
   return (

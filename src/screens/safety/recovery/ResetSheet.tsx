@@ -16,6 +16,7 @@ export function ResetSheet({ onClose }: { onClose: () => void }): ReactNode {
   const form = useEntryForm({
     schema: resetSchema,
     initial: { word: '' },
+    draft: null,
     save: () => dispatch(resetEverything()),
   });
   return (

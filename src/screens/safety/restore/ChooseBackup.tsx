@@ -58,6 +58,7 @@ export function ChooseBackup({
   const form = useEntryForm({
     schema: codeSchema,
     initial: { code },
+    draft: null,
     async save(typed) {
       setTried(file);
       if (!file) {

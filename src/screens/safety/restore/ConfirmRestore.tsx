@@ -88,7 +88,6 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
   return (
     <Screen
       title={t('actions.restore')}
-      // Cancel lies where "Check backup" was, so that a double tap there cannot restore.
       footer={
         <>
           <Button
