@@ -31,7 +31,9 @@ const AREAS = [
 const NATIVE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
   '@react-native-community/datetimepicker',
+  '@react-native-community/image-editor',
   '@react-native-documents/picker',
+  'react-native-blob-util',
   'react-native-capture-protection',
   'react-native-get-random-values',
   'react-native-html-to-pdf',
@@ -40,6 +42,7 @@ const NATIVE_LIBRARIES = [
   'react-native-localize',
   'react-native-mmkv',
   'react-native-notify-kit',
+  'react-native-pdf',
   'react-native-permissions',
   'react-native-rate-app',
   'react-native-share',
@@ -109,9 +112,15 @@ const areaOverrides = layer =>
     ),
   );
 
+// By name, so that react-native-blob-util's own `fetch` is caught however it is reached.
+const network = {
+  selector: 'Identifier[name=/^(fetch|XMLHttpRequest|WebSocket)$/]',
+  message: 'The app never uses the network.',
+};
+
 // Node and Chromium have these, so tests would pass and the phone would crash.
 const message = 'Hermes lacks this on at least one platform.';
-const hermesRules = {
+const phoneRules = {
   'no-restricted-globals': [
     'error',
     ...['TextDecoder', 'structuredClone', 'Buffer'].map(name => ({
@@ -137,6 +146,7 @@ const hermesRules = {
   'no-restricted-syntax': [
     'error',
     { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message },
+    network,
   ],
 };
 
@@ -163,7 +173,7 @@ module.exports = {
     {
       files: ['App.tsx', 'index.js', 'src/**/*.{ts,tsx}'],
       excludedFiles: '*.test.*',
-      rules: hermesRules,
+      rules: phoneRules,
     },
     restrictImports(['App.tsx', 'src/**/*.{ts,tsx}'], nativeCode),
     ...LAYERS.map(layer =>
