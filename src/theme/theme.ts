@@ -26,6 +26,8 @@ export interface Theme extends Display {
   column: number;
   /** The width inside a card. */
   cardRoom: number;
+  /** The height between the system's bars. */
+  safeHeight: number;
   /** The text is too large for this width to set things side by side. */
   stacked: boolean;
   /** There is no height to spare, so headers and footers scroll with the content. */
@@ -50,6 +52,7 @@ export function createTheme(display: Display): Theme {
     gutter,
     column,
     cardRoom: column - 2 * SPACE.md,
+    safeHeight: height - insets.top - insets.bottom,
     stacked,
     cramped: stacked || height / scale < 480,
   };

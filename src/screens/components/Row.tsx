@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE, themedStyles, useTheme, type Tone } from '@/theme';
 import { Icon, IconTile, type Glyph } from './Icon';
-import { Spread } from './layout/Spread';
+import { atLeast, Spread } from './layout/Spread';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -59,7 +59,7 @@ export function Row({
         <View style={styles.words}>
           {wordy ? (
             <Spread>
-              <Text style={styles.title}>{title}</Text>
+              <Text style={styles.words}>{title}</Text>
               {side}
             </Spread>
           ) : (
@@ -107,7 +107,6 @@ const useStyles = themedStyles(({ stacked }) => ({
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: stacked ? '100%' : '55%' },
+  words: atLeast(stacked ? '100%' : '55%'),
   wordy: { alignItems: 'flex-start', paddingVertical: 7 },
-  title: { flexGrow: 1, flexBasis: stacked ? '100%' : '55%' },
 }));

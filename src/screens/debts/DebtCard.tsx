@@ -12,7 +12,7 @@ import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
 import { Card } from '../components/Card';
 import { StatusChip } from '../components/Chip';
-import { Spread } from '../components/layout/Spread';
+import { atLeast, Spread } from '../components/layout/Spread';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 
@@ -70,5 +70,5 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs },
-  due: { flexGrow: 1, flexBasis: '55%' },
+  due: atLeast('55%'),
 });

@@ -4,7 +4,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { statusOf } from '@/domain/records/debtState';
 import { excerpt } from '@/domain/import/cells';
 import {
@@ -17,10 +17,10 @@ import { AMOUNT_FIELDS, DATE_FIELDS, type Field } from '@/domain/import/fields';
 import type { Wording } from '@/domain/wording';
 import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import { SPACE } from '@/theme';
+import { SPACE, themedStyles } from '@/theme';
 import { Card } from '../components/Card';
 import { StatusChip } from '../components/Chip';
-import { Spread } from '../components/layout/Spread';
+import { atLeast, Spread } from '../components/layout/Spread';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { Toggle } from '../components/Toggle';
@@ -62,6 +62,7 @@ export const DebtPreview = memo(
     const wording = useWording();
     const { t } = wording;
     const today = useToday();
+    const styles = useStyles();
     const { line, doubt } = entry;
     const debt = debtOf(entry, confirmed);
 
@@ -112,7 +113,7 @@ export const DebtPreview = memo(
   },
 );
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ stacked }) => ({
   card: { gap: SPACE.xs, paddingTop: SPACE.xs },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
-});
+  name: atLeast(stacked ? '100%' : '55%'),
+}));

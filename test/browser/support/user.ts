@@ -1,8 +1,6 @@
-import { wordsOf } from './words';
+import { patternsOf } from './words';
 
 const PRESSABLE = ['button', 'tab', 'radio', 'switch', 'checkbox'];
-
-const escaped = text => text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
 
 /** Runs in the page. Playwright would wait for the shield too, but scrolls about while it does. */
 async function untilUncovered(control) {
@@ -26,14 +24,8 @@ export async function tapOnce(control) {
  * placeholders match anything, or else the words themselves.
  */
 export function userOf(page, language = 'en', tap = tapOnce) {
-  const words = wordsOf(language);
   const app = page.locator('#app');
-  const pattern = name =>
-    (words.get(name) ?? name)
-      .split(/{{\w+}}/)
-      .map(escaped)
-      .join('.+')
-      .replace(/\s/g, '\\s');
+  const pattern = patternsOf(language);
 
   /** A row's name goes on after its title. */
   const control = name =>

@@ -21,6 +21,19 @@ export const wordsOf = language =>
       ),
   );
 
+const escaped = text => text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
+
+/** Turns a key, or else the words themselves, into the source of a RegExp. */
+export function patternsOf(language) {
+  const words = wordsOf(language);
+  return name =>
+    (words.get(name) ?? name)
+      .split(/{{\w+}}/)
+      .map(escaped)
+      .join('.+')
+      .replace(/\s/g, '\\s');
+}
+
 const lengthOf = language => [...wordsOf(language).values()].join('').length;
 
 export const [LONGEST_LANGUAGE] = LANGUAGES.toSorted(

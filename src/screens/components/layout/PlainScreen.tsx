@@ -14,6 +14,10 @@ interface Props {
   children: ReactNode;
 }
 
+/** The heights at which the PIN pad, with its longest message, has room for the fern, and for all at full size. */
+const FERN_FROM = 620;
+export const TALL = 740;
+
 /** The look inverted, for the way into the app: no band, one illustration. */
 export function PlainScreen({
   title,
@@ -21,7 +25,7 @@ export function PlainScreen({
   footer,
   children,
 }: Props): ReactNode {
-  const { dark, cramped, height } = useTheme();
+  const { dark, cramped, safeHeight } = useTheme();
   const styles = useStyles();
   const foot = !!footer && <Content style={styles.footer}>{footer}</Content>;
   return (
@@ -30,7 +34,9 @@ export function PlainScreen({
       <Scroll centered={!footer}>
         <Content style={styles.body}>
           <View style={styles.welcome}>
-            {!cramped && <Fern size={height < 700 ? 72 : 110} />}
+            {!cramped && safeHeight >= FERN_FROM && (
+              <Fern size={safeHeight < TALL ? 72 : 110} />
+            )}
             <Text heading={1} size="title" center>
               {title}
             </Text>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useWording } from '@/hooks/useWording';
 import { SPACE, themedStyles, useTheme } from '@/theme';
 import { Icon, type Glyph } from '../../components/Icon';
+import { TALL } from '../../components/layout/PlainScreen';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 
@@ -77,10 +78,11 @@ export function Keypad({
   );
 }
 
-const useStyles = themedStyles(({ colors, height, scale }) => {
-  const size = Math.max(height < 700 ? 56 : 72, 36 * Math.min(scale, 2));
+const useStyles = themedStyles(({ colors, safeHeight, scale }) => {
+  const tall = safeHeight >= TALL;
+  const size = Math.max(tall ? 72 : 56, 36 * Math.min(scale, 2));
   return {
-    keys: { gap: height < 700 ? SPACE.sm : SPACE.md },
+    keys: { gap: tall ? SPACE.md : SPACE.sm },
     row: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.lg },
     key: {
       width: size,

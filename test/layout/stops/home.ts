@@ -1,0 +1,12 @@
+import { press, see } from '../steps';
+
+export const full = {
+  stops: [
+    ['Home: full', see('home.overdue')],
+    [
+      'PickerSheet: callers',
+      press('actions.onACall'),
+      see('home.whoIsCalling'),
+    ],
+  ],
+};
