@@ -4,7 +4,8 @@ import type { EntryTable, Evidence, ReviewField } from '@/domain/records';
 export type TabRoutes = {
   Home: undefined;
   Debts: undefined;
-  Rules: undefined;
+  /** `resume` opens the sheet that a draft belongs to. */
+  Rules: { resume?: { ruleId?: string } } | undefined;
   Settings: undefined;
 };
 
@@ -33,7 +34,7 @@ export type StackRoutes = {
   Decision: { debtId: string; decisionId: string };
   /** With no debt, the caller is someone else. `resume` opens the contact sheet on its draft. */
   OnCall: { debtId?: string; resume?: boolean };
-  Plan: undefined;
+  Plan: { addCost?: boolean } | undefined;
   Export: { debtId?: string } | undefined;
   Import: undefined;
   Backup: undefined;

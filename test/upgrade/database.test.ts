@@ -143,7 +143,11 @@ test('a draft that removed its photo still does', async () => {
       `INSERT INTO drafts VALUES ('evidence:debt-1:evidence-3', 'debt-1', '{"body":"x","photoPath":null}')`,
     ),
   );
-  expect(drafts.records[1].fields).toEqual({ body: 'x', files: [] });
+  expect(drafts.records[1].fields).toEqual({
+    body: 'x',
+    files: [],
+    earlierDecimals: 'unknown',
+  });
 });
 
 test('evidence is numbered within its debt, in the order it was added', async () => {

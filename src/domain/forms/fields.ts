@@ -49,6 +49,7 @@ export function amountProblemText(
 export function amount(wording: Wording): MixedSchema<Minor | null> {
   const { parse } = wording.format.amounts;
   return mixed<Minor>()
+    .meta({ isAmount: true })
     .defined()
     .nullable()
     .transform((typed: string) => {

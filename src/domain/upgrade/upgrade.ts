@@ -1,6 +1,6 @@
 // Turns the rows of an earlier version into today's. The database and a backup both come through here.
 import { withAttachments, withEvidenceNumbers } from './evidence';
-import { withDraftsNamedByTable } from './drafts';
+import { withDraftsInAnyCurrency, withDraftsNamedByTable } from './drafts';
 import type { LooseTables, Step } from './step';
 
 export type { LooseTables };
@@ -12,6 +12,7 @@ const UPGRADES: Step[][] = [
     withDraftsNamedByTable,
     withAttachments,
     withEvidenceNumbers,
+    withDraftsInAnyCurrency,
   ],
 ];
 

@@ -9,6 +9,7 @@ import {
   newCallerSchema,
 } from '@/domain/contacts/form';
 import type { Contact } from '@/domain/records';
+import type { Instant } from '@/domain/time/days';
 import { useAppDispatch, useAppStore } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
@@ -32,6 +33,8 @@ export interface ContactOptions {
   contactId?: string;
   /** What a new contact's amount field starts with. */
   amountMentioned?: string;
+  /** When a new contact took place, if not now. */
+  at?: Instant;
 }
 
 interface Props extends ContactOptions {
@@ -42,6 +45,7 @@ export function ContactSheet({
   debtId,
   contactId,
   amountMentioned = '',
+  at: startedAt,
   onClose,
 }: Props): ReactNode {
   const { t, format } = useWording();
@@ -61,7 +65,7 @@ export function ContactSheet({
     schema: debtId ? contactSchema : newCallerSchema,
     initial: contact
       ? contactValues(contact, format)
-      : { ...blankContact(clock.now()), amountMentioned },
+      : { ...blankContact(startedAt ?? clock.now()), amountMentioned },
     draft: {
       ...draft,
       alsoKeep: contact ? [] : ['at', 'opening', 'amountMentioned'],

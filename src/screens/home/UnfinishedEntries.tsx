@@ -1,38 +1,44 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
-import { draftKeyOf } from '@/domain/forms/drafts';
+import { draftKeyOf, editedIn } from '@/domain/forms/drafts';
 import type { Draft } from '@/domain/records';
 import { useAppSelector, useDebt } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { acceptDraft } from '../components/form/useDraftOffer';
 import { Notice } from '../components/Notice';
+import { draftIdUnder, routeToDraft } from './draftRoutes';
 
-function UnfinishedEntry({ kept }: { kept: Draft }): ReactNode {
+interface Props {
+  kept: Draft;
+  under: Draft | undefined;
+}
+
+function UnfinishedEntry({ kept, under }: Props): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
-  const { form, debtId, entryId } = draftKeyOf(kept);
-  const debt = useDebt(debtId);
+  const key = draftKeyOf(kept);
+  const debt = useDebt(key.debtId);
+  const edited = editedIn(key);
 
   function resume(): void {
     acceptDraft(kept);
-    if (form === 'debt') {
-      navigation.navigate('DebtForm', { debtId });
-    } else if (!debtId) {
-      navigation.navigate('OnCall', { resume: true });
-    } else {
-      navigation.navigate('DebtDetail', {
-        debtId,
-        resume: { table: form, entryId },
-      });
+    if (under) {
+      acceptDraft(under);
     }
+    const [name, params] = routeToDraft(key);
+    navigation.dispatch(CommonActions.navigate(name, params));
   }
 
   return (
     <Notice
       icon={PencilLine}
       title={debt?.creditor}
-      text={t(`home.unfinished.${form}`)}
+      text={
+        edited
+          ? t(`home.unfinishedEdit.${edited}`)
+          : t(`home.unfinished.${key.form}`)
+      }
       actions={[{ label: t('common.continue'), onPress: resume }]}
     />
   );
@@ -41,5 +47,15 @@ function UnfinishedEntry({ kept }: { kept: Draft }): ReactNode {
 /** Leads back to each form that was half filled when the app was closed. */
 export function UnfinishedEntries(): ReactNode {
   const drafts = useAppSelector(state => state.records.drafts.records);
-  return drafts.map(draft => <UnfinishedEntry key={draft.id} kept={draft} />);
+  const covered = drafts.map(draftIdUnder);
+  return drafts.map(
+    (draft, at) =>
+      !covered.includes(draft.id) && (
+        <UnfinishedEntry
+          key={draft.id}
+          kept={draft}
+          under={drafts.find(({ id }) => id === covered[at])}
+        />
+      ),
+  );
 }

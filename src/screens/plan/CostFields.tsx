@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -23,7 +23,12 @@ export interface PlanFieldsProps {
   control: Control<PlanValues, unknown, PlanAnswers>;
 }
 
-export function CostFields({ control }: PlanFieldsProps): ReactNode {
+interface Props extends PlanFieldsProps {
+  /** Opens the sheet for a new cost, to go on with its draft. */
+  addAtOnce?: boolean;
+}
+
+export function CostFields({ control, addAtOnce }: Props): ReactNode {
   const { t, format } = useWording();
   const { cardRoom } = useTheme();
   const { present } = useOverlay();
@@ -39,6 +44,13 @@ export function CostFields({ control }: PlanFieldsProps): ReactNode {
       append(costValues(cost, format), { shouldFocus: false });
     }
   }
+
+  const openDraft = useEffectEvent(add);
+  useEffect(() => {
+    if (addAtOnce) {
+      openDraft();
+    }
+  }, [addAtOnce]);
 
   return (
     <>

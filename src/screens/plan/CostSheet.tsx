@@ -17,7 +17,7 @@ export function CostSheet({ onClose }: Props): ReactNode {
   const form = useEntryForm({
     schema: costSchema,
     initial: { label: '', amount: '' },
-    draft: null,
+    draft: { form: 'cost' },
     save: async cost => cost,
     onSaved: onClose,
   });

@@ -14,10 +14,16 @@ import { useEntryForm } from '../components/form/useEntryForm';
 import { Screen } from '../components/layout/Screen';
 import { Loading } from '../components/Loading';
 import { UnreadableNotice } from '../components/Notice';
+import type { ScreenProps } from '../components/screenProps';
 import { CostFields } from './CostFields';
 import { PlanResults } from './PlanResults';
 
-function PlanForm({ lines }: { lines: Rows<PlanLine> }): ReactNode {
+interface Props {
+  lines: Rows<PlanLine>;
+  addCost?: boolean;
+}
+
+function PlanForm({ lines, addCost }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const dispatch = useAppDispatch();
@@ -27,7 +33,7 @@ function PlanForm({ lines }: { lines: Rows<PlanLine> }): ReactNode {
     schema: planSchema,
     initial: planValues(budgetOf(lines.records), wording),
     staysOpen: true,
-    draft: null,
+    draft: { form: 'plan' },
     save: answers => dispatch(savePlan(answeredBudget(answers))),
     onSaved: () => toast(t('plan.saved')),
   });
@@ -45,7 +51,7 @@ function PlanForm({ lines }: { lines: Rows<PlanLine> }): ReactNode {
           label={t('plan.income')}
           hint={t('plan.incomeHint')}
         />
-        <CostFields control={form.control} />
+        <CostFields control={form.control} addAtOnce={addCost} />
       </Card>
       <UnreadableNotice what="entries" count={lines.unreadable} />
       <PlanResults control={form.control} />
@@ -53,11 +59,11 @@ function PlanForm({ lines }: { lines: Rows<PlanLine> }): ReactNode {
   );
 }
 
-export default function PlanScreen(): ReactNode {
+export default function PlanScreen({ route }: ScreenProps<'Plan'>): ReactNode {
   const { t } = useWording();
   const { value: lines, ...reading } = useRead(readPlan);
   return lines ? (
-    <PlanForm lines={lines} />
+    <PlanForm lines={lines} {...route.params} />
   ) : (
     <Screen title={t('actions.monthlyPlan')}>
       <Loading {...reading} />

@@ -97,8 +97,7 @@ export function LiveOutcome({ form, debt }: Props): ReactNode {
     <>
       <OutcomeBanner verdict={verdict} note={stakes} />
       {form.saved && isSameVerdict(form.saved, verdict) && (
-        // The inputs have done their job, so leaving asks nothing about them.
-        <Saved decision={form.saved} onPaid={form.startAfresh} />
+        <Saved decision={form.saved} onPaid={form.end} />
       )}
     </>
   );

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppSelector, useDebt } from '@/hooks/store';
+import { useAppSelector, useAppStore, useDebt } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import { selectUnsettledDebts } from '@/store/selectors';
+import { selectDraft, selectUnsettledDebts } from '@/store/selectors';
 import { SPACE } from '@/theme';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { DraftNotice } from '../components/form/FormParts';
 import { Screen } from '../components/layout/Screen';
 import { Spread } from '../components/layout/Spread';
 import { ErrorNotice, UnreadableNotice } from '../components/Notice';
@@ -43,9 +44,15 @@ export default function QuorumScreen({
   const { t } = wording;
   const pick = usePicker();
   const debts = useAppSelector(selectUnsettledDebts);
+  const store = useAppStore();
   const [chosenId, setChosenId] = useState(route.params?.debtId);
-  const debt = useDebt(chosenId) ?? (debts.length === 1 ? debts[0] : undefined);
-  const form = useQuorumForm(debt?.id ?? '');
+  // Figures that were typed before any debt was picked come back without one.
+  const [undecided] = useState(() =>
+    selectDraft(store.getState(), { form: 'decisions' }),
+  );
+  const onlyId = debts.length === 1 && !undecided ? debts[0].id : undefined;
+  const debt = useDebt(chosenId ?? onlyId);
+  const form = useQuorumForm(chosenId ?? onlyId);
   const squeezed = useSqueezed();
 
   async function pickDebt(): Promise<void> {
@@ -65,7 +72,7 @@ export default function QuorumScreen({
 
   // Nothing can be checked without a debt, so the question comes at once.
   const askFirst = useEffectEvent(() => {
-    if (!debt && debts.length > 1) {
+    if (!debt && debts.length > 1 && !undecided) {
       pickDebt();
     }
   });
@@ -93,6 +100,7 @@ export default function QuorumScreen({
         )
       }
     >
+      <DraftNotice form={form} />
       <ProposalCard
         control={form.control}
         creditor={debt?.creditor ?? ''}

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import {
   BLANK_QUORUM,
   quorumSchema,
@@ -16,19 +15,20 @@ import { saveDecision } from '@/store/quorum/decisions';
 import { useEntryForm, type EntryForm } from '../components/form/useEntryForm';
 import { useLeaveGuard } from '../components/form/useLeaveGuard';
 
+const FIELDS = Object.keys(BLANK_QUORUM) as (keyof QuorumValues)[];
+
 export type QuorumForm = EntryForm<QuorumValues, Proposal> & {
   /** The decision saved last in this run. */
   saved: Decision | undefined;
-  startAfresh: () => void;
 };
 
 /** The quorum's inputs. They stay after a save, and leaving asks only about what is not saved. */
-export function useQuorumForm(debtId: string): QuorumForm {
+export function useQuorumForm(debtId = ''): QuorumForm {
   const { t } = useWording();
   const { screenReader } = useServices();
   const dispatch = useAppDispatch();
   const [saved, setSaved] = useState<Decision>();
-  // A second tap can come before the screen has been redrawn.
+  // A second key press can come before the screen has been redrawn.
   const last = useRef<Decision>(undefined);
 
   const form = useEntryForm({
@@ -39,7 +39,8 @@ export function useQuorumForm(debtId: string): QuorumForm {
       title: t('quorum.leave.title'),
       text: t('quorum.leave.text'),
     },
-    draft: null,
+    // After a save, the fields that have not changed since are needed too.
+    draft: { form: 'decisions', debtId: debtId || undefined, alsoKeep: FIELDS },
     async save(proposal) {
       last.current = await dispatch(
         saveDecision(debtId, proposal, last.current),
@@ -55,17 +56,10 @@ export function useQuorumForm(debtId: string): QuorumForm {
 
   // A covered quorum is removed only when its debt is deleted, which leaves nothing to ask about.
   const inFront = useIsFocused();
-  const isBlank = (): boolean => shallowEqual(form.getValues(), BLANK_QUORUM);
   useLeaveGuard({
     ...form,
-    hasUnsavedChanges: () => inFront && form.hasUnsavedChanges() && !isBlank(),
+    hasUnsavedChanges: () => inFront && form.hasUnsavedChanges(),
   });
 
-  function startAfresh(): void {
-    last.current = undefined;
-    setSaved(undefined);
-    form.reset(BLANK_QUORUM);
-  }
-
-  return { ...form, saved, startAfresh };
+  return { ...form, saved };
 }

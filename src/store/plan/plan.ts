@@ -1,4 +1,5 @@
 import { v4 as uuid } from 'uuid';
+import { dropDraft } from '@/domain/forms/drafts';
 import { budgetOf, planLinesOf, type Budget } from '@/domain/plan/budget';
 import {
   differ,
@@ -20,6 +21,7 @@ export const savePlan = (budget: Budget): Thunk =>
       await write([
         ...records.map(({ id }) => remove('planLines', id)),
         ...planLinesOf(budget, uuid).map(line => insert('planLines', line)),
+        dropDraft({ form: 'plan' }),
       ]);
     }
   });

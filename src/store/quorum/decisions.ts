@@ -1,4 +1,5 @@
 import { v4 as uuid } from 'uuid';
+import { dropDraft } from '@/domain/forms/drafts';
 import { logFailure } from '@/helper/log';
 import {
   isSameVerdict,
@@ -33,6 +34,9 @@ export const saveDecision = (
       return previous;
     }
     const decision = { ...verdict, id: uuid(), createdAt: job.now };
-    await job.write([insert('decisions', decision)]);
+    await job.write([
+      insert('decisions', decision),
+      dropDraft({ form: 'decisions', debtId }),
+    ]);
     return decision;
   });

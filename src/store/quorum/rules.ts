@@ -1,10 +1,16 @@
 import { v4 as uuid } from 'uuid';
+import { dropDraft, type DraftKey } from '@/domain/forms/drafts';
 import { logFailure } from '@/helper/log';
 import { insert, put, remove, update, type Rule } from '@/domain/records';
 import { loaded } from '../actions';
 import { queued, type Job, type Thunk } from '../job';
 
-export const addRule = (text: string): Thunk =>
+export const ruleDraft = (ruleId?: string): DraftKey => ({
+  form: 'rule',
+  entryId: ruleId,
+});
+
+export const addRule = (text: string, draft = ruleDraft()): Thunk =>
   queued(({ write, now }) =>
     write([
       insert('rules', {
@@ -14,14 +20,19 @@ export const addRule = (text: string): Thunk =>
         enabled: true,
         createdAt: now,
       }),
+      dropDraft(draft),
     ]),
   );
 
 export const editRule = (ruleId: string, text: string): Thunk =>
-  queued(({ write }) => write([update('rules', ruleId, { text })]));
+  queued(({ write }) =>
+    write([update('rules', ruleId, { text }), dropDraft(ruleDraft(ruleId))]),
+  );
 
 export const deleteRule = (ruleId: string): Thunk =>
-  queued(({ write }) => write([remove('rules', ruleId)]));
+  queued(({ write }) =>
+    write([remove('rules', ruleId), dropDraft(ruleDraft(ruleId))]),
+  );
 
 async function rereadRules({
   services,

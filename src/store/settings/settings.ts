@@ -11,6 +11,7 @@ import {
   type MoneyUnit,
   type Settings,
 } from '@/domain/records';
+import { markingDrafts } from '../drafts';
 import { queued, readTables, type Job, type Thunk } from '../job';
 import { Refusal } from '../refusal';
 import { selectDebt, selectSettings } from '../selectors';
@@ -76,5 +77,9 @@ async function rescaling(job: Job, unit: MoneyUnit): Promise<Change[]> {
 /** Relabels every amount and converts none. */
 export const changeCurrency = (unit: MoneyUnit): Thunk =>
   queued(async job =>
-    job.write([settingsWith(job, unit), ...(await rescaling(job, unit))]),
+    job.write([
+      settingsWith(job, unit),
+      ...(await rescaling(job, unit)),
+      ...markingDrafts(job.getState()),
+    ]),
   );

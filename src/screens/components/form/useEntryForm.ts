@@ -1,5 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -8,8 +15,10 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { AnyObject, AnyObjectSchema, ObjectSchema } from 'yup';
+import { draftId } from '@/domain/forms/drafts';
+import { valuesOfDraft } from '@/domain/forms/draftValues';
 import type { FormContext } from '@/domain/forms/fields';
-import { changedFields, differ } from '@/domain/records';
+import { changedFields, differ, type Draft } from '@/domain/records';
 import { useAppStore } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
@@ -29,7 +38,8 @@ interface Options<Values, Output extends AnyObject, Result> {
    * Null is for a PIN, code or password, and for a form that holds none of the user's own work.
    */
   draft: DraftOptions<Values> | null;
-  save: (values: Output, changed: Partial<Output>) => Promise<Result>;
+  /** Absent for a form that only ever hands its text over to another. */
+  save?: (values: Output, changed: Partial<Output>) => Promise<Result>;
   onSaved?: (result: Result) => void;
   /** The form stays on screen after a save, with what was saved as its new starting point. */
   staysOpen?: boolean;
@@ -48,6 +58,10 @@ export interface FormControls {
   ) => Promise<void>;
   /** Asks first if anything was changed. True means that the form may close. */
   mayLeave: () => Promise<boolean>;
+  /** The text has done its job: nothing more is kept, and leaving asks nothing. */
+  end: () => void;
+  /** Ends this form for one that carries its text on. If that resolves with nothing, this one goes on. */
+  handOver: <R>(open: () => Promise<R | undefined>) => Promise<R | undefined>;
   hasUnsavedChanges: () => boolean;
   onChange: (listener: () => void) => () => void;
   /** Call before anything that may get the app killed, such as the camera. */
@@ -64,6 +78,9 @@ const messagesIn = (errors: object): string[] =>
   Object.values(errors).flatMap(
     error => error?.message ?? messagesIn(error ?? {}),
   );
+
+/** The library changes lists of fields in place. */
+const copyOf = <T>(values: T): T => JSON.parse(JSON.stringify(values));
 
 /** Validation, one save per form, a failed save that loses nothing, and drafts. */
 export function useEntryForm<
@@ -90,11 +107,19 @@ export function useEntryForm<
     () => makeSchema({ ...wording, now: () => clock.now() }) as AnyObjectSchema,
     [makeSchema, wording, clock],
   );
+  const valuesOf = (waiting?: Draft): Draft['fields'] | undefined =>
+    waiting && valuesOfDraft(waiting, schema, wording.format.amounts);
+  const [opening] = useState(() => ({ ...initial, ...valuesOf(kept) }));
   const form = useForm<Values, unknown, Output>({
     resolver: yupResolver(schema) as Resolver<Values, unknown, Output>,
-    defaultValues: { ...initial, ...kept?.fields } as DefaultValues<Values>,
+    defaultValues: opening as DefaultValues<Values>,
   });
-  const drafting = useDraft(draft, form, initial, editing);
+  const { subscribe } = form;
+  const onChange: FormControls['onChange'] = useCallback(
+    callback => subscribe({ formState: { values: true }, callback }),
+    [subscribe],
+  );
+  const drafting = useDraft(draft, unsavedFields, onChange);
 
   const before: Output = useMemo(
     () => schema.cast(initial, { assert: false }),
@@ -116,7 +141,7 @@ export function useEntryForm<
     if (editing.current) {
       editing.current = false;
       setFailure(null);
-      await change().then(then, error => {
+      await new Promise<R>(resolve => resolve(change())).then(then, error => {
         editing.current = true;
         setFailure(failureText(error, wording));
         drafting.keep();
@@ -135,9 +160,11 @@ export function useEntryForm<
     }
   };
 
-  function saveValid(values: Output): Promise<void> {
-    // A copy, because the form changes lists of fields in place.
-    const typed = JSON.parse(JSON.stringify(form.getValues()));
+  async function saveValid(values: Output): Promise<void> {
+    if (!save) {
+      return;
+    }
+    const typed = copyOf(form.getValues());
     return finishWith(
       () => save(values, changedFields(before, values)),
       result => {
@@ -145,7 +172,9 @@ export function useEntryForm<
           editing.current = true;
           form.clearErrors();
           setInitial(typed);
+          setKept(undefined);
         }
+        drafting.drop();
         onSaved?.(result);
       },
     );
@@ -159,6 +188,7 @@ export function useEntryForm<
 
   // The library redraws every field as it submits, which a valid form can do without.
   function submit(): Promise<void> {
+    setFailure(null);
     const values = validOutput();
     return values ? saveValid(values) : submitAndShowErrors();
   }
@@ -171,6 +201,19 @@ export function useEntryForm<
 
   const hasUnsavedChanges = (): boolean =>
     editing.current && differ(initial, form.getValues()) && !onlyRewritten();
+
+  function unsavedFields(): Partial<Values> | null {
+    if (!editing.current) {
+      return null;
+    }
+    if (!draft?.begun && !hasUnsavedChanges()) {
+      return {};
+    }
+    const values = copyOf(form.getValues());
+    const fields = changedFields(initial, values);
+    draft?.alsoKeep?.forEach(name => (fields[name] = values[name]));
+    return fields;
+  }
 
   const confirmDiscard = (): Promise<boolean> =>
     dialog.confirm({
@@ -186,15 +229,47 @@ export function useEntryForm<
     if (hasUnsavedChanges() && !(await confirmDiscard())) {
       return false;
     }
-    editing.current = false;
-    drafting.drop();
+    end();
     return true;
   }
 
-  function startClean(): void {
-    form.reset(initial);
-    setKept(undefined);
+  function end(): void {
+    editing.current = false;
     drafting.drop();
+  }
+
+  const handOver: FormControls['handOver'] = async open => {
+    end();
+    const result = await open();
+    editing.current = result === undefined;
+    drafting.keep();
+    return result;
+  };
+
+  // What was typed before the draft's key changed. It lies over any draft that waited under the new key.
+  const carried = useRef<Partial<Values>>({});
+  const lastKey = useRef(draft);
+  const followKey = useEffectEvent((id: string | null) => {
+    const from = lastKey.current;
+    lastKey.current = draft;
+    if (draft && from && draftId(from) !== id) {
+      const waiting = selectDraft(store.getState(), draft);
+      if (waiting) {
+        carried.current = changedFields(initial, form.getValues());
+        form.reset({ ...initial, ...valuesOf(waiting), ...carried.current });
+        setKept(waiting);
+      }
+      drafting.keep();
+      drafting.drop(from);
+    }
+  });
+  const id = draft && draftId(draft);
+  useEffect(() => followKey(id), [id]);
+
+  function startClean(): void {
+    form.reset({ ...initial, ...carried.current });
+    setKept(undefined);
+    drafting.keep();
   }
   useDraftOffer(kept, startClean);
 
@@ -204,8 +279,9 @@ export function useEntryForm<
     confirmDelete,
     mayLeave,
     hasUnsavedChanges,
-    onChange: callback =>
-      form.subscribe({ formState: { values: true }, callback }),
+    onChange,
+    end,
+    handOver,
     keepDraft: drafting.keep,
     discardDraft:
       kept && (async () => (await confirmDiscard()) && startClean()),

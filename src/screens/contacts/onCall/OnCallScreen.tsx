@@ -1,14 +1,16 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { callSchema } from '@/domain/contacts/callForm';
 import { useDebt } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
 import { Button } from '../../components/Button';
+import { useEntryForm } from '../../components/form/useEntryForm';
 import { Screen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';
 import type { ScreenProps } from '../../components/screenProps';
 import { useContactSheet } from '../useContactSheet';
-import { AmountCard, type CallValues } from './AmountCard';
+import { AmountCard } from './AmountCard';
 import { CallFigures } from './CallFigures';
 import { CallNotes } from './CallNotes';
 import { ScriptCard } from './ScriptCard';
@@ -24,12 +26,17 @@ export default function OnCallScreen({
   const attempt = useAttempt();
   const logCall = useLogCall();
   const openSheet = useContactSheet();
-  const form = useForm<CallValues>({ defaultValues: { amountMentioned: '' } });
+  const { clock } = useServices();
+  const form = useEntryForm({
+    schema: callSchema,
+    initial: { startedAt: clock.now(), amountMentioned: '' },
+    draft: { form: 'call', debtId, alsoKeep: ['startedAt'] },
+    leaveQuestion: { title: t('call.leave.title'), text: t('call.leave.text') },
+  });
 
   /** A logged call leads to its debt, and Back from there leads home. */
   function showLogged(savedTo: string | undefined): void {
     if (savedTo) {
-      form.reset();
       navigation.replace('DebtDetail', { debtId: savedTo });
     }
   }
@@ -41,8 +48,7 @@ export default function OnCallScreen({
     }
   }, [resume]);
 
-  const log = (): Promise<void> =>
-    logCall(debt?.id, form.getValues('amountMentioned')).then(showLogged);
+  const log = (): Promise<void> => logCall(debt?.id, form).then(showLogged);
 
   return (
     <Screen

@@ -8,11 +8,12 @@ import { keepDraft } from '@/store/drafts';
 import { acceptDraft } from '../../components/form/useDraftOffer';
 import { useDialog } from '../../components/overlay/useDialog';
 import { useContactSheet } from '../useContactSheet';
+import type { CallForm } from './AmountCard';
 
 /** Opens the contact sheet for this call. Resolves with the debt's id if it was logged. */
 export function useLogCall(): (
   debtId: string | undefined,
-  typedAmount: string,
+  form: CallForm,
 ) => Promise<string | undefined> {
   const wording = useWording();
   const { t, format } = wording;
@@ -48,7 +49,7 @@ export function useLogCall(): (
     return answer === 'discard';
   }
 
-  return async (debtId, typedAmount) => {
+  return async (debtId, form) => {
     if (!debtId && selectIsFull(store.getState())) {
       await dialog.tell({
         title: t('call.log'),
@@ -56,13 +57,16 @@ export function useLogCall(): (
       });
       return undefined;
     }
+    const { startedAt, amountMentioned: typedAmount } = form.getValues();
+    // A call that came back from a draft may be days old.
+    const at = form.discardDraft && startedAt;
     const parsed = format.amounts.parse(typedAmount);
     // Text that is no amount goes along as typed, and the sheet says what to change.
     const amountMentioned = parsed.ok
       ? amountText(format, parsed.amount)
       : typedAmount;
     return (await isClearOfDrafts(debtId))
-      ? openSheet({ debtId, amountMentioned })
+      ? form.handOver(() => openSheet({ debtId, amountMentioned, at }))
       : undefined;
   };
 }

@@ -45,7 +45,7 @@ export function CustomRuleCard({ rule }: { rule: Rule }): ReactNode {
           icon={Pencil}
           label={t('common.edit')}
           name={`${t('common.edit')}: ${rule.text}`}
-          onPress={() => openSheet(rule)}
+          onPress={() => openSheet(rule.id)}
         />
         <Button
           kind="link"

@@ -1,5 +1,6 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Rule } from '@/domain/records';
 import { useAppSelector } from '@/hooks/store';
@@ -31,12 +32,22 @@ function GroupHeading({ group }: { group: 'builtIn' | 'custom' }): ReactNode {
   );
 }
 
+type Route = RouteProp<{ Rules: { resume?: { ruleId?: string } } | undefined }>;
+
 export default function RulesScreen(): ReactNode {
   const { t } = useWording();
   const openSheet = useRuleSheet();
   const rules = useAppSelector(selectRules);
   const unreadable = useAppSelector(state => state.records.rules.unreadable);
   const custom = useMemo(() => rules.filter(isCustom), [rules]);
+
+  const resume = useRoute<Route>().params?.resume;
+  const openDraft = useEffectEvent(() => openSheet(resume?.ruleId));
+  useEffect(() => {
+    if (resume) {
+      openDraft();
+    }
+  }, [resume]);
 
   return (
     <ListScreen

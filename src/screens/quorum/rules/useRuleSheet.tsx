@@ -1,30 +1,33 @@
 import type { ReactNode } from 'react';
 import { ruleSchema } from '@/domain/quorum/ruleForm';
-import type { Rule } from '@/domain/records';
-import { useAppDispatch } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
-import { addRule, editRule } from '@/store/quorum/rules';
+import { addRule, editRule, ruleDraft } from '@/store/quorum/rules';
+import { selectRules } from '@/store/selectors';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { useEntryForm } from '../../components/form/useEntryForm';
 import { useOverlay } from '../../components/overlay/useOverlay';
 
 interface Props {
-  rule?: Rule;
+  ruleId?: string;
   onClose: () => void;
 }
 
-function RuleSheet({ rule, onClose }: Props): ReactNode {
+function RuleSheet({ ruleId, onClose }: Props): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
   const toast = useToast();
+  // If a draft's rule can no longer be read, its text goes into a new one.
+  const rule = useAppSelector(selectRules).find(({ id }) => id === ruleId);
+  const draft = ruleDraft(ruleId);
   const form = useEntryForm({
     schema: ruleSchema,
     initial: { text: rule?.text ?? '' },
-    draft: null,
+    draft,
     save: ({ text }) =>
-      dispatch(rule ? editRule(rule.id, text) : addRule(text)),
+      dispatch(rule ? editRule(rule.id, text) : addRule(text, draft)),
     onSaved() {
       toast(t('rules.saved'));
       onClose();
@@ -49,7 +52,8 @@ function RuleSheet({ rule, onClose }: Props): ReactNode {
 }
 
 /** Opens the sheet on a custom rule, or on a new one. */
-export function useRuleSheet(): (rule?: Rule) => Promise<void> {
+export function useRuleSheet(): (ruleId?: string) => Promise<void> {
   const { present } = useOverlay();
-  return rule => present(close => <RuleSheet rule={rule} onClose={close} />);
+  return ruleId =>
+    present(close => <RuleSheet ruleId={ruleId} onClose={close} />);
 }
