@@ -1,4 +1,4 @@
-import { characterCount, fold, unbroken } from './text';
+import { characterCount, cleanText, fold, unbroken } from './text';
 
 test.each([
   ['Crédit SAUVÉ', 'credit sauve'],
@@ -32,4 +32,24 @@ test('an emoji counts as one character', () => {
 
 test('every kind of space becomes one that does not break', () => {
   expect(unbroken('1 2\u202f3\u20094')).toBe('1\u00a02\u00a03\u00a04');
+});
+
+test.each([
+  ['Acme\u202e', 'Acme'],
+  ['\0=5+5', '=5+5'],
+  ['\u2067a\u200f\x1b\x7f\x9b\ufeffb\u2069', 'ab'],
+  ['a\r\nb\rc\u2028d\te', 'a\nb\nc\nd\te'],
+  ['\u200b \u200d\u3164\u2800\ufe0f\u00ad\u{e0041}', ''],
+])('%j is stored as %j', (typed, stored) => {
+  expect(cleanText(typed)).toBe(stored);
+});
+
+test.each([
+  '👨\u200d👩\u200d👧 ❤\ufe0f',
+  '🏴\u{e0067}\u{e0062}\u{e0073}\u{e0063}\u{e0074}\u{e007f}',
+  'می\u200cخواهم',
+  'क्\u200dष',
+  'ภาษา\u200bไทย',
+])('%s keeps its joiners', text => {
+  expect(cleanText(text)).toBe(text);
 });

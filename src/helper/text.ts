@@ -42,6 +42,26 @@ export function fold(text: string): string {
     .replace(SPECIAL_LETTERS, letter => PLAIN_LETTERS[letter]);
 }
 
+const LINE_END = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+
+/** Control codes other than tab and new line, and whatever steers the direction of the text around it. */
+const CONTROLS =
+  /(?![\t\n])\p{Cc}|[\u061c\u200e\u200f\u202a-\u202e\u2066-\u206f\ufeff\ufff9-\ufffb]/gu;
+
+/** U+2800 is a Braille cell with no dots. */
+const VISIBLE = /[^\s\u2800\p{Default_Ignorable_Code_Point}]/u;
+
+/** Joiners stay, because emoji and Persian or Indic words are spelled with them. */
+export function withoutControls(text: string): string {
+  return text.replace(LINE_END, '\n').replace(CONTROLS, '');
+}
+
+/** Text as it is stored: without controls, and empty if nothing in it can be seen. */
+export function cleanText(text: string): string {
+  const plain = withoutControls(text);
+  return VISIBLE.test(plain) ? plain : '';
+}
+
 /** Length as the limits count it: an emoji is one character, not two. */
 export function characterCount(text: string): number {
   return Array.from(text).length;

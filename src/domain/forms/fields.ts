@@ -5,7 +5,7 @@ import type { Formatter } from '../wording/formatter';
 import { LIMITS } from '../records/limits';
 import { parseAmount, type AmountProblem } from '../money/parse';
 import type { Minor } from '../records';
-import { characterCount } from '@/helper/text';
+import { characterCount, cleanText } from '@/helper/text';
 import type { Wording } from '../wording';
 
 export interface FormContext extends Wording {
@@ -18,6 +18,7 @@ export function text(
 ): StringSchema<string> {
   return string()
     .defined()
+    .transform((typed: string) => typed && cleanText(typed))
     .trim()
     .test((value, { createError }) => {
       const length = characterCount(value);

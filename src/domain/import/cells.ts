@@ -1,6 +1,6 @@
 import { plainCharacters } from '../money/characters';
 import { namesCurrency } from '../money/signs';
-import { fold } from '@/helper/text';
+import { cleanText, fold, withoutControls } from '@/helper/text';
 import { looksLikeDate } from './dates';
 
 /** Dashes, with or without the currency sign that accounting formats add. */
@@ -52,11 +52,12 @@ export function kindOf(cell: string): Kind {
 /** Joins accents that macOS stores apart, makes no-break spaces plain, and drops control and colour codes. */
 export function tidy(cell: string): string {
   return /[^ -~]/.test(cell)
-    ? cell
-        .normalize('NFC')
-        .replace(/[\u00a0\u202f]/g, ' ')
-        .replace(/[^\t\n -\uffff](\[[\d;]*m)?/g, '')
-        .trim()
+    ? cleanText(
+        cell
+          .normalize('NFC')
+          .replace(/[\u00a0\u202f]/g, ' ')
+          .replace(/[^\t\n -\uffff]\[[\d;]*m/g, ''),
+      ).trim()
     : cell;
 }
 
@@ -65,5 +66,7 @@ export function excerpt(text: string): string {
   const start = Array.from(text.slice(0, 2 * LONGEST_VALUE))
     .slice(0, LONGEST_VALUE)
     .join('');
-  return start.replace(/\s+/g, ' ') + (start === text ? '' : '…');
+  return (
+    withoutControls(start).replace(/\s+/g, ' ') + (start === text ? '' : '…')
+  );
 }

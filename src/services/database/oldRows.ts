@@ -1,5 +1,6 @@
 // Carries rows out of an earlier version's tables and into today's, readable or not.
 import { SHAPES, type Shape, type Storage, type Table } from '@/domain/records';
+import { withCleanText } from '@/domain/records/cleanRow';
 import type { LooseRow } from '@/domain/upgrade/step';
 import { FLAG_COLUMNS_1, JSON_COLUMNS_1 } from '@/domain/upgrade/version1';
 import { compare } from '@/helper/order';
@@ -73,7 +74,8 @@ export async function readOldRows(
 }
 
 /** Unlike `toColumns`, this keeps a value that its field does not accept. */
-export function toColumnsUnchecked(table: Table, row: LooseRow): Columns {
+export function toColumnsUnchecked(table: Table, old: LooseRow): Columns {
+  const row = withCleanText(table, old);
   const shape: Shape<LooseRow> = SHAPES[table];
   const columns: Columns = {};
   for (const name in shape) {

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Platform, type TextInput } from 'react-native';
+import { withoutControls } from '@/helper/text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { fittedSize, SPACE, useTheme } from '@/theme';
 import { useScroller } from '../layout/Scroll';
@@ -87,7 +88,7 @@ export function TextField<Values extends FieldValues, Output>({
         aria-label={label}
         aria-invalid={!!message}
         accessibilityHint={message ?? hint}
-        value={field.value}
+        value={withoutControls(field.value)}
         onChangeText={field.onChange}
         selectTextOnFocus={selectTextOnFocus && !SELECTS_LATE}
         onFocus={enter}
