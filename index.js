@@ -6,6 +6,7 @@ import { AppRegistry } from 'react-native';
 import { createDeviceServices } from '@/services/device';
 import { DatePicker } from '@/services/device/DatePicker';
 import { listenForReminderTaps } from '@/services/device/reminderTaps';
+import { logUncaughtErrors } from '@/services/device/uncaughtErrors';
 import App from './App';
 import { name as appName } from './app.json';
 
@@ -13,6 +14,7 @@ import { name as appName } from './app.json';
 listenForReminderTaps();
 
 const services = createDeviceServices();
+logUncaughtErrors(services.log);
 
 function Root() {
   return <App services={services} DatePicker={DatePicker} />;

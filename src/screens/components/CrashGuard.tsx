@@ -1,7 +1,9 @@
 import { Component, type ReactNode } from 'react';
+import { logFailure } from '@/helper/log';
 import { useWording } from '@/hooks/useWording';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { FailureLogButton } from './FailureLog';
 import { Screen } from './layout/Screen';
 import { OverlayHost } from './overlay/OverlayHost';
 
@@ -17,7 +19,9 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
         <EmptyState
           title={t('recovery.crash.title')}
           text={t('recovery.crash.text')}
-        />
+        >
+          <FailureLogButton />
+        </EmptyState>
       </Screen>
     </OverlayHost>
   );
@@ -33,6 +37,10 @@ export class CrashGuard extends Component<{ children: ReactNode }, State> {
 
   static getDerivedStateFromError(): State {
     return { crashed: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    logFailure('draw')(error);
   }
 
   render(): ReactNode {

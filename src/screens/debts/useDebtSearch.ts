@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { mentions } from '@/domain/records/debtList';
 import type { Debt } from '@/domain/records';
+import { logFailure } from '@/helper/log';
 import { fold } from '@/helper/text';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { searchHistory } from '@/store/loadHistory';
@@ -27,7 +28,10 @@ export function useDebtSearch(debts: readonly Debt[], query: string): Search {
     const finish = (ids: string[], failed = false) =>
       current && setAnswer({ wanted, ids: new Set(ids), failed });
     if (wanted) {
-      dispatch(searchHistory(wanted)).then(finish, () => finish([], true));
+      dispatch(searchHistory(wanted)).then(finish, error => {
+        logFailure('search')(error);
+        finish([], true);
+      });
     }
     return () => {
       current = false;

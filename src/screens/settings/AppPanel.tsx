@@ -2,16 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Languages from 'lucide-react-native/icons/languages';
 import Moon from 'lucide-react-native/icons/moon';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { THEMES, type ThemeChoice } from '@/domain/records';
+import { logFailure } from '@/helper/log';
 import { useAppDispatch, useSettings } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { changeSettings } from '@/store/settings/settings';
+import { useFailureLog } from '../components/FailureLog';
 import { useOverlay } from '../components/overlay/useOverlay';
 import { usePicker } from '../components/overlay/usePicker';
 import { languageName } from './languageName';
@@ -27,6 +30,7 @@ export function AppPanel(): ReactNode {
   const attempt = useAttempt();
   const pick = usePicker();
   const toast = useToast();
+  const failureLog = useFailureLog();
   const settings = useSettings();
 
   const themeName = (theme: ThemeChoice): string =>
@@ -46,7 +50,10 @@ export function AppPanel(): ReactNode {
   const rate = (): Promise<void> =>
     review.request().then(
       () => toast(t('settings.rateAsked'), 'info'),
-      () => toast(t('settings.rateFailed'), 'error'),
+      error => {
+        logFailure('review.request')(error);
+        toast(t('settings.rateFailed'), 'error');
+      },
     );
 
   return (
@@ -68,6 +75,7 @@ export function AppPanel(): ReactNode {
         label={t('privacy.title')}
         onPress={() => navigate('Privacy')}
       />
+      <PanelRow {...failureLog} icon={ScrollText} />
       <PanelRow icon={Star} label={t('settings.rate')} onPress={rate} />
       <PanelRow
         danger

@@ -10,6 +10,7 @@ const PARTS = [
   'sharing',
   'lock',
   'lockLimits',
+  'log',
   'deleting',
 ] as const;
 

@@ -47,13 +47,13 @@ export const shareSummary =
       await (format === 'pdf'
         ? printer.toPdf(text, path, paperFor(selectRegion(getState())))
         : files.writeText(path, text));
-    } catch {
+    } catch (error) {
       await files.remove(path).catch(logFailure('export.removeFile'));
-      throw new Refusal(({ t }) => t('export.screen.fileFailed'));
+      throw new Refusal(({ t }) => t('export.screen.fileFailed'), error);
     }
 
     const title = wording.t('export.subject');
-    await shareFile(services, { path, mimeType, title }).catch(() => {
-      throw new Refusal(({ t }) => t('export.screen.shareFailed'));
+    await shareFile(services, { path, mimeType, title }).catch(error => {
+      throw new Refusal(({ t }) => t('export.screen.shareFailed'), error);
     });
   };

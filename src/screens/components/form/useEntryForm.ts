@@ -19,6 +19,7 @@ import { draftId } from '@/domain/forms/drafts';
 import { valuesOfDraft } from '@/domain/forms/draftValues';
 import type { FormContext } from '@/domain/forms/fields';
 import { changedFields, differ, type Draft } from '@/domain/records';
+import { logFailure } from '@/helper/log';
 import { useAppStore } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
@@ -190,7 +191,10 @@ export function useEntryForm<
   function submit(): Promise<void> {
     setFailure(null);
     const values = validOutput();
-    return values ? saveValid(values) : submitAndShowErrors();
+    // A bug in a rule, or in what follows the save, ends up here.
+    return (values ? saveValid(values) : submitAndShowErrors()).catch(
+      logFailure('form.submit'),
+    );
   }
 
   // Leaving a field after the save rewrites its amount, which changes nothing.

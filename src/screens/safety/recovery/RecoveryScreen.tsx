@@ -6,6 +6,7 @@ import { start } from '@/store/lifeCycle/start';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FailureLogButton } from '../../components/FailureLog';
 import { Screen } from '../../components/layout/Screen';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import type { ScreenProps } from '../../components/screenProps';
@@ -35,7 +36,9 @@ export default function RecoveryScreen({
       <EmptyState
         title={t(`recovery.${failure}.title`)}
         text={t(`recovery.${failure}.text`)}
-      />
+      >
+        <FailureLogButton />
+      </EmptyState>
       {failure !== 'resetUnfinished' && (
         <Card>
           <Text ink="neutral">{t('recovery.otherWays')}</Text>

@@ -46,8 +46,13 @@ export const emptyRecord = {
       see('settings.notificationsRefused'),
     ],
     [
+      'FailureLogSheet: empty',
+      press('failureLog.title'),
+      see('failureLog.empty'),
+    ],
+    [
       'Export: empty',
-      press('actions.exportSummary'),
+      press('common.close', 'actions.exportSummary'),
       see('export.screen.emptyTitle'),
     ],
     [
@@ -184,6 +189,11 @@ export const faults = {
       see('common.unreadable.entries_other'),
     ],
     ['CrashGuard: crashed', back, crash],
+    [
+      'FailureLogSheet: full',
+      press('failureLog.title'),
+      see('failureLog.text'),
+    ],
     ['Recovery: damaged', damageFile, see('recovery.damaged.title')],
   ],
 };
