@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import type { Debt, ReviewField } from '@/domain/records';
-import { useSettings } from '@/hooks/store';
+import { useSettings, useToday } from '@/hooks/store';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
 import { Loading } from '../components/Loading';
@@ -10,7 +10,11 @@ import { RuleWarnings } from './RuleWarnings';
 import { useFindings } from './useFindings';
 import type { QuorumForm } from './useQuorumForm';
 
-function useRemedies(debtId: string, { setFocus }: QuorumForm): Remedies {
+function useRemedies(
+  debtId: string,
+  { setFocus }: QuorumForm,
+  contactAhead: boolean,
+): Remedies {
   const { t } = useWording();
   const { navigate } = useNavigation();
   return useMemo(() => {
@@ -22,6 +26,8 @@ function useRemedies(debtId: string, { setFocus }: QuorumForm): Remedies {
       label,
       onPress: () => navigate('DebtForm', { debtId, focus }),
     });
+    const seeContacts = () =>
+      navigate('DebtHistory', { debtId, list: 'contacts' });
     return {
       proposedAmount: type('proposedAmount'),
       availableFunds: type('availableFunds'),
@@ -38,14 +44,20 @@ function useRemedies(debtId: string, { setFocus }: QuorumForm): Remedies {
       dueFlagged: edit('dueDate', t('quorum.supply.dueFlagged')),
       contactsUnreadable: {
         label: t('quorum.supply.contactsUnreadable'),
-        onPress: () => navigate('DebtHistory', { debtId, list: 'contacts' }),
+        onPress: seeContacts,
       },
+      ...(contactAhead && {
+        pressured: {
+          label: t('quorum.supply.contactAhead'),
+          onPress: seeContacts,
+        },
+      }),
       evidenceMissing: {
         label: t('actions.addEvidence'),
         onPress: () => navigate('EvidenceForm', { debtId }),
       },
     };
-  }, [debtId, navigate, setFocus, t]);
+  }, [contactAhead, debtId, navigate, setFocus, t]);
 }
 
 interface Props {
@@ -57,7 +69,15 @@ export function LiveChecks({ form, debt }: Props): ReactNode {
   const settings = useSettings();
   const { failed, retry } = useHistory(debt.id);
   const findings = useFindings(form.control, debt);
-  const remedies = useRemedies(debt.id, form);
+  const today = useToday();
+  // Logged while the phone's clock was wrong, such a contact would fail the check for years.
+  const contactAhead = !!findings?.checks.some(
+    check =>
+      'reason' in check &&
+      check.reason.code === 'pressured' &&
+      check.reason.day > today,
+  );
+  const remedies = useRemedies(debt.id, form, contactAhead);
   return findings ? (
     <>
       <CheckList checks={findings.checks} unit={settings} remedies={remedies} />
