@@ -9,6 +9,7 @@ const ESM_PACKAGES = [
   '@reduxjs',
   '@hookform',
   'dinero\\.js',
+  'image-dimensions',
   'immer',
   'lucide-react-native',
   'react-redux',

@@ -7,6 +7,7 @@ const STEPS = new Set(
   Object.entries({
     archive: ['pack', 'unpack'],
     files: ['copy', 'move', 'remove', 'clearTemporary', 'writeText'],
+    images: ['redraw'],
     keychain: [
       'write',
       'remove',

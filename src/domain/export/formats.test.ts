@@ -165,7 +165,7 @@ test('the report lists each debt’s own entries by date', () => {
   const rows = [...table.matchAll(/<tr><td.*?>(.*?)<\/td><td.*?>(.*?)<\/td>/g)];
   expect(rows.map(([, date, entry]) => `${date} ${entry}`)).toEqual([
     'Jan 31, 2027 Payment',
-    'Mar 5, 2027 Evidence',
+    'Mar 5, 2027 Evidence E1',
     'Mar 6, 2027, 12:00 Call',
     'Mar 7, 2027 Balance changed',
     'Mar 8, 2027 Decision',

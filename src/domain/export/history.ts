@@ -1,4 +1,5 @@
 // A debt's entries as dated rows, oldest first.
+import { citation } from '../evidence/links';
 import { ENTRY_KINDS } from '../history/kinds';
 import { dated, timelineOf, type DatedEntry } from '../history/timeline';
 import type { EntryTable } from '../records';
@@ -11,7 +12,9 @@ function lineOf<T extends EntryTable>(
   { table, entry }: DatedEntry<T>,
   context: ExportContext,
 ): ExportLine {
-  return ENTRY_KINDS[table].exportLine(entry, context);
+  const line = ENTRY_KINDS[table].exportLine(entry, context);
+  const cited = citation(entry, context.history, context.wording);
+  return { ...line, details: [...line.details, cited] };
 }
 
 function rowsOf(

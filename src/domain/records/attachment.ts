@@ -15,6 +15,9 @@ export interface Attachment {
 /** No slash and one dot, so that a name can never reach outside its folder. */
 export const fileName = is.matching(/^[\w-]{1,64}\.[a-z]{3,4}$/);
 
+/** Every other kept file is an image. */
+export const isPdf = (name: string): boolean => name.endsWith('.pdf');
+
 export const attachmentShape: Shape<Attachment> = {
   id: is.id,
   debtId: is.id,

@@ -7,6 +7,8 @@ import type { History } from './tables';
 export interface Ticks {
   notes: boolean;
   budget: boolean;
+  /** The text of each item of evidence. */
+  evidence: boolean;
 }
 
 export interface ExportContext {

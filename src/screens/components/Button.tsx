@@ -4,13 +4,14 @@ import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `pill` sits on the blue band; `link` beside a heading or inside a notice. */
+/** `pill` sits on the blue band, `link` beside a heading or inside a notice, and `compact` in a card's wrapping line. */
 export type ButtonKind = keyof typeof INKS;
 
 const INKS = {
   primary: 'onSolid',
   secondary: 'brand',
   danger: 'danger',
+  compact: 'brand',
   pill: 'brand',
   link: 'brand',
 } as const;
@@ -44,7 +45,7 @@ export function Button({
 }: Props): ReactNode {
   const styles = useStyles();
   const { stacked } = useTheme();
-  const small = kind === 'pill' || kind === 'link';
+  const small = kind === 'pill' || kind === 'link' || kind === 'compact';
   return (
     <Touchable
       aria-label={name}
@@ -75,6 +76,7 @@ interface IconButtonProps extends Omit<ButtonAction, 'name'> {
   icon: Glyph;
   /** On a white disc, for the blue band. */
   round?: boolean;
+  disabled?: boolean;
 }
 
 export function IconButton({
@@ -83,11 +85,13 @@ export function IconButton({
   onPress,
   repeats,
   round,
+  disabled,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
+      disabled={disabled}
       repeats={repeats}
       onPress={onPress}
       style={[styles.button, round && styles.disc]}
@@ -116,6 +120,14 @@ const useStyles = themedStyles(({ colors, stacked }) => ({
   primary: { backgroundColor: colors.ink.brand },
   secondary: { backgroundColor: colors.card },
   danger: { backgroundColor: colors.card, borderColor: colors.ink.danger },
+  compact: {
+    flexGrow: 1,
+    gap: 7,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.ink.brand,
+  },
   pill: {
     backgroundColor: colors.card,
     borderRadius: RADIUS.pill,

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE, themedStyles, useTheme, type Tone } from '@/theme';
 import { Icon, IconTile, type Glyph } from './Icon';
@@ -14,6 +14,8 @@ interface Props {
   detail?: string;
   icon?: Glyph;
   tone?: Tone;
+  /** Takes the icon's place. */
+  picture?: ReactNode;
   /** An amount, on the right. */
   figure?: string;
   /** Anything else on the right, such as a chip. */
@@ -28,12 +30,16 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A last line for the row inside, from a list that does not draw that row itself. */
+export const RowFootnote = createContext('');
+
 /** A list row. With large text the right side moves below and the icon makes way. */
 export function Row({
   title,
   detail,
   icon,
   tone,
+  picture,
   figure,
   aside,
   chevron,
@@ -44,6 +50,7 @@ export function Row({
 }: Props): ReactNode {
   const styles = useStyles();
   const { stacked } = useTheme();
+  const footnote = useContext(RowFootnote);
   const side = (
     <>
       {!!figure && <Text bold>{figure}</Text>}
@@ -54,7 +61,7 @@ export function Row({
   const look = [styles.row, wordy && styles.wordy];
   const content = (
     <>
-      {icon && !stacked && <IconTile of={icon} tone={tone} />}
+      {!stacked && (picture || (icon && <IconTile of={icon} tone={tone} />))}
       <View style={styles.body}>
         <View style={styles.words}>
           {wordy ? (
@@ -72,6 +79,11 @@ export function Row({
             </Text>
           )}
           {children}
+          {!!footnote && (
+            <Text size="caption" ink="brand">
+              {footnote}
+            </Text>
+          )}
         </View>
         {!wordy && side}
       </View>

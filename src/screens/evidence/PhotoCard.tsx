@@ -62,7 +62,7 @@ function ProblemNotice({ problem }: { problem: PhotoProblem }): ReactNode {
   const { shell } = useServices();
   const toast = useToast();
   const text = t(`evidence.problem.${problem.type}`, {
-    megabytes: LIMITS.photoBytes / 1e6,
+    megabytes: LIMITS.fileBytes / 1e6,
   });
   useAnnouncement(text);
   const settings = {

@@ -57,6 +57,14 @@ export function ExportOptions({
           value={ticks.budget}
           onChange={budget => onTicks({ ...ticks, budget })}
         />
+        {format === 'pdf' && (
+          <Toggle
+            kind="checkbox"
+            label={t('evidence.exportTick')}
+            value={ticks.evidence}
+            onChange={evidence => onTicks({ ...ticks, evidence })}
+          />
+        )}
       </View>
     </Card>
   );

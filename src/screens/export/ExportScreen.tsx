@@ -68,7 +68,11 @@ export default function ExportScreen({
   const debt = useDebt(debtId);
   const addDebt = useAddDebt();
   const [format, setFormat] = useState<Format>('text');
-  const [ticks, setTicks] = useState<Ticks>({ notes: false, budget: false });
+  const [ticks, setTicks] = useState<Ticks>({
+    notes: false,
+    budget: false,
+    evidence: false,
+  });
   const { value: source, ...reading } = useRead(
     useCallback(() => readSummarySource(debtId), [debtId]),
   );

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import type { DatedEntry } from '@/domain/history/timeline';
 import type { Debt, Entries, EntryTable, History } from '@/domain/records';
+import { citation } from '@/domain/evidence/links';
+import { useWording } from '@/hooks/useWording';
 import type { EntryView } from '../components/entryView';
+import { RowFootnote } from '../components/Row';
 import { ENTRY_VIEWS } from './views';
 
 interface Props<T extends EntryTable> {
@@ -17,12 +20,15 @@ export function EntryRow<T extends EntryTable>({
 }: Props<T>): ReactNode {
   const { Row, useEditor }: EntryView<Entries[T]> = ENTRY_VIEWS[item.table];
   const open = useEditor();
+  const wording = useWording();
   const { entry } = item;
   return (
-    <Row
-      {...shared}
-      entry={entry}
-      onPress={() => open(entry.debtId, entry.id)}
-    />
+    <RowFootnote value={citation(entry, shared.history, wording)}>
+      <Row
+        {...shared}
+        entry={entry}
+        onPress={() => open(entry.debtId, entry.id)}
+      />
+    </RowFootnote>
   );
 }

@@ -41,7 +41,7 @@ export const takePhoto =
 export const chooseImage =
   (): Thunk<PhotoResult> =>
   async (_dispatch, _getState, { services: { files } }) => {
-    const result = await files.pick(LIMITS.photoBytes);
+    const result = await files.pick(LIMITS.fileBytes);
     return result.type === 'picked' ? takeIn(files, result.path) : result;
   };
 

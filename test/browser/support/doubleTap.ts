@@ -31,7 +31,8 @@ export function watchTaps() {
 }
 
 /** What a second tap may land on. The zoom and pan buttons are meant to repeat. */
-const HARMLESS = /^(tap-shield|the system|Zoom (in|out)|Look \w+)$/;
+const HARMLESS =
+  /^(tap-shield|the system|Zoom (in|out)|Look \w+|(Next|Previous) page)$/;
 
 /** Taps, lets the app react, and taps again a little to the side, as a finger does. */
 export async function tapTwice(control) {
