@@ -61,7 +61,9 @@ export function createShell(): Shell {
       document.documentElement.style.colorScheme =
         theme === 'system' ? '' : theme;
     },
-    // A browser has no app switcher.
+    // A browser has no home screen, system share sheet or app switcher.
+    leave() {},
+    closeShareSheetAfter() {},
     async hideFromSwitcher() {},
     secureRandomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
   };

@@ -73,6 +73,10 @@ export interface Shell {
   onForeground(listener: (inForeground: boolean) => void): () => void;
   /** Android's back button. The newest listener goes first, and true stops the rest. */
   onBack(listener: () => boolean): () => void;
+  /** Does what Android's back button does on the first screen. */
+  leave(): void;
+  /** iOS draws a share sheet above the lock, so it must go after this long away. Null is never. */
+  closeShareSheetAfter(ms: number | null): void;
   openSettings(): Promise<void>;
   /** Makes the system's own parts, such as the date picker, follow the app's theme. */
   applyTheme(theme: ThemeChoice): void;

@@ -11,6 +11,11 @@ export function htmlToPdfDouble(os, disk) {
     const { padding = 10, bgColor = '#F6F5F0' } = options;
     const filePath = join(disk.temporary, `${randomUUID()}.pdf`);
 
+    if (!android && options.shouldPrintBackgrounds) {
+      throw new Error(
+        '-[WKWebView configuration] must be used from main thread only',
+      );
+    }
     if (android && (webView.fails || disk.free === 0)) {
       disk.put(filePath, '');
       throw nativeError('PDF_WRITE_FAILED', 'Please retry');

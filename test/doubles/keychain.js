@@ -1,13 +1,24 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { nativeError } from './platform';
+
+const PATCH = readdirSync('patches')
+  .filter(name => name.includes('keychain'))
+  .map(name => readFileSync(`patches/${name}`, 'utf8'))
+  .join('');
+const ONE_MUTEX = !PATCH.includes('mutexFor(alias).withLock');
+const HANGS_WHEN_LEFT = !PATCH.includes('Lifecycle.Event.ON_STOP');
 
 /** The native side of react-native-keychain, as patched on Android. */
 export function keychainDouble(os) {
   const android = os === 'android';
   const items = new Map();
 
-  function prompt({ authenticationPrompt }) {
+  async function prompt({ authenticationPrompt }) {
     phone.prompts.push(authenticationPrompt.title);
-    if (!phone.recognises) {
+    if (phone.promptStalls || (phone.leaves && android && HANGS_WHEN_LEFT)) {
+      await new Promise(() => {});
+    }
+    if (phone.leaves || !phone.recognises) {
       throw nativeError('E_AUTH_CANCELED', 'User canceled the operation.');
     }
   }
@@ -30,7 +41,7 @@ export function keychainDouble(os) {
         throw nativeError('E_BIOMETRIC_NOT_ENROLLED', 'Nothing is enrolled');
       }
       if (guarded && android) {
-        prompt(options);
+        await prompt(options);
       }
       const bound = android || options.accessControl === 'BiometryCurrentSet';
       items.set(service, { username, password, accessible, guarded, bound });
@@ -46,7 +57,7 @@ export function keychainDouble(os) {
         throw item.error;
       }
       if (item?.guarded) {
-        prompt(options);
+        await prompt(options);
       }
       return item
         ? { username: item.username, password: item.password }
@@ -58,6 +69,21 @@ export function keychainDouble(os) {
       return true;
     },
   };
+
+  // Android holds a mutex through each read and write, its prompt included.
+  const turns = new Map();
+  for (const verb of android ? ['get', 'set'] : []) {
+    const name = `${verb}GenericPasswordForOptions`;
+    const call = native[name];
+    native[name] = (options, ...rest) => {
+      const mutex = ONE_MUTEX || options.service;
+      const turn = Promise.allSettled([turns.get(mutex)]).then(() =>
+        call(options, ...rest),
+      );
+      turns.set(mutex, turn);
+      return turn;
+    };
+  }
 
   // Android keeps an item that it can no longer decrypt. On iOS it is not found.
   function invalidate(affects, error) {
@@ -76,6 +102,9 @@ export function keychainDouble(os) {
     prompts: [],
     enrolled: android ? 'Fingerprint' : 'FaceID',
     recognises: true,
+    /** The user leaves the app during the prompt. */
+    leaves: false,
+    promptStalls: false,
     unavailable: false,
     enrolSomeoneElse: () =>
       invalidate(

@@ -165,6 +165,8 @@ export function createPhone(options = {}) {
       onForeground: listenOn(listeners.foreground),
       onBack: listenOn(listeners.back),
       async openSettings() {},
+      leave() {},
+      closeShareSheetAfter() {},
       applyTheme() {},
       async hideFromSwitcher() {},
       secureRandomBytes: count => new Uint8Array(randomBytes(count)),

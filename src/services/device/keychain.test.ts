@@ -72,6 +72,7 @@ describe.each(PLATFORMS)('the keychain on %s', os => {
 
   test.each([
     ['a cancelled prompt', () => (phone.recognises = false)],
+    ['leaving the app', () => (phone.leaves = true)],
     ['a new finger or face', () => phone.enrolSomeoneElse()],
     ['switching it off', () => keychain.disableBiometrics()],
   ])('the shortcut does not confirm after %s', async (_, change) => {
@@ -80,3 +81,14 @@ describe.each(PLATFORMS)('the keychain on %s', os => {
     expect(await keychain.confirmBiometrics(PROMPT)).toBe(false);
   });
 });
+
+test('on Android, a prompt that never ends does not hold up the PIN', async () => {
+  const phone = keychainDouble('android');
+  startRuntime('android', phone.modules);
+  const { keychain } = require('./keychain');
+  await keychain.enableBiometrics(PROMPT);
+  phone.promptStalls = true;
+  keychain.confirmBiometrics(PROMPT);
+  await keychain.write('pin', 'new');
+  expect(await keychain.read('pin')).toBe('new');
+}, 10_000);

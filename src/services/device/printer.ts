@@ -18,13 +18,13 @@ const PATIENCE_MS = 60_000;
 
 function draw(html: string, paper: Paper): Promise<PDFResult> {
   // No `directory`: on Android that means external storage, and on iOS, iCloud.
+  // No `shouldPrintBackgrounds`: iOS would touch its web view off the main thread.
   const drawing = generatePDF({
     html: Platform.OS === 'android' ? html + ANDROID_MARGINS : html,
     ...PAGES[paper],
     padding: MARGIN,
     // The paper on iOS is beige by default.
     bgColor: '#FFFFFF',
-    shouldPrintBackgrounds: true,
   });
   return new Promise((resolve, reject) => {
     const timer = setTimeout(

@@ -8,13 +8,43 @@ test('an announcement waits for what is being said', () => {
   ).toHaveBeenCalledWith('Saved', { queue: true });
 });
 
-test('focus moves to a view, unless it has gone', () => {
-  const view = {};
-  screenReader.focus(null);
-  screenReader.focus(view);
-  expect(AccessibilityInfo.sendAccessibilityEvent.mock.calls).toEqual([
-    [view, 'focus'],
-  ]);
+describe('focus', () => {
+  let focused;
+
+  /** As in Fabric, the native view comes some frames after React has committed it. */
+  function commit() {
+    const view = { isConnected: true, mounted: false };
+    setTimeout(() => (view.mounted = true), 100);
+    return view;
+  }
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    focused = [];
+    AccessibilityInfo.sendAccessibilityEvent.mockImplementation(
+      (view, event) => view.mounted && event === 'focus' && focused.push(view),
+    );
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('reaches a view that was only just committed, and the last request wins', () => {
+    const title = commit();
+    screenReader.focus(commit());
+    screenReader.focus(title);
+    jest.runAllTimers();
+    expect(focused).toHaveLength(1);
+    expect(focused[0]).toBe(title);
+  });
+
+  test('is not sent to a view that has gone', () => {
+    screenReader.focus(null);
+    jest.runAllTimers();
+    const view = commit();
+    screenReader.focus(view);
+    view.isConnected = false;
+    jest.runAllTimers();
+    expect(focused).toEqual([]);
+  });
 });
 
 test('the keyboard closes only when its own field is covered', () => {

@@ -6,6 +6,11 @@ import {
 } from 'react-native';
 import type { ScreenReader } from '@/services';
 
+/** Effects run before their native views exist, and an event for a missing view is dropped. */
+const MOUNTING_MS = 300;
+
+let waitingFocus: ReturnType<typeof setTimeout> | undefined;
+
 export const screenReader: ScreenReader = {
   announce(message) {
     // Unless queued, VoiceOver cuts off whatever it is saying.
@@ -15,9 +20,13 @@ export const screenReader: ScreenReader = {
   },
 
   focus(view) {
-    if (view) {
-      AccessibilityInfo.sendAccessibilityEvent(view as HostInstance, 'focus');
-    }
+    const target = view as HostInstance | null;
+    clearTimeout(waitingFocus);
+    waitingFocus = setTimeout(() => {
+      if (target?.isConnected) {
+        AccessibilityInfo.sendAccessibilityEvent(target, 'focus');
+      }
+    }, MOUNTING_MS);
   },
 
   setCovered(view, covered) {

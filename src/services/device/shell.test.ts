@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { localizeDouble } from '../../../test/doubles/localize';
 import {
   emit,
@@ -30,6 +31,10 @@ function start(os, androidApi) {
       setColorScheme: scheme => calls.push(scheme),
     },
     DeviceEventManager: { invokeDefaultBackPressHandler: record('exit') },
+    SettingsManager: {
+      getConstants: () => ({ settings: {} }),
+      setValues: values => calls.push(values),
+    },
     CaptureProtection: {
       ...EMITTER,
       prevent: record('switcher and screenshots'),
@@ -110,6 +115,22 @@ test('the newest back listener goes first, and true stops the rest', () => {
   expect(calls).toEqual(['sheet', 'form', 'exit']);
 });
 
+test('leaving goes past every back listener', () => {
+  start('android');
+  shell.onBack(() => true);
+  shell.leave();
+  expect(calls).toEqual(['exit']);
+});
+
+test('the scene delegate finds the time after which a share sheet closes', () => {
+  const swift = readFileSync('ios/Fernfold/SceneDelegate.swift', 'utf8');
+  const [, key] = /UserDefaults.+forKey: "(\w+)"/.exec(swift);
+  start('ios');
+  shell.closeShareSheetAfter(30_000);
+  shell.closeShareSheetAfter(null);
+  expect(calls).toEqual([{ [key]: 30_000 }, { [key]: 0 }]);
+});
+
 test.each([
   ['ios', undefined, []],
   ['android', 32, ['switcher and screenshots']],
@@ -122,7 +143,7 @@ test.each([
 
 test('from Android 13, the activity hides the switcher itself', () => {
   const path = 'android/app/src/main/java/app/fernfold/MainActivity.kt';
-  expect(require('node:fs').readFileSync(path, 'utf8')).toContain(
+  expect(readFileSync(path, 'utf8')).toContain(
     'setRecentsScreenshotEnabled(false)',
   );
 });

@@ -4,6 +4,7 @@ import {
   BackHandler,
   Linking,
   Platform,
+  Settings,
 } from 'react-native';
 import { CaptureProtection } from 'react-native-capture-protection';
 import 'react-native-get-random-values';
@@ -35,6 +36,15 @@ export const shell: Shell = {
       listener,
     );
     return () => subscription.remove();
+  },
+
+  leave: () => BackHandler.exitApp(),
+
+  closeShareSheetAfter(ms) {
+    // SceneDelegate reads this, because it can act before the first frame is shown.
+    if (Platform.OS === 'ios') {
+      Settings.set({ closeShareSheetAfterMs: ms ?? 0 });
+    }
   },
 
   openSettings: () => Linking.openSettings(),

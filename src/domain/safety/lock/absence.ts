@@ -1,6 +1,6 @@
 import type { Instant } from '../../time/days';
 
-const GRACE_MS = 30_000;
+export const GRACE_MS = 30_000;
 
 /** The clock can be set, and the uptime stands still while the phone sleeps, so both are read. */
 export interface Reading {

@@ -13,6 +13,8 @@ export function Input({ style, ...rest }: InputProps): ReactNode {
   return (
     <TextInput
       autoComplete="off"
+      // A phone would swap a name for the nearest word that it knows.
+      {...(rest.autoCapitalize === 'words' && { autoCorrect: false })}
       disableFullscreenUI
       keyboardAppearance={dark ? 'dark' : 'light'}
       placeholderTextColor={colors.ink.neutral}

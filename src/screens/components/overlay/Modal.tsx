@@ -60,6 +60,7 @@ export function Modal({
     <View style={styles.scrim}>
       <Pressable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         onPress={event => shield.admit(event) && onClose()}
         style={StyleSheet.absoluteFill}
@@ -87,9 +88,11 @@ export function ModalTitle({
 }): ReactNode {
   const { screenReader } = useServices();
   const title = useRef<NativeText>(null);
-  useEffect(() => screenReader.focus(title.current), [screenReader]);
+  useEffect(() => {
+    screenReader.focus(title.current);
+  }, [screenReader]);
   return (
-    <Text ref={title} heading={2} size="large" room={room}>
+    <Text ref={title} accessible heading={2} size="large" room={room}>
       {children}
     </Text>
   );

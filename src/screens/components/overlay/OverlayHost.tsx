@@ -31,6 +31,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           setEntries(open => open.filter(entry => entry.key !== key));
           resolve(result);
         });
+        // When this takes the place of another, the focus belongs here.
+        returnTo.current = null;
         Keyboard.dismiss();
         // It is about the step before, and would cover a field or an answer.
         Toast.hide();

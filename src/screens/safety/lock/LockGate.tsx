@@ -1,6 +1,10 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { wasAwayTooLong, type Reading } from '@/domain/safety/lock/absence';
+import {
+  GRACE_MS,
+  wasAwayTooLong,
+  type Reading,
+} from '@/domain/safety/lock/absence';
 import { useAppSelector, useAppStore } from '@/hooks/store';
 import { ServicesContext, useServices } from '@/hooks/useServices';
 import { useBackButton, useForeground } from '@/hooks/useShellEvents';
@@ -24,8 +28,9 @@ const isCovered = (state: State, away: boolean): boolean =>
 
 function Cover({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  // Otherwise the navigator behind would take it.
-  useBackButton(() => {});
+  const { shell } = useServices();
+  // Left alone, it would go to the navigator behind the lock.
+  useBackButton(shell.leave);
   return <View style={styles.cover}>{children}</View>;
 }
 
@@ -41,6 +46,11 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const asking = useAppSelector(
     state => state.lock !== 'granted' && state.app.phase !== 'starting',
   );
+
+  const lockOn = useAppSelector(state => selectDevice(state).lockOn);
+  useEffect(() => {
+    services.shell.closeShareSheetAfter(lockOn ? GRACE_MS : null);
+  }, [lockOn, services]);
 
   useForeground(inForeground => {
     const now = { clock: services.clock.now(), uptime: performance.now() };

@@ -69,9 +69,9 @@ export function PinPad({
           secureTextEntry
           caretHidden
           contextMenuHidden
-          inputMode="numeric"
+          // Any other mode opens the system's keyboard, whatever `showSoftInputOnFocus` says.
+          inputMode="none"
           importantForAutofill="no"
-          showSoftInputOnFocus={false}
           readOnly={disabled}
           value={shown}
           onChangeText={typed => change(pinDigits(typed))}

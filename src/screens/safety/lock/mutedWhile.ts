@@ -6,12 +6,19 @@ export function mutedWhile(
   covered: () => boolean,
 ): ViewServices {
   const { screenReader, shell } = services;
+  const muted =
+    <T>(act: (value: T) => void) =>
+    (value: T): void => {
+      if (!covered()) {
+        act(value);
+      }
+    };
   return {
     ...services,
     screenReader: {
       ...screenReader,
-      announce: message => covered() || screenReader.announce(message),
-      focus: view => covered() || screenReader.focus(view),
+      announce: muted(screenReader.announce),
+      focus: muted(screenReader.focus),
     },
     shell: {
       ...shell,

@@ -1,13 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import {
-  AccessibilityInfo,
-  AppState,
-  NativeModules,
-  Platform,
-  Text,
-} from 'react-native';
+import { AppState, NativeModules, Platform, Text } from 'react-native';
 import { dateDialogsDouble } from '../../../../test/doubles/dateDialogs';
+import { screenReader } from '../screenReader';
 
 // Jest resolves iOS's files, so Android's are loaded by name, on their own.
 jest.mock(
@@ -33,6 +28,7 @@ const CONTACT = {
   value: '2027-03-10T09:15',
   max: '2027-03-10T14:30',
 };
+const focus = jest.spyOn(screenReader, 'focus').mockImplementation();
 const onChange = jest.fn();
 const tapField = () =>
   fireEvent.press(screen.getByRole('button', { name: 'Due date' }));
@@ -189,6 +185,6 @@ describe('on iOS', () => {
       screen.getByRole('button', { name: 'Due date', expanded: true }),
     ).toHaveAccessibilityValue({ text: 'Not set' });
     ref.current.focus();
-    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledTimes(1);
+    expect(focus.mock.lastCall[0].props.accessibilityLabel).toBe('Due date');
   });
 });
