@@ -1,7 +1,10 @@
 // Control and override characters are stopped at each way into the record.
 import { screen } from '@testing-library/react-native';
+import { restoreBackup } from '@/store/safety/backup/restore';
 import { contentOf } from '../repository/fixtures';
+import { aRecord, backupOf, startStore } from '../safety/backup/support';
 import { launchWith, press, shown, type } from '../support/app';
+import { createPhone } from '../support/phone';
 import { withRepository } from '../support/sqlJs';
 import { diskWith, version1File } from '../upgrade/support';
 
@@ -54,4 +57,12 @@ test('stored by version 1', async () => {
     { creditor: 'Acme', notes: '=5+5' },
     { creditor: '?' },
   ]);
+});
+
+test('restored', async () => {
+  const phone = createPhone();
+  const store = await startStore(phone);
+  const backup = await store.check(await backupOf(aRecord('\0Acme\u202e')));
+  await store.run(restoreBackup(backup, {}));
+  expect((await phone.read('debts'))[0].creditor).toBe('Acme');
 });

@@ -33,6 +33,9 @@ interface Props {
 /** A last line for the row inside, from a list that does not draw that row itself. */
 export const RowFootnote = createContext('');
 
+/** The same, for something that the user should put right. */
+export const RowWarning = createContext('');
+
 /** A list row. With large text the right side moves below and the icon makes way. */
 export function Row({
   title,
@@ -51,6 +54,7 @@ export function Row({
   const styles = useStyles();
   const { stacked } = useTheme();
   const footnote = useContext(RowFootnote);
+  const warning = useContext(RowWarning);
   const side = (
     <>
       {!!figure && <Text bold>{figure}</Text>}
@@ -79,6 +83,11 @@ export function Row({
             </Text>
           )}
           {children}
+          {!!warning && (
+            <Text size="caption" ink="caution">
+              {warning}
+            </Text>
+          )}
           {!!footnote && (
             <Text size="caption" ink="brand">
               {footnote}

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import type { DatedEntry } from '@/domain/history/timeline';
 import type { Debt, Entries, EntryTable, History } from '@/domain/records';
 import { citation } from '@/domain/evidence/links';
+import { dayOf } from '@/domain/time/days';
+import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import type { EntryView } from '../components/entryView';
-import { RowFootnote } from '../components/Row';
+import { RowFootnote, RowWarning } from '../components/Row';
 import { ENTRY_VIEWS } from './views';
 
 interface Props<T extends EntryTable> {
@@ -22,13 +24,17 @@ export function EntryRow<T extends EntryTable>({
   const open = useEditor();
   const wording = useWording();
   const { entry } = item;
+  // No form accepts such a date, so the phone's clock was wrong then or is wrong now.
+  const ahead = dayOf(item.at) > useToday();
   return (
     <RowFootnote value={citation(entry, shared.history, wording)}>
-      <Row
-        {...shared}
-        entry={entry}
-        onPress={() => open(entry.debtId, entry.id)}
-      />
+      <RowWarning value={ahead ? wording.t('common.datedAhead') : ''}>
+        <Row
+          {...shared}
+          entry={entry}
+          onPress={() => open(entry.debtId, entry.id)}
+        />
+      </RowWarning>
     </RowFootnote>
   );
 }

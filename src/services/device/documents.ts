@@ -6,6 +6,7 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
+import { withoutControls } from '@/helper/text';
 import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { logFailure } from '@/helper/log';
@@ -44,7 +45,8 @@ async function withChosen<R>(
   // Providers disagree on the types of CSV and zip files, so none is filtered out.
   const chosen = await pick({ allowMultiSelection }).catch(nothingIfCancelled);
   const sources = chosen.map(({ uri, name, size }) => ({
-    name: name ?? '',
+    // A file's name is shown, and an override character in it could disguise its ending.
+    name: withoutControls(name ?? ''),
     address: uri.startsWith('file://') ? pathOfUri(uri) : uri,
     size,
   }));

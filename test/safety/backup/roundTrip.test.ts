@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { HISTORY_TABLES } from '@/domain/records';
+import { withCleanText } from '@/domain/records/cleanRow';
 import { createBackup } from '@/store/safety/backup/create';
 import { restoreBackup } from '@/store/safety/backup/restore';
 import { resetEverything } from '@/store/lifeCycle/start';
@@ -8,8 +9,12 @@ import { anyRecord } from '../../repository/arbitraries';
 import { createPhone } from '../../support/phone';
 import { recordOn, startStore } from './support';
 
+// The app stores no control characters, and a restore drops any that a file has.
 const rowsOf = (table, ids, maxLength = 4) =>
-  fc.uniqueArray(anyRecord(table, ids), { maxLength, selector: row => row.id });
+  fc.uniqueArray(
+    anyRecord(table, ids).map(row => withCleanText(table, row)),
+    { maxLength, selector: row => row.id },
+  );
 
 function tablesAround(debts) {
   const ids = debts.map(({ id }) => id);

@@ -8,6 +8,7 @@ import {
   type Shape,
   type UserTable,
 } from '../../records';
+import { withCleanText } from '../../records/cleanRow';
 import * as is from '../../records/shape';
 import {
   hasItsDebtIn,
@@ -41,7 +42,10 @@ function knownCheck({ key, result, reason }: Check): Check {
 function recordOf(table: UserTable, row: object): object {
   const shape: Shape<Fields> = SHAPES[table];
   refuseUnless(faultIn(shape, row) === null, 'badRecord');
-  const record: { checks?: Check[] } = knownFields(shape, row);
+  const record: { checks?: Check[] } = knownFields(
+    shape,
+    withCleanText(table, row),
+  );
   return record.checks
     ? { ...record, checks: record.checks.map(knownCheck) }
     : record;

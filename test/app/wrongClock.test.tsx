@@ -1,0 +1,47 @@
+// The phone's clock was three years ahead while these were saved, and has been put right.
+import { screen } from '@testing-library/react-native';
+import { launchWith, pickDate, press } from '../support/app';
+import {
+  aContact,
+  aDebt,
+  aDecision,
+  NOW,
+  someEvidence,
+} from '../support/records';
+
+const AHEAD = Date.parse('2030-03-08T12:00Z');
+const debt = aDebt();
+const pointedOut = () => screen.queryAllByText(/^Dated after today/).length;
+
+async function openDebt(records) {
+  const phone = await launchWith({ debts: [debt], ...records });
+  await press('Debts');
+  await press(/Alder Energy/);
+  return phone;
+}
+
+test('each kind of entry is pointed out, and one of today is not', async () => {
+  await openDebt({
+    contacts: [
+      aContact(debt, { at: AHEAD }),
+      aContact(debt, { at: NOW + 1000 }),
+    ],
+    evidence: [someEvidence(debt, { createdAt: AHEAD })],
+    decisions: [aDecision(debt, { createdAt: AHEAD })],
+  });
+  expect(pointedOut()).toBe(3);
+});
+
+test('check 4 leads to the contact, and passes once its date is corrected', async () => {
+  await openDebt({
+    contacts: [aContact(debt, { at: AHEAD, tone: 'hostile' })],
+  });
+  await press('Run quorum');
+  await press('Correct this future date');
+  await press(/Dated after today/);
+  await pickDate('Date and time', '2027-02-01T10:00');
+  await press('Save contact');
+  expect(pointedOut()).toBe(0);
+  await press('Back');
+  expect(screen.getByLabelText('Contact pressure: Pass')).toBeVisible();
+});
