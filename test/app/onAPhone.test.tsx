@@ -57,11 +57,12 @@ test('a dialog that opened behind the lock can be closed', async () => {
   await enterPins(PIN);
   await press('Settings');
   await press(/^Currency/);
-  await type('Search', 'EUR');
-  await press(/EUR/);
+  await type('Search', 'KWD');
+  await press(/KWD/);
   const release = phone.holdNext('repository.read');
   phone.failNext('repository.write');
   await press('Change currency');
+  expect(screen.queryByText('OK')).toBeNull();
   await leave();
   await wait(30_000);
   await comeBack();
