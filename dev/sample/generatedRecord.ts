@@ -11,13 +11,14 @@ import {
   type Debt,
 } from '@/domain/records';
 import { madeUpDecision } from './decision';
+import { ledgerIn } from './ledger';
 import { emptyRecord } from './record';
 import * as words from './words';
 
 interface Size {
   seed: number;
   debts: number;
-  /** Contacts, evidence, decisions, payments and balance changes, spread evenly over the debts. */
+  /** Contacts, evidence, decisions and ledger entries, spread evenly over the debts. Opening entries come on top. */
   entries: number;
   now: Instant;
 }
@@ -35,6 +36,7 @@ function seeded(seed: number) {
 /** A record of any size. The same arguments give the same record. */
 export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
   const record = emptyRecord(now, DAYS_KEPT);
+  const ledger = ledgerIn(record);
   const today = dayOf(now);
 
   const random = seeded(seed);
@@ -91,6 +93,12 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
     const entry = { id: id(), debtId: debt.id };
     const createdAt = between(debt.createdAt, now);
     const kind = random();
+    const fact = (share: number) => ({
+      ...entry,
+      createdAt,
+      note: prose(1),
+      amount: Math.ceil((debt.confirmedBalance ?? amount()) * share),
+    });
     if (kind < 0.5) {
       record.contacts.push({
         ...entry,
@@ -113,20 +121,12 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
         body: prose(8),
         createdAt,
       });
+    } else if (kind < 0.84) {
+      ledger.pay(fact(0.05));
+    } else if (kind < 0.86) {
+      ledger.charge(fact(0.02), chance(0.3));
     } else if (kind < 0.87) {
-      const paid = between(2, 40) * 500;
-      const lowersBalance = debt.confirmedBalance !== null;
-      record.payments.push({
-        ...entry,
-        amount: paid,
-        applied: lowersBalance ? paid : 0,
-        disputedApplied: 0,
-        lowersBalance,
-        balanceRevision: debt.balanceRevision,
-        paidOn: dayOf(createdAt),
-        note: prose(1),
-        createdAt,
-      });
+      ledger.credit(fact(0.02));
     } else if (kind < 0.97) {
       const payable = debt.confirmedBalance ?? amount();
       record.decisions.push(
@@ -140,18 +140,15 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
         }),
       );
     } else {
-      record.balanceChanges.push({
-        ...entry,
-        oldBalance: amount(),
-        newBalance: debt.confirmedBalance,
-        createdAt,
-      });
+      ledger.state(fact(0.9));
     }
   }
 
   record.debts = Array.from({ length: debts }, makeDebt);
+  record.debts.forEach(debt => ledger.open(debt, id));
   for (let index = 0; index < entries; index++) {
     addEntry(record.debts[index % debts]);
   }
+  ledger.close();
   return insertAll(record);
 }

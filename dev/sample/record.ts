@@ -26,7 +26,10 @@ export function emptyRecord(now: Instant, daysAgo: number): UserRecords {
     contacts: [],
     evidence: [],
     decisions: [],
+    statedBalances: [],
+    statedDisputes: [],
+    charges: [],
     payments: [],
-    balanceChanges: [],
+    credits: [],
   };
 }

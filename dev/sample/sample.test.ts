@@ -25,7 +25,8 @@ it('generates the size asked for, the same for the same seed', () => {
   const changes = generate(7);
 
   expect(countIn(changes, ['debts'])).toBe(50);
-  expect(countIn(changes, ENTRY_TABLES)).toBe(500);
+  const later = changes.filter(({ record }) => !(record.sequence < 2));
+  expect(countIn(later, ENTRY_TABLES)).toBe(500);
   expect(generate(7)).toEqual(changes);
   expect(generate(8)).not.toEqual(changes);
 });

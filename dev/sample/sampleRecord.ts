@@ -4,12 +4,14 @@ import { atHour, dayOf, plusDays, type Instant } from '@/domain/time/days';
 import { BLANK_DEBT, newDebt } from '@/domain/records/debtState';
 import type { Change, Contact, Debt, Evidence, Minor } from '@/domain/records';
 import { madeUpDecision } from './decision';
+import { ledgerIn } from './ledger';
 import { emptyRecord } from './record';
 
 const MINUTE = 60_000;
 
 export function sampleRecord(now: Instant): Change[] {
   const record = emptyRecord(now, 55);
+  const ledger = ledgerIn(record);
   const day = (offset: number) => plusDays(dayOf(now), offset);
   const at = (offset: number, hour = 18) =>
     atHour(day(offset), hour) + 40 * MINUTE;
@@ -19,6 +21,7 @@ export function sampleRecord(now: Instant): Change[] {
   function debt(id: string, offset: number, fields: Partial<Debt>) {
     const row = newDebt(id, { ...BLANK_DEBT, ...fields }, at(offset));
     record.debts.push(row);
+    ledger.open(row, () => entryOf(row).id);
     return row;
   }
   function contact(of: Debt, offset: number, fields: Partial<Contact>) {
@@ -48,19 +51,12 @@ export function sampleRecord(now: Instant): Change[] {
       createdAt: at(offset),
     });
   }
-  function payment(of: Debt, offset: number, amount: Minor, note: string) {
-    record.payments.push({
-      ...entryOf(of),
-      amount,
-      applied: amount,
-      disputedApplied: 0,
-      lowersBalance: true,
-      balanceRevision: of.balanceRevision,
-      paidOn: day(offset),
-      note,
-      createdAt: at(offset, 20),
-    });
-  }
+  const fact = (of: Debt, offset: number, amount: Minor, note = '') => ({
+    ...entryOf(of),
+    amount,
+    note,
+    createdAt: at(offset, 20),
+  });
 
   const alder = debt('alder', -15, {
     creditor: 'Alder Energy',
@@ -95,7 +91,7 @@ export function sampleRecord(now: Instant): Change[] {
     dueDate: day(25),
     repeat: 'monthly',
     originalAmount: 13600,
-    confirmedBalance: 8600,
+    confirmedBalance: 13600,
     desiredMinPayment: 2500,
   });
   contact(harbor, -36, {
@@ -110,8 +106,8 @@ export function sampleRecord(now: Instant): Change[] {
     title: 'Payment agreement',
     body: '$25 a month, with no interest or fees.',
   });
-  payment(harbor, -34, 2500, 'Bank transfer');
-  payment(harbor, -6, 2500, 'Bank transfer');
+  ledger.pay(fact(harbor, -34, 2500, 'Bank transfer'));
+  ledger.pay(fact(harbor, -6, 2500, 'Bank transfer'));
 
   const pine = debt('pine', -50, {
     creditor: 'Pine Lettings',
@@ -120,7 +116,7 @@ export function sampleRecord(now: Instant): Change[] {
     receivedDate: day(-52),
     dueDate: day(38),
     originalAmount: 245000,
-    confirmedBalance: 230000,
+    confirmedBalance: 245000,
     desiredMinPayment: 15000,
   });
   contact(pine, -24, { channel: 'message', person: 'Mr Okafor', tone: 'calm' });
@@ -129,11 +125,11 @@ export function sampleRecord(now: Instant): Change[] {
     title: 'Missed rent',
     body: 'Two months at $1,225.',
   });
-  payment(pine, -21, 15000, '');
+  ledger.pay(fact(pine, -21, 15000));
 
   const orbit = debt('orbit', -30, {
     creditor: 'Orbit Card',
-    confirmedBalance: 100000,
+    confirmedBalance: 96500,
     desiredMinPayment: 4000,
     pausedUntil: day(12),
   });
@@ -143,12 +139,9 @@ export function sampleRecord(now: Instant): Change[] {
     confirmedResponse: 'I said that I would not agree to anything on the call',
     pressure: 5,
   });
-  record.balanceChanges.push({
-    ...entryOf(orbit),
-    oldBalance: 96500,
-    newBalance: 100000,
-    createdAt: orbit.updatedAt,
-  });
+  ledger.credit(fact(orbit, -26, 8000, 'Refund for a returned kettle'));
+  ledger.charge(fact(orbit, -21, 3500, 'Late fee'), false);
+  ledger.state(fact(orbit, -16, 100000));
 
   const northgate = debt('northgate', -9, {
     creditor: 'Northgate Recovery',
@@ -167,10 +160,11 @@ export function sampleRecord(now: Instant): Change[] {
   const library = debt('library', -54, {
     creditor: 'City Library',
     originalAmount: 1850,
-    confirmedBalance: 0,
+    confirmedBalance: 1850,
     settled: true,
+    settledOn: day(-45),
   });
-  payment(library, -45, 1850, 'Paid at the desk');
+  ledger.pay(fact(library, -45, 1850, 'Paid at the desk'));
 
   const [settings] = record.settings;
   record.decisions.push(
@@ -218,5 +212,6 @@ export function sampleRecord(now: Instant): Change[] {
       position: index + 1,
     })),
   );
+  ledger.close();
   return insertAll(record);
 }

@@ -1,5 +1,12 @@
 import type { Day } from '@/domain/time/days';
-import type { Change, Minor, Rows, Table, Tables } from '@/domain/records';
+import type {
+  Change,
+  EntryTable,
+  Minor,
+  Rows,
+  Table,
+  Tables,
+} from '@/domain/records';
 
 export type OpenFailure = 'damaged' | 'newer' | 'unavailable';
 
@@ -21,12 +28,21 @@ export class DamagedFileError extends Error {
 
 export type RowFilter = { id: string } | { debtId: string };
 
+export interface UnreadableRow {
+  /** Where it is in its table. */
+  place: number;
+  id: string | null;
+}
+
 export interface Repository {
   /** Opens or creates the database and migrates it. Rejects with a DatabaseOpenError, and may be called again. */
   open(): Promise<void>;
 
   /** Rows in the order they were inserted. One that fits no shape, or lies on a damaged page, is counted and stays. */
   read<T extends Table>(table: T, filter?: RowFilter): Promise<Rows<Tables[T]>>;
+
+  /** A debt's rows that `read` only counts. Rejects with a DamagedFileError if one lies on a damaged page. */
+  unreadableRows(table: EntryTable, debtId: string): Promise<UnreadableRow[]>;
 
   /** Applies every change in order, or none. Rejects with a DamagedFileError if it meets damage. */
   write(changes: readonly Change[]): Promise<void>;

@@ -14,6 +14,8 @@ function applyToTable(
       unreadable = 0;
     } else if (change.type === 'remove') {
       byId.delete(change.id);
+    } else if (change.type === 'removeUnreadable') {
+      unreadable -= 1;
     } else if (change.type !== 'update') {
       byId.set(change.record.id, change.record);
     } else if (byId.has(change.id)) {

@@ -16,7 +16,9 @@ const change = ({ write, now }: Job, debtId: string, fields: Partial<Debt>) =>
   write([update('debts', debtId, { ...fields, updatedAt: now })]);
 
 export const setSettled = (debtId: string, settled: boolean): Thunk =>
-  queued(job => change(job, debtId, { settled, pausedUntil: null }));
+  queued(job =>
+    change(job, debtId, { settled, settledOn: settled ? job.today : null }),
+  );
 
 /** Counts from today, also for a debt that is paused already. Resolves with the last day. */
 export const pauseDebt = (debtId: string): Thunk<Day> =>

@@ -1,7 +1,23 @@
-import { HISTORY_TABLES, type History } from '@/domain/records';
+import { hasUnreadable, inDoubt } from '@/domain/ledger/figures';
+import { differ, HISTORY_TABLES, update, type History } from '@/domain/records';
+import { logFailure } from '@/helper/log';
+import { written } from './actions';
 import { queued, readTables, type Job, type Thunk } from './job';
 import { historyLoaded } from './reducers/histories';
-import { selectHistory } from './selectors';
+import { selectDebt, selectHistory } from './selectors';
+
+async function markForReview(job: Job, debtId: string): Promise<void> {
+  const debt = selectDebt(job.getState(), debtId);
+  if (debt && differ(debt, inDoubt(debt))) {
+    const { reviewFlags } = inDoubt(debt);
+    const changes = [update('debts', debtId, { reviewFlags })];
+    await job.write(changes).catch(error => {
+      logFailure('history.markForReview')(error);
+      // The quorum must not trust the figures just because the mark could not be saved.
+      job.dispatch(written(changes));
+    });
+  }
+}
 
 /** A debt's whole history, read from the database only if it is not held already. */
 export async function historyOf(job: Job, debtId: string): Promise<History> {
@@ -9,6 +25,9 @@ export async function historyOf(job: Job, debtId: string): Promise<History> {
   if (!history) {
     const { repository } = job.services;
     history = await readTables(repository, HISTORY_TABLES, { debtId });
+    if (hasUnreadable(history)) {
+      await markForReview(job, debtId);
+    }
     job.dispatch(historyLoaded({ debtId, history }));
   }
   return history;

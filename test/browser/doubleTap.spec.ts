@@ -40,7 +40,7 @@ test.describe('a double tap acts once', () => {
     await expect(control('detail.resume')).toHaveCount(0);
 
     await press('actions.recordPayment');
-    await expect(control('payment.save')).toBeVisible();
+    await expect(control('ledger.payments.save')).toBeVisible();
   });
 });
 

@@ -35,7 +35,7 @@ test('a contact is saved once, and its amount never changes the balance', async 
   await press('0');
   await type('Person', ' Billing team ');
   await type('Amount mentioned', '709,50', { stay: true });
-  expect(screen.getByText(/\$209\.50 more than/)).toBeVisible();
+  expect(screen.getByText(/\$209\.50 above the balance/)).toBeVisible();
   await type('Confirmed response', words);
   await pressTwice('Save contact');
   expect(await phone.read('contacts')).toEqual([
@@ -53,7 +53,7 @@ test('a contact is saved once, and its amount never changes the balance', async 
     },
   ]);
   expect(screen.getByText(`“${words}”`)).toBeVisible();
-  expect(screen.getByText(/\$209\.50 more than/)).toBeVisible();
+  expect(screen.getByText(/\$209\.50 above the balance/)).toBeVisible();
   expect(await phone.read('debts')).toEqual([debt]);
 });
 

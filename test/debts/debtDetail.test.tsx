@@ -38,7 +38,7 @@ test('each field sits in its column: 0 is a value, and a flagged blank shows', a
     reviewFlags: ['dueDate', 'originalAmount'],
   });
   expect(screen.getByLabelText('Confirmed')).toHaveTextContent(
-    'ConfirmedBalance$0.00Disputed portion$5.00',
+    'ConfirmedBalance on Jan 1, 2026$0.00Disputed portion$5.00',
   );
   expect(screen.getByLabelText('Needs review')).toHaveTextContent(
     'Needs reviewDue dateMar 25, 2027Original amountNot entered',
@@ -88,7 +88,7 @@ test('a debt is settled and reopened, and a failed write says so', async () => {
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   sees('Active');
   await press('Mark settled');
-  sees('Settled');
+  sees('Settled on Mar 8, 2027');
   await press('Reopen');
   sees('Active');
 });

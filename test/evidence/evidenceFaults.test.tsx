@@ -3,7 +3,9 @@ import { launchWith, press, restart, type, wait } from '../support/app';
 import { atEveryStep } from '../support/faults';
 import { PHOTO } from '../support/phone';
 import {
+  aCharge,
   aContact,
+  aCredit,
   aDebt,
   aDecision,
   aPayment,
@@ -14,7 +16,7 @@ import {
 jest.setTimeout(120_000);
 
 async function openDebt() {
-  const debt = aDebt({ dueDate: '2027-03-25' });
+  const debt = aDebt({ dueDate: '2027-03-25', disputedAmount: 100 });
   const phone = await launchWith({
     settings: [someSettings({ remindersOn: true })],
     debts: [debt],
@@ -22,6 +24,8 @@ async function openDebt() {
     ...evidenceWithFiles(debt, ['old.jpg']),
     decisions: [aDecision(debt)],
     payments: [aPayment(debt)],
+    charges: [aCharge(debt)],
+    credits: [aCredit(debt)],
     drafts: [
       { id: `payments:${debt.id}:`, debtId: debt.id, fields: { note: 'x' } },
     ],
@@ -76,9 +80,7 @@ test.each([
 });
 
 test('deleting a debt takes everything with it, or nothing', async () => {
-  const tables = [...HISTORY_TABLES, 'drafts', 'reminders'].filter(
-    table => table !== 'balanceChanges',
-  );
+  const tables = [...HISTORY_TABLES, 'drafts', 'reminders'];
   const steps = await atEveryStep(async withFault => {
     const phone = await openDebt();
     await press('Edit');

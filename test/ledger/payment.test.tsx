@@ -4,10 +4,8 @@ import {
   leave,
   pickDate,
   press,
-  pressBack,
   pressTwice,
   restart,
-  shown,
   type,
   wait,
 } from '../support/app';
@@ -37,7 +35,7 @@ test('saving lowers the balance once, however many taps', async () => {
   await type('Note', 'By transfer');
   await pressTwice('Save payment');
   await expectStored(phone, { confirmedBalance: 37950 }, [
-    { amount: 12050, applied: 12050, paidOn: TODAY, note: 'By transfer' },
+    { amount: 12050, paidOn: TODAY, note: 'By transfer' },
   ]);
   expect(button(/Mark settled|Move due date/)).toBeNull();
   await press('Done');
@@ -62,68 +60,70 @@ test.each([
 });
 
 test.each([
-  [null, null, 0, /only recorded/],
-  [50000, 45000, 5000, /\$450\.00, and still needs review/],
-])(
-  'a flagged balance of %s stays flagged',
-  async (before, after, applied, words) => {
-    const reviewFlags = ['confirmedBalance'];
-    const phone = await typePayment('50', {
-      confirmedBalance: before,
-      reviewFlags,
-    });
-    await press('Save payment');
-    expect(screen.getByText(words)).toBeVisible();
-    await expectStored(phone, { confirmedBalance: after, reviewFlags }, [
-      { applied },
-    ]);
-  },
-);
+  [null, null, /only recorded/],
+  [50000, 45000, /\$450\.00, and still needs review/],
+])('a flagged balance of %s stays flagged', async (before, after, words) => {
+  const reviewFlags = ['confirmedBalance'];
+  const phone = await typePayment('50', {
+    confirmedBalance: before,
+    reviewFlags,
+  });
+  await press('Save payment');
+  expect(screen.getByText(words)).toBeVisible();
+  await expectStored(phone, { confirmedBalance: after, reviewFlags }, [
+    { amount: 5000 },
+  ]);
+});
 
 test('nothing is written until every question is answered', async () => {
   const phone = await typePayment('600', { disputedAmount: 20000 });
-  await pickDate('Date', '2027-03-01');
-  const answers = ['No, lower the balance', 'Record it'];
-  async function answer(count) {
-    for (const label of ['Save payment', ...answers.slice(0, count)]) {
-      await press(label);
-    }
-  }
-  for (const count of [0, 1, 2]) {
-    await answer(count);
-    await pressBack();
-    expect(shown('Amount paid')).toBe('$600.00');
+  await pickDate('Date', '2025-12-01');
+  await press('Save payment');
+  expect(screen.getByText('Choose “Yes” or “No”.')).toBeVisible();
+  await press('No');
+  for (const still of ['', '200.01']) {
+    await type('Still disputed', still);
+    await press('Save payment');
+    expect(screen.getByText(/from 0 to \$200\.00/)).toBeVisible();
     await expectStored(phone, { confirmedBalance: 50000 }, []);
   }
 
-  await answer(2);
-  await type('Still disputed', '200.01');
-  await press('Save payment');
-  expect(screen.getByText(/Enter \$200\.00 or less/)).toBeVisible();
   await type('Still disputed', '50');
+  expect(
+    screen.getByText(/be \$0\.00\. Overpaid by \$100\.00\..*be \$50\.00/),
+  ).toBeVisible();
   await press('Save payment');
   await press('Mark settled');
   await expectStored(
     phone,
-    { confirmedBalance: 0, disputedAmount: 5000, settled: true },
-    [{ amount: 60000, applied: 50000, disputedApplied: 15000 }],
+    {
+      confirmedBalance: 0,
+      overpaid: 10000,
+      disputedAmount: 5000,
+      settled: true,
+    },
+    [{ amount: 60000, givenUp: 15000 }],
   );
+  await press('Done');
+  expect(screen.getByText('$100.00 overpaid')).toBeVisible();
 });
 
 test('a payment that the balance already includes is only recorded', async () => {
   const phone = await typePayment('600');
-  await pickDate('Date', '2027-03-07');
+  await pickDate('Date', '2026-01-01');
+  await press('Yes');
   await press('Save payment');
-  await press('Yes, already included');
   await press('Done');
-  expect(screen.getByText('Mar 7 · balance unchanged')).toBeVisible();
-  await expectStored(phone, { confirmedBalance: 50000 }, [{ applied: 0 }]);
+  expect(
+    screen.getByText(/Already in the balance of Jan 1, 2026/),
+  ).toBeVisible();
+  await expectStored(phone, { confirmedBalance: 50000 }, [{ amount: 60000 }]);
 });
 
 test('a repeating due date moves on once for each payment, and its reminder follows', async () => {
   const phone = await typePayment(
     '10',
-    { dueDate: '2027-01-31', repeat: 'monthly', balanceTypedOn: '2027-01-12' },
+    { dueDate: '2027-01-31', repeat: 'monthly' },
     { settings: [someSettings({ remindersOn: true, reminderLeadDays: 0 })] },
     { now: Date.parse('2027-01-20T12:00:00Z') },
   );

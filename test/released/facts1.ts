@@ -1,14 +1,43 @@
 // Each fact of version 1's `records.json`, in the form that it has today. This is written apart
 // from the app's own upgrade, so that it can check it.
-export function factsOf1(old) {
-  const without = (name, rows) =>
+export function factsOf1({ balanceChanges: [change], ...old }) {
+  const without = (names, rows) =>
     rows.map(row =>
-      Object.fromEntries(Object.entries(row).filter(([key]) => key !== name)),
+      Object.fromEntries(
+        Object.entries(row).filter(([key]) => !names.split(' ').includes(key)),
+      ),
     );
+  const paidTo = ({ id }) =>
+    old.payments
+      .filter(({ debtId }) => debtId === id)
+      .reduce((sum, { applied }) => sum + applied, 0);
+  function balancesOf(debt) {
+    const typed = {
+      debtId: debt.id,
+      amount: debt.confirmedBalance + paidTo(debt),
+      day: debt.balanceTypedOn,
+      needsReview: debt.reviewFlags.includes('confirmedBalance'),
+    };
+    const { id, debtId, oldBalance, newBalance, createdAt } = change;
+    return debtId === debt.id
+      ? [
+          { debtId, amount: oldBalance },
+          { ...typed, id, amount: newBalance, createdAt },
+        ]
+      : [typed];
+  }
   return {
     ...old,
-    debts: old.debts.map(debt => ({
+    payments: without(
+      'applied disputedApplied lowersBalance balanceRevision',
+      old.payments,
+    ).map(row => ({ ...row, includedIn: [], givenUp: 0 })),
+    statedBalances: old.debts.flatMap(balancesOf),
+    statedDisputes: [{ debtId: 'alder', amount: 50000, day: null }],
+    debts: without('balanceRevision balanceTypedOn', old.debts).map(debt => ({
       ...debt,
+      paid: paidTo(debt),
+      settledOn: null,
       lastEvidenceNumber: old.evidence.filter(row => row.debtId === debt.id)
         .length,
     })),

@@ -86,6 +86,34 @@ const checks = fc.tuple(
   ),
 );
 
+function ledgerFields(id, debtId) {
+  const entry = {
+    id,
+    debtId,
+    sequence: count,
+    evidenceId: optional(id),
+    createdAt: instant,
+    note: anyText,
+    amount: money,
+  };
+  const stated = { ...entry, day: anyDay, needsReview: flag };
+  const ids = fc.array(id, { maxLength: 2 });
+  const movement = { ...entry, includedIn: ids, notIncludedIn: ids };
+  const answer = { stillDisputed: money, givenUp: money, reached: money };
+  return {
+    statedBalances: { ...stated, amount: optional(money) },
+    statedDisputes: { ...stated, day: optional(anyDay) },
+    charges: { ...movement, day: anyDay, disputed: flag },
+    payments: {
+      ...movement,
+      ...answer,
+      paidOn: anyDay,
+      decisionId: optional(id),
+    },
+    credits: { ...movement, ...answer, day: anyDay },
+  };
+}
+
 const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
   settings: {
     id: fc.constant('settings'),
@@ -142,8 +170,10 @@ const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
     settled: flag,
     pausedUntil: optional(anyDay),
     dueDayOfMonth: optional(between(1, 31)),
-    balanceRevision: count,
-    balanceTypedOn: optional(anyDay),
+    settledOn: optional(anyDay),
+    overpaid: count,
+    disputedCharges: money,
+    paid: count,
     lastEvidenceNumber: count,
     createdAt: instant,
     updatedAt: instant,
@@ -182,25 +212,7 @@ const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
     outcome: oneOf(OUTCOMES),
     createdAt: instant,
   },
-  payments: {
-    id,
-    debtId,
-    amount: money,
-    applied: money,
-    disputedApplied: money,
-    lowersBalance: flag,
-    balanceRevision: count,
-    paidOn: anyDay,
-    note: anyText,
-    createdAt: instant,
-  },
-  balanceChanges: {
-    id,
-    debtId,
-    oldBalance: optional(money),
-    newBalance: optional(money),
-    createdAt: instant,
-  },
+  ...ledgerFields(id, debtId),
   attachments: {
     id,
     debtId,

@@ -1,12 +1,16 @@
 import initSqlJs from 'sql.js';
 import { insert, NEW_DEVICE, TABLES } from '@/domain/records';
 import {
+  aCharge,
   aContact,
+  aCredit,
   aDebt,
   aDecision,
   anAttachment,
   aPayment,
   aRule,
+  aStatedBalance,
+  aStatedDispute,
   NOW,
   someEvidence,
   someSettings,
@@ -27,12 +31,10 @@ export function aDebtWithEverything() {
     attachments: anAttachment(evidence, `${debt.id}.jpg`),
     decisions: aDecision(debt),
     payments: aPayment(debt),
-    balanceChanges: {
-      ...key('balance'),
-      oldBalance: null,
-      newBalance: 0,
-      createdAt: NOW,
-    },
+    statedBalances: aStatedBalance(debt),
+    statedDisputes: aStatedDispute(debt),
+    charges: aCharge(debt),
+    credits: aCredit(debt),
     reminders: { ...key('due'), kind: 'due', fireAt: NOW },
     drafts: { ...key('contact'), fields: { person: 'Sam', pressure: null } },
   };

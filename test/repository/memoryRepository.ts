@@ -101,6 +101,7 @@ export function createMemoryRepository(): Repository {
     async read(table, filter) {
       return { records: copy(rowsOf(table, filter)), unreadable: 0 };
     },
+    unreadableRows: async () => [],
     async write(changes) {
       const next = copyOf(opened());
       changes.forEach(change => apply(next, change));

@@ -41,7 +41,7 @@ async function figures(phone) {
     (await first('settings')).minBasicBalance,
     (await first('debts')).confirmedBalance,
     (await first('contacts')).amountMentioned,
-    (await first('payments')).applied,
+    (await first('payments')).amount,
     (await first('planLines')).amount,
     (await first('decisions')).proposedAmount,
   ];
@@ -67,7 +67,7 @@ test.each([
   ['JPY', 4735, /\$47\.35 \(Alder Energy\) would have to be rounded/],
   ['KWD', 999999999999, /\(Alder Energy\) would pass the limit/],
 ])('a change to %s names the amount in its way', async (code, amount, why) => {
-  const record = aRecord({ confirmedBalance: amount });
+  const record = { debts: [aDebt({ confirmedBalance: amount })] };
   const phone = await openSettings(record);
   await chooseCurrency(code);
   await press('Change currency');

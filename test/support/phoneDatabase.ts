@@ -2,7 +2,7 @@
 import { insert, put, TABLES } from '@/domain/records';
 import { builtInRules } from '@/domain/quorum/rules';
 import { createSqlRepository } from '@/services/database';
-import { NOW, someSettings } from './records';
+import { NOW, someSettings, withOpenings } from './records';
 import { driverOn, withRepository } from './sqlJs';
 
 async function changesFor(tables, repository) {
@@ -58,7 +58,7 @@ export function createPhoneDatabase(disk) {
         repository.write(
           Array.isArray(records)
             ? records
-            : await changesFor(records, repository),
+            : await changesFor(withOpenings(records), repository),
         ),
       );
       await refresh();

@@ -1,6 +1,6 @@
 // Valid records for tests. Pass only the fields that the test is about.
 import { BLANK_DEBT, newDebt } from '@/domain/records/debtState';
-import { insert } from '@/domain/records';
+import { insert, NOT_ASKED } from '@/domain/records';
 import { dayOf } from '@/domain/time/days';
 
 export const NOW = Date.parse('2027-03-08T12:00:00Z');
@@ -94,19 +94,84 @@ export const insertsOf = tables =>
     rows.map(row => insert(table, row)),
   );
 
-export const aPayment = (debt, fields = {}) => ({
-  id: nextId('payment'),
-  debtId: debt.id,
-  amount: 5000,
-  applied: fields.amount ?? 5000,
-  disputedApplied: 0,
-  lowersBalance: true,
-  balanceRevision: debt.balanceRevision,
+const ledgerEntry =
+  (kind, own) =>
+  (debt, fields = {}) => ({
+    id: nextId(kind),
+    debtId: debt.id,
+    // After the entries that `withOpenings` adds.
+    sequence: serial + 1,
+    evidenceId: null,
+    createdAt: NOW,
+    note: '',
+    ...own,
+    ...fields,
+  });
+const MOVEMENT = { amount: 5000, includedIn: [], notIncludedIn: [] };
+const OPENING = { day: '2026-01-01', needsReview: false };
+
+export const aPayment = ledgerEntry('payment', {
+  ...MOVEMENT,
+  ...NOT_ASKED,
   paidOn: TODAY,
-  note: '',
-  createdAt: NOW,
-  ...fields,
+  decisionId: null,
 });
+export const aCharge = ledgerEntry('charge', {
+  ...MOVEMENT,
+  day: TODAY,
+  disputed: false,
+});
+export const aCredit = ledgerEntry('credit', {
+  ...MOVEMENT,
+  ...NOT_ASKED,
+  day: TODAY,
+});
+export const aStatedBalance = ledgerEntry('stated', {
+  ...OPENING,
+  amount: 50000,
+});
+export const aStatedDispute = ledgerEntry('disputed', {
+  ...OPENING,
+  amount: 0,
+});
+
+/**
+ * Adds the entries, dated 1 January 2026, from which the given payments, charges and credits lead to
+ * each debt's figures. Tables that have `statedBalances` of their own are left as they are.
+ */
+export function withOpenings(tables) {
+  if (!tables.debts || tables.statedBalances) {
+    return tables;
+  }
+  const added = { debts: [], statedBalances: [], statedDisputes: [] };
+  for (const debt of [tables.debts].flat()) {
+    const sum = (table, name = 'amount') =>
+      (tables[table] ?? [])
+        .filter(({ debtId }) => debtId === debt.id)
+        .reduce((total, row) => total + row[name], 0);
+    const { confirmedBalance: left, reviewFlags } = debt;
+    const taken = sum('payments') + sum('credits') - sum('charges');
+    const balance = aStatedBalance(debt, {
+      sequence: 0,
+      amount: left === null ? null : left + taken,
+      needsReview: reviewFlags.includes('confirmedBalance'),
+    });
+    const dispute = aStatedDispute(debt, {
+      sequence: 1,
+      amount:
+        debt.disputedAmount - debt.disputedCharges + sum('payments', 'givenUp'),
+      needsReview: reviewFlags.includes('disputedAmount'),
+    });
+    added.debts.push({ ...debt, paid: sum('payments') });
+    if (left !== null || balance.needsReview) {
+      added.statedBalances.push(balance);
+    }
+    if (dispute.amount > 0 || dispute.needsReview) {
+      added.statedDisputes.push(dispute);
+    }
+  }
+  return { ...tables, ...added };
+}
 
 export const aDecision = (debt, fields = {}) => ({
   id: nextId('decision'),

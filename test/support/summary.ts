@@ -3,7 +3,7 @@ import { HISTORY_TABLES } from '@/domain/records';
 import { FORMATS } from '@/domain/export/formats';
 import { summarize } from '@/domain/export/summary';
 import { createI18n } from '@/i18n';
-import { aRegion, someSettings, TODAY } from './records';
+import { aRegion, someSettings, TODAY, withOpenings } from './records';
 
 export const wording = {
   t: createI18n().t,
@@ -19,10 +19,11 @@ export function summaryOf(
   records,
   { settings, unreadable = {}, ...ticks } = {},
 ) {
+  const tables = withOpenings(records);
   const source = { settings: someSettings(settings), oneDebt: false };
   for (const table of ['debts', 'planLines', ...HISTORY_TABLES]) {
     source[table] = {
-      records: records[table] ?? [],
+      records: tables[table] ?? [],
       unreadable: unreadable[table] ?? 0,
     };
   }

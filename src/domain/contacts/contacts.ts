@@ -1,6 +1,6 @@
 import { atHour, plusDays, type Day, type Instant } from '../time/days';
-import { trustedBalance } from '../records/debtState';
-import type { Contact, DebtDetails, Minor } from '../records';
+import { asShown, trustedBalance } from '../records/debtState';
+import type { Contact, Debt, Minor } from '../records';
 
 export type ContactDetails = Omit<Contact, 'id' | 'debtId'>;
 
@@ -24,9 +24,9 @@ export function lastResponse(
   )[0];
 }
 
-/** How far an amount is above the confirmed balance; 0 if it is not, or either is unknown. */
-export function aboveBalance(debt: DebtDetails, amount: Minor | null): Minor {
-  const balance = trustedBalance(debt);
+/** How far an amount is above today's confirmed balance; 0 if it is not, or either is unknown. */
+export function aboveBalance(debt: Debt, amount: Minor | null): Minor {
+  const balance = trustedBalance(asShown(debt));
   return amount === null || balance === null
     ? 0
     : Math.max(0, amount - balance);

@@ -1,25 +1,31 @@
 import { inOneLine } from '@/helper/text';
-import type { Contact, Debt, Minor } from '../records';
-import type { EntryKind } from '../records/entryKind';
-import type { Wording } from '../wording';
-import { aboveBalance, minuteOf } from './contacts';
+import { aboveBalanceAt } from '../ledger/overTime';
+import { excessText } from '../ledger/words';
+import type { Contact } from '../records';
+import type { EntryKind, ExportContext } from '../records/entryKind';
+import { minuteOf } from './contacts';
 
-function mentionText(debt: Debt, amount: Minor, wording: Wording): string {
+function mentionText(
+  { amountMentioned, at }: Contact,
+  { debt, history, wording }: ExportContext,
+): string | false {
   const { t, format } = wording;
-  const above = aboveBalance(debt, amount);
-  return t(`export.history.${above > 0 ? 'mentionedAbove' : 'mentioned'}`, {
-    amount: format.money(amount),
-    difference: format.money(above),
-  });
+  return (
+    amountMentioned !== null &&
+    inOneLine([
+      t('export.history.mentioned', { amount: format.money(amountMentioned) }),
+      excessText(aboveBalanceAt(debt, history, amountMentioned, at), wording),
+    ])
+  );
 }
 
 export const contactKind: EntryKind<Contact> = {
   at: minuteOf,
   searched: ['person', 'confirmedResponse'],
   hasFiles: false,
-  exportLine(entry, { debt, wording }) {
-    const { t, format } = wording;
-    const { person, amountMentioned, confirmedResponse } = entry;
+  exportLine(entry, context) {
+    const { t, format } = context.wording;
+    const { person, confirmedResponse } = entry;
     return {
       date: format.moment(entry.at),
       kind: t(
@@ -33,7 +39,7 @@ export const contactKind: EntryKind<Contact> = {
           t('terms.pressure', { level: entry.pressure }),
           person && t('export.history.person', { text: person }),
         ]),
-        amountMentioned !== null && mentionText(debt, amountMentioned, wording),
+        mentionText(entry, context),
         confirmedResponse &&
           t('export.history.response', { text: confirmedResponse }),
       ],

@@ -4,18 +4,34 @@ import { LIMITS } from '../records/limits';
 import {
   REPEATS,
   REVIEW_FIELDS,
+  type Debt,
   type DebtDetails,
   type Minor,
   type ReviewField,
 } from '../records';
 import type { Wording } from '../wording';
-import { amount, amountText, choice, day, text } from '../forms/fields';
+import {
+  amount,
+  amountText,
+  choice,
+  day,
+  text,
+  type FormContext,
+} from '../forms/fields';
+import { pastDay } from '../ledger/form';
+import { BLANK_DEBT } from '../records/debtState';
+import type { Day } from '../time/days';
+
+export interface DebtAnswers extends DebtDetails {
+  /** The day of a changed balance. */
+  asOf: Day;
+}
 
 /** A debt as it is typed: amounts and dates are text, and blank when absent. */
 export type DebtValues = {
-  [K in keyof DebtDetails]: K extends ReviewField | 'respondBy'
+  [K in keyof DebtAnswers]: K extends ReviewField | 'respondBy'
     ? string
-    : DebtDetails[K];
+    : DebtAnswers[K];
 };
 
 export function debtSchema(wording: Wording): ObjectSchema<DebtDetails> {
@@ -49,14 +65,32 @@ export function debtSchema(wording: Wording): ObjectSchema<DebtDetails> {
   });
 }
 
-export function debtValues(debt: DebtDetails, format: Formatter): DebtValues {
+export function debtFormSchema(
+  context: FormContext,
+): ObjectSchema<DebtAnswers> {
+  return debtSchema(context).shape({
+    asOf: pastDay(context).required(context.t('fields.dayRequired')),
+  });
+}
+
+/** The disputed portion is the stated one alone, since only that is held to the original amount. */
+export function debtValues(
+  stored: Debt | undefined,
+  today: Day,
+  format: Formatter,
+): DebtValues {
+  const debt = stored ?? BLANK_DEBT;
+  const portion = stored?.settled
+    ? 0
+    : debt.disputedAmount - (stored?.disputedCharges ?? 0);
   return {
+    asOf: today,
     creditor: debt.creditor,
     receivedDate: debt.receivedDate ?? '',
     dueDate: debt.dueDate ?? '',
     originalAmount: amountText(format, debt.originalAmount),
     confirmedBalance: amountText(format, debt.confirmedBalance),
-    disputedAmount: amountText(format, debt.disputedAmount || null),
+    disputedAmount: amountText(format, portion || null),
     desiredMinPayment: amountText(format, debt.desiredMinPayment),
     notes: debt.notes,
     reviewFlags: debt.reviewFlags,

@@ -56,6 +56,7 @@ function sheetOf(summary: Summary, { t }: Wording): Sheet {
       repeat: t(`terms.repeat.${debt.repeat}`),
       respondBy: debt.respondBy,
       pausedUntil: entry.pausedUntil,
+      settledOn: debt.settledOn,
       priority: t(debt.priority ? 'export.yes' : 'export.no'),
       collector: debt.collector,
       reference: debt.reference,

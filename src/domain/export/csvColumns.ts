@@ -46,6 +46,7 @@ export const CSV_HEADINGS = {
   income: 'plan.income',
   costs: 'plan.costs',
   planned: 'export.csv.planned',
+  settledOn: 'ledger.settled.column',
 } as const satisfies Record<string, ParseKeys>;
 
 export type CsvColumn = keyof typeof CSV_HEADINGS;

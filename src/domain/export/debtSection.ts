@@ -1,5 +1,12 @@
+import { settledText } from '../ledger/words';
+import { sumOf } from '../money/sum';
 import { isFlagged } from '../records/debtState';
-import { REVIEW_FIELDS, type Debt, type ReviewField } from '../records';
+import {
+  REVIEW_FIELDS,
+  type Debt,
+  type Minor,
+  type ReviewField,
+} from '../records';
 import { valueText, type Wording } from '../wording';
 import { known, type Block, type Fact, type Section } from './blocks';
 import type { DebtSummary } from './summary';
@@ -22,15 +29,28 @@ export function cellText(
     : value;
 }
 
-function details(entry: DebtSummary, { t, format }: Wording): Fact[] {
-  const { debt, status } = entry;
-  const { contacts, evidence, payments } = entry.history;
+export function statusText(
+  { debt, status }: DebtSummary,
+  wording: Wording,
+): string {
+  return debt.settled
+    ? settledText(debt, wording)
+    : wording.t(`terms.status.${status}`);
+}
+
+function details(entry: DebtSummary, wording: Wording): Fact[] {
+  const { t, format } = wording;
+  const { debt } = entry;
+  const { contacts, evidence, payments, charges, credits } = entry.history;
+  const total = (amount: Minor) => amount > 0 && format.money(amount);
   const count = ({ length }: unknown[]) => length > 0 && format.count(length);
   return known([
-    [t('export.status'), t(`terms.status.${status}`)],
+    [t('export.status'), statusText(entry, wording)],
     [
       t('export.balance'),
-      !isTold(debt, 'confirmedBalance') && t('terms.notEntered'),
+      !debt.settled &&
+        !isTold(debt, 'confirmedBalance') &&
+        t('terms.notEntered'),
     ],
     [t('terms.field.priority'), debt.priority && t('export.yes')],
     [t('terms.field.collector'), debt.collector],
@@ -44,6 +64,9 @@ function details(entry: DebtSummary, { t, format }: Wording): Fact[] {
       t('export.totalPaid'),
       payments.records.length > 0 && format.money(entry.paid),
     ],
+    [t('ledger.statement.charges'), total(sumOf(charges.records))],
+    [t('ledger.statement.credits'), total(sumOf(credits.records))],
+    [t('ledger.statement.overpaidLabel'), total(debt.overpaid)],
     [t('export.csv.contacts'), count(contacts.records)],
     [t('export.csv.evidence'), count(evidence.records)],
   ]);

@@ -3,6 +3,7 @@ import {
   aDebt,
   aDecision,
   aPayment,
+  aStatedBalance,
   NOW,
   evidenceWithFiles,
   someEvidence,
@@ -152,25 +153,18 @@ test('the report lists each debt’s own entries by date', () => {
     evidence: [someEvidence(debt, { createdAt: NOW - 3 * DAY })],
     decisions: [aDecision(debt, { createdAt: NOW - 1 })],
     payments: [aPayment(debt), aPayment(debt, { paidOn: '2027-01-31' })],
-    balanceChanges: [
-      {
-        debtId: debt.id,
-        oldBalance: null,
-        newBalance: 100,
-        createdAt: NOW - DAY,
-      },
-    ],
+    statedBalances: [aStatedBalance(debt, { day: '2027-03-01' })],
   });
   const table = html.match(/History: Alder Energy[^]*?<\/table>/)[0];
   const rows = [...table.matchAll(/<tr><td.*?>(.*?)<\/td><td.*?>(.*?)<\/td>/g)];
   expect(rows.map(([, date, entry]) => `${date} ${entry}`)).toEqual([
     'Jan 31, 2027 Payment',
+    'Mar 1, 2027 Balance stated',
     'Mar 5, 2027 Evidence E1',
     'Mar 6, 2027, 12:00 Call',
-    'Mar 7, 2027 Balance changed',
     'Mar 8, 2027 Decision',
     'Mar 8, 2027 Payment',
   ]);
-  expect(table).toContain('$525.00, which is $25.00 above');
+  expect(table).toContain('$525.00 · $25.00 above');
   expect(table).toContain('Receipt · January statement');
 });

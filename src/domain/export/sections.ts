@@ -3,9 +3,10 @@ import { isFlagged } from '../records/debtState';
 import { inOneLine } from '@/helper/text';
 import { valueText, type Wording } from '../wording';
 import { saying, type FactGroup, type Section, type TableHead } from './blocks';
-import { cellText, debtSection } from './debtSection';
+import { cellText, debtSection, statusText } from './debtSection';
 import { shortHistory, wholeHistory } from './history';
 import { planSection } from './planSection';
+import { statement } from './statement';
 import type { DebtSummary, Summary } from './summary';
 
 function opening(summary: Summary, { t, format }: Wording): Section {
@@ -61,16 +62,14 @@ function totalsSection(summary: Summary, { t, format }: Wording): Section {
       ];
 }
 
-function overviewCells(
-  { debt, status }: DebtSummary,
-  wording: Wording,
-): string[] {
+function overviewCells(entry: DebtSummary, wording: Wording): string[] {
   const { t } = wording;
-  const balance = valueText(debt.confirmedBalance, wording);
+  const { debt } = entry;
+  const balance = debt.settled ? '' : valueText(debt.confirmedBalance, wording);
   return [
     debt.creditor,
     inOneLine([
-      t(`terms.status.${status}`),
+      statusText(entry, wording),
       debt.priority && t('export.priority'),
     ]),
     ...(isFlagged(debt, 'confirmedBalance') ? ['', balance] : [balance, '']),
@@ -122,6 +121,7 @@ function sections(
     planSection(summary, wording),
     ...summary.debts.map(entry => [
       ...debtSection(entry, wording),
+      ...(whole ? statement(entry, wording) : []),
       ...history(entry, summary.ticks, wording),
     ]),
   ].filter(section => section.length > 0);

@@ -1,13 +1,14 @@
 // The one model behind text, CSV and PDF. What is not ticked never enters it.
 import type { Day } from '../time/days';
 import { sortDebts } from '../records/debtList';
-import { pauseEnd, statusOf, type Status } from '../records/debtState';
+import { asShown, pauseEnd, statusOf, type Status } from '../records/debtState';
 import { sumOf } from '../money/sum';
 import { budgetOf, type Budget } from '../plan/budget';
 import { groupDebts, planOf, type Plan } from '../plan/plan';
 import {
   emptyTables,
   HISTORY_TABLES,
+  LEDGER_TABLES,
   type Debt,
   type Decision,
   type History,
@@ -19,6 +20,8 @@ import {
 } from '../records';
 import { totalsOf, type Totals } from '../debts/totals';
 import type { Ticks } from '../records/entryKind';
+import { explains, inDoubt } from '../ledger/figures';
+import { ledgerOf } from '../ledger/replay';
 
 export interface SummarySource extends RowsByTable<
   HistoryTable | 'debts' | 'planLines'
@@ -74,8 +77,16 @@ function summarizeDebts(
   today: Day,
 ): DebtSummary[] {
   const histories = historiesByDebt(source);
-  return sortDebts(source.debts.records, 'name').map(debt => {
-    const history = histories.get(debt.id) as History;
+  const lacking = LEDGER_TABLES.find(table => source[table].unreadable > 0);
+  return sortDebts(source.debts.records, 'name').map(stored => {
+    const history = histories.get(stored.id) as History;
+    // An unreadable row does not say whose it is, but its debt's other entries no longer add up.
+    const lacksEntry =
+      lacking && (source.oneDebt || !explains(ledgerOf(history), stored));
+    if (lacksEntry) {
+      history[lacking].unreadable = 1;
+    }
+    const debt = asShown(lacksEntry ? inDoubt(stored) : stored);
     return {
       debt: notes ? debt : { ...debt, notes: '' },
       history,
@@ -95,16 +106,17 @@ export function summarize(
 ): Summary {
   const { settings, oneDebt, planLines } = source;
   const debts = summarizeDebts(source, ticks, today);
+  const rows = debts.map(({ debt }) => debt);
   const budget = ticks.budget ? budgetOf(planLines.records) : null;
   // One debt's share would give away the size of the others, so it gets none.
-  const planned = oneDebt ? [] : source.debts.records;
+  const planned = oneDebt ? [] : rows;
   return {
     preparedOn: today,
     startDate: settings.startDate,
     unit: { currency: settings.currency, exponent: settings.exponent },
     oneDebt,
     ticks,
-    totals: totalsOf(source.debts.records),
+    totals: totalsOf(rows),
     paid: debts.reduce((sum, { paid }) => sum + paid, 0),
     debts,
     budget,

@@ -1,6 +1,6 @@
 import { contactKind } from '../contacts/entry';
 import { evidenceKind } from '../evidence/entry';
-import { balanceChangeKind, paymentKind } from '../ledger/entry';
+import { LEDGER_KINDS } from '../ledger/entry';
 import { decisionKind } from '../quorum/entry';
 import type { Entries, EntryTable } from '../records';
 import type { EntryKind } from '../records/entryKind';
@@ -10,6 +10,5 @@ export const ENTRY_KINDS: { [T in EntryTable]: EntryKind<Entries[T]> } = {
   contacts: contactKind,
   evidence: evidenceKind,
   decisions: decisionKind,
-  payments: paymentKind,
-  balanceChanges: balanceChangeKind,
+  ...LEDGER_KINDS,
 };

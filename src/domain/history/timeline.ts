@@ -22,6 +22,10 @@ export function dated<T extends EntryTable>(
   return { table, entry, at: ENTRY_KINDS[table].at(entry) };
 }
 
+/** Ledger entries of the same moment keep the order in which they were recorded. */
+const sequenceOf = ({ entry }: DatedEntry): number =>
+  'sequence' in entry ? entry.sequence : -1;
+
 /** A debt's entries of the given kinds, oldest first. */
 export function timelineOf(
   history: EntryRows,
@@ -29,5 +33,5 @@ export function timelineOf(
 ): DatedEntry[] {
   return tables
     .flatMap(table => history[table].records.map(entry => dated(table, entry)))
-    .sort((a, b) => a.at - b.at);
+    .sort((a, b) => a.at - b.at || sequenceOf(a) - sequenceOf(b));
 }

@@ -2,7 +2,8 @@
 import { REVIEW_FIELDS, type Debt, type DebtDetails } from '../records';
 import { fold } from '@/helper/text';
 
-export type ImportedDebt = DebtDetails & Pick<Debt, 'settled' | 'pausedUntil'>;
+export type ImportedDebt = DebtDetails &
+  Pick<Debt, 'settled' | 'settledOn' | 'pausedUntil'>;
 
 /** Why the user may not want a row that was read well. */
 interface Doubt {

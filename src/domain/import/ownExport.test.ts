@@ -63,10 +63,13 @@ const debt = fc
     pausedUntil: day(-5, 90),
   })
   .filter(one => one.disputedAmount <= (one.originalAmount ?? Infinity))
-  .map(aDebt);
+  .map(one =>
+    aDebt({ ...one, settledOn: one.settled ? one.receivedDate : null }),
+  );
 
 const facts = one => ({
   ...Object.fromEntries(Object.keys(BLANK_DEBT).map(name => [name, one[name]])),
+  settledOn: one.settledOn,
   status: statusOf(one, TODAY),
 });
 
@@ -103,7 +106,7 @@ test('an export in any language imports back to the same debts', async () => {
 describe('an export of two debts', () => {
   const debts = [
     aDebt({ dueDate: '2027-03-25' }),
-    aDebt({ creditor: 'Pine', settled: true }),
+    aDebt({ creditor: 'Pine', settled: true, confirmedBalance: null }),
   ];
   const csv = toCsv(summaryOf({ debts }), wording);
 
@@ -124,7 +127,7 @@ describe('an export of two debts', () => {
   });
 
   test('lists a row whose status was changed to an unknown word', () => {
-    const { unreadable } = previewText(csv.replace('Settled', 'Done'), {
+    const { unreadable } = previewText(csv.replace(',Settled,', ',Done,'), {
       currency: 'USD',
     });
     expect(unreadable).toEqual({

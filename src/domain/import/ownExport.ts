@@ -10,12 +10,16 @@ import {
   type CsvColumn,
 } from '../export/csvColumns';
 import { fold } from '@/helper/text';
+import { isDay } from '../time/days';
 import { FIELDS } from './fields';
 import { cellAt, type Row } from './rows';
 
 /** What our own export says about a debt, beyond the fields of any other file. */
 interface OwnFacts {
-  state: Pick<Debt, 'reviewFlags' | 'repeat' | 'priority' | 'settled'>;
+  state: Pick<
+    Debt,
+    'reviewFlags' | 'repeat' | 'priority' | 'settled' | 'settledOn'
+  >;
   /** A cell that was edited into something that the export never writes. */
   edited?: { heading: string; cell: string };
 }
@@ -92,6 +96,7 @@ export function ownRowReader({ t, places }: OwnHeader): (row: Row) => OwnRow {
     const status = statuses.get(fold(cell('status')));
     const repeat = repeats.get(fold(cell('repeat')));
     const priority = answers.get(fold(cell('priority')));
+    const settledOn = cell('settledOn');
 
     const suspects: [CsvColumn, boolean][] = [
       ['status', !status || (status === 'paused' && !cell('pausedUntil'))],
@@ -106,6 +111,8 @@ export function ownRowReader({ t, places }: OwnHeader): (row: Row) => OwnRow {
         repeat: repeat ?? 'none',
         priority: !!priority,
         settled: status === 'settled',
+        // A spreadsheet may have rewritten the day in its own order, and none is guessed.
+        settledOn: status === 'settled' && isDay(settledOn) ? settledOn : null,
       },
       edited: edited && {
         heading: t(CSV_HEADINGS[edited]),

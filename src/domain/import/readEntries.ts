@@ -85,6 +85,7 @@ function debtReader(
           stripUnknown: true,
         }),
         settled: false,
+        settledOn: null,
         pausedUntil: typed.pausedUntil || null,
         ...row.own?.state,
       };

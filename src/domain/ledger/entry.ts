@@ -1,39 +1,52 @@
-import type { BalanceChange, Payment } from '../records';
+import { inOneLine } from '@/helper/text';
+import type { LedgerEntries, LedgerTable } from '../records';
 import type { EntryKind } from '../records/entryKind';
-import { atHour, dayOf } from '../time/days';
+import { atHour, dayOf, type Instant } from '../time/days';
 import { valueText } from '../wording';
+import { dateOf, type Item } from './items';
+import { remarksOn } from './words';
 
-export const paymentKind: EntryKind<Payment> = {
-  // One that was recorded on another day has no time, so it opens the day it was paid.
-  at: ({ paidOn, createdAt }) =>
-    dayOf(createdAt) === paidOn ? createdAt : atHour(paidOn, 0),
-  searched: ['note'],
-  hasFiles: false,
-  exportLine: (
-    { paidOn, amount, note },
-    { ticks, wording: { t, format } },
-  ) => ({
-    date: format.day(paidOn),
-    kind: t('export.history.payment'),
-    details: [
-      format.money(amount),
-      ticks.notes && note && t('export.history.note', { text: note }),
-    ],
-  }),
-};
+const DAY_MS = 86_400_000;
 
-export const balanceChangeKind: EntryKind<BalanceChange> = {
-  at: entry => entry.createdAt,
-  searched: [],
-  hasFiles: false,
-  exportLine(entry, { wording }) {
-    const { t, format } = wording;
-    const before = valueText(entry.oldBalance, wording);
-    const after = valueText(entry.newBalance, wording);
-    return {
-      date: format.day(dayOf(entry.createdAt)),
-      kind: t('export.history.balanceChange'),
-      details: [t('export.history.beforeAndAfter', { before, after })],
-    };
-  },
+/** One that was recorded on another day has no time, so it opens the day that it is dated. */
+function momentOf(item: Item): Instant {
+  const { createdAt } = item.entry;
+  const day = dateOf(item);
+  const start = day ? atHour(day, 0) : createdAt;
+  const sameDay =
+    Math.abs(createdAt - start) < 2 * DAY_MS && dayOf(createdAt) === day;
+  return sameDay ? createdAt : start;
+}
+
+function kindOf<T extends LedgerTable>(table: T): EntryKind<LedgerEntries[T]> {
+  return {
+    at: entry => momentOf({ table, entry } as Item),
+    searched: ['note'],
+    hasFiles: false,
+    exportLine(entry, { history, ticks, wording }) {
+      const { t, format } = wording;
+      const item = { table, entry } as Item;
+      const day = dateOf(item);
+      const { amount, note } = entry;
+      return {
+        date: day ? format.day(day) : t('fields.noDate'),
+        kind: t(`ledger.${table}.name`),
+        details: [
+          inOneLine([
+            valueText(amount, wording),
+            ...remarksOn(item, history, wording),
+          ]),
+          ticks.notes && note && t('export.history.note', { text: note }),
+        ],
+      };
+    },
+  };
+}
+
+export const LEDGER_KINDS = {
+  statedBalances: kindOf('statedBalances'),
+  statedDisputes: kindOf('statedDisputes'),
+  charges: kindOf('charges'),
+  payments: kindOf('payments'),
+  credits: kindOf('credits'),
 };

@@ -1,10 +1,11 @@
-import type { Table, Tables } from './tables';
+import type { EntryTable, Table, Tables } from './tables';
 
 type ChangeTo<T extends Table> =
   | { type: 'insert'; table: T; record: Tables[T] }
   | { type: 'put'; table: T; record: Tables[T] }
   | { type: 'update'; table: T; id: string; fields: Partial<Tables[T]> }
   | { type: 'remove'; table: T; id: string }
+  | { type: 'removeUnreadable'; table: T; debtId: string; place: number }
   | { type: 'clear'; table: T };
 
 /** One step of a write. The database and the store apply the same list. */
@@ -30,6 +31,13 @@ export const update = <T extends Table>(
 /** Removing a debt removes every row that refers to it. */
 export const remove = (table: Table, id: string): Change =>
   ({ type: 'remove', table, id }) as Change;
+
+/** `place` comes from `Repository.unreadableRows`, since such a row may have lost its id. */
+export const removeUnreadable = (
+  table: EntryTable,
+  debtId: string,
+  place: number,
+): Change => ({ type: 'removeUnreadable', table, debtId, place }) as Change;
 
 export const clear = (table: Table): Change =>
   ({ type: 'clear', table }) as Change;

@@ -1,6 +1,6 @@
 import type { Day, Instant } from '../time/days';
 import * as is from './shape';
-import type { Minor, Shape } from './shape';
+import type { Field, Minor, Shape } from './shape';
 
 /** The fields that can be marked "Needs review", in the order they are shown. */
 export const REVIEW_FIELDS = [
@@ -35,21 +35,34 @@ export interface DebtDetails {
   respondBy: Day | null;
 }
 
+/** A copy of what the debt's ledger comes to. Only `writeToDebt` changes it. */
+export interface DebtFigures extends Pick<
+  DebtDetails,
+  'confirmedBalance' | 'disputedAmount'
+> {
+  overpaid: Minor;
+  /** The part of the disputed portion that comes from charges. */
+  disputedCharges: Minor;
+  paid: Minor;
+}
+
 /** Status is not stored: `statusOf` derives it. */
-export interface Debt extends DebtDetails {
+export interface Debt extends DebtDetails, DebtFigures {
   id: string;
   settled: boolean;
+  /** Null too for a settled debt from version 1 or from a spreadsheet. */
+  settledOn: Day | null;
   pausedUntil: Day | null;
   /** The day of the month last typed, so that 31 January, 28 February leads to 31 March. */
   dueDayOfMonth: number | null;
-  /** Rises with each typed balance. A payment reverses only within its own revision. */
-  balanceRevision: number;
-  balanceTypedOn: Day | null;
   /** The highest number that its evidence has had, so that a deleted item's is not used again. */
   lastEvidenceNumber: number;
   createdAt: Instant;
   updatedAt: Instant;
 }
+
+/** A sum of amounts, which may pass the limit for one. */
+const total: Field<Minor> = { ...is.count, storage: 'money' };
 
 export const debtShape: Shape<Debt> = {
   id: is.id,
@@ -68,10 +81,12 @@ export const debtShape: Shape<Debt> = {
   priority: is.flag,
   respondBy: is.optional(is.day),
   settled: is.flag,
+  settledOn: is.optional(is.day),
   pausedUntil: is.optional(is.day),
   dueDayOfMonth: is.optional(is.integer(1, 31)),
-  balanceRevision: is.count,
-  balanceTypedOn: is.optional(is.day),
+  overpaid: total,
+  disputedCharges: is.money,
+  paid: total,
   lastEvidenceNumber: is.count,
   createdAt: is.instant,
   updatedAt: is.instant,

@@ -1,4 +1,4 @@
-import { dayOf, partsOf, type Day, type Instant } from '../time/days';
+import { partsOf, type Day, type Instant } from '../time/days';
 import type { Debt, DebtDetails, Minor, ReviewField } from '.';
 
 export const STATUSES = ['active', 'review', 'paused', 'settled'] as const;
@@ -53,9 +53,24 @@ export function undisputed(debt: DebtDetails): Minor {
   return Math.max(0, (debt.confirmedBalance ?? 0) - debt.disputedAmount);
 }
 
+/** A settled debt shows no amount remaining, since that would read as an admission. */
+export function asShown(debt: Debt): Debt {
+  if (!debt.settled) {
+    return debt;
+  }
+  return {
+    ...debt,
+    confirmedBalance: null,
+    disputedAmount: 0,
+    disputedCharges: 0,
+    reviewFlags: debt.reviewFlags.filter(
+      name => name !== 'confirmedBalance' && name !== 'disputedAmount',
+    ),
+  };
+}
+
 /** The fields to write when the user types `typed` over a debt. */
 export function fieldsAfterEdit(
-  debt: Pick<Debt, 'balanceRevision'>,
   typed: Partial<DebtDetails>,
   now: Instant,
 ): Partial<Debt> {
@@ -63,25 +78,28 @@ export function fieldsAfterEdit(
   if (typed.dueDate !== undefined) {
     fields.dueDayOfMonth = typed.dueDate ? partsOf(typed.dueDate)[2] : null;
   }
-  if (typed.confirmedBalance !== undefined) {
-    fields.balanceRevision = debt.balanceRevision + 1;
-    fields.balanceTypedOn = typed.confirmedBalance === null ? null : dayOf(now);
-  }
   return fields;
 }
 
-export function newDebt(id: string, details: DebtDetails, now: Instant): Debt {
+/** Save it with `addingDebts`, which adds the entries behind its figures. */
+export function newDebt(
+  id: string,
+  details: DebtDetails & Partial<Debt>,
+  now: Instant,
+): Debt {
   const blank: Debt = {
     ...BLANK_DEBT,
     id,
     settled: false,
+    settledOn: null,
     pausedUntil: null,
     dueDayOfMonth: null,
-    balanceRevision: 0,
-    balanceTypedOn: null,
+    overpaid: 0,
+    disputedCharges: 0,
+    paid: 0,
     lastEvidenceNumber: 0,
     createdAt: now,
     updatedAt: now,
   };
-  return { ...blank, ...fieldsAfterEdit(blank, details, now) };
+  return { ...blank, ...fieldsAfterEdit(details, now) };
 }

@@ -1,49 +1,144 @@
+// What happened to a debt's money. `domain/ledger/replay.ts` works the figures out from these.
 import type { Day, Instant } from '../time/days';
 import * as is from './shape';
 import type { Minor, Shape } from './shape';
 
-export interface Payment {
+export interface LedgerEntry {
   id: string;
   debtId: string;
-  amount: Minor;
-  /** How much of it came off the balance; editing or deleting gives this back. */
-  applied: Minor;
-  /** How much came off the disputed portion with it. */
-  disputedApplied: Minor;
-  /** False when the balance already included it, or there was none. */
-  lowersBalance: boolean;
-  balanceRevision: number;
-  paidOn: Day;
-  note: string;
+  /** The order in which a debt's ledger entries were recorded, which a wrong clock cannot upset. */
+  sequence: number;
+  evidenceId: string | null;
   createdAt: Instant;
+  note: string;
+}
+
+const entryShape: Shape<LedgerEntry> = {
+  id: is.id,
+  debtId: is.id,
+  sequence: is.count,
+  evidenceId: is.optional(is.id),
+  createdAt: is.instant,
+  note: is.text,
+};
+
+export interface StatedBalance extends LedgerEntry {
+  /** Null says that the balance is not known. */
+  amount: Minor | null;
+  day: Day;
+  needsReview: boolean;
+}
+
+export const statedBalanceShape: Shape<StatedBalance> = {
+  ...entryShape,
+  amount: is.optional(is.money),
+  day: is.day,
+  needsReview: is.flag,
+};
+
+/** A disputed portion as the user typed it. Disputed charges come on top. */
+export interface StatedDispute extends LedgerEntry {
+  amount: Minor;
+  /** Version 1 kept no day. */
+  day: Day | null;
+  needsReview: boolean;
+}
+
+export const statedDisputeShape: Shape<StatedDispute> = {
+  ...entryShape,
+  amount: is.money,
+  day: is.optional(is.day),
+  needsReview: is.flag,
+};
+
+/** A payment, charge or credit. */
+export interface Movement extends LedgerEntry {
+  amount: Minor;
+  /** The stated figures that the user said include it, by id. For any other, the dates decide. */
+  includedIn: string[];
+  /** The stated balances that the user said do not. */
+  notIncludedIn: string[];
+}
+
+const movementShape: Shape<Movement> = {
+  ...entryShape,
+  amount: is.money,
+  includedIn: is.listOf(is.id),
+  notIncludedIn: is.listOf(is.id),
+};
+
+export interface Charge extends Movement {
+  day: Day;
+  disputed: boolean;
+}
+
+export const chargeShape: Shape<Charge> = {
+  ...movementShape,
+  day: is.day,
+  disputed: is.flag,
+};
+
+/** The answer to "What is still disputed?". All are 0 if it was never asked. */
+export interface DisputeAnswer {
+  stillDisputed: Minor;
+  givenUp: Minor;
+  /** How far the entry reached into the disputed portion at the time. */
+  reached: Minor;
+}
+
+export const NOT_ASKED: DisputeAnswer = {
+  stillDisputed: 0,
+  givenUp: 0,
+  reached: 0,
+};
+
+const answerShape: Shape<DisputeAnswer> = {
+  stillDisputed: is.money,
+  givenUp: is.money,
+  reached: is.money,
+};
+
+export interface Payment extends Movement, DisputeAnswer {
+  paidOn: Day;
+  decisionId: string | null;
 }
 
 export const paymentShape: Shape<Payment> = {
-  id: is.id,
-  debtId: is.id,
-  amount: is.money,
-  applied: is.money,
-  disputedApplied: is.money,
-  lowersBalance: is.flag,
-  balanceRevision: is.count,
+  ...movementShape,
+  ...answerShape,
   paidOn: is.day,
-  note: is.text,
-  createdAt: is.instant,
+  decisionId: is.optional(is.id),
 };
 
-/** The user typed a new balance over an earlier one. */
-export interface BalanceChange {
-  id: string;
-  debtId: string;
-  oldBalance: Minor | null;
-  newBalance: Minor | null;
-  createdAt: Instant;
+/** A refund or a write-off. */
+export interface Credit extends Movement, DisputeAnswer {
+  day: Day;
 }
 
-export const balanceChangeShape: Shape<BalanceChange> = {
-  id: is.id,
-  debtId: is.id,
-  oldBalance: is.optional(is.money),
-  newBalance: is.optional(is.money),
-  createdAt: is.instant,
+export const creditShape: Shape<Credit> = {
+  ...movementShape,
+  ...answerShape,
+  day: is.day,
 };
+
+export interface LedgerEntries {
+  statedBalances: StatedBalance;
+  statedDisputes: StatedDispute;
+  charges: Charge;
+  payments: Payment;
+  credits: Credit;
+}
+
+export type LedgerTable = keyof LedgerEntries;
+export type StatedTable = 'statedBalances' | 'statedDisputes';
+export type MovementTable = Exclude<LedgerTable, StatedTable>;
+
+export const LEDGER_SHAPES: { [T in LedgerTable]: Shape<LedgerEntries[T]> } = {
+  statedBalances: statedBalanceShape,
+  statedDisputes: statedDisputeShape,
+  charges: chargeShape,
+  payments: paymentShape,
+  credits: creditShape,
+};
+
+export const LEDGER_TABLES = Object.keys(LEDGER_SHAPES) as LedgerTable[];

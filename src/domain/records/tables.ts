@@ -3,12 +3,7 @@ import { contactShape, type Contact } from './contact';
 import { debtShape, type Debt } from './debt';
 import { decisionShape, type Decision } from './decision';
 import { evidenceShape, type Evidence } from './evidence';
-import {
-  balanceChangeShape,
-  paymentShape,
-  type BalanceChange,
-  type Payment,
-} from './ledger';
+import { LEDGER_SHAPES, type LedgerEntries } from './ledger';
 import { planLineShape, type PlanLine } from './plan';
 import { ruleShape, type Rule } from './rule';
 import {
@@ -26,12 +21,10 @@ import {
 } from './working';
 
 /** The kinds of entry in a debt's history. Add one here, and the compiler names what it still needs. */
-export interface Entries {
+export interface Entries extends LedgerEntries {
   contacts: Contact;
   evidence: Evidence;
   decisions: Decision;
-  payments: Payment;
-  balanceChanges: BalanceChange;
 }
 
 export interface Tables extends Entries {
@@ -52,8 +45,7 @@ const ENTRY_SHAPES: { [T in EntryTable]: Shape<Entries[T]> } = {
   contacts: contactShape,
   evidence: evidenceShape,
   decisions: decisionShape,
-  payments: paymentShape,
-  balanceChanges: balanceChangeShape,
+  ...LEDGER_SHAPES,
 };
 
 /** Parents come before the tables that refer to them. */

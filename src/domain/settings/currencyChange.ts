@@ -15,10 +15,13 @@ const moneyFields = (table: UserTable): string[] =>
     .filter(([, field]) => field.storage === 'money')
     .map(([name]) => name);
 
-/** Decisions are not among them: each keeps the currency it was saved in. */
+/**
+ * Decisions are not among them: each keeps the currency it was saved in. Debts come last, so that
+ * a refusal names the entry that a debt's figure was worked out from.
+ */
 export const MONEY_TABLES = USER_TABLES.filter(
-  table => moneyFields(table).length > 0,
-);
+  table => table !== 'debts' && moneyFields(table).length > 0,
+).concat('debts');
 
 /** The amount that stands in the way of a change of currency. */
 export interface Obstacle {

@@ -1,6 +1,7 @@
 // Turns the rows of an earlier version into today's. The database and a backup both come through here.
 import { withAttachments, withEvidenceNumbers } from './evidence';
 import { withDraftsInAnyCurrency, withDraftsNamedByTable } from './drafts';
+import { withLedger } from './ledger';
 import type { LooseTables, Step } from './step';
 
 export type { LooseTables };
@@ -12,6 +13,7 @@ const UPGRADES: Step[][] = [
     withDraftsNamedByTable,
     withAttachments,
     withEvidenceNumbers,
+    withLedger,
     withDraftsInAnyCurrency,
   ],
 ];

@@ -75,14 +75,19 @@ export function ErrorNotice({
 export function UnreadableNotice({
   what,
   count,
-}: {
+  actions,
+}: Pick<Props, 'actions'> & {
   what: 'debts' | 'rules' | 'payments' | 'entries';
   count: number;
 }): ReactNode {
   const { t } = useWording();
   return (
     count > 0 && (
-      <Notice tone="caution" text={t(`common.unreadable.${what}`, { count })} />
+      <Notice
+        tone="caution"
+        text={t(`common.unreadable.${what}`, { count })}
+        actions={actions}
+      />
     )
   );
 }

@@ -53,7 +53,7 @@ export function ContactRow({
           {t('contact.mentioned', { amount: format.money(amountMentioned) })}
         </Text>
       )}
-      <AboveBalance debt={debt} amount={amountMentioned} />
+      <AboveBalance debt={debt} amount={amountMentioned} at={at} />
       {contact.confirmedResponse !== '' && (
         <Text size="caption" numberOfLines={3}>
           {t('contact.quoted', { words: contact.confirmedResponse })}

@@ -10,6 +10,7 @@ import {
 import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
+import { settledText } from '@/domain/ledger/words';
 import { Card } from '../components/Card';
 import { StatusChip } from '../components/Chip';
 import { atLeast, Spread } from '../components/layout/Spread';
@@ -23,7 +24,8 @@ interface Props {
 }
 
 export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const pausedUntil = pauseEnd(debt, today);
   const balance = trustedBalance(debt);
   const overdue = !debt.settled && !!debt.dueDate && debt.dueDate < today;
@@ -32,19 +34,21 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
         date: format.shortDay(debt.dueDate, today),
       })
     : t('debts.noDueDate');
+  const when = debt.settled ? settledText(debt, wording) : due;
 
   return (
     <Touchable onPress={() => onOpen(debt.id)}>
       <Card style={styles.card}>
         <Spread>
           <Text bold>{debt.creditor}</Text>
-          {balance === null ? (
-            <Text size="caption" ink="neutral">
-              {t('terms.notConfirmed')}
-            </Text>
-          ) : (
-            <Text bold>{format.money(balance)}</Text>
-          )}
+          {!debt.settled &&
+            (balance === null ? (
+              <Text size="caption" ink="neutral">
+                {t('terms.notConfirmed')}
+              </Text>
+            ) : (
+              <Text bold>{format.money(balance)}</Text>
+            ))}
         </Spread>
         <Spread>
           <Text
@@ -52,7 +56,7 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
             ink={overdue ? 'caution' : 'neutral'}
             style={styles.due}
           >
-            {debt.priority ? `${due} · ${t('debts.priority')}` : due}
+            {debt.priority ? `${when} · ${t('debts.priority')}` : when}
           </Text>
           <StatusChip status={statusOf(debt, today)} />
         </Spread>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWording } from '@/hooks/useWording';
 import type { ButtonAction } from '../components/Button';
 import { useContactSheet } from '../contacts/useContactSheet';
-import { usePaymentSheet } from '../ledger/usePaymentSheet';
+import { useLedgerSheet } from '../ledger/useLedgerSheet';
 import type { HistoryList } from '../components/entryView';
 
 /** The action that adds to one of a debt's lists. */
@@ -10,7 +10,7 @@ export function useAddEntry(debtId: string, list: HistoryList): ButtonAction {
   const { t } = useWording();
   const navigation = useNavigation();
   const openContact = useContactSheet();
-  const openPayment = usePaymentSheet();
+  const openLedger = useLedgerSheet();
   const actions: Record<HistoryList, ButtonAction> = {
     contacts: {
       label: t('actions.addContact'),
@@ -26,7 +26,7 @@ export function useAddEntry(debtId: string, list: HistoryList): ButtonAction {
     },
     payments: {
       label: t('actions.recordPayment'),
-      onPress: () => openPayment({ debtId }),
+      onPress: () => openLedger({ form: 'payments', debtId }),
     },
   };
   return actions[list];

@@ -9,7 +9,7 @@ import {
 import type { EntryView, HistoryList } from '../components/entryView';
 import { contactView } from '../contacts/view';
 import { evidenceView } from '../evidence/view';
-import { balanceChangeView, paymentView } from '../ledger/view';
+import { LEDGER_VIEWS } from '../ledger/view';
 import { decisionView } from '../quorum/view';
 
 /** Lists and waiting drafts reach an entry's row and editor only through this table. */
@@ -17,8 +17,7 @@ export const ENTRY_VIEWS: { [T in EntryTable]: EntryView<Entries[T]> } = {
   contacts: contactView,
   evidence: evidenceView,
   decisions: decisionView,
-  payments: paymentView,
-  balanceChanges: balanceChangeView,
+  ...LEDGER_VIEWS,
 };
 
 export interface ListProps {
@@ -27,8 +26,10 @@ export interface ListProps {
   list: HistoryList;
 }
 
+export const tablesOf = (list: HistoryList): EntryTable[] =>
+  ENTRY_TABLES.filter(table => ENTRY_VIEWS[table].list === list);
+
 /** The entries of one of a debt's lists, newest first. */
 export function entriesOf({ history, list }: ListProps): DatedEntry[] {
-  const tables = ENTRY_TABLES.filter(table => ENTRY_VIEWS[table].list === list);
-  return timelineOf(history, tables).reverse();
+  return timelineOf(history, tablesOf(list)).reverse();
 }

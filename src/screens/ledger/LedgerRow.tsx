@@ -1,63 +1,67 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Flag from 'lucide-react-native/icons/flag';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
-import { dayOf } from '@/domain/time/days';
-import type { BalanceChange, Payment } from '@/domain/records';
+import { dateOf, isMovement, type Item } from '@/domain/ledger/items';
+import { remarksOn, signedText } from '@/domain/ledger/words';
+import type { History, LedgerTable } from '@/domain/records';
+import { inOneLine } from '@/helper/text';
 import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
+import type { Tone } from '@/theme';
+import type { Glyph } from '../components/Icon';
 import { Row } from '../components/Row';
 import { Text } from '../components/Text';
-import type { EntryRowProps } from '../components/entryView';
 
-export function PaymentRow({
-  entry,
-  onPress,
-}: EntryRowProps<Payment>): ReactNode {
+const LOOKS: Record<LedgerTable, { icon: Glyph; tone: Tone }> = {
+  statedBalances: { icon: Scale, tone: 'brand' },
+  statedDisputes: { icon: Flag, tone: 'brand' },
+  charges: { icon: CirclePlus, tone: 'danger' },
+  payments: { icon: HandCoins, tone: 'good' },
+  credits: { icon: CircleMinus, tone: 'good' },
+};
+
+/** A short note, such as "Late fee", names a charge or credit better than its kind does. */
+const SHORT_NOTE = /^.{1,40}$/;
+
+interface Props {
+  item: Item;
+  history: History;
+  onPress: () => void;
+}
+
+export function LedgerRow({ item, history, onPress }: Props): ReactNode {
   const { t, format } = useWording();
-  const date = format.shortDay(entry.paidOn, useToday());
-  const { amount, applied, note } = entry;
-  const effect = applied === 0 ? 'notApplied' : 'partApplied';
+  const today = useToday();
+  const day = (value: string): string => format.shortDay(value, today);
+  const wording = { t, format: { ...format, day } };
+  const { table, entry } = item;
+  const { amount, note } = entry;
+  const named =
+    (table === 'charges' || table === 'credits') && SHORT_NOTE.test(note);
+  const date = dateOf(item);
+  const remarks = remarksOn(item, history, wording);
+  const doubtful = !isMovement(item) && remarks.some(Boolean);
+  const stated = amount === null ? undefined : format.money(amount);
+
   return (
     <Row
-      icon={Banknote}
-      tone="good"
-      title={t('payment.row.payment')}
-      detail={
-        applied === amount
-          ? date
-          : t(`payment.row.${effect}`, { date, applied: format.money(applied) })
+      icon={LOOKS[table].icon}
+      tone={doubtful ? 'caution' : LOOKS[table].tone}
+      title={
+        named ? note : t(stated ? `ledger.${table}.name` : 'ledger.leftBlank')
       }
-      figure={format.money(amount)}
+      detail={inOneLine([date ? day(date) : t('fields.noDate'), ...remarks])}
+      figure={isMovement(item) ? signedText(item, wording) : stated}
       onPress={onPress}
     >
-      {!!note && (
+      {!!note && !named && (
         <Text size="caption" ink="neutral" numberOfLines={2}>
           {note}
         </Text>
       )}
     </Row>
-  );
-}
-
-export function BalanceRow({
-  entry,
-  onPress,
-}: EntryRowProps<BalanceChange>): ReactNode {
-  const { t, format } = useWording();
-  const date = format.shortDay(dayOf(entry.createdAt), useToday());
-  const { oldBalance, newBalance } = entry;
-  const typed = oldBalance === null ? 'entered' : 'changed';
-  return (
-    <Row
-      icon={PencilLine}
-      title={t(`payment.row.${newBalance === null ? 'removed' : typed}`)}
-      detail={
-        oldBalance === null
-          ? date
-          : t('payment.row.was', { date, balance: format.money(oldBalance) })
-      }
-      figure={newBalance === null ? undefined : format.money(newBalance)}
-      onPress={onPress}
-    />
   );
 }

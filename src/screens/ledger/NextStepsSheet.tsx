@@ -3,7 +3,8 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import type { PaymentDetails } from '@/domain/ledger/effect';
+import type { MovementDetails } from '@/domain/ledger/movement';
+import { resultText } from '@/domain/ledger/words';
 import { nextDueDate } from '@/domain/schedule/nextDueDate';
 import type { Debt } from '@/domain/records';
 import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
@@ -12,16 +13,16 @@ import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
 import type { Thunk } from '@/store/job';
 import { setSettled } from '@/store/debtState';
-import { moveDueDate } from '@/store/ledger/payments';
+import { moveDueDate } from '@/store/ledger/moveDueDate';
 import { Button } from '../components/Button';
 import { ErrorNotice, Notice } from '../components/Notice';
 import { Sheet } from '../components/overlay/Sheet';
-import { balanceText } from './words';
 
 interface Props {
-  /** The debt as the payment left it. */
+  /** The debt before the payment, and as the payment left it. */
+  before: Debt;
   paid: Debt;
-  details: PaymentDetails;
+  details: MovementDetails;
   isNew: boolean;
   onClose: () => void;
 }
@@ -33,6 +34,7 @@ function StepTaken({ text }: { text: string }): ReactNode {
 
 /** Everything that may follow a saved payment, in one place. None of it is needed. */
 export function NextStepsSheet({
+  before,
   paid,
   details,
   isNew,
@@ -50,7 +52,7 @@ export function NextStepsSheet({
   const nextDue = isNew && !debt.settled && nextDueDate(paid);
   const facts = {
     amount: format.money(details.amount),
-    date: format.day(details.paidOn),
+    date: format.day(details.day),
   };
 
   function take(step: Thunk): void {
@@ -70,7 +72,7 @@ export function NextStepsSheet({
 
   return (
     <Sheet
-      title={t('payment.saved')}
+      title={t('ledger.payments.saved')}
       onClose={onClose}
       footer={
         <>
@@ -82,7 +84,7 @@ export function NextStepsSheet({
       <Notice
         tone="good"
         title={t('payment.next.paid', facts)}
-        text={balanceText(wording, debt)}
+        text={resultText('now', before, paid, wording)}
       />
       {paid.confirmedBalance === 0 &&
         (debt.settled ? (

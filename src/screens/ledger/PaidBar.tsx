@@ -2,27 +2,33 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { isFlagged } from '@/domain/records/debtState';
-import { sumOf } from '@/domain/money/sum';
-import type { Debt, Payment } from '@/domain/records';
+import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
 import { FILL, SPACE, useTheme } from '@/theme';
 import { Spread } from '../components/layout/Spread';
 import { Text } from '../components/Text';
 
-interface Props {
-  debt: Debt;
-  payments: readonly Payment[];
-}
-
 const HEIGHT = 10;
 
 /** Paid against remaining. With no balance there is nothing to draw, so only the words show. */
-export function PaidBar({ debt, payments }: Props): ReactNode {
+export function PaidBar({ debt }: { debt: Debt }): ReactNode {
   const { t, format } = useWording();
   const { colors } = useTheme();
-  const paid = sumOf(payments);
-  const remaining = debt.confirmedBalance;
-  const flagged = isFlagged(debt, 'confirmedBalance');
+  const { paid, overpaid, settled } = debt;
+  const remaining = settled ? 0 : debt.confirmedBalance;
+  const flagged = !settled && isFlagged(debt, 'confirmedBalance');
+
+  function rest(): string {
+    if (overpaid > 0) {
+      return t('ledger.statement.overpaid', { amount: format.money(overpaid) });
+    }
+    if (settled || remaining === null) {
+      return t(settled ? 'terms.status.settled' : 'payment.bar.noBalance');
+    }
+    return t(`payment.bar.${flagged ? 'flagged' : 'remaining'}`, {
+      amount: format.money(remaining),
+    });
+  }
 
   return (
     <View style={styles.chart}>
@@ -30,13 +36,7 @@ export function PaidBar({ debt, payments }: Props): ReactNode {
         <Text bold ink="good">
           {t('payment.bar.paid', { amount: format.money(paid) })}
         </Text>
-        <Text ink={flagged ? 'caution' : 'neutral'}>
-          {remaining === null
-            ? t('payment.bar.noBalance')
-            : t(`payment.bar.${flagged ? 'flagged' : 'remaining'}`, {
-                amount: format.money(remaining),
-              })}
-        </Text>
+        <Text ink={flagged ? 'caution' : 'neutral'}>{rest()}</Text>
       </Spread>
       {remaining !== null && (
         <View aria-hidden style={styles.bar}>

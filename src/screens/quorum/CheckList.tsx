@@ -68,10 +68,21 @@ interface Props {
   checks: readonly (Check | WaitingCheck)[];
   unit: MoneyUnit;
   remedies?: Remedies;
+  /** The reason of the balance check would name an amount remaining. */
+  settled?: boolean;
 }
 
-export function CheckList({ checks, unit, remedies }: Props): ReactNode {
+export function CheckList({
+  checks,
+  unit,
+  remedies,
+  settled,
+}: Props): ReactNode {
   const wording = useWording();
+  const reasonOf = ({ key, reason }: Check): string =>
+    settled && key === 'confirmedBalance'
+      ? wording.t('call.settled')
+      : describeReason(reason, unit, wording);
   return (
     <RowCard>
       {checks.map(check => {
@@ -84,7 +95,7 @@ export function CheckList({ checks, unit, remedies }: Props): ReactNode {
             reason={
               waiting
                 ? wording.t(`quorum.waitsFor.${check.waitsFor}`)
-                : describeReason(check.reason, unit, wording)
+                : reasonOf(check)
             }
             remedy={remedies?.[waiting ? check.waitsFor : check.reason.code]}
           />

@@ -6,7 +6,7 @@ import { useDebt, useSettings } from '@/hooks/store';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
 import { Button } from '../components/Button';
-import { Card } from '../components/Card';
+import { Card, RowCard } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/layout/Screen';
 import { Spread } from '../components/layout/Spread';
@@ -14,7 +14,8 @@ import { Loading } from '../components/Loading';
 import { Notice } from '../components/Notice';
 import type { ScreenProps } from '../components/screenProps';
 import { Text } from '../components/Text';
-import { usePaymentSheet } from '../ledger/usePaymentSheet';
+import { LedgerRow } from '../ledger/LedgerRow';
+import { useLedgerSheet } from '../ledger/useLedgerSheet';
 import { CheckList } from './CheckList';
 import { OutcomeBanner } from './OutcomeBanner';
 import { RuleWarnings } from './RuleWarnings';
@@ -64,8 +65,8 @@ function Snapshot({ decision }: Props): ReactNode {
 function RecordPayment({ decision }: Props): ReactNode {
   const { t } = useWording();
   const { currency, exponent } = useSettings();
-  const openPayment = usePaymentSheet();
-  const { debtId } = decision;
+  const openPayment = useLedgerSheet();
+  const { debtId, id: decisionId } = decision;
   const sameUnit =
     decision.currency === currency && decision.exponent === exponent;
   const amount = sameUnit ? decision.proposedAmount : undefined;
@@ -73,7 +74,9 @@ function RecordPayment({ decision }: Props): ReactNode {
     <Button
       icon={HandCoins}
       label={t('actions.recordPayment')}
-      onPress={() => openPayment({ debtId, amount })}
+      onPress={() =>
+        openPayment({ form: 'payments', debtId, amount, decisionId })
+      }
     />
   );
 }
@@ -87,11 +90,27 @@ export default function DecisionScreen({
   const decision = history?.decisions.records.find(
     ({ id }) => id === decisionId,
   );
+  const openPayment = useLedgerSheet();
+  const paid = history?.payments.records
+    .filter(payment => payment.decisionId === decisionId)
+    .map(entry => (
+      <RowCard key={entry.id}>
+        <LedgerRow
+          item={{ table: 'payments', entry }}
+          history={history}
+          onPress={() =>
+            openPayment({ form: 'payments', debtId, entryId: entry.id })
+          }
+        />
+      </RowCard>
+    ));
   return (
     <Screen
       onlyText
       title={t('quorum.decision.title')}
-      footer={decision && <RecordPayment decision={decision} />}
+      footer={
+        decision && !paid?.length && <RecordPayment decision={decision} />
+      }
     >
       {!history && <Loading failed={failed} retry={retry} />}
       {history && !decision && (
@@ -100,6 +119,7 @@ export default function DecisionScreen({
           text={t('quorum.decision.goneText')}
         />
       )}
+      {paid}
       {decision && <Snapshot decision={decision} />}
     </Screen>
   );

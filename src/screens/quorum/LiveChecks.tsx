@@ -80,7 +80,12 @@ export function LiveChecks({ form, debt }: Props): ReactNode {
   const remedies = useRemedies(debt.id, form, contactAhead);
   return findings ? (
     <>
-      <CheckList checks={findings.checks} unit={settings} remedies={remedies} />
+      <CheckList
+        checks={findings.checks}
+        unit={settings}
+        remedies={remedies}
+        settled={debt.settled}
+      />
       <RuleWarnings hits={findings.ruleHits} />
     </>
   ) : (

@@ -14,7 +14,7 @@ import { Chip } from '../components/Chip';
 import { Spread } from '../components/layout/Spread';
 import type { ScreenProps } from '../components/screenProps';
 import { Text } from '../components/Text';
-import { usePaymentSheet } from '../ledger/usePaymentSheet';
+import { useLedgerSheet } from '../ledger/useLedgerSheet';
 import { OutcomeBanner } from './OutcomeBanner';
 import { useFindings } from './useFindings';
 import type { QuorumForm } from './useQuorumForm';
@@ -27,11 +27,11 @@ interface SavedProps {
 function Saved({ decision, onPaid }: SavedProps): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation<ScreenProps<'Quorum'>['navigation']>();
-  const openPayment = usePaymentSheet();
+  const openPayment = useLedgerSheet();
 
   async function recordPayment(): Promise<void> {
-    const { debtId, proposedAmount: amount } = decision;
-    if (await openPayment({ debtId, amount })) {
+    const { debtId, proposedAmount: amount, id: decisionId } = decision;
+    if (await openPayment({ form: 'payments', debtId, amount, decisionId })) {
       onPaid();
       navigation.popTo('DebtDetail', { debtId });
     }

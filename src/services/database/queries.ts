@@ -17,8 +17,16 @@ function select(columns: string, table: Table, filter?: RowFilter): Statement {
   return { sql: `${sql} WHERE ${column} = ?`, params: [value] };
 }
 
-export function selectRows(table: Table, filter?: RowFilter): Statement {
-  const rows = select(fieldNames(table).join(', '), table, filter);
+export function selectRows(
+  table: Table,
+  filter?: RowFilter,
+  also: string[] = [],
+): Statement {
+  const rows = select(
+    [...fieldNames(table), ...also].join(', '),
+    table,
+    filter,
+  );
   return { ...rows, sql: `${rows.sql} ORDER BY rowid` };
 }
 

@@ -64,6 +64,18 @@ export function createSqlRepository(driver: SqlDriver): Repository {
         ifDamaged(() => salvage(query, table, filter)),
       ),
 
+    async unreadableRows(table, debtId) {
+      const rows = await query(
+        selectRows(table, { debtId }, ['rowid AS rowPlace']),
+      ).catch(ifDamaged(() => Promise.reject(new DamagedFileError())));
+      return rows
+        .filter(row => toRecords(table, [row]).unreadable > 0)
+        .map(({ rowPlace, id }) => ({
+          place: Number(rowPlace),
+          id: debtShape.id.accepts(id) ? id : null,
+        }));
+    },
+
     async write(changes) {
       const statements = statementsFor(changes);
       if (statements.length > 0) {

@@ -59,6 +59,10 @@ function changeRows(change: Exclude<Change, { type: 'insert' }>): Statement[] {
       return [
         { sql: `DELETE FROM ${table} WHERE id = ?`, params: [change.id] },
       ];
+    case 'removeUnreadable':
+      return [
+        { sql: `DELETE FROM ${table} WHERE rowid = ?`, params: [change.place] },
+      ];
     case 'clear':
       return [{ sql: `DELETE FROM ${table}` }];
   }

@@ -5,7 +5,7 @@ import { fileProblemText } from '@/domain/import/preview';
 import { readSheet, type Sheet } from '@/domain/import/sheet';
 import { LIMITS } from '@/domain/records/limits';
 import { logFailure } from '@/helper/log';
-import { insert } from '@/domain/records';
+import { addingDebts } from '@/domain/ledger/stating';
 import { loadEveryLanguage } from '@/i18n';
 import type { Files } from '@/services/files';
 import { queued, type Thunk } from '../job';
@@ -54,13 +54,8 @@ export const chooseSheet =
 export const importDebts = (debts: readonly ImportedDebt[]): Thunk =>
   queued(async job => {
     requireRoomForDebts(job, debts.length);
-    await job.write(
-      debts.map(({ settled, pausedUntil, ...details }) =>
-        insert('debts', {
-          ...newDebt(uuid(), details, job.now),
-          settled,
-          pausedUntil,
-        }),
-      ),
-    );
+    const added = debts.map(details => ({
+      debt: newDebt(uuid(), details, job.now),
+    }));
+    await job.write(addingDebts(added, uuid));
   });

@@ -23,6 +23,12 @@ function movesEntry(change: Change, { debtId, history }: DebtHistory): boolean {
   return !!rows && isHere !== (change.fields.debtId === debtId);
 }
 
+/** A change that names only a row's id may be to any debt's history. */
+function mayConcern(change: Change, debtId: string): boolean {
+  const row = 'record' in change ? change.record : change;
+  return 'debtId' in row ? row.debtId === debtId : !('record' in change);
+}
+
 /** The histories of the debts opened last, newest first. */
 export function histories(
   state: DebtHistory[] = [],
@@ -36,11 +42,7 @@ export function histories(
       .filter(({ debtId }) => !deletesDebt(action.payload, debtId))
       .filter(held => !action.payload.some(change => movesEntry(change, held)))
       .map(({ debtId, history }) => {
-        const own = action.payload.filter(
-          change =>
-            !('record' in change) ||
-            ('debtId' in change.record && change.record.debtId === debtId),
-        );
+        const own = action.payload.filter(change => mayConcern(change, debtId));
         return { debtId, history: applyChanges(history, own) };
       });
   }

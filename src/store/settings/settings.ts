@@ -36,11 +36,21 @@ export const askToNotify =
     await dispatch(reconcileReminders());
   };
 
+/** A change of currency that one amount stands in the way of. */
+export class Obstructed extends Refusal {
+  readonly obstacle: Obstacle;
+
+  constructor(obstacle: Obstacle, explain: Refusal['explain']) {
+    super(explain);
+    this.obstacle = obstacle;
+  }
+}
+
 function refusalFor(job: Job, obstacle: Obstacle, unit: MoneyUnit): Refusal {
   const { problem, table, record, amount } = obstacle;
   const debtId = 'debtId' in record ? record.debtId : record.id;
   const debt = selectDebt(job.getState(), debtId);
-  return new Refusal(({ t, format }) => {
+  return new Obstructed(obstacle, ({ t, format }) => {
     const elsewhere =
       table === 'settings'
         ? t('terms.setting.minBasicBalance')

@@ -2,8 +2,9 @@
 // A stop is `['Place: state', ...steps]`, where the place is a route or a component.
 import { test } from '@playwright/test';
 import { openApp } from './openApp';
-import { calls, debts, decisions, evidence, payments } from './tour/everyday';
+import { calls, debts, decisions, evidence } from './tour/everyday';
 import { emptyRecord, faults } from './tour/firstAndWorst';
+import { ledger } from './tour/ledger';
 import { backups, files, lock, settings } from './tour/upkeep';
 import { atRest, userOf } from './user';
 
@@ -13,7 +14,7 @@ export const TOUR = {
   calls,
   evidence,
   decisions,
-  payments,
+  'the ledger': ledger,
   'rules and settings': settings,
   'the plan, export and import': files,
   backups,

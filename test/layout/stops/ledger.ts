@@ -1,4 +1,4 @@
-import { open, press, see } from '../steps';
+import { open, press, see, type } from '../steps';
 
 export const payment = {
   stops: [
@@ -7,9 +7,22 @@ export const payment = {
       open('DebtHistory', { debtId: 'long', list: 'payments' }),
     ],
     [
-      'PaymentSheet: errors',
-      press('actions.recordPayment', 'payment.save'),
+      'LedgerSheet: errors',
+      press('actions.recordPayment', 'ledger.payments.save'),
       see('fields.amount.positive'),
+    ],
+    [
+      'LedgerSheet: questions',
+      type('payment.amount', '9999999999'),
+      type('ledger.date', '2025-12-01'),
+      press('export.no'),
+      type('ledger.still.label', '0'),
+      see('ledger.included.inBalance'),
+    ],
+    [
+      'LedgerSheet: a stated balance',
+      press('common.close', 'common.discard', 'ledger.statedBalances.name'),
+      see('ledger.statedBalances.delete'),
     ],
   ],
 };

@@ -44,7 +44,7 @@ export function valuesContract(openWith) {
       confirmedBalance: 38_500_000_000,
       disputedAmount: 0,
       desiredMinPayment: null,
-      balanceRevision: Number.MAX_SAFE_INTEGER,
+      paid: Number.MAX_SAFE_INTEGER,
       createdAt: Date.UTC(1900, 0, 1),
       priority: true,
     });

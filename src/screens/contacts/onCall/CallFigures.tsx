@@ -5,13 +5,24 @@ import type { ReactNode } from 'react';
 import { isFlagged, trustedBalance } from '@/domain/records/debtState';
 import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
+import { settledText } from '@/domain/ledger/words';
 import { FigureCard } from '../../components/FigureCard';
 import { Columns } from '../../components/layout/Columns';
 import { Notice } from '../../components/Notice';
 
 /** Only a confirmed figure is set large, so that a doubtful one is not read out by mistake. */
 export function CallFigures({ debt }: { debt: Debt }): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
+  if (debt.settled) {
+    return (
+      <Notice
+        tone="good"
+        title={t('call.settled')}
+        text={settledText(debt, wording)}
+      />
+    );
+  }
   const confirmed = trustedBalance(debt) !== null;
 
   function describe(name: 'confirmedBalance' | 'disputedAmount') {
@@ -27,20 +38,17 @@ export function CallFigures({ debt }: { debt: Debt }): ReactNode {
   }
 
   return (
-    <>
-      {debt.settled && <Notice tone="good" text={t('call.settled')} />}
-      <Columns>
-        <FigureCard
-          icon={confirmed ? CircleCheck : Search}
-          label={t(confirmed ? 'terms.confirmed' : 'detail.balance')}
-          {...describe('confirmedBalance')}
-        />
-        <FigureCard
-          icon={Scale}
-          label={t('home.disputed')}
-          {...describe('disputedAmount')}
-        />
-      </Columns>
-    </>
+    <Columns>
+      <FigureCard
+        icon={confirmed ? CircleCheck : Search}
+        label={t(confirmed ? 'terms.confirmed' : 'detail.balance')}
+        {...describe('confirmedBalance')}
+      />
+      <FigureCard
+        icon={Scale}
+        label={t('home.disputed')}
+        {...describe('disputedAmount')}
+      />
+    </Columns>
   );
 }

@@ -7,6 +7,8 @@ import { REVIEW_FIELDS, type Debt, type ReviewField } from '@/domain/records';
 import { valueText } from '@/domain/wording';
 import { useWording } from '@/hooks/useWording';
 import { RADIUS, SPACE, useTheme } from '@/theme';
+import type { Day } from '@/domain/time/days';
+import { useToday } from '@/hooks/store';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 
@@ -29,28 +31,40 @@ function columnOf(debt: Debt, name: ReviewField): Kind | null {
   if (isFlagged(debt, name)) {
     return 'needsReview';
   }
-  // A blank disputed portion is stored as 0, which confirms nothing without a balance.
-  const blank =
-    name === 'disputedAmount'
-      ? debt.disputedAmount === 0 && debt.confirmedBalance === null
-      : debt[name] === null;
+  // A blank disputed portion is stored as 0.
+  const blank = debt[name] === (name === 'disputedAmount' ? 0 : null);
   return blank ? null : 'confirmed';
 }
 
 interface Props {
   debt: Debt;
   kind: Kind;
+  /** The day of the last entry behind the balance, once the history has loaded. */
+  balanceOn?: Day;
 }
 
-export function FieldColumn({ debt, kind }: Props): ReactNode {
+export function FieldColumn({ debt, kind, balanceOn }: Props): ReactNode {
   const wording = useWording();
-  const { t } = wording;
+  const { t, format } = wording;
+  const today = useToday();
   const { colors, stacked, cardRoom } = useTheme();
   const { icon, empty } = LOOKS[kind];
   const names = REVIEW_FIELDS.filter(name => columnOf(debt, name) === kind);
   const tone = names.length > 0 ? LOOKS[kind].tone : 'neutral';
   const room = (stacked ? cardRoom : (cardRoom - SPACE.sm) / 2) - 2 * SPACE.sm;
   const title = t(`terms.${kind}`);
+  const { overpaid, disputedCharges } = debt;
+  const balanceLabel = balanceOn
+    ? t('ledger.balanceOn', { date: format.shortDay(balanceOn, today) })
+    : t('detail.balance');
+  const beside: Partial<Record<ReviewField, string | false>> = {
+    confirmedBalance:
+      overpaid > 0 &&
+      t('ledger.statement.overpaid', { amount: format.money(overpaid) }),
+    disputedAmount:
+      disputedCharges > 0 &&
+      t('ledger.withCharges', { amount: format.money(disputedCharges) }),
+  };
 
   return (
     <View
@@ -73,12 +87,17 @@ export function FieldColumn({ debt, kind }: Props): ReactNode {
         <View accessible key={name}>
           <Text size="caption" ink="neutral" room={room}>
             {name === 'confirmedBalance'
-              ? t('detail.balance')
+              ? balanceLabel
               : t(`terms.field.${name}`)}
           </Text>
           <Text bold room={room}>
             {valueText(debt[name], wording)}
           </Text>
+          {!!beside[name] && (
+            <Text size="caption" room={room}>
+              {beside[name]}
+            </Text>
+          )}
         </View>
       ))}
     </View>

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dayOf } from '@/domain/time/days';
-import { statusOf } from '@/domain/records/debtState';
+import { asShown, statusOf } from '@/domain/records/debtState';
 import type { Debt } from '@/domain/records';
-import { useToday } from '@/hooks/store';
+import { useAppSelector, useToday } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
+import { balanceDay } from '@/domain/ledger/overTime';
+import { settledText } from '@/domain/ledger/words';
+import { selectHistory } from '@/store/selectors';
 import { Card } from '../../components/Card';
 import { Chip, StatusChip } from '../../components/Chip';
 import { Columns } from '../../components/layout/Columns';
@@ -14,12 +17,19 @@ import { Spread } from '../../components/layout/Spread';
 import { Text } from '../../components/Text';
 import { PausedNotice } from '../../components/debt/PausedNotice';
 import { FieldColumn } from './FieldColumn';
+import { Notice } from '../../components/Notice';
 
 /** The debt's status, with what is confirmed kept apart from what needs review. */
 export function FiguresCard({ debt }: { debt: Debt }): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const toast = useToast();
   const today = useToday();
+  const history = useAppSelector(state => selectHistory(state, debt.id));
+  const column = {
+    debt: asShown(debt),
+    balanceOn: history && balanceDay(history),
+  };
 
   return (
     <Card>
@@ -36,9 +46,10 @@ export function FiguresCard({ debt }: { debt: Debt }): ReactNode {
           })}
         </Text>
       </Spread>
+      {debt.settled && <Notice tone="good" text={settledText(debt, wording)} />}
       <Columns>
-        <FieldColumn debt={debt} kind="confirmed" />
-        <FieldColumn debt={debt} kind="needsReview" />
+        <FieldColumn {...column} kind="confirmed" />
+        <FieldColumn {...column} kind="needsReview" />
       </Columns>
       <PausedNotice debt={debt} onResumed={() => toast(t('detail.resumed'))} />
     </Card>

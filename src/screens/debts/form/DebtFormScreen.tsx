@@ -1,9 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactNode } from 'react';
-import { BLANK_DEBT } from '@/domain/records/debtState';
-import { debtSchema, debtValues } from '@/domain/debts/form';
+import { debtFormSchema, debtValues } from '@/domain/debts/form';
 import { REPEATS, type Debt } from '@/domain/records';
-import { useAppDispatch, useDebt } from '@/hooks/store';
+import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { addDebt, deleteDebt, editDebt } from '@/store/debts/debts';
@@ -15,6 +14,7 @@ import { TextField } from '../../components/form/TextField';
 import { useEntryForm } from '../../components/form/useEntryForm';
 import { Later } from '../../components/layout/Later';
 import type { ScreenProps } from '../../components/screenProps';
+import { FigureFields } from './FigureFields';
 import { ReviewedField } from './ReviewedField';
 import { STAKE_FIELDS, StakeFields } from './StakeFields';
 
@@ -29,11 +29,13 @@ export default function DebtFormScreen({
   const debt = useDebt(debtId);
 
   const form = useEntryForm({
-    schema: debtSchema,
-    initial: debtValues(debt ?? BLANK_DEBT, format),
-    draft: { form: 'debt', debtId },
-    save: async (details, changed) =>
-      debtId ? dispatch(editDebt(debtId, changed)) : dispatch(addDebt(details)),
+    schema: debtFormSchema,
+    initial: debtValues(debt, useToday(), format),
+    draft: { form: 'debt', debtId, alsoKeep: debtId ? ['asOf'] : [] },
+    save: async ({ asOf, ...details }, changed) =>
+      debtId
+        ? dispatch(editDebt(debtId, { ...changed, asOf }))
+        : dispatch(addDebt(details)),
     onSaved(newId) {
       toast(t('debtForm.saved'));
       if (newId) {
@@ -83,16 +85,7 @@ export default function DebtFormScreen({
           label={t('terms.field.creditor')}
           hint={t('debtForm.creditorHint')}
         />
-        <ReviewedField
-          control={control}
-          name="confirmedBalance"
-          hint={t('debtForm.balanceHint')}
-        />
-        <ReviewedField
-          control={control}
-          name="disputedAmount"
-          hint={t('terms.disputedMeaning')}
-        />
+        <FigureFields control={control} debt={debt} />
       </Card>
       <Later now={!!focus}>
         <Card>

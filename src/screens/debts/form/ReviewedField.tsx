@@ -1,19 +1,15 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { DebtValues } from '@/domain/debts/form';
-import {
-  REVIEW_FIELDS,
-  type DebtDetails,
-  type ReviewField,
-} from '@/domain/records';
+import type { DebtAnswers, DebtValues } from '@/domain/debts/form';
+import { REVIEW_FIELDS, type ReviewField } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
 import { AmountField } from '../../components/form/AmountField';
 import { DateField } from '../../components/form/DateField';
 import { Segments } from '../../components/Segments';
 
-export type DebtControl = Control<DebtValues, unknown, DebtDetails>;
+export type DebtControl = Control<DebtValues, unknown, DebtAnswers>;
 
 interface Props {
   control: DebtControl;

@@ -10,6 +10,7 @@ import {
   NOW,
   evidenceWithFiles,
   insertsOf,
+  withOpenings,
 } from '../../../support/records';
 
 const DAY = 86_400_000;
@@ -42,7 +43,14 @@ export const FULL = {
   photos: { 'letter.png': readFileSync(PHOTO) },
   record: [
     ...sampleRecord(NOW),
-    insert('debts', debt),
+    ...insertsOf(
+      withOpenings({
+        debts: [debt],
+        payments: [
+          aPayment(debt, { amount: 111_111_111_111, note: 'Bank transfer' }),
+        ],
+      }),
+    ),
     ...[5, 3, 1, 0].map((pressure, index) =>
       insert(
         'contacts',
@@ -62,10 +70,6 @@ export const FULL = {
     insert(
       'decisions',
       aDecision(debt, { proposedAmount: MOST, availableFunds: MOST }),
-    ),
-    insert(
-      'payments',
-      aPayment(debt, { amount: 111_111_111_111, note: 'Bank transfer' }),
     ),
   ],
 };

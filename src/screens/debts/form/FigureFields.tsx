@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { editing } from '@/domain/debts/edit';
+import { debtFormSchema } from '@/domain/debts/form';
+import { settledText } from '@/domain/ledger/words';
+import type { Debt } from '@/domain/records';
+import { isDay } from '@/domain/time/days';
+import { useHistory } from '@/hooks/useHistory';
+import { useWording } from '@/hooks/useWording';
+import { DateField } from '../../components/form/DateField';
+import { useTyped } from '../../components/form/useTyped';
+import { Notice } from '../../components/Notice';
+import { Result } from '../../ledger/Result';
+import { usePreviewRecorder } from '../../ledger/usePreviewRecorder';
+import { ReviewedField, type DebtControl } from './ReviewedField';
+
+interface Props {
+  control: DebtControl;
+  debt?: Debt;
+}
+
+/** Once the balance is changed: its day, and the balance that the later entries then leave. */
+function NewBalance({ control, debt }: Required<Props>): ReactNode {
+  const { t } = useWording();
+  const { history } = useHistory(debt.id);
+  const recorder = usePreviewRecorder();
+  const { confirmedBalance, reviewFlags, asOf } = useTyped(
+    control,
+    debtFormSchema,
+  );
+  if (confirmedBalance === debt.confirmedBalance) {
+    return null;
+  }
+  const typed = { confirmedBalance, reviewFlags, asOf };
+  return (
+    <>
+      <DateField past control={control} name="asOf" label={t('ledger.asOf')} />
+      {history && !Number.isNaN(confirmedBalance) && isDay(asOf) && (
+        <Result
+          debt={debt}
+          history={history}
+          changes={editing(debt.id, history, typed, recorder)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The balance and the disputed portion. A settled debt has neither until it is reopened. */
+export function FigureFields({ control, debt }: Props): ReactNode {
+  const wording = useWording();
+  const { t, format } = wording;
+  if (debt?.settled) {
+    return <Notice tone="good" text={settledText(debt, wording)} />;
+  }
+  return (
+    <>
+      <ReviewedField
+        control={control}
+        name="confirmedBalance"
+        hint={t('debtForm.balanceHint')}
+      />
+      {debt && <NewBalance control={control} debt={debt} />}
+      <ReviewedField
+        control={control}
+        name="disputedAmount"
+        hint={
+          debt?.disputedCharges
+            ? t('ledger.plusCharges', {
+                amount: format.money(debt.disputedCharges),
+              })
+            : t('terms.disputedMeaning')
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { memo, type ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import {
+  isProposable,
+  movementFields,
+  type MovementValues,
+} from '@/domain/ledger/form';
+import {
+  openQuestions,
+  propose,
+  type MovementDetails,
+  type Subject,
+} from '@/domain/ledger/movement';
+import { saving } from '@/domain/ledger/stating';
+import { useWording } from '@/hooks/useWording';
+import { AmountField } from '../components/form/AmountField';
+import { ChoiceField } from '../components/form/ChoiceField';
+import { useTyped } from '../components/form/useTyped';
+import { Result, type Account } from './Result';
+
+interface Props extends Account {
+  control: Control<MovementValues, unknown, MovementDetails>;
+  subject: Subject;
+}
+
+/** Asks only what the amount and date leave open, and then shows the balance that will result. */
+export const MovementQuestions = memo(
+  ({ control, subject, ...account }: Props): ReactNode => {
+    const { t, format } = useWording();
+    const details = useTyped(control, movementFields);
+    if (!isProposable(details)) {
+      return null;
+    }
+    const { item, questions } = propose(subject, details);
+    const { inBalance, inDispute, stillDisputed: still } = questions;
+    const yesOrNo = [
+      { value: true, label: t('export.yes') },
+      { value: false, label: t('export.no') },
+    ];
+
+    return (
+      <>
+        {inBalance && (
+          <ChoiceField
+            control={control}
+            name="inBalance"
+            options={yesOrNo}
+            label={t('ledger.included.inBalance', {
+              amount: format.money(inBalance.amount ?? 0),
+              date: format.day(inBalance.day),
+            })}
+          />
+        )}
+        {inDispute && (
+          <ChoiceField
+            control={control}
+            name="inDispute"
+            options={yesOrNo}
+            label={t('ledger.included.inDispute', {
+              amount: format.money(inDispute.amount),
+            })}
+          />
+        )}
+        {still && (
+          <AmountField
+            control={control}
+            name="stillDisputed"
+            label={t('ledger.still.label')}
+            hint={t(`ledger.still.${still.answered ? 'kept' : 'hint'}`, {
+              disputed: format.money(still.disputed),
+              left: format.money(still.disputed - still.givenUp),
+            })}
+          />
+        )}
+        {openQuestions(questions, details).length === 0 && (
+          <Result {...account} changes={[saving(item)]} />
+        )}
+      </>
+    );
+  },
+);

@@ -1,0 +1,20 @@
+import { removeUnreadable, type EntryTable } from '@/domain/records';
+import { removing } from '../entries';
+import { queued, type Thunk } from '../job';
+import { writeToDebt } from '../ledger/writeToDebt';
+
+/** Removes the first of a debt's entries of that kind that cannot be read, with its files and draft. */
+export const removeUnreadableEntry = (
+  debtId: string,
+  table: EntryTable,
+): Thunk =>
+  queued(async job => {
+    const [row] = await job.services.repository.unreadableRows(table, debtId);
+    if (row) {
+      const { place, id } = row;
+      await writeToDebt(job, debtId, [
+        removeUnreadable(table, debtId, place),
+        ...(id ? await removing(job, table, { id, debtId }) : []),
+      ]);
+    }
+  });
