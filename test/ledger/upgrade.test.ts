@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { debtFrom, figuresOf } from '@/domain/ledger/figures';
 import { movementValues } from '@/domain/ledger/form';
 import { propose } from '@/domain/ledger/movement';
-import { ledgerOf, withItem, withoutEntry } from '@/domain/ledger/replay';
+import { ledgerOf, replay, withItem } from '@/domain/ledger/replay';
 import { HISTORY_TABLES } from '@/domain/records';
 import { BACKUP_TABLES_1 } from '@/domain/upgrade/version1';
 import { readTables } from '@/store/job';
@@ -47,6 +47,9 @@ async function accountIn(repository, debtId) {
   const history = await readTables(repository, HISTORY_TABLES, { debtId });
   return { debt, history, ledger: ledgerOf(history) };
 }
+
+const withoutEntry = ({ items }, id) =>
+  replay(items.filter(({ entry }) => entry.id !== id));
 
 const pick = (row, ...names) =>
   Object.fromEntries(names.map(name => [name, row[name]]));

@@ -56,12 +56,8 @@ export function ledgerOf(history: LedgerRows): Ledger {
   return ledger;
 }
 
-const othersThan = ({ items }: Ledger, id: string): Item[] =>
-  items.filter(({ entry }) => entry.id !== id);
-
 /** The ledger as it would be with `item` added, or in place of its earlier self. */
-export const withItem = (ledger: Ledger, item: Item): Ledger =>
-  replay([...othersThan(ledger, item.entry.id), item]);
-
-export const withoutEntry = (ledger: Ledger, id: string): Ledger =>
-  replay(othersThan(ledger, id));
+export function withItem({ items }: Ledger, item: Item): Ledger {
+  const others = items.filter(({ entry }) => entry.id !== item.entry.id);
+  return replay([...others, item]);
+}

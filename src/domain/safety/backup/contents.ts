@@ -1,6 +1,8 @@
 import type { Instant } from '../../time/days';
 import { LIMITS } from '../../records/limits';
+import { withFiguresRestated } from '../../ledger/leftOut';
 import {
+  LEDGER_TABLES,
   USER_TABLES,
   type Snapshot,
   type Tables,
@@ -32,7 +34,13 @@ const sumOverTables = (count: (table: UserTable) => number): number =>
   USER_TABLES.reduce((sum, table) => sum + count(table), 0);
 
 export function checkCounts(records: UserRecords): void {
-  const count = sumOverTables(table => records[table].length);
+  const { debts, statedBalances, statedDisputes } = records;
+  // A debt's first balance and dispute count with the debt, as they did in version 1.
+  const opening = Math.min(
+    statedBalances.length + statedDisputes.length,
+    2 * debts.length,
+  );
+  const count = sumOverTables(table => records[table].length) - opening;
   refuseUnless(count <= LIMITS.backupEntries, 'tooManyEntries');
   refuseUnless(records.debts.length <= LIMITS.debts, 'tooManyDebts');
 }
@@ -53,7 +61,16 @@ export function contentsOf(snapshot: Snapshot, now: Instant): Contents {
     const stored = snapshot[table].records.length + snapshot[table].unreadable;
     return stored - records[table].length;
   });
-  return { format: FORMAT, version: VERSION, createdAt: now, leftOut, records };
+  const lacksMoney = LEDGER_TABLES.some(
+    table => snapshot[table].unreadable > 0,
+  );
+  return {
+    format: FORMAT,
+    version: VERSION,
+    createdAt: now,
+    leftOut,
+    records: lacksMoney ? withFiguresRestated(records, now) : records,
+  };
 }
 
 export function photosNamedIn({ attachments }: UserRecords): Set<string> {
