@@ -30,8 +30,12 @@ export function createKeychain(items: Cell<Items>, sensor: Sensor): Keychain {
       change({ shortcut });
       return shortcut;
     },
-    confirmBiometrics: async prompt =>
-      items.get().shortcut === true && recognises(prompt),
+    async confirmBiometrics(prompt) {
+      if (!items.get().shortcut) {
+        return 'lost';
+      }
+      return (await recognises(prompt)) ? 'confirmed' : 'declined';
+    },
     disableBiometrics: async () => change({ shortcut: undefined }),
   };
 }

@@ -1,11 +1,14 @@
 import type { Database, SqlJsStatic, Statement as Prepared } from 'sql.js';
 import {
   asideName,
+  isAside,
   type SqlDriver,
   type SqlRow,
   type Statement,
 } from '@/services/database/driver';
+import { nameInPath } from '@/services/files';
 import type { Disk } from './disk';
+import type { Sandbox } from './sandbox';
 
 /** The database's name on the Disk. Files set aside start with it too. */
 export const DATABASE_FILE = 'database/fernfold.db';
@@ -39,6 +42,7 @@ function runAll(database: Database, statements: readonly Statement[]): void {
 export function createSqlJsDriver(
   loadSql: () => Promise<SqlJsStatic>,
   disk: Disk,
+  sandbox: Sandbox,
 ): SqlDriver {
   let connection:
     | {
@@ -99,6 +103,18 @@ export function createSqlJsDriver(
       if (bytes) {
         await disk.set(asideName(DATABASE_FILE, await disk.names()), bytes);
         await disk.remove(DATABASE_FILE);
+      }
+    },
+
+    async moveAsideTo(folder) {
+      for (const name of await disk.names()) {
+        if (name.startsWith(DATABASE_FILE) && isAside(name)) {
+          await sandbox.write(
+            `${folder}/${nameInPath(name)}`,
+            (await disk.get(name))!,
+          );
+          await disk.remove(name);
+        }
       }
     },
 

@@ -1,5 +1,9 @@
-export type Secret = 'pin' | 'recoveryCode';
+/** `backupCode` is the last backup's code, kept only while that is not the recovery code. */
+export type Secret = 'pin' | 'recoveryCode' | 'backupCode';
 export type Biometry = 'fingerprint' | 'face';
+
+/** `lost` means that the shortcut must be set up again, as after a finger or face is added. */
+export type BiometricResult = 'confirmed' | 'declined' | 'lost';
 
 export interface BiometricPrompt {
   title: string;
@@ -17,7 +21,7 @@ export interface Keychain {
   biometry(): Promise<Biometry | null>;
   /** False when the user declines or nothing is enrolled. */
   enableBiometrics(prompt: BiometricPrompt): Promise<boolean>;
-  /** True only when a finger or face enrolled at the time of enabling was shown. */
-  confirmBiometrics(prompt: BiometricPrompt): Promise<boolean>;
+  /** Confirms only a finger or face that was enrolled at the time of enabling. */
+  confirmBiometrics(prompt: BiometricPrompt): Promise<BiometricResult>;
   disableBiometrics(): Promise<void>;
 }

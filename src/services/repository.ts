@@ -1,3 +1,5 @@
+import type { RecordSize } from '@/domain/records/size';
+import type { OpenFailure } from '@/domain/safety/lifeCycle';
 import type { Day } from '@/domain/time/days';
 import type {
   Change,
@@ -7,8 +9,6 @@ import type {
   Table,
   Tables,
 } from '@/domain/records';
-
-export type OpenFailure = 'damaged' | 'newer' | 'unavailable';
 
 /** The database would not open. Its file is as it was found. */
 export class DatabaseOpenError extends Error {
@@ -56,11 +56,17 @@ export interface Repository {
   /** The name in every attachment, whether or not the rest of its row can be read. */
   fileNames(): Promise<string[]>;
 
+  /** The size of the user's record. A table with a damaged page is left out. */
+  measure(): Promise<RecordSize>;
+
   /** Reads the whole file, and says whether every page of it is undamaged. */
   isSound(): Promise<boolean>;
 
   /** Closes the database and renames its file, so that the next `open` starts empty. */
   setAside(): Promise<void>;
+
+  /** Moves any files that were set aside into `folder`, where `Files` can reach them. */
+  moveAsideTo(folder: string): Promise<void>;
 
   /** Closes the database and deletes its file, with any that were set aside. */
   destroy(): Promise<void>;

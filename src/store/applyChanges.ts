@@ -40,6 +40,13 @@ export function applyChanges<
   return next;
 }
 
+export function touches(
+  changes: readonly Change[],
+  ...tables: Table[]
+): boolean {
+  return changes.some(({ table }) => tables.includes(table));
+}
+
 /** Whether the changes delete this debt, and with it every row that refers to it. */
 export function deletesDebt(
   changes: readonly Change[],

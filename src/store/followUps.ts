@@ -1,8 +1,9 @@
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
 import { logFailure } from '@/helper/log';
 import type { Change } from '@/domain/records';
-import { written } from './actions';
-import { queued, touches, type Dispatch, type Extra, type Thunk } from './job';
+import { closed, written } from './actions';
+import { touches } from './applyChanges';
+import { queued, type Dispatch, type Extra, type Thunk } from './job';
 import { rememberSettings } from './preferences';
 import type { State } from './reducers';
 import { startEnded } from './reducers/app';
@@ -50,5 +51,6 @@ export function createFollowUps(extra: Extra): Middleware {
     actionCreator: written,
     effect: ({ payload }, { dispatch }) => run(afterWrite(payload), dispatch),
   });
+  listener.startListening({ actionCreator: closed, effect: extra.room.forget });
   return listener.middleware;
 }

@@ -8,6 +8,7 @@ import type { Dispatch, Extra } from './job';
 import { recallSettings } from './preferences';
 import { reducer, type State } from './reducers';
 import { NOTHING_PAID, type AppState } from './reducers/app';
+import { createRoom } from './room';
 import { readSurroundings } from './surroundings';
 
 export type Store = ReduxStore<State> & { dispatch: Dispatch };
@@ -19,10 +20,12 @@ export function createStore(services: Services, i18n: I18n): Store {
     i18n,
     databaseQueue: createQueue(),
     reminderQueue: createQueue(),
+    room: createRoom(services),
   };
   const app: AppState = {
     ...readSurroundings(services),
     phase: 'starting',
+    lastStart: { state: 'unavailable', diskFull: false },
     remembered: recallSettings(services.preferences),
     notifications: 'unasked',
     paid: NOTHING_PAID,

@@ -14,7 +14,10 @@ import type { Services } from '@/services';
 import type { Repository, RowFilter } from '@/services/repository';
 import { logFailure } from '@/helper/log';
 import { written } from './actions';
+import { touches } from './applyChanges';
 import type { State } from './reducers';
+import { heldInMemory } from './reducers/device';
+import type { Room } from './room';
 import { selectDebt, selectDevice } from './selectors';
 import { filesAtStake, removeUnused } from './keptFiles';
 
@@ -24,6 +27,7 @@ export interface Extra {
   databaseQueue: Queue;
   /** Separate, so that a slow scheduler never holds up a save. */
   reminderQueue: Queue;
+  room: Room;
 }
 
 export type Dispatch = ThunkDispatch<State, Extra, Action>;
@@ -40,47 +44,51 @@ export interface Job {
   write: (changes: readonly Change[]) => Promise<void>;
 }
 
-export function touches(
-  changes: readonly Change[],
-  ...tables: Table[]
-): boolean {
-  return changes.some(({ table }) => tables.includes(table));
-}
-
-/** Dates the first change since the last backup, for Home's reminder to make one. */
-function backupMark(
+/** The first change since the last backup is dated, for Home's reminder to make one. */
+const isFirstSinceBackup = (
   changes: readonly Change[],
   state: State,
-  now: Instant,
-): Change[] {
-  const device = selectDevice(state);
-  const needed =
-    device.changedSince === null &&
-    state.records.device.unreadable === 0 &&
-    touches(changes, ...USER_TABLES) &&
-    !touches(changes, 'device');
-  return needed ? [put('device', { ...device, changedSince: now })] : [];
+): boolean =>
+  selectDevice(state).changedSince === null &&
+  touches(changes, ...USER_TABLES) &&
+  !touches(changes, 'device');
+
+async function writeAll(
+  job: Omit<Job, 'write'>,
+  changes: readonly Change[],
+): Promise<void> {
+  const { services, dispatch, getState, now } = job;
+  const mark = isFirstSinceBackup(changes, getState()) && { changedSince: now };
+  // A device row on a damaged page would fail the whole write.
+  const storable = getState().records.device.unreadable === 0;
+  const all =
+    mark && storable
+      ? [...changes, put('device', { ...selectDevice(getState()), ...mark })]
+      : changes;
+  // A file that a failure here leaves behind is swept at the next start.
+  const failed = logFailure('files.remove');
+  const files = await filesAtStake(job, all).catch(failed);
+  await services.repository.write(all);
+  dispatch(written(all));
+  if (mark && !storable) {
+    dispatch(heldInMemory(mark));
+  }
+  await removeUnused(job, files ?? []).catch(failed);
 }
 
 /** Runs a read, its computation and its write with no other job in between. */
 export function queued<R>(run: (job: Job) => Promise<R>): Thunk<R> {
-  return (dispatch, getState, { services, databaseQueue }) =>
+  return (dispatch, getState, { services, databaseQueue, room }) =>
     databaseQueue(() => {
       const now = services.clock.now();
+      const job = { services, dispatch, getState, now, today: dayOf(now) };
       const write: Job['write'] = async changes => {
         if (changes.length > 0) {
-          const all = [...changes, ...backupMark(changes, getState(), now)];
-          // A file that a failure here leaves behind is swept at the next start.
-          const failed = logFailure('files.remove');
-          const context = { services, getState };
-          const files = await filesAtStake(context, all).catch(failed);
-          await services.repository.write(all);
-          dispatch(written(all));
-          await removeUnused(context, files ?? []).catch(failed);
+          await room.require(changes);
+          await writeAll(job, changes);
         }
       };
-      const today = dayOf(now);
-      return run({ services, dispatch, getState, now, today, write });
+      return run({ ...job, write });
     });
 }
 

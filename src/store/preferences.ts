@@ -1,4 +1,5 @@
 import { faultIn, settingsShape, type Settings } from '@/domain/records';
+import { logFailure } from '@/helper/log';
 import type { Preferences } from '@/services';
 
 export function rememberSettings(
@@ -13,7 +14,8 @@ export function recallSettings(preferences: Preferences): Settings | null {
   try {
     const copy = JSON.parse(preferences.get('settings') ?? 'null');
     return faultIn(settingsShape, copy) === null ? copy : null;
-  } catch {
+  } catch (error) {
+    logFailure('preferences.readSettings')(error);
     return null;
   }
 }

@@ -36,8 +36,13 @@ export const selectSettings = (state: State): Settings =>
 export const selectKnownSettings = (state: State): Settings | null =>
   selectSettings(state) ?? state.app.remembered;
 
-export const selectDevice = (state: State): DeviceState =>
-  state.records.device.records[0] ?? NEW_DEVICE;
+export const selectDevice = createSelector(
+  [
+    (state: State) => state.records.device.records[0] ?? NEW_DEVICE,
+    (state: State) => state.device.unstored,
+  ],
+  (row, unstored): DeviceState => ({ ...row, ...unstored }),
+);
 
 export const selectDebts = (state: State): Debt[] =>
   state.records.debts.records;

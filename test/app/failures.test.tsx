@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DATABASE_FILE } from '../../dev/standIns/sqlJsDriver';
 import { launch, launchWith, press, restart, type, wait } from '../support/app';
-import { planted } from '../support/log';
+import { expectLogged, planted } from '../support/log';
 import { createPhone } from '../support/phone';
 import { aDebt } from '../support/records';
 
@@ -74,9 +74,11 @@ test('the log is at hand when the database will not open', async () => {
   const phone = createPhone();
   await phone.disk.set(DATABASE_FILE, new Uint8Array(4096).fill(7));
   phone.services.log.add('earlier', planted(new Error()));
+  expectLogged('start');
   await launch(phone);
   await press('Error log');
   await press('Share log');
+  expect(phone.shared[0].text).toContain('start  DatabaseOpenError damaged');
   expect(phone.shared[0].text).toContain('earlier  Error');
 });
 

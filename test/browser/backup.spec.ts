@@ -43,7 +43,6 @@ test('back up, reset and restore brings back the record and its photo', async ({
   const download = page.waitForEvent('download');
   const code = await typeCodeBack(page);
   const file = await (await download).path();
-  await press(page, 'Close');
 
   await press(page, 'Back');
   await press(page, 'Reset data');

@@ -23,6 +23,7 @@ NativeModules.ReactNativeFs = {
     LibraryDirectoryPath: '/var/mobile/App/Library',
   }),
   exists: async path => exists(path),
+  async mkdir() {},
   async readDir(folder) {
     mustExist(folder);
     return inside(folder).map(path => ({ path, name: posix.basename(path) }));

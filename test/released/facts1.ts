@@ -28,6 +28,7 @@ export function factsOf1({ balanceChanges: [change], ...old }) {
   }
   return {
     ...old,
+    device: [{ ...old.device[0], backupName: null, backupVerifier: null }],
     payments: without(
       'applied disputedApplied lowersBalance balanceRevision',
       old.payments,

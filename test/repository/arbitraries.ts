@@ -134,6 +134,8 @@ const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
     wrongTries: count,
     lastWrongTryAt: optional(instant),
     lastBackupAt: optional(instant),
+    backupName: optional(filledText),
+    backupVerifier: optional(filledText),
     changedSince: optional(instant),
     nudgeDismissedAt: optional(instant),
   },

@@ -1,6 +1,7 @@
 // The Repository written a second time, as plainly as possible, to hold the SQL one against.
 import { ENTRY_KINDS } from '@/domain/history/kinds';
-import { ENTRY_TABLES, SHAPES, TABLES } from '@/domain/records';
+import { ENTRY_TABLES, SHAPES, TABLES, USER_TABLES } from '@/domain/records';
+import { textBytesIn, textFields } from '@/domain/records/size';
 import { fold } from '@/helper/text';
 import type { Repository } from '@/services/repository';
 
@@ -126,7 +127,18 @@ export function createMemoryRepository(): Repository {
     fileNames: async () => rowsOf('attachments').map(({ name }) => name),
     isSound: async () => true,
 
+    async measure() {
+      const rows = USER_TABLES.flatMap(table =>
+        rowsOf(table).map(row => textBytesIn(row, textFields(table))),
+      );
+      return {
+        entries: rows.length,
+        textBytes: rows.reduce((a, b) => a + b, 0),
+      };
+    },
+
     setAside: forget,
+    async moveAsideTo() {},
     destroy: forget,
   };
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { readCode } from '@/store/safety/lock/code';
+import { readCodes } from '@/store/safety/lock/code';
 import { switchLockOff, switchLockOn } from '@/store/safety/lock/settings';
 import { CODE, OTHER_CODE, OTHER_PIN, PIN } from '../../dev/sample/secrets';
 import {
@@ -15,7 +15,7 @@ import {
   startStore,
   textsIn,
 } from './backup/support';
-import { launch, press, restart, type } from '../support/app';
+import { launch, launchWith, press, restart, type } from '../support/app';
 import { atEveryStep } from '../support/faults';
 
 const RECORD = aRecord('Alder Energy');
@@ -36,11 +36,11 @@ test('switching on takes a PIN twice, issues a new code and offers a backup', as
   await enterPins(PIN, OTHER_PIN);
   expect(screen.getByText(/two PINs did not match/)).toBeVisible();
   await enterPins(PIN, PIN);
-  expect(screen.getByText(/Earlier backups keep the code/)).toBeVisible();
+  expect(screen.getByText(/comes with a new code/)).toBeVisible();
   const code = await typeCodeBack();
   expect(code).not.toBe(CODE);
   await press('Create backup');
-  expect(await textsIn(phone.shared[0].bytes, code)).toHaveProperty(['a.jpg']);
+  expect(await textsIn(phone.saved[0].bytes, code)).toHaveProperty(['a.jpg']);
 
   await restart(phone);
   await press('Forgot PIN?');
@@ -48,6 +48,52 @@ test('switching on takes a PIN twice, issues a new code and offers a backup', as
   await press('Continue');
   expect(screen.getByText(/wrong code/)).toBeVisible();
 });
+
+test('the first set-up speaks of no earlier code or backup', async () => {
+  await launchWith(RECORD);
+  await openSetting(/^App lock/);
+  await flipLock();
+  await enterPins(PIN, PIN);
+  expect(screen.queryByText(/earlier|old /i)).toBeNull();
+  await typeCodeBack();
+  expect(screen.getByText(/no backup yet/)).toBeVisible();
+});
+
+test('"Forgot PIN?" inside "Change PIN" asks for one new PIN', async () => {
+  const phone = await openWithLockOn();
+  await press('Change PIN');
+  await press('Forgot PIN?');
+  await type('Recovery code', CODE);
+  await press('Continue');
+  await enterPins(OTHER_PIN, OTHER_PIN);
+  expect(screen.queryByText('Choose a six-digit PIN')).toBeNull();
+  expect(await phone.services.keychain.read('pin')).toBe(OTHER_PIN);
+});
+
+test.each([
+  ['Set up again', true],
+  ['Not now', false],
+])(
+  'a lost fingerprint shortcut is named, and "%s" is followed',
+  async (answer, biometricsOn) => {
+    const phone = await launch(
+      await phoneWithCode(
+        RECORD,
+        { lockOn: true, biometricsOn: true },
+        { biometry: 'fingerprint' },
+      ),
+    );
+    expect(
+      screen.getByText('Fingerprint unlock has stopped working'),
+    ).toBeVisible();
+    await press(answer);
+    expect(screen.queryByLabelText('Unlock with fingerprint')).toBeNull();
+    await enterPins(PIN);
+    expect(await phone.read('device')).toMatchObject([{ biometricsOn }]);
+    await restart(phone);
+    expect(screen.queryByText('Alder Energy') !== null).toBe(biometricsOn);
+  },
+);
 
 test('giving up at the new code changes nothing', async () => {
   await launch(await phoneWithCode(RECORD));
@@ -141,6 +187,6 @@ test.each([
         lockOn ? PIN : null,
       );
       expect(codeVerifier).toBe(sha256(code));
-      expect([code, null]).toContain(await run(readCode()));
+      expect([code, null]).toContain((await run(readCodes())).current);
     }),
 );

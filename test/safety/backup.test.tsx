@@ -22,13 +22,15 @@ import {
   settle,
   type,
 } from '../support/app';
+import { expectLogged } from '../support/log';
 
 const OLD = aRecord('Alder Energy');
 const NEW = aRecord('Harbor Dental', ['b.jpg', 'c.jpg']);
 
 async function checkFile(phone, code = CODE) {
-  phone.nextPick(await backupOf(NEW));
+  phone.nextPick(await backupOf(NEW), 'March.zip');
   await press('Choose file');
+  expect(screen.getByText('March.zip')).toBeVisible();
   await type('Recovery code', code);
   await press('Check backup');
 }
@@ -59,13 +61,12 @@ describe('backup', () => {
     }
     await type('Recovery code', code.toLowerCase().replaceAll('-', ' '));
     await press('Continue');
-    expect(screen.getByText('Last made Mar 8, 2027')).toBeVisible();
+    expect(screen.getByText(/^Last made Mar 8, 2027.*12:00/)).toBeVisible();
+    expect(screen.getByText('fernfold-2027-03-08-1200.zip')).toBeVisible();
 
     await pressTwice('Create backup');
-    expect(phone.shared).toHaveLength(2);
-    expect(await textsIn(phone.shared[1].bytes, code)).toHaveProperty([
-      'a.jpg',
-    ]);
+    expect(phone.saved).toHaveLength(2);
+    expect(await textsIn(phone.saved[1].bytes, code)).toHaveProperty(['a.jpg']);
     await press('View recovery code');
     expect(shownCode()).toBe(code);
   });
@@ -77,7 +78,7 @@ describe('backup', () => {
     phone.failNext('repository.write');
     const code = await typeCodeBack();
     expect(screen.getByText(/could not be saved/)).toBeVisible();
-    expect([shownCode(), phone.shared]).toEqual([code, []]);
+    expect([shownCode(), phone.saved]).toEqual([code, []]);
   });
 
   test('a code left in the keychain by an earlier install is never used', async () => {
@@ -95,7 +96,7 @@ describe('backup', () => {
     await openSetting(/^Backup/);
     await press('Create backup');
     expect(
-      screen.getByText(/1 entry is not .* 1 photo was missing/),
+      screen.getByText(/1 entry is not .* 1 evidence file was missing/),
     ).toBeVisible();
   });
 
@@ -111,12 +112,65 @@ describe('backup', () => {
     });
     await press('Cancel');
     await settle(release);
-    expect(phone.announced.at(-1)).toMatch(/No backup was kept/);
+    expect(phone.announced.at(-1)).toMatch(/Nothing was saved/);
 
-    phone.failNext('sharing.share');
+    phone.failNext('files.save');
     await press('Create backup');
-    expect(screen.getByText(/No backup was made/)).toBeVisible();
-    expect(phone.shared).toEqual([]);
+    expect(screen.getByText(/could not be saved there/)).toBeVisible();
+    expect(phone.saved).toEqual([]);
+  });
+
+  test('a save dialog that never answers can be left, and claims nothing', async () => {
+    const phone = await launch(await phoneWithCode(OLD));
+    await openSetting(/^Backup/);
+    phone.holdNext('files.save');
+    await press('Create backup');
+    expect(screen.getByText(/Waiting for your phone/)).toBeVisible();
+    await press('Cancel');
+    expect(phone.announced.at(-1)).toMatch(
+      /has not said that the file was saved/,
+    );
+    expect(screen.getByText(/No backup made/)).toBeVisible();
+
+    phone.nextSave({ type: 'saved', name: 'mine.zip' });
+    await press('Create backup');
+    expect(screen.getByText('mine.zip')).toBeVisible();
+  });
+
+  test('sending a copy comes after saving, and neither waits nor counts', async () => {
+    const phone = await launch(await phoneWithCode(OLD));
+    await openSetting(/^Backup/);
+    expect(screen.queryByText('Send a copy')).toBeNull();
+    await press('Create backup');
+    const device = await phone.read('device');
+
+    phone.holdNext('sharing.share');
+    await press('Send a copy');
+    phone.failNext('sharing.share');
+    await press('Send a copy');
+    expect(phone.announced.at(-1)).toMatch(/could not be sent/);
+    await press('Send a copy');
+    expect(phone.shared).toMatchObject(phone.saved);
+    expect(await phone.read('device')).toEqual(device);
+
+    await press('Back');
+    expect(await filesIn(phone, /^outbox/)).toHaveLength(1);
+  });
+
+  test('the app’s own copy goes on leaving, unless it was sent', async () => {
+    const phone = await launch(await phoneWithCode(OLD));
+    await openSetting(/^Backup/);
+    await press('Create backup');
+    await press('Back');
+    expect(await filesIn(phone, /^outbox/)).toEqual([]);
+  });
+
+  test('one that version 1 only shared is not vouched for', async () => {
+    await launch(await phoneWithCode(OLD, { lastBackupAt: Date.UTC(2027, 0) }));
+    await openSetting(/^Backup/);
+    expect(
+      screen.getByText(/can’t tell whether that file was kept/),
+    ).toBeVisible();
   });
 });
 
@@ -156,6 +210,7 @@ describe('restore', () => {
   test('from a locked database that will not open, with the code that the phone kept', async () => {
     const phone = await phoneWithCode(OLD, { lockOn: true });
     await phone.sql('PRAGMA user_version = 99');
+    expectLogged('start');
     await launch(phone);
     await enterPins(PIN);
     await press('Restore from backup');
@@ -164,7 +219,7 @@ describe('restore', () => {
     const code = shownCode();
     await press('Done');
     await checkFile(phone, code);
-    expect(screen.getByText(/kept aside/)).toBeVisible();
+    expect(screen.getByText(/set aside/)).toBeVisible();
     await press('Restore');
     await expectRestored(phone);
     expect(await phone.read('device')).toMatchObject([{ lockOn: true }]);
@@ -173,6 +228,7 @@ describe('restore', () => {
   test('from Settings, over a history that cannot be read', async () => {
     const phone = await launchWith(OLD);
     await phone.sql('DROP TABLE contacts');
+    expectLogged('restore.readCurrent');
     await openSetting('Restore from backup');
     await checkFile(phone);
     await press('Restore');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { restoreBackup } from '@/store/safety/backup/restore';
 import { DATABASE_FILE } from '../../dev/standIns/sqlJsDriver';
 import { phoneWithCode, startStore } from './backup/support';
+import { openSetting, typeCodeBack } from './backup/screens';
 import { launch, press, type } from '../support/app';
 import { aDebt, aDecision, aPayment } from '../support/records';
 import { expectLogged } from '../support/log';
@@ -68,8 +69,27 @@ test.each([
   screen.unmount();
 
   const store = await startStore(phone);
-  await store.run(restoreBackup(await store.check(phone.shared[0].bytes), {}));
+  await store.run(restoreBackup(await store.check(phone.saved[0].bytes), {}));
   expect(await phone.services.repository.isSound()).toBe(true);
   expect(await phone.read('payments')).toHaveLength(1);
   expect(await phone.read('decisions')).toHaveLength(decisions);
+});
+
+test('damage to the device’s row, with no code in the keychain, still gives a backup', async () => {
+  const phone = await phoneWithDamaged('device');
+  await phone.services.keychain.clear();
+  expectLogged('device.write');
+  await launch(phone);
+  await openSetting(/^Backup/);
+  await press('Create backup');
+  const code = await typeCodeBack();
+  expect(screen.getByText(phone.saved[0].name)).toBeVisible();
+  screen.unmount();
+
+  const store = await startStore(phone);
+  await store.run(
+    restoreBackup(await store.check(phone.saved[0].bytes, code), {}),
+  );
+  expect(await phone.services.repository.isSound()).toBe(true);
+  expect(await phone.services.keychain.read('recoveryCode')).toBe(code);
 });

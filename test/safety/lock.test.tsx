@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CODE, OTHER_CODE, OTHER_PIN, PIN } from '../../dev/sample/secrets';
-import { enterPins } from './backup/screens';
+import { enterPins, openSetting } from './backup/screens';
 import { aRecord, phoneWithCode, recordOn } from './backup/support';
 import {
   comeBack,
@@ -112,6 +112,20 @@ test('work that ends behind the lock is neither shown nor spoken', async () => {
   expect(phone.announced.at(-1)).toBe('Fernfold is locked');
 });
 
+test('the PIN opens at once while a backup is packing', async () => {
+  const phone = await launchLocked();
+  await enterPins(PIN);
+  await openSetting(/^Backup/);
+  phone.holdNext('archive.pack');
+  await press('Create backup');
+  await stayAway(30_000);
+  await enterPins(OTHER_PIN);
+  expect(screen.getByText(/Wrong PIN/)).toBeVisible();
+  await enterPins(PIN);
+  expect(isLocked()).toBe(false);
+  expect(screen.getByRole('progressbar')).toBeVisible();
+});
+
 describe('wrong PINs', () => {
   test('bring a growing delay that outlasts a restart, and wipe nothing', async () => {
     const phone = await launchLocked({ wrongTries: 3 });
@@ -133,13 +147,30 @@ describe('wrong PINs', () => {
     expect(await recordOn(phone)).toEqual(RECORD);
   });
 
-  test('are stored before they are answered', async () => {
-    const phone = await launchLocked();
-    const release = phone.holdNext('repository.write');
+  test('are stored before they are answered, without waiting for the database', async () => {
+    const phone = await launchLocked({ wrongTries: 4 });
+    phone.holdNext('repository.write');
     await enterPins(OTHER_PIN);
-    expect(screen.queryByText(/Wrong PIN/)).toBeNull();
-    await settle(release);
-    expect(screen.getByText(/Wrong PIN/)).toBeVisible();
+    expect(screen.getByText(/Too many wrong PINs/)).toBeVisible();
+    await restart(phone);
+    expect(screen.getByText(/Too many wrong PINs/)).toBeVisible();
+  });
+
+  test('bring a delay that a clock set forward does not end, even with a restart', async () => {
+    const phone = await launchLocked({
+      wrongTries: 6,
+      lastWrongTryAt: NOW - YEAR,
+    });
+    await enterPins(OTHER_PIN);
+    phone.set({ now: NOW + YEAR });
+    await wait(1000);
+    expect(screen.getByText(/Try again in 5 minutes/)).toBeVisible();
+    await restart(phone);
+    await enterPins(PIN);
+    expect(showsRecord()).toBe(false);
+    await wait(300_000);
+    await enterPins(PIN);
+    expect(showsRecord()).toBe(true);
   });
 
   test('count on a full disk, which does not keep the owner out', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { DATABASE_FILE } from '../../dev/standIns/sqlJsDriver';
 import { launchWith, press, restart, type, wait } from '../support/app';
 import { atEveryStep } from '../support/faults';
+import { expectLogged } from '../support/log';
 import { PHOTO } from '../support/phone';
 import { aDebt, evidenceWithFiles, someSettings } from '../support/records';
 
@@ -31,6 +32,7 @@ test.each([
 ])('a file that is %s is named and left alone', async (_kind, spoil, why) => {
   const phone = await launchWithPhoto();
   const good = await phone.disk.get(DATABASE_FILE);
+  expectLogged('start');
   await spoil(phone);
   const bad = await phone.disk.get(DATABASE_FILE);
   await restart(phone);
@@ -48,6 +50,7 @@ test.each([
 test('only the typed word resets a record that will not open', async () => {
   const phone = await launchWithPhoto();
   await phone.sql('PRAGMA user_version = 99');
+  expectLogged('start');
   await restart(phone);
   await press('Reset data');
   await type('Type RESET to confirm', 'rest');
@@ -77,6 +80,22 @@ test('a reset is wholly done or not begun, wherever it stops', async () => {
     ].map(list => list.length);
     expect(left).toEqual(left.map(() => Number(step === 'preferences.set')));
   });
+});
+
+test('a reset on a full disk says that the data is gone, until there is room to start again', async () => {
+  const phone = await launchWithPhoto();
+  const fillDisk = () =>
+    phone.failNext('repository.open', new Error('database or disk is full'));
+  await press('Settings');
+  await prepareReset();
+  for (const step of [() => press('Delete everything'), () => restart(phone)]) {
+    fillDisk();
+    await step();
+    expect(screen.getByText('Your data has been deleted')).toBeVisible();
+    expect(screen.getByText(/out of space/)).toBeVisible();
+  }
+  await press('Try again');
+  expect(screen.getByText('Welcome to Fernfold')).toBeVisible();
 });
 
 test('Setup works straight after a reset', async () => {

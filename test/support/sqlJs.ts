@@ -1,8 +1,10 @@
 import initSqlJs from 'sql.js';
 import { createSqlRepository } from '@/services/database';
+import { createSandbox } from '../../dev/standIns/sandbox';
 import { createSqlJsDriver } from '../../dev/standIns/sqlJsDriver';
 
-export const driverOn = disk => createSqlJsDriver(initSqlJs, disk);
+export const driverOn = disk =>
+  createSqlJsDriver(initSqlJs, disk, createSandbox(disk));
 
 /** Runs `work` on a connection of its own, as a tool outside the app would. */
 export async function withRepository(disk, work) {

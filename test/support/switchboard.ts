@@ -17,7 +17,7 @@ const STEPS = new Set(
     ],
     preferences: ['set', 'clear'],
     printer: ['toPdf'],
-    repository: ['open', 'write', 'setAside', 'destroy'],
+    repository: ['open', 'write', 'setAside', 'moveAsideTo', 'destroy'],
     scheduler: ['schedule', 'cancel', 'clear'],
   }).flatMap(([service, methods]) => methods.map(name => `${service}.${name}`)),
 );

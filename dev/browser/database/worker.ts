@@ -5,6 +5,8 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { SqlDriver } from '@/services/database/driver';
 import { createChunkedDisk } from '../../standIns/chunkedDisk';
 import { createSqlJsDriver, DATABASE_FILE } from '../../standIns/sqlJsDriver';
+import { createSandbox } from '../../standIns/sandbox';
+import { createBrowserDisk } from '../disk';
 import { createChunkStore } from './chunkStore';
 
 /** The browser compiles each part of SQLite on first use. */
@@ -20,7 +22,11 @@ function warmedUp(sqlite: SqlJsStatic): SqlJsStatic {
 // A phone need neither load SQLite nor read the whole file, so both happen while the app loads.
 const sql = initSqlJs({ locateFile: () => wasmUrl }).then(warmedUp);
 const disk = createChunkedDisk(createChunkStore());
-const driver = createSqlJsDriver(() => sql, disk);
+const driver = createSqlJsDriver(
+  () => sql,
+  disk,
+  createSandbox(createBrowserDisk()),
+);
 let reading: Promise<unknown> = Promise.resolve();
 
 export interface DatabaseThread extends SqlDriver {

@@ -20,6 +20,11 @@ export const LIMITS = {
   pressure: 5,
   planCosts: 30,
   importBytes: 5_000_000,
-  backupEntries: 50_000,
-  backupJsonBytes: 200_000_000,
+  recordEntries: 50_000,
+  recordTextBytes: 25_000_000,
+  /** With the text, this keeps a backup under the 4 GiB that a memory card allows one file. */
+  recordFileBytes: 4_000_000_000,
+  // These two only turn away a file built to exhaust the phone. Version 1 let a record pass the three above.
+  backupFiles: 100_000,
+  backupJsonBytes: 250_000_000,
 } as const;

@@ -43,7 +43,7 @@ export const settingsShape: Shape<Settings> = {
   theme: is.oneOf(THEMES),
 };
 
-/** What belongs to this phone: a backup leaves it out and a restore leaves it alone. */
+/** What belongs to this phone: a backup leaves it out, and a restore keeps the lock. */
 export interface DeviceState {
   id: 'device';
   lockOn: boolean;
@@ -52,7 +52,12 @@ export interface DeviceState {
   codeVerifier: string | null;
   wrongTries: number;
   lastWrongTryAt: Instant | null;
+  /** When the last backup's contents were read. */
   lastBackupAt: Instant | null;
+  /** The name that it was saved under. Version 1 only shared its backups, and kept neither this nor the next. */
+  backupName: string | null;
+  /** A hash of the code that opens it. */
+  backupVerifier: string | null;
   /** The earliest change that no backup holds. */
   changedSince: Instant | null;
   nudgeDismissedAt: Instant | null;
@@ -66,6 +71,8 @@ export const deviceShape: Shape<DeviceState> = {
   wrongTries: is.count,
   lastWrongTryAt: is.optional(is.instant),
   lastBackupAt: is.optional(is.instant),
+  backupName: is.optional(is.text),
+  backupVerifier: is.optional(is.filledText),
   changedSince: is.optional(is.instant),
   nudgeDismissedAt: is.optional(is.instant),
 };
@@ -78,6 +85,8 @@ export const NEW_DEVICE: DeviceState = {
   wrongTries: 0,
   lastWrongTryAt: null,
   lastBackupAt: null,
+  backupName: null,
+  backupVerifier: null,
   changedSince: null,
   nudgeDismissedAt: null,
 };

@@ -2,6 +2,7 @@
 import { withAttachments, withEvidenceNumbers } from './evidence';
 import { withDraftsInAnyCurrency, withDraftsNamedByTable } from './drafts';
 import { withLedger } from './ledger';
+import { withLastBackupUnknown } from './safety';
 import type { LooseTables, Step } from './step';
 
 export type { LooseTables };
@@ -11,6 +12,7 @@ const UPGRADES: Step[][] = [
   [
     // First, so that the later steps find each draft under its new name.
     withDraftsNamedByTable,
+    withLastBackupUnknown,
     withAttachments,
     withEvidenceNumbers,
     withLedger,

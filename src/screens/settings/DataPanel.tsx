@@ -3,13 +3,38 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Lock from 'lucide-react-native/icons/lock';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { dayOf } from '@/domain/time/days';
 import { useAppSelector, useToday } from '@/hooks/store';
+import { useRead } from '@/hooks/useRead';
 import { useWording } from '@/hooks/useWording';
 import { selectDevice } from '@/store/selectors';
+import { listSetAside } from '@/store/safety/setAside';
+import { useOverlay } from '../components/overlay/useOverlay';
+import { SetAsideSheet } from '../safety/recovery/SetAsideSheet';
+import { sizeText } from '../safety/sizeText';
 import { Panel, PanelRow } from './Panel';
+
+function SetAsideRows(): ReactNode {
+  const wording = useWording();
+  const { present } = useOverlay();
+  const { value: items = [], retry: readAgain } = useRead(listSetAside);
+  return items.map(item => (
+    <PanelRow
+      key={item.folder}
+      icon={PackageOpen}
+      label={wording.t('setAside.title')}
+      value={sizeText(wording, item.bytes)}
+      onPress={() =>
+        present(close => <SetAsideSheet item={item} onClose={close} />).then(
+          readAgain,
+        )
+      }
+    />
+  ));
+}
 
 export function DataPanel(): ReactNode {
   const { t, format } = useWording();
@@ -46,6 +71,7 @@ export function DataPanel(): ReactNode {
         label={t('actions.restore')}
         onPress={() => navigate('Restore')}
       />
+      <SetAsideRows />
       <PanelRow
         icon={Lock}
         label={t('actions.appLock')}

@@ -24,6 +24,8 @@ export interface SqlDriver {
   size(): Promise<number>;
   /** Renames the closed file, if there is one. */
   setAside(): Promise<void>;
+  /** Moves the files that were set aside, with their journals, into `folder`. */
+  moveAsideTo(folder: string): Promise<void>;
   /** Deletes the closed file and all that were set aside. */
   destroy(): Promise<void>;
 }
@@ -37,3 +39,5 @@ export function asideName(file: string, taken: readonly string[]): string {
     }
   }
 }
+
+export const isAside = (name: string): boolean => /\.\d+\.aside/.test(name);

@@ -62,8 +62,12 @@ export async function readOldRows(
   driver: SqlDriver,
   table: string,
 ): Promise<LooseRow[]> {
+  // The folded twins are made afresh, and reading them would double the text in memory.
+  const columns = (await columnsOf(driver.query, table)).filter(
+    name => !name.endsWith(foldedColumn('')),
+  );
   const rows = await driver
-    .query({ sql: `SELECT * FROM ${table} ORDER BY rowid` })
+    .query({ sql: `SELECT ${columns} FROM ${table} ORDER BY rowid` })
     .catch(ifDamaged(() => readAroundDamage(driver, table)));
   for (const row of rows) {
     for (const name in row) {

@@ -2,6 +2,7 @@
 import { FIRST_DAY, type Day } from '@/domain/time/days';
 import { LIMITS } from '@/domain/records/limits';
 import type { Table } from '@/domain/records';
+import { textFields } from '@/domain/records/size';
 import type { RowFilter } from '../repository';
 import type { Statement } from './driver';
 import { fieldNames, foldedColumn, SEARCHED } from './rows';
@@ -67,4 +68,13 @@ export function selectDebtsMentioning(folded: string): Statement {
     return `SELECT debtId FROM ${table} WHERE ${tests.join(' OR ')}`;
   });
   return { sql: selects.join(' UNION '), params: [toStoredText(folded)] };
+}
+
+export function selectSize(table: Table): Statement {
+  const bytes = textFields(table).map(
+    name => `total(length(CAST(${name} AS BLOB)))`,
+  );
+  return {
+    sql: `SELECT count(*) AS entries, ${bytes.join(' + ')} AS textBytes FROM ${table}`,
+  };
 }

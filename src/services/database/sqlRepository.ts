@@ -1,6 +1,6 @@
 import { logFailure } from '@/helper/log';
 import { createQueue } from '@/helper/queue';
-import { debtShape, fileName } from '@/domain/records';
+import { debtShape, fileName, USER_TABLES } from '@/domain/records';
 import {
   DamagedFileError,
   DatabaseOpenError,
@@ -8,7 +8,12 @@ import {
 } from '../repository';
 import type { SqlDriver, SqlRow, Statement } from './driver';
 import { migrate } from './migrate';
-import { selectDebtsMentioning, selectPaidSince, selectRows } from './queries';
+import {
+  selectDebtsMentioning,
+  selectPaidSince,
+  selectRows,
+  selectSize,
+} from './queries';
 import { toRecords } from './rows';
 import { ifDamaged, isDamage, salvage } from './salvage';
 import { statementsFor } from './writes';
@@ -103,6 +108,17 @@ export function createSqlRepository(driver: SqlDriver): Repository {
       return rows.map(row => row.name).filter(fileName.accepts);
     },
 
+    async measure() {
+      const tables = await Promise.all(
+        USER_TABLES.map(table =>
+          query(selectSize(table)).catch(ifDamaged(() => [])),
+        ),
+      );
+      const sumOf = (name: string): number =>
+        tables.flat().reduce((sum, row) => sum + Number(row[name]), 0);
+      return { entries: sumOf('entries'), textBytes: sumOf('textBytes') };
+    },
+
     isSound: () =>
       query({ sql: 'PRAGMA quick_check(1)' }).then(
         ([row]) => Object.values(row)[0] === 'ok',
@@ -110,6 +126,8 @@ export function createSqlRepository(driver: SqlDriver): Repository {
       ),
 
     setAside: () => onceClosed(() => driver.setAside()),
+
+    moveAsideTo: folder => inTurn(() => driver.moveAsideTo(folder)),
 
     destroy: () => onceClosed(() => driver.destroy()),
   };

@@ -57,7 +57,7 @@ describe.each(PLATFORMS)('the keychain on %s', os => {
   test('enabling and confirming each prompt once', async () => {
     expect(await keychain.enableBiometrics(PROMPT)).toBe(true);
     expect(phone.prompts).toEqual(['Unlock']);
-    expect(await keychain.confirmBiometrics(PROMPT)).toBe(true);
+    expect(await keychain.confirmBiometrics(PROMPT)).toBe('confirmed');
     expect(phone.prompts).toEqual(['Unlock', 'Unlock']);
   });
 
@@ -75,10 +75,12 @@ describe.each(PLATFORMS)('the keychain on %s', os => {
     ['leaving the app', () => (phone.leaves = true)],
     ['a new finger or face', () => phone.enrolSomeoneElse()],
     ['switching it off', () => keychain.disableBiometrics()],
-  ])('the shortcut does not confirm after %s', async (_, change) => {
+  ])('the shortcut does not confirm after %s', async (cause, change) => {
     await keychain.enableBiometrics(PROMPT);
     await change();
-    expect(await keychain.confirmBiometrics(PROMPT)).toBe(false);
+    expect(await keychain.confirmBiometrics(PROMPT)).toBe(
+      cause === 'a cancelled prompt' ? 'declined' : 'lost',
+    );
   });
 });
 

@@ -10,8 +10,10 @@ import {
   STORAGE_TYPE,
   type GetOptions,
 } from 'react-native-keychain';
+import { logFailure } from '@/helper/log';
 import type {
   BiometricPrompt,
+  BiometricResult,
   Biometry,
   Keychain,
   Secret,
@@ -24,6 +26,7 @@ type Item = Secret | typeof SHORTCUT;
 const SERVICES: Record<Item, string> = {
   pin: 'fernfold.pin',
   recoveryCode: 'fernfold.recoveryCode',
+  backupCode: 'fernfold.backupCode',
   biometrics: 'fernfold.biometrics',
 };
 
@@ -52,8 +55,21 @@ function shortcutOptions(prompt: BiometricPrompt): GetOptions {
   };
 }
 
-function confirmBiometrics(prompt: BiometricPrompt): Promise<boolean> {
-  return getGenericPassword(shortcutOptions(prompt)).then(Boolean, () => false);
+function whyUnconfirmed(error: Error & { code?: string }): BiometricResult {
+  if (error.code === 'E_AUTH_INVALIDATED' || KEY_LOST.test(error.message)) {
+    return 'lost';
+  }
+  if (error.code !== 'E_AUTH_CANCELED') {
+    logFailure('keychain.biometrics')(error);
+  }
+  return 'declined';
+}
+
+function confirmBiometrics(prompt: BiometricPrompt): Promise<BiometricResult> {
+  return getGenericPassword(shortcutOptions(prompt)).then(
+    item => (item ? 'confirmed' : 'lost'),
+    whyUnconfirmed,
+  );
 }
 
 async function enableBiometrics(prompt: BiometricPrompt): Promise<boolean> {
@@ -67,11 +83,13 @@ async function enableBiometrics(prompt: BiometricPrompt): Promise<boolean> {
     accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
     // Left to choose, Android can fall back to storage that never prompts.
     storage: STORAGE_TYPE.AES_GCM,
-  }).then(Boolean, () => false);
+  }).then(Boolean, whyUnconfirmed);
 
   // Android prompts to write, and iOS only to read.
   const enabled =
-    stored && (Platform.OS === 'android' || (await confirmBiometrics(prompt)));
+    stored === true &&
+    (Platform.OS === 'android' ||
+      (await confirmBiometrics(prompt)) === 'confirmed');
   if (!enabled) {
     await remove(SHORTCUT);
   }

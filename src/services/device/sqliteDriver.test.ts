@@ -1,5 +1,5 @@
 import { newPhone } from '../../../test/doubles/sqlitePhone';
-import { clear, insert } from '@/domain/records';
+import { clear, insert, put } from '@/domain/records';
 import { repositoryContract } from '../../../test/repository/contract';
 import { fileContract } from '../../../test/repository/contract/files';
 import {
@@ -89,6 +89,34 @@ describe.each(['android', 'ios'])('on %s', os => {
         ]),
       ).rejects.toThrow(Error);
       await expectNothingChanged();
+    });
+
+    it('keeps a write that crosses in several batches whole or undone', async () => {
+      const rules = Array.from({ length: 9 }, () =>
+        aRule({ text: 'x'.repeat(300_000) }),
+      );
+      const changes = rules.map(rule => put('rules', rule));
+      phone.faults.statement = /FROM planLines/;
+      await expect(
+        repository.write([...changes, clear('planLines')]),
+      ).rejects.toThrow(Error);
+      await expectNothingChanged();
+      await repository.write(changes);
+      expect((await repository.read('rules')).records).toHaveLength(10);
+    });
+
+    it('moves only what was set aside, with its journal', async () => {
+      phone.files.set(`${phone.folder}/fernfold.db-journal`, new Uint8Array(1));
+      await repository.setAside();
+      await repository.open();
+      await repository.moveAsideTo('/kept');
+      expect([...phone.files.keys()].sort()).toEqual(
+        [
+          `${phone.folder}/fernfold.db`,
+          '/kept/fernfold.db.1.aside',
+          '/kept/fernfold.db.1.aside-journal',
+        ].sort(),
+      );
     });
 
     it('sets journals aside with their database, and destroys only its own files', async () => {

@@ -11,13 +11,16 @@ import { Platform } from 'react-native';
 import SQLite, {
   type SQLError,
   type SQLiteDatabase,
+  type Transaction,
 } from 'react-native-sqlite-storage';
 import {
   asideName,
+  isAside,
   type SqlDriver,
   type SqlRow,
   type Statement,
 } from '../database/driver';
+import { writeAnew } from './sandbox';
 
 const FILE = 'fernfold.db';
 
@@ -53,6 +56,31 @@ function answerOf<T = void>(
       reject(new Error(error?.message ?? 'SQLite failed')),
     ),
   );
+}
+
+/** About how many characters cross to native code at once. Android copies each batch into its small Java heap. */
+const BATCH_LENGTH = 1_000_000;
+
+/** Sends one batch, and the next from its last answer: the library commits once a callback adds nothing. */
+function sendInBatches(
+  writing: Transaction,
+  statements: readonly Statement[],
+  from = 0,
+): void {
+  let length = 0;
+  for (let at = from; at < statements.length && length < BATCH_LENGTH; at++) {
+    const { sql, params = [] } = statements[at];
+    length += params.reduce<number>(
+      (sum, value) => sum + String(value).length,
+      sql.length,
+    );
+    const sendNext = (): void => sendInBatches(writing, statements, at + 1);
+    writing.executeSql(
+      sql,
+      params,
+      length < BATCH_LENGTH ? undefined : sendNext,
+    );
+  }
 }
 
 export function createSqliteDriver(): SqlDriver {
@@ -105,11 +133,7 @@ export function createSqliteDriver(): SqlDriver {
     async transact(statements) {
       await answerOf<unknown>((done, failed) =>
         connected().transaction(
-          // No await in here: the library commits what was queued when this returns.
-          writing =>
-            statements.forEach(({ sql, params }) =>
-              writing.executeSql(sql, params),
-            ),
+          writing => sendInBatches(writing, statements),
           failed,
           done,
         ),
@@ -127,6 +151,13 @@ export function createSqliteDriver(): SqlDriver {
         if (names.includes(FILE + suffix)) {
           await moveFile(pathOf(FILE + suffix), pathOf(aside + suffix));
         }
+      }
+    },
+
+    async moveAsideTo(folder) {
+      for (const name of (await fileNames()).filter(isAside)) {
+        const path = `${folder}/${name}`;
+        await writeAnew(path, () => moveFile(pathOf(name), path));
       }
     },
 

@@ -1,3 +1,12 @@
+import {
+  hasNoOwner,
+  lifeStateOf,
+  type Findings,
+  type LifeState,
+  type OpenFailure,
+} from '@/domain/safety/lifeCycle';
+import { DATA_FILE } from '@/domain/safety/backup/directory';
+import { isDiskFull } from '@/helper/errors';
 import { logFailure } from '@/helper/log';
 import { DatabaseOpenError } from '@/services/repository';
 import { closed, HELD_TABLES, loaded } from '../actions';
@@ -5,17 +14,19 @@ import { queued, readTables, type Job, type Thunk } from '../job';
 import {
   preferencesCleared,
   startEnded,
-  type StartFailure,
+  type StartResult,
 } from '../reducers/app';
-import { incomingFolder, isBlank, isFresh } from '../safety/install';
+import { incomingFolder } from '../safety/folders';
 import { recallLock } from '../safety/lock/recall';
 import { readPaid } from '../ledger/paid';
 import { applyLanguage } from '../surroundings';
 import { keptPath } from '../keptFiles';
 
-type Phase = 'ready' | StartFailure;
+async function askForReset({ services }: Pick<Job, 'services'>): Promise<void> {
+  services.preferences.set('resetPending', 'yes');
+}
 
-/** Every step can be repeated, and the marker goes last with the preferences. */
+/** Each step can be repeated, and the marker that asks for the reset is cleared last. */
 async function finishReset({ services, dispatch }: Job): Promise<void> {
   const { files, keychain, preferences, repository, scheduler } = services;
   // Start-up clears these two again when it finds no record.
@@ -29,86 +40,140 @@ async function finishReset({ services, dispatch }: Job): Promise<void> {
   dispatch(preferencesCleared());
 }
 
-async function load(job: Job): Promise<void> {
+/** Opens the database, and reads what Home needs into the store. */
+async function load(job: Job): Promise<'blank' | 'filled'> {
   const { repository } = job.services;
   await repository.open();
   const held = await readTables(repository, HELD_TABLES);
   const { remembered } = job.getState().app;
-  const { settings, debts } = held;
-  const lost =
-    settings.records.length === 0 &&
-    settings.unreadable + debts.records.length > 0;
-  if (lost && remembered) {
-    // The copy stands in, and a damaged row stays until a setting is changed.
+  const filled = [held.settings, held.debts].some(
+    rows => rows.records.length + rows.unreadable > 0,
+  );
+  if (filled && held.settings.records.length === 0 && remembered) {
+    // The preferences' copy is used, and a damaged row stays until a setting is changed.
     held.settings = { ...held.settings, records: [remembered] };
   }
   job.dispatch(loaded(held));
   await readPaid(job);
+  return filled ? 'filled' : 'blank';
 }
 
-/** An empty database may be the new one of a restore that has not finished. */
-async function finishRestore(job: Job): Promise<void> {
+function stoppedBy(error: unknown, state: LifeState): StartResult {
+  logFailure('start')(error);
+  return { state, diskFull: isDiskFull(error) };
+}
+
+/** What has just made way for a new database, if anything has. */
+type After = 'reset' | 'restore' | null;
+
+function failureOf(error: unknown, after: After): OpenFailure {
+  if (error instanceof DatabaseOpenError) {
+    return error.failure;
+  }
+  // A file that opens but cannot be read is damaged, unless it was made a moment ago.
+  return after || isDiskFull(error) ? 'unavailable' : 'damaged';
+}
+
+async function isBackupWaiting(job: Job): Promise<boolean> {
   try {
     const waiting = await job.services.files.list(incomingFolder(job));
-    if (waiting.length > 0) {
-      const { takeInWaiting } = await import('../safety/backup/incoming');
-      await takeInWaiting(job);
-      await load(job);
-    }
+    return waiting.some(({ name }) => name === DATA_FILE);
   } catch (error) {
     throw new DatabaseOpenError('unavailable', error);
   }
 }
 
-async function open(job: Job, ifUnexplained: StartFailure): Promise<Phase> {
-  if (job.services.preferences.get('resetPending')) {
-    try {
-      await finishReset(job);
-    } catch {
-      return 'resetUnfinished';
-    }
+/** Gathers what is on the phone, and has `lifeStateOf` name it. */
+async function look(job: Job, after: After): Promise<StartResult> {
+  const { preferences } = job.services;
+  const found: Findings = {
+    reset: after === 'reset' ? 'done' : 'none',
+    database: 'unopened',
+    backupWaiting: false,
+    restoreBegun: !!preferences.get('restoreBegun'),
+    wasSetUp: !!preferences.get('setupDone'),
+  };
+  if (preferences.get('resetPending')) {
+    return {
+      state: lifeStateOf({ ...found, reset: 'asked' }),
+      diskFull: false,
+    };
   }
+  // Both at once, so that looking for a backup adds nothing to the time of a start.
+  const [database, waiting] = await Promise.allSettled([
+    load(job),
+    isBackupWaiting(job),
+  ]);
+  found.backupWaiting = waiting.status === 'fulfilled' && waiting.value;
+  const stopped = ({ reason }: PromiseRejectedResult): StartResult =>
+    stoppedBy(
+      reason,
+      lifeStateOf({ ...found, database: failureOf(reason, after) }),
+    );
+  if (database.status === 'rejected') {
+    return stopped(database);
+  }
+  if (database.value === 'blank' && waiting.status === 'rejected') {
+    return stopped(waiting);
+  }
+  return {
+    state: lifeStateOf({ ...found, database: database.value }),
+    diskFull: false,
+  };
+}
+
+/** Finishes the reset or restore that was found unfinished, and looks again. */
+async function finishOwedWork(
+  job: Job,
+  found: StartResult,
+): Promise<StartResult> {
   try {
-    await load(job);
-    if (isBlank(job)) {
-      await finishRestore(job);
+    if (found.state === 'resetUnfinished') {
+      await finishReset(job);
+      return await look(job, 'reset');
     }
-    return 'ready';
+    if (found.state === 'restoreUnfinished') {
+      const { takeInWaiting } = await import('../safety/backup/incoming');
+      // The first look may have failed to open it. Only a blank database takes the backup in.
+      if ((await load(job)) === 'blank') {
+        await takeInWaiting(job);
+      }
+      return await look(job, 'restore');
+    }
+    return found;
   } catch (error) {
-    return error instanceof DatabaseOpenError ? error.failure : ifUnexplained;
+    return stoppedBy(error, found.state);
   }
 }
 
 /** The record stays shut while neither its own row nor the keychain can say whether it is locked. */
-async function guard(job: Job, phase: Phase): Promise<Phase> {
-  if (phase === 'resetUnfinished' || (phase === 'ready' && isFresh(job))) {
-    return phase;
-  }
+async function applyLock(job: Job, found: StartResult): Promise<StartResult> {
   try {
     await recallLock(job);
-    return phase;
-  } catch {
-    return job.getState().records.device.unreadable > 0 ? 'unavailable' : phase;
+    return found;
+  } catch (error) {
+    const shut = stoppedBy(error, 'unavailable');
+    return job.getState().records.device.unreadable > 0 ? shut : found;
   }
 }
 
-/** Opens the database and reads what Home needs. A failure becomes the app's phase. */
-export async function openAfresh(
-  job: Job,
-  ifUnexplained: StartFailure = 'damaged',
-): Promise<void> {
+export async function openAfresh(job: Job, after: After = null): Promise<void> {
   job.dispatch(closed());
-  const phase = await guard(job, await open(job, ifUnexplained));
+  const found = await finishOwedWork(job, await look(job, after));
+  if (found.state === 'noDatabaseAfterReset') {
+    // Without the marker, the next start would say that nothing has been deleted.
+    await askForReset(job).catch(logFailure('reset.mark'));
+  }
+  const result = hasNoOwner(found.state) ? found : await applyLock(job, found);
   await job.dispatch(applyLanguage()).catch(logFailure('language.load'));
-  job.dispatch(startEnded(phase));
+  job.dispatch(startEnded(result));
 }
 
 export const start = (): Thunk => queued(openAfresh);
 
 /** Writes a marker first, so that an interrupted reset finishes on the next start. */
 export const resetEverything =
-  (): Thunk =>
-  async (dispatch, _getState, { services }) => {
-    services.preferences.set('resetPending', 'yes');
+  (): Thunk => async (dispatch, _getState, extra) => {
+    await askForReset(extra);
     await dispatch(start());
   };

@@ -1,45 +1,42 @@
+import { hasNoOwner, isOpen, type OpenState } from '@/domain/safety/lifeCycle';
 import { logFailure } from '@/helper/log';
 import { queued, type Job, type Thunk } from '../job';
-import {
-  asidePhotos,
-  incomingFolder,
-  isBlank,
-  isFresh,
-} from '../safety/install';
+import { asideFolder, incomingFolder } from '../safety/folders';
 import { keptPath, sweepFiles } from '../keptFiles';
 
-async function tidyFiles(job: Job): Promise<void> {
-  const { files, preferences } = job.services;
-  // A restore from Setup that was cut short leaves only copies of a backup's files.
-  const onlyCopies =
-    preferences.get('restoreBegun') && !preferences.get('setupDone');
-  if (!isBlank(job) || onlyCopies) {
+async function tidyFiles(job: Job, state: OpenState): Promise<void> {
+  const { files, repository } = job.services;
+  // A first restore that was cut short leaves only copies of its backup's files.
+  if (state === 'inUse' || state === 'firstRestoreCutShort') {
     await sweepFiles(job);
   } else if ((await files.list(keptPath(files))).length > 0) {
-    // Their database was lost or set aside, and they may be the only proof left.
-    await files.move(keptPath(files), asidePhotos(job));
+    // Their database was lost, and they may be the only proof left.
+    await files.move(keptPath(files), asideFolder(job));
   }
+  // Version 1 left a database that it had set aside beside the one in use.
+  await repository.moveAsideTo(asideFolder(job));
 }
 
 /** Clears what an interrupted change or an earlier install left. Each start tries again. */
 export const tidyUp = (): Thunk =>
   queued(async job => {
     const { files, keychain } = job.services;
-    const { app, records } = job.getState();
+    const { state } = job.getState().app.lastStart;
     await files.clearTemporary().catch(logFailure('start.clearTemporary'));
-    // Only storage that did not answer can still be owed a waiting backup.
-    if (app.phase !== 'unavailable') {
+    // In these two states the next try may still need a waiting backup.
+    if (state !== 'restoreUnfinished' && state !== 'unavailable') {
       await files
         .remove(incomingFolder(job))
         .catch(logFailure('start.removeIncoming'));
     }
-    if (app.phase !== 'ready') {
+    if (!isOpen(state)) {
       return;
     }
-    await tidyFiles(job).catch(logFailure('files.sweep'));
-    if (isFresh(job)) {
+    await tidyFiles(job, state).catch(logFailure('files.sweep'));
+    const { records } = job.getState().records.device;
+    if (hasNoOwner(state)) {
       await keychain.clear();
-    } else if (records.device.records.some(({ lockOn }) => !lockOn)) {
+    } else if (records.some(({ lockOn }) => !lockOn)) {
       await keychain.remove('pin');
     }
   });

@@ -2,11 +2,19 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Day } from '@/domain/time/days';
 import type { Minor, Settings } from '@/domain/records';
 import type { Region } from '@/domain/wording/region';
-import type { OpenFailure } from '@/services/repository';
+import {
+  isOpen,
+  type LifeState,
+  type StartFailure,
+} from '@/domain/safety/lifeCycle';
 import type { NotificationPermission } from '@/services/scheduler';
 import { closed } from '../actions';
 
-export type StartFailure = OpenFailure | 'resetUnfinished';
+export interface StartResult {
+  state: LifeState;
+  /** Whether a full disk is what stopped the start. */
+  diskFull: boolean;
+}
 
 export interface Surroundings {
   today: Day;
@@ -15,6 +23,8 @@ export interface Surroundings {
 
 export interface AppState extends Surroundings {
   phase: 'starting' | 'ready' | StartFailure;
+  /** What the latest start found. It does not follow Setup or a restore. */
+  lastStart: StartResult;
   /** The preferences' copy of the settings: theme and language before the database opens. */
   remembered: Settings | null;
   notifications: NotificationPermission;
@@ -29,8 +39,9 @@ const slice = createSlice({
   // The real first state needs the services, so `createStore` supplies it.
   initialState: {} as AppState,
   reducers: {
-    startEnded(state, { payload }: PayloadAction<'ready' | StartFailure>) {
-      state.phase = payload;
+    startEnded(state, { payload }: PayloadAction<StartResult>) {
+      state.phase = isOpen(payload.state) ? 'ready' : payload.state;
+      state.lastStart = payload;
     },
     surroundingsChanged(state, { payload }: PayloadAction<Surroundings>) {
       Object.assign(state, payload);

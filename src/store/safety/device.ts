@@ -1,6 +1,7 @@
 import { put, type Change, type DeviceState } from '@/domain/records';
-import { written } from '../actions';
+import { logFailure } from '@/helper/log';
 import { queued, type Job, type Thunk } from '../job';
+import { heldInMemory } from '../reducers/device';
 import { selectDevice } from '../selectors';
 
 export function deviceChange(job: Job, fields: Partial<DeviceState>): Change {
@@ -14,9 +15,15 @@ export function writeDevice(
   return job.write([deviceChange(job, fields)]);
 }
 
-/** Changes the store's copy alone, for what the lock must know even without a database. */
-export function holdDevice(job: Job, fields: Partial<DeviceState>): void {
-  job.dispatch(written([deviceChange(job, fields)]));
+/** For what is true whether or not the database can store it. Never fails. */
+export async function noteOnDevice(
+  job: Job,
+  fields: Partial<DeviceState>,
+): Promise<void> {
+  job.dispatch(heldInMemory(fields));
+  if (job.getState().app.phase === 'ready') {
+    await writeDevice(job, fields).catch(logFailure('device.write'));
+  }
 }
 
 export const dismissBackupNudge = (): Thunk =>

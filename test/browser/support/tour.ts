@@ -5,7 +5,8 @@ import { openApp } from './openApp';
 import { calls, debts, decisions, evidence } from './tour/everyday';
 import { emptyRecord, faults } from './tour/firstAndWorst';
 import { ledger } from './tour/ledger';
-import { backups, files, lock, settings } from './tour/upkeep';
+import { backups, lock, lostShortcut } from './tour/safety';
+import { files, settings } from './tour/upkeep';
 import { atRest, userOf } from './user';
 
 export const TOUR = {
@@ -19,6 +20,7 @@ export const TOUR = {
   'the plan, export and import': files,
   backups,
   'the lock': lock,
+  'a lost fingerprint': lostShortcut,
   faults,
 };
 

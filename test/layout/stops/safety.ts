@@ -1,5 +1,10 @@
 import { NEW_DEVICE } from '@/domain/records';
-import { open, press, see } from '../steps';
+import { PIN } from '../../../dev/sample/secrets';
+import { shownCode } from '../../safety/backup/screens';
+import { open, press, see, type } from '../steps';
+
+const typeCodeBack = () => type('backup.code.label', shownCode())();
+const typePin = type('lock.pin', PIN);
 
 export const backup = {
   stops: [
@@ -9,6 +14,23 @@ export const backup = {
       'NewCodeSheet: empty',
       press('backup.create'),
       see('backup.code.newTitle'),
+    ],
+    [
+      'Backup: saved',
+      typeCodeBack,
+      press('common.continue', 'common.ok'),
+      see('backup.send'),
+    ],
+    [
+      'Sheet: two codes',
+      open('AppLock'),
+      press('actions.appLock'),
+      typePin,
+      typePin,
+      typeCodeBack,
+      press('common.continue', 'common.notNow', 'backup.code.view'),
+      typePin,
+      see('backup.code.lastTitle'),
     ],
   ],
 };
@@ -28,6 +50,29 @@ export const locked = {
       'ForgotPinSheet: empty',
       press('lock.forgot.title'),
       see('common.continue'),
+    ],
+  ],
+};
+
+const setFilesAside = ({ disk }) =>
+  Promise.all(
+    ['a.jpg', 'fernfold.db.1.aside'].map(name =>
+      disk.set(`files/setAside/record-1/${name}`, [1]),
+    ),
+  );
+
+export const setAside = {
+  stops: [
+    [
+      'SetAsideSheet: full',
+      setFilesAside,
+      press('tabs.Settings', 'setAside.title'),
+      see('setAside.database'),
+    ],
+    [
+      'Dialog: delete what was set aside',
+      press('common.delete'),
+      see('setAside.delete.title'),
     ],
   ],
 };

@@ -3,6 +3,7 @@ import { createBackup } from '@/store/safety/backup/create';
 import { deleteDebt } from '@/store/debts/debts';
 import { CODE } from '../../../dev/sample/secrets';
 import { atEveryStep } from '../../support/faults';
+import { expectLogged } from '../../support/log';
 import { aDebt, NOW } from '../../support/records';
 import {
   aRecord,
@@ -38,9 +39,9 @@ test('a backup holds the record and its photos, and nothing of this phone', asyn
   const progress = [];
   await backUp({ onProgress: done => progress.push(Math.round(done * 100)) });
 
-  const [{ name, bytes }] = phone.shared;
+  const [{ name, bytes }] = phone.saved;
   const texts = await textsIn(bytes);
-  expect(name).toBe('fernfold-2027-03-08.zip');
+  expect(name).toBe('fernfold-2027-03-08-1200.zip');
   expect(Object.keys(texts).join()).toBe('data.json,a.jpg,b.jpg,SHA256SUMS');
   expect(JSON.parse(texts['data.json'])).toEqual({
     format: 'fernfold-backup',
@@ -53,7 +54,7 @@ test('a backup holds the record and its photos, and nothing of this phone', asyn
   expect(progress.at(-1)).toBe(100);
   expect(phone.callsTo('files.readText').join()).not.toContain('.jpg');
   expect(await phone.read('device')).toMatchObject([
-    { lastBackupAt: NOW, changedSince: null },
+    { lastBackupAt: NOW, backupName: name, changedSince: null },
   ]);
 });
 
@@ -63,9 +64,9 @@ test('a change made while packing waits its turn', async () => {
   const work = [backUp(), run(deleteDebt(RECORD.debts[0].id))];
   await phone.idle();
   release();
-  const [gaps] = await Promise.all(work);
+  const [{ gaps }] = await Promise.all(work);
   expect(gaps).toEqual({ leftOut: 0, missingPhotos: 0 });
-  expect(await textsIn(phone.shared[0].bytes)).toHaveProperty(['b.jpg']);
+  expect(await textsIn(phone.saved[0].bytes)).toHaveProperty(['b.jpg']);
 });
 
 test('an unreadable debt is counted with its history, and the rest can be restored', async () => {
@@ -76,41 +77,72 @@ test('an unreadable debt is counted with its history, and the rest can be restor
   });
   await phone.sql("UPDATE debts SET repeat = '?' WHERE id != ?", [other.id]);
   await phone.sql("UPDATE settings SET theme = '?'");
-  expect(await backUp()).toEqual({ leftOut: 8, missingPhotos: 0 });
-  const { contents } = await check(phone.shared[0].bytes);
+  expect((await backUp()).gaps).toEqual({ leftOut: 8, missingPhotos: 0 });
+  const { contents } = await check(phone.saved[0].bytes);
   expect(contents.records).toMatchObject({
     debts: [other],
     settings: RECORD.settings,
   });
 });
 
-test('a cancelled share deletes the file and is not counted as a backup', async () => {
+test('a cancelled save deletes the file and is not counted as a backup', async () => {
   const { phone, backUp } = await open();
-  phone.nextShare('cancelled');
-  expect(await backUp()).toBeNull();
+  phone.nextSave({ type: 'cancelled' });
+  expect(await backUp()).toEqual({ outcome: 'cancelled' });
   await expectNoBackup(phone);
+});
+
+test('a save that fails is not counted as a backup', async () => {
+  const { phone, backUp, refusalOf } = await open();
+  phone.failNext('files.save');
+  expect(await refusalOf(backUp())).toMatch(/could not be saved there/);
+  await expectNoBackup(phone);
+});
+
+test('a save that answers late counts then, and not for changes made meanwhile', async () => {
+  const { phone, backUp, run } = await open();
+  const stop = new AbortController();
+  const answer = phone.holdNext('files.save');
+  const result = backUp({ signal: stop.signal });
+  await phone.idle();
+  stop.abort();
+  expect(await result).toEqual({ outcome: 'unanswered' });
+  expect(await phone.read('device')).toMatchObject([UNSAVED]);
+
+  await run(deleteDebt(RECORD.debts[0].id));
+  answer();
+  await phone.idle();
+  expect(await phone.read('device')).toMatchObject([
+    { lastBackupAt: NOW, changedSince: NOW },
+  ]);
+  expect(await phone.fileNames()).toEqual([]);
 });
 
 test.each([0, 0.3, 0.7, 0.99])('cancelling at %d leaves nothing', async at => {
   const { phone, backUp } = await open();
   const stop = new AbortController();
   const onProgress = done => done >= at && stop.abort();
-  expect(await backUp({ signal: stop.signal, onProgress })).toBeNull();
-  expect(phone.shared).toEqual([]);
+  expect(await backUp({ signal: stop.signal, onProgress })).toEqual({
+    outcome: 'cancelled',
+  });
+  expect(phone.saved).toEqual([]);
   await expectNoBackup(phone);
 });
 
 test.each([
   [/too little free space/, phone => phone.set({ freeSpace: 5000 })],
   [
-    /limit is 5 entries/,
-    () => jest.replaceProperty(LIMITS, 'backupEntries', 5),
+    /too little free space/,
+    phone => phone.failNext('files.writeText', new Error('ENOSPC')),
   ],
   [/MB of text/, () => jest.replaceProperty(LIMITS, 'backupJsonBytes', 1000)],
-  [/No backup was made/, phone => phone.failNext('sharing.share')],
-  [/No backup was made/, phone => phone.failNext('repository.read')],
+  [
+    /^No backup was made(?!.*space)/,
+    phone => phone.failNext('repository.read'),
+  ],
 ])('a backup is refused with %s (%#)', async (message, arrange) => {
   const { phone, backUp, refusalOf } = await open();
+  expectLogged('action');
   arrange(phone);
   expect(await refusalOf(backUp())).toMatch(message);
   await expectNoBackup(phone);
@@ -119,12 +151,13 @@ test.each([
 test('a file that restore would refuse is never handed over', async () => {
   const { phone, backUp, refusalOf } = await open();
   const release = phone.holdNext('archive.pack');
+  expectLogged('action');
   const refusal = refusalOf(backUp());
   await phone.idle();
   await phone.disk.set('files/photos/a.jpg', bytesOf('read back wrongly'));
   release();
   expect(await refusal).toMatch(/did not pass its check/);
-  expect(phone.shared).toEqual([]);
+  expect(phone.saved).toEqual([]);
 });
 
 test('a backup stopped at any step leaves no copy and changes no record', () =>
@@ -140,5 +173,5 @@ test('a backup stopped at any step leaves no copy and changes no record', () =>
     expect(await filesIn(phone, /^(scratch|outbox)/)).toEqual([]);
     expect(await recordOn(phone)).toEqual(RECORD);
     const [{ lastBackupAt }] = await phone.read('device');
-    expect(lastBackupAt === null || phone.shared.length === 1).toBe(true);
+    expect(lastBackupAt === null || phone.saved.length === 1).toBe(true);
   }));

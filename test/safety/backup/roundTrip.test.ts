@@ -55,7 +55,7 @@ test('back up, reset, restore returns identical data', () =>
       expect(await phone.read('settings')).toEqual([]);
       expect(await phone.fileNames()).toEqual([]);
 
-      await run(restoreBackup(await check(phone.shared[0].bytes), {}));
+      await run(restoreBackup(await check(phone.saved[0].bytes), {}));
       expect(await recordOn(phone)).toEqual(before);
     }),
     { seed: 6, numRuns: 30 },

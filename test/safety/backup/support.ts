@@ -126,10 +126,9 @@ export async function startStore(phone) {
   return {
     ...store,
     run,
-    async check(bytes, code = CODE) {
-      phone.nextPick(bytes);
-      const { path } = await run(chooseBackup());
-      return run(checkBackup(path, code, {}));
+    async check(bytes, code = CODE, name = 'chosen.zip') {
+      phone.nextPick(bytes, name);
+      return run(checkBackup(await run(chooseBackup()), code, {}));
     },
     /** What the user is told when `work` fails. */
     refusalOf: work =>

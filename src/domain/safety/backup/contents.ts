@@ -1,5 +1,4 @@
 import type { Instant } from '../../time/days';
-import { LIMITS } from '../../records/limits';
 import { withFiguresRestated } from '../../ledger/leftOut';
 import {
   LEDGER_TABLES,
@@ -8,7 +7,6 @@ import {
   type Tables,
   type UserTable,
 } from '../../records';
-import { refuseUnless } from './fault';
 import { VERSION } from '../../upgrade/upgrade';
 
 export const FORMAT = 'fernfold-backup';
@@ -32,18 +30,6 @@ export function byTable(rowsOf: (table: UserTable) => unknown[]): UserRecords {
 
 const sumOverTables = (count: (table: UserTable) => number): number =>
   USER_TABLES.reduce((sum, table) => sum + count(table), 0);
-
-export function checkCounts(records: UserRecords): void {
-  const { debts, statedBalances, statedDisputes } = records;
-  // A debt's first balance and dispute count with the debt, as they did in version 1.
-  const opening = Math.min(
-    statedBalances.length + statedDisputes.length,
-    2 * debts.length,
-  );
-  const count = sumOverTables(table => records[table].length) - opening;
-  refuseUnless(count <= LIMITS.backupEntries, 'tooManyEntries');
-  refuseUnless(records.debts.length <= LIMITS.debts, 'tooManyDebts');
-}
 
 /** Makes a test of whether a row stands alone or belongs to one of `debts`. */
 export function hasItsDebtIn(

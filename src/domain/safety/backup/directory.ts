@@ -28,7 +28,7 @@ const sizeOf = (entries: readonly Sized[], file: string): number =>
 
 export function checkSizes(entries: readonly Sized[], freeSpace: number): void {
   const dataSize = sizeOf(entries, DATA_FILE);
-  refuseUnless(entries.length <= LIMITS.backupEntries, 'tooManyEntries');
+  refuseUnless(entries.length <= LIMITS.backupFiles, 'notABackup');
   refuseUnless(dataSize <= LIMITS.backupJsonBytes, 'tooMuchText');
   refuseUnless(
     totalSize(entries) + DATABASE_GROWTH * dataSize <= freeSpace,

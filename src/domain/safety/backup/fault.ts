@@ -6,13 +6,13 @@ export type FaultKind =
   | 'altered'
   | 'newer'
   | 'badRecord'
-  | 'tooManyEntries'
   | 'tooManyDebts'
   | 'tooMuchText'
   | 'noSpace';
 
 /** Why a file cannot serve as a backup. */
 export class BackupFault extends Error {
+  name = 'BackupFault';
   readonly kind: FaultKind;
 
   constructor(kind: FaultKind) {

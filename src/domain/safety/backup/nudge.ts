@@ -11,6 +11,8 @@ export function isBackupOverdue(
   if (changedSince === null) {
     return false;
   }
-  const since = Math.max(changedSince, nudgeDismissedAt ?? changedSince);
-  return daysBetween(dayOf(since), today) >= PATIENCE_DAYS;
+  // A date from a clock that was days ahead holds nothing back. `today` itself can lag at midnight.
+  return [changedSince, nudgeDismissedAt ?? changedSince]
+    .map(moment => daysBetween(dayOf(moment), today))
+    .every(days => days >= PATIENCE_DAYS || days < -1);
 }

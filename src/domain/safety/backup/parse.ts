@@ -9,11 +9,11 @@ import {
   type UserTable,
 } from '../../records';
 import { withCleanText } from '../../records/cleanRow';
+import { LIMITS } from '../../records/limits';
 import * as is from '../../records/shape';
 import {
   hasItsDebtIn,
   byTable,
-  checkCounts,
   FORMAT,
   photosNamedIn,
   type Contents,
@@ -57,7 +57,7 @@ function recordsOf(tables: unknown): UserRecords {
     refuseUnless(Array.isArray(rows), 'badRecord');
     return rows;
   });
-  checkCounts(unchecked);
+  refuseUnless(unchecked.debts.length <= LIMITS.debts, 'tooManyDebts');
   const records = byTable(table =>
     unchecked[table].map(row => recordOf(table, row)),
   );

@@ -1,12 +1,15 @@
-import type { Instant } from '../../time/days';
 import { plainCharacters } from '../../money/characters';
-import type { DeviceState } from '../../records';
 
 export const PIN_LENGTH = 6;
 
-export type Tries = Pick<DeviceState, 'wrongTries' | 'lastWrongTryAt'>;
+export interface Tries {
+  /** Wrong PINs in a row. */
+  wrong: number;
+  /** The phone's uptime at the last of them. Unlike the clock, nobody can set it. */
+  lastAt: number;
+}
 
-export const NO_TRIES: Tries = { wrongTries: 0, lastWrongTryAt: null };
+export const NO_TRIES: Tries = { wrong: 0, lastAt: 0 };
 
 /** By the number of wrong tries in a row. The last holds from then on. */
 const DELAY_SECONDS = [0, 0, 0, 0, 0, 30, 60, 300, 900, 3600];
@@ -15,12 +18,8 @@ export function pinDigits(typed: string): string {
   return plainCharacters(typed).replace(/\D/g, '');
 }
 
-/** Milliseconds until the next try. A clock set back cannot make it longer than the delay. */
-export function waitLeft(
-  { wrongTries, lastWrongTryAt }: Tries,
-  now: Instant,
-): number {
-  const step = Math.min(wrongTries, DELAY_SECONDS.length - 1);
-  const waited = Math.max(0, now - (lastWrongTryAt ?? -Infinity));
-  return Math.max(0, DELAY_SECONDS[step] * 1000 - waited);
+/** Milliseconds until the next try. */
+export function waitLeft({ wrong, lastAt }: Tries, uptime: number): number {
+  const step = Math.min(wrong, DELAY_SECONDS.length - 1);
+  return Math.max(0, DELAY_SECONDS[step] * 1000 - (uptime - lastAt));
 }

@@ -1,39 +1,52 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { dayOf } from '@/domain/time/days';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAppSelector } from '@/hooks/store';
 import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
 import { selectDevice } from '@/store/selectors';
-import { keepCode, readCode } from '@/store/safety/lock/code';
 import { Button } from '../../components/Button';
 import { Card, RowCard } from '../../components/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ErrorNotice } from '../../components/Notice';
-import { useOverlay } from '../../components/overlay/useOverlay';
 import { Row } from '../../components/Row';
 import type { ScreenProps } from '../../components/screenProps';
 import { Text } from '../../components/Text';
-import { useOwnerCheck } from '../lock/useOwnerCheck';
-import { NewCodeSheet } from './NewCodeSheet';
 import { useBackUp } from './useBackUp';
+import { useCode } from './useCode';
 import { ViewCodeRow } from './ViewCodeRow';
 
 function LastBackup(): ReactNode {
   const { t, format } = useWording();
-  const { lastBackupAt, changedSince } = useAppSelector(selectDevice);
+  const { lastBackupAt, backupName, changedSince } =
+    useAppSelector(selectDevice);
   if (lastBackupAt === null) {
     return <Row icon={Archive} title={t('backup.never')} />;
+  }
+  const moment = format.moment(lastBackupAt);
+  if (backupName === null) {
+    return (
+      <Row
+        icon={Archive}
+        tone="caution"
+        title={t('backup.shared', { moment })}
+        detail={t('backup.sharedOnly')}
+      />
+    );
   }
   const current = changedSince === null;
   return (
     <Row
       icon={Archive}
       tone={current ? 'good' : 'brand'}
-      title={t('backup.last', { date: format.day(dayOf(lastBackupAt)) })}
-      detail={t(current ? 'backup.unchanged' : 'backup.changed')}
-    />
+      title={t('backup.last', { moment })}
+      detail={backupName}
+    >
+      <Text size="caption" ink={current ? 'good' : 'caution'}>
+        {t(current ? 'backup.unchanged' : 'backup.changed')}
+      </Text>
+    </Row>
   );
 }
 
@@ -41,26 +54,13 @@ export default function BackupScreen({
   navigation,
 }: ScreenProps<'Backup'>): ReactNode {
   const { t } = useWording();
-  const dispatch = useAppDispatch();
-  const { present } = useOverlay();
-  const isOwner = useOwnerCheck();
-  const backUp = useBackUp();
+  const getCode = useCode();
+  const { backUp, sendCopy } = useBackUp();
   const { attempt, failure } = useInlineAttempt();
-
-  const issueCode = (): Promise<string | undefined> =>
-    present<string>(close => (
-      <NewCodeSheet
-        note={t('backup.code.earlier')}
-        save={code => dispatch(keepCode(code))}
-        onClose={close}
-      />
-    ));
+  const hasCode = useAppSelector(state => !!selectDevice(state).codeVerifier);
 
   async function create(): Promise<void> {
-    // A new code would also replace a PIN, so only the owner may be given one.
-    const code =
-      (await dispatch(readCode())) ??
-      ((await isOwner()) && (await issueCode()));
+    const code = await getCode();
     if (code) {
       await backUp(code);
     }
@@ -82,7 +82,15 @@ export default function BackupScreen({
         <Text ink="neutral">{t('backup.where')}</Text>
       </Card>
       <RowCard>
-        <ViewCodeRow />
+        {sendCopy && (
+          <Row
+            chevron
+            icon={Share}
+            title={t('backup.send')}
+            onPress={sendCopy}
+          />
+        )}
+        {hasCode && <ViewCodeRow />}
         <Row
           chevron
           icon={ArchiveRestore}

@@ -1,18 +1,21 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useWording } from '@/hooks/useWording';
 import { RADIUS, SPACE, themedStyles, useTheme } from '@/theme';
 import { Text } from '../../components/Text';
 
-/** The code with the reason to keep it. No group breaks, and a screen reader spells each one. */
-export function CodeDisplay({ code }: { code: string }): ReactNode {
-  const { t } = useWording();
+interface Props {
+  code: string;
+  about: string;
+}
+
+/** A code under what it is for. No group breaks, and a screen reader spells each one. */
+export function CodeDisplay({ code, about }: Props): ReactNode {
   const { stacked, column } = useTheme();
   const styles = useStyles();
   const lines = code.match(stacked ? /.{1,10}/g : /.{1,15}/g) ?? [];
   return (
     <>
-      <Text>{t('backup.code.why')}</Text>
+      <Text>{about}</Text>
       <View role="list" style={styles.panel}>
         {lines.map((line, index) => (
           <Text

@@ -13,8 +13,8 @@ import { CodeDisplay } from './CodeDisplay';
 import { CodeField } from './CodeField';
 
 interface Props {
-  /** What the new code means for any earlier one. */
-  note: string;
+  /** What the new code means for an earlier one, if there was one. */
+  note?: string;
   save: (code: string) => Promise<void>;
   onClose: (code?: string) => void;
 }
@@ -54,9 +54,9 @@ export function NewCodeSheet({ note, save, onClose }: Props): ReactNode {
       onClose={async () => (await mayDrop()) && onClose()}
       footer={<SaveButton form={form} label={t('common.continue')} />}
     >
-      <CodeDisplay code={code} />
+      <CodeDisplay code={code} about={t('backup.code.why')} />
       <CodeField form={form} hint={t('backup.code.typeBack')} />
-      <Notice tone="neutral" text={note} />
+      {!!note && <Notice tone="neutral" text={note} />}
     </Sheet>
   );
 }

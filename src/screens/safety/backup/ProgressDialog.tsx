@@ -14,18 +14,29 @@ export interface ProgressBar {
 
 interface Props {
   title: string;
+  /** Takes the place of "100% done" where something is still awaited after that. */
+  whenFull?: string;
   onCancel?: () => void;
   ref: Ref<ProgressBar>;
 }
 
 /** Only its button cancels: a stray tap beside it should not undo a long wait. */
-export function ProgressDialog({ title, onCancel, ref }: Props): ReactNode {
+export function ProgressDialog({
+  title,
+  whenFull,
+  onCancel,
+  ref,
+}: Props): ReactNode {
   const { t, format } = useWording();
   const styles = useStyles();
   const [percent, setPercent] = useState(0);
-  useImperativeHandle(ref, () => ({
-    show: done => setPercent(Math.round(done * 100)),
-  }));
+  useImperativeHandle(
+    ref,
+    () => ({
+      show: done => setPercent(Math.round(done * 100)),
+    }),
+    [],
+  );
 
   return (
     <Modal title={title} role="dialog" onClose={() => {}} style={styles.dialog}>
@@ -43,7 +54,8 @@ export function ProgressDialog({ title, onCancel, ref }: Props): ReactNode {
           <View style={[styles.bar, { width: `${percent}%` }]} />
         </View>
         <Text ink="neutral">
-          {t('backup.percent', { percent: format.count(percent) })}
+          {(percent === 100 && whenFull) ||
+            t('backup.percent', { percent: format.count(percent) })}
         </Text>
         {onCancel && (
           <Button

@@ -1,10 +1,9 @@
-import { createRef } from 'react';
 import type { Progress } from '@/helper/progress';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { ProgressDialog, type ProgressBar } from './ProgressDialog';
 
 type RunWithProgress = <R>(
-  options: { title: string; cancellable: boolean },
+  options: { title: string; whenFull?: string; cancellable: boolean },
   work: (progress: Progress) => Promise<R>,
 ) => Promise<R>;
 
@@ -12,12 +11,21 @@ type RunWithProgress = <R>(
 export function useProgress(): RunWithProgress {
   const { present } = useOverlay();
 
-  return ({ title, cancellable }, work) => {
-    const bar = createRef<ProgressBar>();
+  return ({ title, whenFull, cancellable }, work) => {
+    let bar: ProgressBar | null = null;
+    let done = 0;
+    // The work may have got far before the dialog is drawn.
+    function attach(drawn: ProgressBar | null): void {
+      bar = drawn;
+      bar?.show(done);
+    }
     const stop = new AbortController();
     const result = work({
       signal: stop.signal,
-      onProgress: done => bar.current?.show(done),
+      onProgress(now) {
+        done = now;
+        bar?.show(done);
+      },
     });
     present(close => {
       const end = (): void => close();
@@ -28,8 +36,9 @@ export function useProgress(): RunWithProgress {
       result.then(end, end);
       return (
         <ProgressDialog
-          ref={bar}
+          ref={attach}
           title={title}
+          whenFull={whenFull}
           onCancel={cancellable ? cancel : undefined}
         />
       );

@@ -15,6 +15,7 @@ import { ErrorNotice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
+import type { Proof } from './PinCheck';
 import { useBiometry } from './useBiometry';
 import { useOwnerCheck } from './useOwnerCheck';
 import { useLockChanges } from './useLockChanges';
@@ -28,10 +29,11 @@ export default function AppLockScreen(): ReactNode {
   const isOwner = useOwnerCheck();
   const { attempt, failure } = useInlineAttempt();
 
-  const asOwner = (change: () => Promise<void>): Promise<void> =>
+  const asOwner = (change: (proof: Proof) => Promise<void>): Promise<void> =>
     attempt(async () => {
-      if (await isOwner()) {
-        await change();
+      const proof = await isOwner();
+      if (proof) {
+        await change(proof);
       }
     });
 

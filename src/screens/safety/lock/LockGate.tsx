@@ -5,6 +5,7 @@ import {
   wasAwayTooLong,
   type Reading,
 } from '@/domain/safety/lock/absence';
+import { uptime } from '@/helper/uptime';
 import { useAppSelector, useAppStore } from '@/hooks/store';
 import { ServicesContext, useServices } from '@/hooks/useServices';
 import { useBackButton, useForeground } from '@/hooks/useShellEvents';
@@ -17,8 +18,6 @@ import { lazyScreen } from '../../components/lazyScreen';
 import { Layer } from '../../components/overlay/Layer';
 import { OverlayHost } from '../../components/overlay/OverlayHost';
 import { mutedWhile } from './mutedWhile';
-
-declare const performance: { now(): number };
 
 const LockScreen = lazyScreen(() => import('./LockScreen'));
 
@@ -53,7 +52,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   }, [lockOn, services]);
 
   useForeground(inForeground => {
-    const now = { clock: services.clock.now(), uptime: performance.now() };
+    const now = { clock: services.clock.now(), uptime: uptime() };
     const left = leftAt.current ?? now;
     if (inForeground && wasAwayTooLong(left, now)) {
       if (asking) {

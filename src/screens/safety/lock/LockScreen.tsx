@@ -1,13 +1,15 @@
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
 import { selectDevice } from '@/store/selectors';
+import { switchBiometricsOn } from '@/store/safety/lock/settings';
 import { tryBiometrics } from '@/store/safety/lock/unlock';
 import { PlainScreen } from '../../components/layout/PlainScreen';
+import { useDialog } from '../../components/overlay/useDialog';
 import { PinCheck } from './PinCheck';
 import { useBiometry } from './useBiometry';
 
@@ -22,8 +24,27 @@ export default function LockScreen(): ReactNode {
   const offered = allowed ? biometry : null;
   useAnnouncement(t('lock.locked'));
 
+  const dialog = useDialog();
+  const setUpAgain = useRef(false);
+
   const scan = (): Promise<void> =>
-    attempt(() => dispatch(tryBiometrics(prompt)));
+    attempt(async () => {
+      if (offered && (await dispatch(tryBiometrics(prompt))) === 'lost') {
+        setUpAgain.current = await dialog.confirm({
+          title: t(`lock.${offered}.lost`),
+          text: t('lock.shortcutLost.text'),
+          yes: t('lock.shortcutLost.again'),
+          no: t('common.notNow'),
+        });
+      }
+    });
+
+  function afterPin(): void {
+    if (setUpAgain.current) {
+      attempt(() => dispatch(switchBiometricsOn(prompt)));
+    }
+  }
+
   const scanAtOnce = useEffectEvent(scan);
   useEffect(() => {
     if (offered) {
@@ -38,7 +59,7 @@ export default function LockScreen(): ReactNode {
   };
   return (
     <PlainScreen title={t('lock.enter')}>
-      <PinCheck shortcut={shortcut} />
+      <PinCheck shortcut={shortcut} onPassed={afterPin} />
     </PlainScreen>
   );
 }

@@ -12,9 +12,12 @@ import { NewPinSheet } from './NewPinSheet';
 import { PinPad } from './PinPad';
 import { useDelay } from './useDelay';
 
+/** `newPin` means that "Forgot PIN?" has just replaced it. */
+export type Proof = 'proved' | 'newPin';
+
 interface Props {
   shortcut?: IconKey | null;
-  onPassed?: () => void;
+  onPassed?: (proof: Proof) => void;
 }
 
 /** Asks for the PIN, wherever that is, under one count of wrong tries. */
@@ -31,7 +34,7 @@ export function PinCheck({ shortcut, onPassed }: Props): ReactNode {
     setProblem(null);
     const result = await dispatch(tryPin(pin));
     if (result === 'right') {
-      onPassed?.();
+      onPassed?.('proved');
     } else if (result !== 'delayed') {
       setProblem(t(`lock.result.${result}`));
     }
@@ -46,12 +49,13 @@ export function PinCheck({ shortcut, onPassed }: Props): ReactNode {
     const pin =
       code && (await present<string>(close => <NewPinSheet onClose={close} />));
     if (code && pin) {
-      if (await dispatch(replaceForgottenPin(code, pin))) {
+      const kept = await dispatch(replaceForgottenPin(code, pin));
+      if (kept) {
         toast(t('lock.pinChanged'));
       } else {
         toast(t('lock.forgot.pinNotKept'), 'error');
       }
-      onPassed?.();
+      onPassed?.(kept ? 'newPin' : 'proved');
     }
   }
 

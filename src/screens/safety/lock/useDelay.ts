@@ -1,20 +1,14 @@
 import { useEffect, useReducer } from 'react';
 import { waitLeft } from '@/domain/safety/lock/pin';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useServices } from '@/hooks/useServices';
-import { selectDevice } from '@/store/selectors';
-import { restartDelay } from '@/store/safety/lock/unlock';
+import { uptime } from '@/helper/uptime';
+import { useAppSelector } from '@/hooks/store';
 
 /** Whole minutes, rounded up, until a PIN can be tried again. 0 means now. */
 export function useDelay(): number {
-  const { clock } = useServices();
-  const dispatch = useAppDispatch();
-  const device = useAppSelector(selectDevice);
+  const tries = useAppSelector(state => state.device.tries);
   const [, redraw] = useReducer((ticks: number) => ticks + 1, 0);
-  const now = clock.now();
-  const left = waitLeft(device, now);
+  const left = waitLeft(tries, uptime());
   const waiting = left > 0;
-  const clockWentBack = waiting && now < (device.lastWrongTryAt ?? now);
 
   useEffect(() => {
     if (waiting) {
@@ -22,12 +16,6 @@ export function useDelay(): number {
       return () => clearInterval(timer);
     }
   }, [waiting]);
-
-  useEffect(() => {
-    if (clockWentBack) {
-      dispatch(restartDelay());
-    }
-  }, [clockWentBack, dispatch]);
 
   return Math.ceil(left / 60_000);
 }

@@ -1,4 +1,4 @@
-import { useAppDispatch } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import {
@@ -6,15 +6,17 @@ import {
   switchLockOff,
   switchLockOn,
 } from '@/store/safety/lock/settings';
+import { selectDevice } from '@/store/selectors';
 import { NewCodeSheet } from '../backup/NewCodeSheet';
 import { useBackUp } from '../backup/useBackUp';
 import { useDialog } from '../../components/overlay/useDialog';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import { NewPinSheet } from './NewPinSheet';
+import type { Proof } from './PinCheck';
 
 type LockChanges = Record<
   'switchOn' | 'switchOff' | 'replacePin',
-  () => Promise<void>
+  (proof: Proof) => Promise<void>
 >;
 
 /** The steps of each change, once the user is known to be allowed to make it. */
@@ -24,7 +26,8 @@ export function useLockChanges(): LockChanges {
   const { present } = useOverlay();
   const dialog = useDialog();
   const toast = useToast();
-  const backUp = useBackUp();
+  const { backUp } = useBackUp();
+  const { codeVerifier, lastBackupAt } = useAppSelector(selectDevice);
 
   const choosePin = (): Promise<string | undefined> =>
     present<string>(close => <NewPinSheet onClose={close} />);
@@ -32,7 +35,7 @@ export function useLockChanges(): LockChanges {
   const issueCode = (pin: string): Promise<string | undefined> =>
     present<string>(close => (
       <NewCodeSheet
-        note={t('lock.newCode')}
+        note={codeVerifier ? t('lock.newCode') : undefined}
         save={code => dispatch(switchLockOn(pin, code))}
         onClose={close}
       />
@@ -41,7 +44,9 @@ export function useLockChanges(): LockChanges {
   const wantsBackup = (): Promise<boolean> =>
     dialog.confirm({
       title: t('lock.switchedOn'),
-      text: t('lock.offerBackup'),
+      text: t(
+        lastBackupAt === null ? 'lock.offerFirstBackup' : 'lock.offerBackup',
+      ),
       yes: t('backup.create'),
       no: t('common.notNow'),
     });
@@ -58,8 +63,8 @@ export function useLockChanges(): LockChanges {
       await dispatch(switchLockOff());
       toast(t('lock.switchedOff'));
     },
-    async replacePin() {
-      const pin = await choosePin();
+    async replacePin(proof) {
+      const pin = proof !== 'newPin' && (await choosePin());
       if (pin) {
         await dispatch(changePin(pin));
         toast(t('lock.pinChanged'));

@@ -3,19 +3,19 @@ import { useWording } from '@/hooks/useWording';
 import { selectDevice } from '@/store/selectors';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useOverlay } from '../../components/overlay/useOverlay';
-import { PinCheck } from './PinCheck';
+import { PinCheck, type Proof } from './PinCheck';
 
-/** Asks for the PIN if there is one, and resolves with whether to go ahead. */
-export function useOwnerCheck(): () => Promise<boolean> {
+/** Asks for the PIN if there is one. Resolves with nothing if the user gives up. */
+export function useOwnerCheck(): () => Promise<Proof | undefined> {
   const { t } = useWording();
   const { present } = useOverlay();
   const lockOn = useAppSelector(state => selectDevice(state).lockOn);
 
-  const askForPin = (): Promise<boolean | undefined> =>
-    present<boolean>(close => (
+  const askForPin = (): Promise<Proof | undefined> =>
+    present<Proof>(close => (
       <Sheet title={t('lock.enter')} onClose={() => close()}>
-        <PinCheck onPassed={() => close(true)} />
+        <PinCheck onPassed={close} />
       </Sheet>
     ));
-  return async () => !lockOn || (await askForPin()) === true;
+  return async () => (lockOn ? askForPin() : 'proved');
 }

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import type { StartFailure } from '@/store/reducers/app';
+import { hasNoOwner, type StartFailure } from '@/domain/safety/lifeCycle';
 import { start } from '@/store/lifeCycle/start';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FailureLogButton } from '../../components/FailureLog';
 import { Screen } from '../../components/layout/Screen';
+import { Notice } from '../../components/Notice';
 import { useOverlay } from '../../components/overlay/useOverlay';
 import type { ScreenProps } from '../../components/screenProps';
 import { Text } from '../../components/Text';
@@ -21,6 +22,7 @@ export default function RecoveryScreen({
   const dispatch = useAppDispatch();
   const { present } = useOverlay();
   const failure = useAppSelector(state => state.app.phase as StartFailure);
+  const diskFull = useAppSelector(state => state.app.lastStart.diskFull);
 
   return (
     <Screen
@@ -39,7 +41,8 @@ export default function RecoveryScreen({
       >
         <FailureLogButton />
       </EmptyState>
-      {failure !== 'resetUnfinished' && (
+      {diskFull && <Notice tone="caution" text={t('recovery.diskFull')} />}
+      {!hasNoOwner(failure) && (
         <Card>
           <Text ink="neutral">{t('recovery.otherWays')}</Text>
           <Button

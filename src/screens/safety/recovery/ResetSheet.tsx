@@ -1,14 +1,47 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { RESET_WORD, resetSchema } from '@/domain/safety/resetForm';
-import { useAppDispatch } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { resetEverything } from '@/store/lifeCycle/start';
+import { readCodes } from '@/store/safety/lock/code';
+import { selectDevice } from '@/store/selectors';
+import { ViewCodeRow } from '../backup/ViewCodeRow';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { useEntryForm } from '../../components/form/useEntryForm';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Text } from '../../components/Text';
+
+/** Backups outlive a reset, but the phone's copy of their code does not. */
+function CodeWarning(): ReactNode {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const { lockOn, lastBackupAt } = useAppSelector(selectDevice);
+  const locked = useAppSelector(state => lockOn && state.lock !== 'granted');
+  // Without the device's row, a code in the keychain is the only sign of a backup.
+  const hasRow = useAppSelector(
+    state => state.records.device.records.length > 0,
+  );
+  const [hasCode, setHasCode] = useState<boolean>();
+  useEffect(() => {
+    dispatch(readCodes()).then(codes =>
+      setHasCode(!!(codes.current ?? codes.ofLastBackup)),
+    );
+  }, [dispatch]);
+
+  if (hasCode === undefined || (hasRow ? lastBackupAt === null : !hasCode)) {
+    return null;
+  }
+  return hasCode && !locked ? (
+    <>
+      <Notice tone="caution" text={t('recovery.reset.writeCodeDown')} />
+      <ViewCodeRow />
+    </>
+  ) : (
+    <Notice tone="neutral" text={t('recovery.reset.backups')} />
+  );
+}
 
 export function ResetSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useWording();
@@ -35,7 +68,7 @@ export function ResetSheet({ onClose }: { onClose: () => void }): ReactNode {
       }
     >
       <Text>{t('recovery.reset.text')}</Text>
-      <Notice tone="caution" text={t('recovery.reset.backups')} />
+      <CodeWarning />
       <TextField
         control={form.control}
         name="word"

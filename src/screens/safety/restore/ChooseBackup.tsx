@@ -1,22 +1,22 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import { useState, type ReactNode } from 'react';
 import { codeSchema } from '@/domain/safety/lock/codeForm';
-import type { Wording } from '@/domain/wording';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
+import type { PickedFile } from '@/services/files';
 import { Refusal } from '@/store/refusal';
 import { selectDevice } from '@/store/selectors';
 import {
   checkBackup,
   chooseBackup,
   type CheckedBackup,
-  type ChosenFile,
 } from '@/store/safety/backup/check';
 import { CodeField } from '../backup/CodeField';
 import { useProgress } from '../backup/useProgress';
 import { ViewCodeRow } from '../backup/ViewCodeRow';
+import { sizeText } from '../sizeText';
 import { Button } from '../../components/Button';
 import { Card, RowCard } from '../../components/Card';
 import { useEntryForm } from '../../components/form/useEntryForm';
@@ -26,16 +26,10 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 
 interface Props {
-  file?: ChosenFile;
+  file?: PickedFile;
   code: string;
-  onChosen: (file: ChosenFile) => void;
+  onChosen: (file: PickedFile) => void;
   onChecked: (backup: CheckedBackup, code: string) => void;
-}
-
-function sizeText({ t, format }: Wording, bytes: number): string {
-  return bytes < 1e6
-    ? t('restore.kilobytes', { size: format.count(Math.ceil(bytes / 1e3)) })
-    : t('restore.megabytes', { size: format.count(Math.round(bytes / 1e6)) });
 }
 
 export function ChooseBackup({
@@ -52,7 +46,7 @@ export function ChooseBackup({
   const withProgress = useProgress();
   const { attempt, failure: pickFailure } = useInlineAttempt();
   // A failure is about the file that was tried, and goes when another is chosen.
-  const [tried, setTried] = useState<ChosenFile>();
+  const [tried, setTried] = useState<PickedFile>();
   useAnnouncement(file && t('restore.chosen'));
 
   const form = useEntryForm({
@@ -66,7 +60,7 @@ export function ChooseBackup({
       }
       const backup = await withProgress(
         { title: t('restore.checking'), cancellable: true },
-        progress => dispatch(checkBackup(file.path, typed.code, progress)),
+        progress => dispatch(checkBackup(file, typed.code, progress)),
       );
       if (!backup) {
         throw new Refusal(() => t('restore.cancelled'));
@@ -97,7 +91,7 @@ export function ChooseBackup({
         {file && (
           <Row
             icon={FileArchive}
-            title={t('restore.chosen')}
+            title={file.name || t('restore.chosen')}
             detail={sizeText(wording, file.size)}
           />
         )}

@@ -76,11 +76,11 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
       { title: t('restore.working'), cancellable: false },
       progress => dispatch(restoreBackup(backup, progress)),
     );
-    if (!finished) {
-      return toast(i18n.t('restore.unfinished'), 'error');
+    // Otherwise the recovery screen has taken over, and explains.
+    if (finished) {
+      setRestored(true);
+      toast(i18n.t('restore.done'));
     }
-    setRestored(true);
-    toast(i18n.t('restore.done'));
   }
 
   const { contents, photos, replaces } = backup;
@@ -106,6 +106,7 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
         <Text heading={2} size="body">
           {t('restore.sound')}
         </Text>
+        {!!backup.name && <Text>{backup.name}</Text>}
         <Text ink="neutral">
           {t('restore.madeAt', { moment: format.moment(contents.createdAt) })}
         </Text>

@@ -1,10 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAppDispatch } from '@/hooks/store';
-import {
-  discard,
-  type CheckedBackup,
-  type ChosenFile,
-} from '@/store/safety/backup/check';
+import type { PickedFile } from '@/services/files';
+import { discard, type CheckedBackup } from '@/store/safety/backup/check';
 import { ChooseBackup } from './ChooseBackup';
 import { ConfirmRestore } from './ConfirmRestore';
 
@@ -22,7 +19,7 @@ function useTemporary(path: string | undefined): void {
 }
 
 export default function RestoreScreen(): ReactNode {
-  const [file, setFile] = useState<ChosenFile>();
+  const [file, setFile] = useState<PickedFile>();
   const [code, setCode] = useState('');
   const [backup, setBackup] = useState<CheckedBackup>();
   useTemporary(file?.path);

@@ -6,24 +6,22 @@ import { tallyOf, type Tally } from '@/domain/safety/backup/tally';
 import { logFailure } from '@/helper/log';
 import { USER_TABLES } from '@/domain/records';
 import { queued, readTables, type Thunk } from '../../job';
-import { isBlank } from '../install';
+import type { PickedFile } from '@/services/files';
 import { restoreRefusal } from './refusals';
 import { unpackAndVerify, type Unpacked } from './unpack';
 import { stopIfCancelled, type Progress } from '@/helper/progress';
 
-export interface ChosenFile {
-  path: string;
-  size: number;
-}
-
 export interface CheckedBackup extends Unpacked {
+  /** The file's own name, and the code that opened it. */
+  name: string;
+  code: string;
   /** What is on the phone now. `leftOut` counts its unreadable rows. */
   replaces: { tally: Tally; leftOut: number } | 'nothing' | 'unreadable';
 }
 
 /** Resolves with null if the picker was cancelled. */
 export const chooseBackup =
-  (): Thunk<ChosenFile | null> =>
+  (): Thunk<PickedFile | null> =>
   async (_dispatch, _getState, { services: { files } }) => {
     try {
       const picked = await files.pick(await files.freeSpace());
@@ -43,22 +41,25 @@ export const discard = (path: string): Thunk =>
 const describeCurrent = (): Thunk<CheckedBackup['replaces']> =>
   queued(async job => {
     const { repository } = job.services;
+    const failed = logFailure('restore.readCurrent');
     const snapshot =
       job.getState().app.phase === 'ready' &&
-      (await repository.isSound().catch(() => false)) &&
-      (await readTables(repository, USER_TABLES).catch(() => null));
+      (await repository.isSound().catch(failed)) &&
+      (await readTables(repository, USER_TABLES).catch(failed));
     if (!snapshot) {
       return 'unreadable';
     }
     const { records, leftOut } = contentsOf(snapshot, job.now);
     const tally = tallyOf(records, photosNamedIn(records).size);
-    return isBlank(job) ? 'nothing' : { tally, leftOut };
+    const blank =
+      records.settings.length + records.debts.length + leftOut === 0;
+    return blank ? 'nothing' : { tally, leftOut };
   });
 
 /** Resolves with null if cancelled. Otherwise the caller must restore or `discard` the folder. */
 export const checkBackup =
   (
-    zipPath: string,
+    { path: zipPath, name }: PickedFile,
     code: string,
     progress: Progress,
   ): Thunk<CheckedBackup | null> =>
@@ -69,7 +70,7 @@ export const checkBackup =
       const unpacked = await unpackAndVerify(services, source, progress);
       const replaces = await dispatch(describeCurrent());
       stopIfCancelled(progress);
-      return { ...unpacked, replaces };
+      return { ...unpacked, name, code, replaces };
     } catch (error) {
       await dispatch(discard(folder));
       if (progress.signal?.aborted) {

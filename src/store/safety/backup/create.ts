@@ -1,6 +1,5 @@
 import { v4 as uuid } from 'uuid';
 import {
-  checkCounts,
   contentsOf,
   gapsIn,
   photosNamedIn,
@@ -12,13 +11,17 @@ import {
   SUMS_FILE,
   totalSize,
 } from '@/domain/safety/backup/directory';
+import { stampOf } from '@/domain/safety/backup/last';
+import { verifierOf } from '@/domain/safety/lock/verifier';
+import type { Instant } from '@/domain/time/days';
 import { sumsText } from '@/domain/safety/backup/sums';
 import { logFailure } from '@/helper/log';
 import { USER_TABLES } from '@/domain/records';
 import { queued, readTables, type Thunk } from '../../job';
-import { selectSettings, selectToday } from '../../selectors';
-import { shareFile } from '../../share';
-import { writeDevice } from '../device';
+import { selectIsSetUp, selectSettings } from '../../selectors';
+import { noteOnDevice } from '../device';
+import { storeCode } from '../lock/code';
+import { saveZip, type SaveOutcome } from '../saveZip';
 import { backupRefusal } from './refusals';
 import { hashAll, unpackAndVerify } from './unpack';
 import {
@@ -28,19 +31,27 @@ import {
 } from '@/helper/progress';
 import { keptPath, presentFiles } from '../../keptFiles';
 
+/** A backup in the outbox, which has passed its check. */
+interface Made {
+  path: string;
+  gaps: Gaps;
+  createdAt: Instant;
+  /** Of the record that it holds. */
+  revision: number;
+}
+
 /** One job, so that no row or photo changes between the snapshot and the end of packing. */
 const pack = (
   folder: string,
   code: string,
   progress: Progress,
-): Thunk<string> =>
+): Thunk<{ zipPath: string; revision: number }> =>
   queued(async ({ services, getState, now }) => {
     const { archive, files, repository } = services;
     const snapshot = await readTables(repository, USER_TABLES);
     // The settings in use, which stand in for a row that cannot be read.
     const settings = { records: [selectSettings(getState())], unreadable: 0 };
     const contents = contentsOf({ ...snapshot, settings }, now);
-    checkCounts(contents.records);
 
     const json = JSON.stringify(contents);
     const photos = await presentFiles(files, photosNamedIn(contents.records));
@@ -62,17 +73,17 @@ const pack = (
       password: code,
       ...partOfProgress(progress, 0.2, 1),
     });
-    return zipPath;
+    return { zipPath, revision: getState().device.revision };
   });
 
-/** Leaves a file that has passed restore's checks at `path`, and nothing unencrypted. */
+/** Leaves a file that has passed restore's checks, and nothing unencrypted. */
 const makeFile =
-  (path: string, code: string, progress: Progress): Thunk<Gaps> =>
+  (code: string, progress: Progress): Thunk<Made> =>
   async (dispatch, _getState, { services }) => {
     const { files } = services;
     const work = files.path('scratch', uuid());
     try {
-      const zipPath = await dispatch(
+      const { zipPath, revision } = await dispatch(
         pack(work, code, partOfProgress(progress, 0, 0.6)),
       );
       const { contents, photos } = await unpackAndVerify(
@@ -81,40 +92,54 @@ const makeFile =
         partOfProgress(progress, 0.6, 1),
       );
       stopIfCancelled(progress);
+      const { createdAt } = contents;
+      // In a folder of its own: another app may still be reading one made in the same minute.
+      const path = files.path(
+        'outbox',
+        `${uuid()}/fernfold-${stampOf(createdAt)}.zip`,
+      );
       await files.move(zipPath, path);
-      return gapsIn(contents, photos.size);
+      return { path, gaps: gapsIn(contents, photos.size), createdAt, revision };
     } finally {
       await files.remove(work).catch(logFailure('backup.removeFiles'));
     }
   };
 
-const noteBackup = (): Thunk =>
-  queued(job =>
-    writeDevice(job, { lastBackupAt: job.now, changedSince: null }),
-  );
-
-/** Makes a backup and hands it to the share sheet. Resolves with null if either was cancelled. */
-export const createBackup =
-  (code: string, progress: Progress): Thunk<Gaps | null> =>
-  async (dispatch, getState, { services, i18n }) => {
-    const name = `fernfold-${selectToday(getState())}.zip`;
-    const file = {
-      path: services.files.path('outbox', name),
-      mimeType: 'application/zip',
-      title: i18n.t('backup.shareTitle'),
-    };
-    try {
-      const gaps = await dispatch(makeFile(file.path, code, progress));
-      if (!(await shareFile(services, file))) {
-        return null;
-      }
-      // The backup exists whether or not its date can be written.
-      await dispatch(noteBackup()).catch(logFailure('backup.note'));
-      return gaps;
-    } catch (error) {
-      if (progress.signal?.aborted) {
-        return null;
-      }
-      throw backupRefusal(error);
+const noteSaved = (made: Made, backupName: string, code: string): Thunk =>
+  queued(async job => {
+    // The answer can come late, after more changes or even a reset.
+    const current = job.getState().device.revision === made.revision;
+    if (selectIsSetUp(job.getState())) {
+      await noteOnDevice(job, {
+        lastBackupAt: made.createdAt,
+        backupName,
+        backupVerifier: await verifierOf(code),
+        changedSince: current ? null : made.createdAt,
+      });
+      await storeCode(job, code);
     }
+  });
+
+/** A saved backup is also left at `path`, for sending a copy. The caller removes it. */
+export type BackupResult =
+  | { outcome: 'saved'; path: string; gaps: Gaps }
+  | { outcome: Exclude<SaveOutcome, 'saved'> };
+
+/** Makes a backup and opens the save dialog. It counts only once the system has written it. */
+export const createBackup =
+  (code: string, progress: Progress): Thunk<BackupResult> =>
+  async (dispatch, _getState, { services }) => {
+    const made = await dispatch(makeFile(code, progress)).catch(error => {
+      if (!progress.signal?.aborted) {
+        throw backupRefusal(error);
+      }
+    });
+    if (!made) {
+      return { outcome: 'cancelled' };
+    }
+    const { path, gaps } = made;
+    const outcome = await saveZip(services.files, path, progress, name =>
+      dispatch(noteSaved(made, name, code)),
+    );
+    return outcome === 'saved' ? { outcome, path, gaps } : { outcome };
   };

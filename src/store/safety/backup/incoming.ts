@@ -5,12 +5,12 @@ import { DATA_FILE, isPhoto } from '@/domain/safety/backup/directory';
 import { parseContents } from '@/domain/safety/backup/parse';
 import { replaceAllWith } from '@/domain/safety/backup/replacement';
 import type { Job } from '../../job';
-import { asidePhotos, incomingFolder } from '../install';
+import { asideFolder, incomingFolder } from '../folders';
 import type { Unpacked } from './unpack';
 import type { Progress } from '@/helper/progress';
 import { keptPath } from '../../keptFiles';
 
-/** The data file goes last: with it there, the backup is whole. */
+/** The data file is moved last, so a start that finds it knows that the whole backup is there. */
 export async function putInWaiting(
   job: Job,
   { folder, photos }: Unpacked,
@@ -27,22 +27,20 @@ export async function putInWaiting(
   }
 }
 
-/** Every step can be repeated. */
+/** Moves the old files aside and the backup in. Each step can be repeated after an interruption. */
 export async function takeInWaiting(job: Job): Promise<void> {
   const { files, repository } = job.services;
   const incoming = incomingFolder(job);
   const waiting = new Set((await files.list(incoming)).map(({ name }) => name));
-  if (!waiting.has(DATA_FILE)) {
-    return;
-  }
   const json = await files.readText(`${incoming}/${DATA_FILE}`);
   const { records } = parseContents(json);
 
+  await repository.moveAsideTo(asideFolder(job));
   const named = photosNamedIn(records);
   for (const { name } of await files.list(keptPath(files))) {
     const takenInAlready = named.has(name) && !waiting.has(name);
     if (!takenInAlready) {
-      const aside = `${asidePhotos(job)}/${name}`;
+      const aside = `${asideFolder(job)}/${name}`;
       await files.move(keptPath(files, name), aside);
     }
   }

@@ -1,34 +1,36 @@
-import { BackupFault } from '@/domain/safety/backup/fault';
+import { BackupFault, type FaultKind } from '@/domain/safety/backup/fault';
 import type { Formatter } from '@/domain/wording/formatter';
 import { LIMITS } from '@/domain/records/limits';
+import { isDiskFull } from '@/helper/errors';
 import { Refusal } from '../../refusal';
 
 const limitsIn = (format: Formatter) => ({
-  entries: format.count(LIMITS.backupEntries),
   debts: format.count(LIMITS.debts),
   megabytes: format.count(LIMITS.backupJsonBytes / 1e6),
 });
 
-const kindOf = (error: unknown) =>
-  error instanceof BackupFault ? error.kind : 'failed';
+function kindOf(error: unknown): FaultKind | 'failed' {
+  if (error instanceof BackupFault) {
+    return error.kind;
+  }
+  return isDiskFull(error) ? 'noSpace' : 'failed';
+}
 
+/** A fault in the chosen file is not a failure of the app, so only other errors are logged. */
 export function restoreRefusal(error: unknown): Refusal {
-  return new Refusal(({ t, format }) =>
-    t(`restore.fault.${kindOf(error)}`, limitsIn(format)),
+  return new Refusal(
+    ({ t, format }) => t(`restore.fault.${kindOf(error)}`, limitsIn(format)),
+    error instanceof BackupFault ? undefined : error,
   );
 }
 
-/** The faults that lie in the record or the phone. Any other means that the new file came out wrong. */
-const FORESEEN = [
-  'tooManyEntries',
-  'tooMuchText',
-  'noSpace',
-  'failed',
-] as const;
+/** These lie in the record or the phone. Any other fault means that the new file came out wrong. */
+const FORESEEN = ['tooMuchText', 'noSpace', 'failed'] as const;
 
 export function backupRefusal(error: unknown): Refusal {
   const kind = FORESEEN.find(one => one === kindOf(error)) ?? 'unsound';
-  return new Refusal(({ t, format }) =>
-    t(`backup.fault.${kind}`, limitsIn(format)),
+  return new Refusal(
+    ({ t, format }) => t(`backup.fault.${kind}`, limitsIn(format)),
+    error,
   );
 }

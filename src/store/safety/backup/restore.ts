@@ -1,11 +1,16 @@
+import type { DeviceState } from '@/domain/records';
+import { afterRestoring } from '@/domain/safety/backup/last';
+import { verifierOf } from '@/domain/safety/lock/verifier';
 import {
   replaceAllWith,
   withPhotosRenamed,
 } from '@/domain/safety/backup/replacement';
 import { logFailure } from '@/helper/log';
 import { queued, type Job, type Thunk } from '../../job';
-import { deviceChange, writeDevice } from '../device';
-import { incomingFolder } from '../install';
+import { selectDevice } from '../../selectors';
+import { deviceChange, noteOnDevice } from '../device';
+import { incomingFolder } from '../folders';
+import { codesOn, storeCode } from '../lock/code';
 import { openAfresh } from '../../lifeCycle/start';
 import { applyLanguage } from '../../surroundings';
 import {
@@ -19,10 +24,31 @@ import { putInWaiting } from './incoming';
 import type { Unpacked } from './unpack';
 import { partOfProgress, type Progress } from '@/helper/progress';
 
-/** The new photos go in beside the old, and one write then decides which of them are in use. */
+async function deviceAfter(
+  job: Job,
+  { name, code, contents }: CheckedBackup,
+): Promise<DeviceState> {
+  const device = selectDevice(job.getState());
+  const backupVerifier = await verifierOf(code);
+  const restored = {
+    lastBackupAt: contents.createdAt,
+    backupName: name,
+    backupVerifier,
+  };
+  // A phone with no code keeps the one just typed. With the lock on, that would also change what replaces the PIN.
+  const keepsOwn = device.lockOn || (await codesOn(job)).current !== null;
+  return {
+    ...device,
+    ...afterRestoring(restored, device, job.now),
+    codeVerifier: keepsOwn ? device.codeVerifier : backupVerifier,
+  };
+}
+
+/** The new files go in beside the old, one write swaps the rows, and then the unused files go. */
 async function replaceInPlace(
   job: Job,
   { folder, contents, photos }: Unpacked,
+  device: DeviceState,
   progress: Progress,
 ): Promise<void> {
   const { files, preferences } = job.services;
@@ -38,8 +64,7 @@ async function replaceInPlace(
     }
     await job.write([
       ...replaceAllWith(withPhotosRenamed(contents.records, placed)),
-      // Written as it is, so that the restore does not count as a change to back up.
-      deviceChange(job, {}),
+      deviceChange(job, device),
     ]);
   } catch (error) {
     await removeUnused(job, [...placed.values()]).catch(
@@ -51,14 +76,14 @@ async function replaceInPlace(
   await job.dispatch(applyLanguage()).catch(logFailure('language.load'));
 }
 
-/** Setting the old file aside is the deciding step. From then on, each start finishes the restore. */
+/** Until the old file is set aside, a failure changes nothing. After that, each start tries to finish the restore. */
 async function replaceDatabase(
   job: Job,
   backup: Unpacked,
+  device: DeviceState,
   progress: Progress,
 ): Promise<void> {
   const { files, repository } = job.services;
-  const [device] = job.getState().records.device.records;
   try {
     await putInWaiting(job, backup, progress);
     await repository.setAside();
@@ -72,10 +97,9 @@ async function replaceDatabase(
     }
     throw error;
   }
-  // A file that is only now being made cannot be a damaged one.
-  await openAfresh(job, 'unavailable');
-  if (device && job.getState().app.phase === 'ready') {
-    await writeDevice(job, device).catch(logFailure('restore.writeDevice'));
+  await openAfresh(job, 'restore');
+  if (job.getState().app.phase === 'ready') {
+    await noteOnDevice(job, device);
   }
 }
 
@@ -91,7 +115,9 @@ export const restoreBackup = (
     const replace =
       backup.replaces === 'unreadable' ? replaceDatabase : replaceInPlace;
     try {
-      await replace(job, backup, partOfProgress(progress, 0, 0.8));
+      const device = await deviceAfter(job, backup);
+      await replace(job, backup, device, partOfProgress(progress, 0, 0.8));
+      await storeCode(job, backup.code);
       return job.getState().app.phase === 'ready';
     } finally {
       await job.services.files

@@ -15,7 +15,7 @@ import { parseContents } from '@/domain/safety/backup/parse';
 import { listsExactly, type Sums } from '@/domain/safety/backup/sums';
 import type { Services } from '@/services';
 import { ArchiveError, type ArchiveFailure } from '@/services/archive';
-import type { Files } from '@/services/files';
+import { nameInPath, type Files } from '@/services/files';
 import {
   stopIfCancelled,
   partOfProgress,
@@ -45,7 +45,7 @@ export async function hashAll(
   const sums: Sums = new Map();
   for (const path of paths) {
     stopIfCancelled(progress);
-    sums.set(path.slice(path.lastIndexOf('/') + 1), await files.hash(path));
+    sums.set(nameInPath(path), await files.hash(path));
     progress.onProgress?.(sums.size / paths.length);
   }
   return sums;
@@ -89,7 +89,7 @@ export async function unpackAndVerify(
     })
     .catch(throwAsFault({ wrongPassword: 'wrongCode', damaged: 'altered' }));
 
-  // The limits were held against the directory, which may have understated the sizes.
+  // The zip's directory was checked against the limits, but it may have understated the sizes.
   const found = await files.list(folder);
   refuseUnless(
     found.length === sizes.size &&
@@ -97,7 +97,7 @@ export async function unpackAndVerify(
     'altered',
   );
 
-  // Before the hashes, which a newer format may list in another way.
+  // Read before the hashes, so that a newer format is called newer and not altered.
   const pathOf = (name: string): string => `${folder}/${name}`;
   const contents = parseContents(await files.readText(pathOf(DATA_FILE)));
 

@@ -1,18 +1,30 @@
-// The database's row decides each change. A PIN left behind with the lock off goes at the next start.
-import { NO_TRIES } from '@/domain/safety/lock/pin';
+// The lock is on when the device's row says so. A PIN left in the keychain with the lock off is removed at the next start.
+import { verifierOf } from '@/domain/safety/lock/verifier';
 import { logFailure } from '@/helper/log';
 import type { BiometricPrompt } from '@/services/keychain';
 import { queued, type Thunk } from '../../job';
 import { accessGranted } from '../../reducers/lock';
 import { Refusal } from '../../refusal';
 import { writeDevice } from '../device';
-import { putCodeInForce } from './code';
+import { codesOn, storeCode } from './code';
+import { countTries } from './tries';
 
+/** Replaces the recovery code. The last backup keeps its own, so that one stays in the keychain too. */
 export const switchLockOn = (pin: string, code: string): Thunk =>
   queued(async job => {
-    await job.services.keychain.write('pin', pin);
+    const { keychain } = job.services;
+    const { ofLastBackup } = await codesOn(job);
+    if (ofLastBackup) {
+      await keychain.write('backupCode', ofLastBackup);
+    }
+    await keychain.write('pin', pin);
     job.dispatch(accessGranted());
-    await putCodeInForce(job, code, { ...NO_TRIES, lockOn: true });
+    await writeDevice(job, {
+      lockOn: true,
+      codeVerifier: await verifierOf(code),
+    });
+    await storeCode(job, code);
+    await job.dispatch(countTries(0));
   });
 
 export const switchLockOff = (): Thunk =>

@@ -1,31 +1,48 @@
-// The preferences hold a copy of the count, for when the database is full or will not open.
+// Wrong PINs are counted in the preferences, which answer at once. The database keeps a
+// second copy, written when its turn comes, in case the preferences are lost.
 import type { Tries } from '@/domain/safety/lock/pin';
 import { logFailure } from '@/helper/log';
-import { deviceShape, faultIn } from '@/domain/records';
-import type { Job } from '../../job';
+import { uptime } from '@/helper/uptime';
+import { queued, type Job, type Thunk } from '../../job';
+import { triesCounted } from '../../reducers/device';
 import { selectDevice } from '../../selectors';
-import { holdDevice, writeDevice } from '../device';
+import { noteOnDevice } from '../device';
 
-async function copyTries({ services }: Job, tries: Tries): Promise<void> {
-  const copy = [tries.wrongTries, tries.lastWrongTryAt].join();
-  services.preferences.set('wrongTries', copy);
-}
+const copyToDatabase = (wrongTries: number): Thunk =>
+  queued(async job => {
+    if (wrongTries !== selectDevice(job.getState()).wrongTries) {
+      const lastWrongTryAt = wrongTries > 0 ? job.now : null;
+      await noteOnDevice(job, { wrongTries, lastWrongTryAt });
+    }
+  });
 
 /** Never fails: storage that cannot be written must neither stop the count nor keep the owner out. */
-export async function keepTries(job: Job, tries: Tries): Promise<void> {
-  await copyTries(job, tries).catch(logFailure('lock.copyTries'));
-  if (job.getState().app.phase === 'ready') {
-    await writeDevice(job, tries).catch(logFailure('lock.writeTries'));
+export const countTries =
+  (wrong: number): Thunk =>
+  async (dispatch, _getState, { services }) => {
+    const lastAt = uptime();
+    dispatch(triesCounted({ wrong, lastAt }));
+    dispatch(copyToDatabase(wrong));
+    try {
+      services.preferences.set('wrongTries', `${wrong} ${lastAt}`);
+    } catch (error) {
+      logFailure('lock.countTries')(error);
+    }
+  };
+
+function storedTries({ services, getState, now }: Job): Tries {
+  const { wrongTries, lastWrongTryAt } = selectDevice(getState());
+  const counted = services.preferences.get('wrongTries') ?? '0 0';
+  const [wrong, lastAt] = counted.split(' ').map(Number);
+  if (wrong >= wrongTries) {
+    // A later uptime is from before the phone restarted, so the wait runs from the restart.
+    return { wrong, lastAt: lastAt <= uptime() ? lastAt : 0 };
   }
-  holdDevice(job, tries);
+  // The database's copy has only the clock's time.
+  const waited = Math.max(0, now - (lastWrongTryAt ?? 0));
+  return { wrong: wrongTries, lastAt: uptime() - waited };
 }
 
 export function recallTries(job: Job): void {
-  const device = selectDevice(job.getState());
-  const copy = job.services.preferences.get('wrongTries') ?? '';
-  const [wrongTries, lastWrongTryAt] = copy.split(',').map(Number);
-  const recalled = { ...device, wrongTries, lastWrongTryAt };
-  if (wrongTries > device.wrongTries && !faultIn(deviceShape, recalled)) {
-    holdDevice(job, recalled);
-  }
+  job.dispatch(triesCounted(storedTries(job)));
 }

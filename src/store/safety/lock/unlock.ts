@@ -1,73 +1,70 @@
 // The three ways in: the PIN, a finger or face, and the recovery code.
-import { NO_TRIES, waitLeft } from '@/domain/safety/lock/pin';
+// None waits in the database's queue, which a backup can hold for minutes.
+import { waitLeft } from '@/domain/safety/lock/pin';
 import { logFailure } from '@/helper/log';
-import type { BiometricPrompt } from '@/services/keychain';
-import { queued, type Job, type Thunk } from '../../job';
+import { uptime } from '@/helper/uptime';
+import type { BiometricPrompt, BiometricResult } from '@/services/keychain';
+import { queued, type Dispatch, type Thunk } from '../../job';
 import { accessGranted } from '../../reducers/lock';
-import { selectDevice } from '../../selectors';
-import { requireCurrentCode } from './code';
-import { keepTries } from './tries';
+import { noteOnDevice } from '../device';
+import { checkCode } from './code';
+import { countTries } from './tries';
 
 type PinResult = 'right' | 'wrong' | 'delayed' | 'lost' | 'unavailable';
 
-async function admit(job: Job): Promise<void> {
-  await keepTries(job, NO_TRIES);
-  job.dispatch(accessGranted());
+async function admit(dispatch: Dispatch): Promise<void> {
+  await dispatch(countTries(0));
+  dispatch(accessGranted());
 }
 
-/** Right or wrong, a try is stored before it is answered, so killing the app gains nothing. */
-export const tryPin = (pin: string): Thunk<PinResult> =>
-  queued(async job => {
-    const device = selectDevice(job.getState());
-    if (waitLeft(device, job.now) > 0) {
+/** A wrong try is stored before it is answered, so killing the app gains nothing. */
+export const tryPin =
+  (pin: string): Thunk<PinResult> =>
+  async (dispatch, getState, { services }) => {
+    const mustWait = (): boolean =>
+      waitLeft(getState().device.tries, uptime()) > 0;
+    const kept = await services.keychain
+      .read('pin')
+      .catch(logFailure('keychain.readPin'));
+    // Asked after the read, so that tries which overlap are each held to the wait.
+    if (mustWait()) {
       return 'delayed';
     }
-    const kept = await job.services.keychain.read('pin').catch(() => undefined);
     if (!kept) {
       return kept === null ? 'lost' : 'unavailable';
     }
     if (pin === kept) {
-      await admit(job);
+      await admit(dispatch);
       return 'right';
     }
-    const tries = {
-      wrongTries: device.wrongTries + 1,
-      lastWrongTryAt: job.now,
-    };
-    await keepTries(job, tries);
-    return waitLeft(tries, job.now) > 0 ? 'delayed' : 'wrong';
-  });
+    await dispatch(countTries(getState().device.tries.wrong + 1));
+    return mustWait() ? 'delayed' : 'wrong';
+  };
 
-/** After the clock is set back, the delay runs from now and not from a moment in the future. */
-export const restartDelay = (): Thunk =>
-  queued(job => {
-    const { wrongTries } = selectDevice(job.getState());
-    return keepTries(job, { wrongTries, lastWrongTryAt: job.now });
-  });
-
+/** A shortcut that is lost is switched off, so that Settings shows what is so. */
 export const tryBiometrics =
-  (prompt: BiometricPrompt): Thunk =>
+  (prompt: BiometricPrompt): Thunk<BiometricResult> =>
   async (dispatch, _getState, { services }) => {
-    if (await services.keychain.confirmBiometrics(prompt).catch(() => false)) {
-      await dispatch(queued(admit));
+    const result = await services.keychain.confirmBiometrics(prompt);
+    if (result === 'confirmed') {
+      await admit(dispatch);
+    } else if (result === 'lost') {
+      dispatch(queued(job => noteOnDevice(job, { biometricsOn: false })));
     }
+    return result;
   };
 
 /** The code opens the app even if the keychain fails. Resolves with whether the PIN was kept. */
-export const replaceForgottenPin = (
-  code: string,
-  pin: string,
-): Thunk<boolean> =>
-  queued(async job => {
-    const { keychain } = job.services;
-    await requireCurrentCode(job, code);
+export const replaceForgottenPin =
+  (code: string, pin: string): Thunk<boolean> =>
+  async (dispatch, _getState, { services: { keychain } }) => {
+    await dispatch(checkCode(code));
     await keychain
       .write('recoveryCode', code)
       .catch(logFailure('keychain.writeCode'));
-    const kept = await keychain.write('pin', pin).then(
-      () => true,
-      () => false,
-    );
-    await admit(job);
-    return kept;
-  });
+    const kept = await keychain
+      .write('pin', pin)
+      .then(() => true, logFailure('keychain.writePin'));
+    await admit(dispatch);
+    return kept === true;
+  };

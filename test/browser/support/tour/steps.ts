@@ -13,7 +13,6 @@ export const press = step('press');
 export const type = step('type');
 export const give = step('give');
 export const see = step('see');
-export const closeShareSheet = step('closeShareSheet')();
 
 export const setPhone =
   choices =>

@@ -1,6 +1,5 @@
-import { OTHER_CODE, OTHER_PIN, PIN } from '../../../../dev/sample/secrets';
 import { FULL, HUGE, LONG_NAME, PHOTO } from './record';
-import { closeShareSheet, give, press, scrollTo, see, type } from './steps';
+import { give, press, scrollTo, see, type } from './steps';
 
 const back = press('common.back');
 const close = press('common.close');
@@ -17,29 +16,6 @@ const LIST = {
     ].join('\n'),
   ),
 };
-
-const typePin = pin => user => user.field('lock.pin').pressSequentially(pin);
-
-async function typeCodeBack(user) {
-  user.code = await user.page
-    .getByRole('dialog')
-    .getByRole('list')
-    .textContent();
-  await user.type('backup.code.label', user.code);
-}
-
-/** The zip library loads on first use, so holding it back holds the backup halfway. */
-async function startBackup(user) {
-  const released = new Promise(resolve => (user.release = resolve));
-  await user.page.route(/zip/, route => released.then(() => route.continue()));
-  await user.press('common.continue');
-}
-
-async function finishBackup(user) {
-  const download = user.page.waitForEvent('download');
-  user.release();
-  user.backup = await (await download).path();
-}
 
 export const settings = {
   ...FULL,
@@ -169,87 +145,6 @@ export const files = {
       close,
       press('import.question.dayFirst'),
       scrollTo('Wren Mobile'),
-    ],
-  ],
-};
-
-export const backups = {
-  ...FULL,
-  stops: [
-    [
-      'Backup: none yet',
-      press('tabs.Settings', 'actions.backup'),
-      see('backup.never'),
-    ],
-    ['Sheet: no code yet', press('backup.code.view'), see('backup.code.none')],
-    [
-      'NewCodeSheet: empty',
-      close,
-      press('backup.create'),
-      see('backup.code.newTitle'),
-    ],
-    ['Dialog: discard the code', close, see('backup.code.drop.title')],
-    [
-      'ProgressDialog: backup',
-      press('backup.code.drop.stay'),
-      typeCodeBack,
-      startBackup,
-      see('backup.working'),
-    ],
-    [
-      'Dialog: backup with gaps',
-      finishBackup,
-      closeShareSheet,
-      see('backup.doneWithGaps'),
-    ],
-    ['Backup: made', press('common.ok'), see('backup.last')],
-    ['Sheet: the code', press('backup.code.view'), see('backup.code.why')],
-    [
-      'Restore: wrong code',
-      close,
-      press('actions.restore'),
-      user => user.give('common.chooseFile', user.backup),
-      see('restore.chosen'),
-      type('backup.code.label', OTHER_CODE),
-      press('restore.check'),
-      see('restore.fault.wrongCode'),
-    ],
-    [
-      'Restore: checked',
-      user => user.type('backup.code.label', user.code),
-      press('restore.check'),
-      see('restore.sound'),
-    ],
-  ],
-};
-
-export const lock = {
-  ...FULL,
-  stops: [
-    [
-      'AppLock: off',
-      press('tabs.Settings', 'actions.appLock'),
-      see('lock.about.title'),
-    ],
-    ['NewPinSheet: empty', press('actions.appLock'), see('lock.choose')],
-    ['NewPinSheet: errors', typePin(PIN + OTHER_PIN), see('lock.differed')],
-    [
-      'Dialog: offer a backup',
-      typePin(PIN + PIN),
-      typeCodeBack,
-      press('common.continue'),
-      see('lock.offerBackup'),
-    ],
-    ['AppLock: on', press('common.notNow'), see('lock.changePin')],
-    ['Sheet: enter the PIN', press('lock.changePin'), see('lock.enter')],
-    ['LockScreen: empty', ({ page }) => page.reload(), see('lock.enter')],
-    ['LockScreen: wrong PIN', typePin(OTHER_PIN), see('lock.result.wrong')],
-    [
-      'ForgotPinSheet: wrong code',
-      press('lock.forgot.title'),
-      type('backup.code.label', OTHER_CODE),
-      press('common.continue'),
-      see('lock.forgot.wrongCode'),
     ],
   ],
 };
