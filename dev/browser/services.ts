@@ -14,6 +14,7 @@ import { createCamera } from './camera';
 import { showDialog } from './dialog';
 import { createBrowserDisk } from './disk';
 import { createBrowserFiles } from './files';
+import { createImages } from './images';
 import { createRepository } from './repository';
 import { screenReader } from './screenReader';
 import { createPrinter, createSharing } from './sharing';
@@ -54,11 +55,17 @@ export function createServices(driver: SqlDriver): PreviewServices {
     camera: createCamera(sandbox),
     clock,
     files: createBrowserFiles(sandbox),
+    images: createImages(sandbox),
     keychain: createKeychain(localCell('keychain', {}), {
       enrolled: () => (choices.fingerprint.get() ? 'fingerprint' : null),
       ask: askForFinger,
     }),
     log: createLog(preferences, clock),
+    pdf: {
+      loadView: async () => ({
+        PdfView: (await import('./PdfView')).createPdfView(sandbox),
+      }),
+    },
     preferences,
     printer: createPrinter(sandbox),
     repository: createRepository(driver),

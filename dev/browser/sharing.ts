@@ -60,5 +60,20 @@ export function createSharing(sandbox: Sandbox): Sharing {
       }
       return 'finished';
     },
+
+    async shareAll(paths, title) {
+      if (!(await goesAhead(choices.shareSheet))) {
+        return 'cancelled';
+      }
+      const rows: Node[] = [];
+      for (const path of paths) {
+        const name = nameInPath(path);
+        const file = new Blob([await sandbox.read(path)]);
+        const onclick = () => download(file, name);
+        rows.push(element('p', {}, element('button', { onclick }, name)));
+      }
+      showSheet(`${title}: choose a file to download it.`, rows);
+      return 'finished';
+    },
   };
 }

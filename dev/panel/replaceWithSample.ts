@@ -2,6 +2,7 @@ import { clearAll } from '@/domain/safety/backup/replacement';
 import type { Services } from '@/services';
 import { showDialog } from '../browser/dialog';
 import { sampleRecord } from '../sample/sampleRecord';
+import { samplePages } from './samplePages';
 
 async function mayReplace() {
   const answer = await showDialog({
@@ -22,7 +23,15 @@ export async function replaceWithSample({
   try {
     const { records, unreadable } = await repository.read('debts');
     if (records.length + unreadable === 0 || (await mayReplace())) {
-      await repository.write([...clearAll(), ...sampleRecord(clock.now())]);
+      const sample = sampleRecord(clock.now());
+      const [statement] = sample.flatMap(change =>
+        change.table === 'evidence' && 'record' in change ? change.record : [],
+      );
+      await repository.write([
+        ...clearAll(),
+        ...sample,
+        ...(await samplePages(statement)),
+      ]);
       location.reload();
     }
   } catch (error) {

@@ -31,7 +31,6 @@ const SCREENS = {
       <Stack.Screen name="DebtDetail" component={Lazy.DebtDetail} />
       <Stack.Screen name="DebtHistory" component={Lazy.DebtHistory} />
       <Stack.Screen name="EvidenceForm" component={Lazy.EvidenceForm} />
-      <Stack.Screen name="Photo" component={Lazy.Photo} />
       <Stack.Screen name="Quorum" component={Lazy.Quorum} />
       <Stack.Screen name="Decision" component={Lazy.Decision} />
       <Stack.Screen name="OnCall" component={Lazy.OnCall} />

@@ -24,9 +24,6 @@ export const DebtHistory = lazyScreen(
 export const EvidenceForm = lazyScreen(
   () => import('@/screens/evidence/EvidenceFormScreen'),
 );
-export const Photo = lazyScreen(
-  () => import('@/screens/evidence/viewer/PhotoScreen'),
-);
 export const Quorum = lazyScreen(() => import('@/screens/quorum/QuorumScreen'));
 export const Decision = lazyScreen(
   () => import('@/screens/quorum/DecisionScreen'),

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { EntryTable, Evidence, ReviewField } from '@/domain/records';
+import type { EntryTable, ReviewField } from '@/domain/records';
+import type { EvidenceStart } from '@/domain/evidence/form';
 
 export type TabRoutes = {
   Home: undefined;
@@ -27,9 +28,8 @@ export type StackRoutes = {
   EvidenceForm: {
     debtId: string;
     evidenceId?: string;
-    suggested?: Pick<Evidence, 'type' | 'title'>;
+    suggested?: EvidenceStart;
   };
-  Photo: { path: string; title: string };
   Quorum: { debtId?: string } | undefined;
   Decision: { debtId: string; decisionId: string };
   /** With no debt, the caller is someone else. `resume` opens the contact sheet on its draft. */

@@ -4,7 +4,9 @@ import type { Region } from '@/domain/wording/region';
 import type { Log } from '@/helper/log';
 import type { Archive } from './archive';
 import type { Files } from './files';
+import type { Images } from './images';
 import type { Keychain } from './keychain';
+import type { Pdf } from './pdf';
 import type { Repository } from './repository';
 import type { Scheduler } from './scheduler';
 
@@ -37,6 +39,8 @@ export type ShareResult = 'finished' | 'handedOver' | 'cancelled';
 
 export interface Sharing {
   share(file: SharedFile): Promise<ShareResult>;
+  /** Several files of any kinds, all inside the `outbox` folder. */
+  shareAll(paths: readonly string[], title: string): Promise<ShareResult>;
 }
 
 export type Paper = 'a4' | 'letter';
@@ -99,8 +103,10 @@ export interface Services {
   camera: Camera;
   clock: Clock;
   files: Files;
+  images: Images;
   keychain: Keychain;
   log: Log;
+  pdf: Pdf;
   preferences: Preferences;
   printer: Printer;
   repository: Repository;

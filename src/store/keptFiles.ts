@@ -13,16 +13,30 @@ type Context = Pick<Job, 'services' | 'getState'>;
 export const keptPath = (files: Files, name?: string): string =>
   files.path('photos', name);
 
+/** The folder of thumbnails, or that of one kept image. No backup takes them, since they can be made again. */
+export const thumbnailPath = (files: Files, name?: string): string =>
+  keptPath(files, name ? `thumbnails/${name}.jpg` : 'thumbnails');
+
+const CLEANED = 'clean-';
+
+/** Whether an image is known to hold no location. Version 1 kept chosen images as they came. */
+export const isCleaned = (name: string): boolean => name.startsWith(CLEANED);
+
 /** Moves a temporary file in, and resolves with its new name. Write a draft or attachment that names it next. */
 export async function keepFile(
   files: Files,
   path: string,
   extension: string,
+  prefix = '',
 ): Promise<string> {
-  const name = `${uuid()}.${extension}`;
+  const name = `${prefix}${uuid()}.${extension}`;
   await files.move(path, keptPath(files, name));
   return name;
 }
+
+/** The same for a JPEG that holds no location. */
+export const keepCleaned = (files: Files, path: string): Promise<string> =>
+  keepFile(files, path, 'jpg', CLEANED);
 
 /** Those of the named files that are really there, for a backup. */
 export async function presentFiles(
@@ -67,6 +81,7 @@ export async function removeUnused(
     const used = await namesInUse(context);
     for (const name of names.filter(one => !used.has(one))) {
       await files.remove(keptPath(files, name));
+      await files.remove(thumbnailPath(files, name));
     }
   }
 }
@@ -75,10 +90,12 @@ export async function removeUnused(
 export async function sweepFiles(context: Context): Promise<void> {
   const { files } = context.services;
   const present = await files.list(keptPath(files));
-  await removeUnused(
-    context,
-    present.map(({ name }) => name),
-  );
+  const thumbnails = await files.list(thumbnailPath(files));
+  const names = new Set([
+    ...present.map(({ name }) => name),
+    ...thumbnails.map(({ name }) => name.replace(/\.jpg$/, '')),
+  ]);
+  await removeUnused(context, [...names]);
 }
 
 /** The files that may be unused once `changes` are written. Ask before writing them. */

@@ -13,7 +13,9 @@ const record = sampleRecord(NOW);
 async function stored(page) {
   const disk = await copyDatabase(page);
   const names = await storedFiles(page);
-  const counts = { photos: names.filter(name => name.endsWith('.jpg')).length };
+  const counts = {
+    photos: names.filter(name => /photos\/[^/]+$/.test(name)).length,
+  };
   await withRepository(disk, async repository => {
     for (const table of ['debts', 'contacts', 'evidence', 'decisions']) {
       counts[table] = (await repository.read(table)).records.length;

@@ -3,25 +3,28 @@ import { nativeError } from './platform';
 
 /** The native sides of React Native's `Share` and of react-native-share, as patched. */
 export function shareSheetDouble(os, disk) {
-  const android = {
-    // It drops the file and reports success.
-    ShareModule: { share: async () => ({ action: 'sharedAction' }) },
-    RNShare: {
-      getConstants: () => ({}),
-      isBase64File: async url => url.startsWith('data:'),
-      async open({ url, type, title }) {
-        const path = fileURLToPath(url);
-        if (sheet.fails || !path.startsWith(disk.cache)) {
-          throw nativeError('EUNSPECIFIED', 'not_available');
-        }
-        sheet.shown = { content: disk.text(path), type, title };
-        return { success: !sheet.cancels };
-      },
+  const RNShare = {
+    getConstants: () => ({}),
+    isBase64File: async url => url.startsWith('data:'),
+    async open({ url, urls = [url], type, title }) {
+      const paths = urls.map(one => fileURLToPath(one));
+      if (sheet.fails || !paths.every(path => path.startsWith(disk.cache))) {
+        throw nativeError('EUNSPECIFIED', 'not_available');
+      }
+      const content = paths.map(path => disk.text(path)).join(' and ');
+      sheet.shown = { content, type, title };
+      return { success: !sheet.cancels };
     },
   };
 
+  const android = {
+    // It drops the file and reports success.
+    ShareModule: { share: async () => ({ action: 'sharedAction' }) },
+    RNShare,
+  };
+
   const ios = {
-    RNShare: { getConstants: () => ({}) },
+    RNShare,
     ActionSheetManager: {
       showShareActionSheetWithOptions({ url, subject }, failed, closed) {
         if (sheet.fails) {

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
 import {
-  launchWith,
+  pickDate,
   press,
   pressTwice,
   restart,
@@ -10,55 +9,87 @@ import {
   type,
   wait,
 } from '../support/app';
-import { PHOTO } from '../support/phone';
-import { aDebt, evidenceWithFiles } from '../support/records';
+import { aPng } from '../support/documents';
+import {
+  button,
+  bytesOf,
+  openStored,
+  pagesShown,
+  savedFiles,
+  startNew,
+} from './support';
 
-const PNG = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+const PAGE = aPng(30, 40);
 const REFUSED = 'Camera not allowed — you can keep using text';
 
-const button = name => screen.queryByRole('button', { name });
-
-async function open(name) {
-  await press('Debts');
-  await press(/Alder Energy/);
-  await press(name);
-}
-
-async function startNew() {
-  const phone = await launchWith({ debts: [aDebt()] });
-  await open('Add evidence');
-  await type('Title', 'Final notice');
-  return phone;
-}
-
-async function openStored(photos = { 'a.jpg': PHOTO }) {
-  const debt = aDebt();
-  const evidence = evidenceWithFiles(debt, ['a.jpg'], { body: 'Page 2' });
-  const phone = await launchWith({ debts: [debt], ...evidence, photos });
-  await open(/January statement/);
-  return phone;
-}
-
-test('two taps save one row and only the last photo', async () => {
+test('three pages take five taps from the debt, and keep their order', async () => {
   const phone = await startNew();
-  await press('Screenshot');
-  await press('Add photo');
-  phone.nextPick(PNG);
-  await press('Choose image');
+  const pages = [10, 20, 30].map(width => aPng(width, 40));
+  for (const page of pages) {
+    phone.nextPhoto(page);
+    await press('Add photo');
+  }
   await pressTwice('Save evidence');
-  expect(await phone.read('evidence')).toHaveLength(1);
-  const rows = await phone.read('attachments');
-  expect(rows).toMatchObject([{ name: expect.stringMatching(/\.png$/) }]);
-  expect(await phone.fileNames()).toEqual([`photos/${rows[0].name}`]);
-  expect(screen.getByText('Screenshot · Mar 8 · with photo')).toBeVisible();
+  expect(await phone.read('evidence')).toMatchObject([
+    { number: 1, type: 'letter', datedOn: '2027-03-08', title: 'March letter' },
+  ]);
+  const names = await savedFiles(phone);
+  expect(await Promise.all(names.map(name => bytesOf(phone, name)))).toEqual(
+    pages,
+  );
+  expect(button(/E1 March letter/)).toHaveTextContent(/Mar 8 · 3 pages/);
 });
 
-test('a blank title and too much text are refused', async () => {
+test('a suggested title follows the type and date, and a typed one stays', async () => {
   const phone = await startNew();
+  const titleOn = async day => {
+    await pickDate('Date on it', day);
+    await press('Save evidence');
+    await press(/E1 /);
+    return (await phone.read('evidence'))[0].title;
+  };
+  await press('Type: Letter');
+  await press('Statement');
+  expect(await titleOn('2027-02-20')).toBe('February statement');
+  expect(await titleOn('2027-01-20')).toBe('January statement');
+  await type('Title', 'Final notice');
+  expect(await titleOn('2027-01-21')).toBe('Final notice');
+  expect(await titleOn('2026-12-21')).toBe('Final notice');
   await type('Title', ' ');
+  expect(await titleOn('2026-12-21')).toBe('December statement');
+});
+
+test('the list follows the dates on the documents', async () => {
+  await openStored({});
+  await press('Back');
+  await press('Add evidence');
+  await pickDate('Date on it', '2026-11-02');
+  await press('Save evidence');
+  expect(
+    screen.getAllByText(/^E\d /).map(({ props }) => props.children),
+  ).toEqual(['E4 January statement', 'E5 November letter']);
+});
+
+test('a deleted item’s number is not used again', async () => {
+  const phone = await openStored({});
+  for (const name of [
+    'Delete evidence',
+    'Delete',
+    'Add evidence',
+    'Save evidence',
+  ]) {
+    await press(name);
+  }
+  expect(await phone.read('evidence')).toMatchObject([{ number: 5 }]);
+});
+
+test('no date and too much text are refused', async () => {
+  const phone = await startNew();
+  await pickDate('Date on it', '');
+  await press('Save evidence');
+  await pickDate('Date on it', '2027-03-01');
   await type('Text', 'x'.repeat(20_001));
   await press('Save evidence');
-  expect(screen.getByText(/Enter a title/)).toBeVisible();
   expect(screen.getByText(/limit is 20,000 characters/)).toBeVisible();
   expect(await phone.read('evidence')).toEqual([]);
 });
@@ -84,128 +115,86 @@ test('only a refusal reads as one, and text still saves', async () => {
   expect(await phone.read('attachments')).toEqual([]);
 });
 
-test('a bad file or a service that throws is named, and loses nothing', async () => {
-  const phone = await openStored();
-  for (const [prepare, action, message] of [
-    [
-      () => phone.failNext('camera.takePhoto'),
-      'Replace photo',
-      /could not be added/,
-    ],
-    [
-      () => phone.nextPick('%PDF-1.7'),
-      'Choose image',
-      /not a JPEG, PNG or GIF/,
-    ],
-    [() => phone.failNext('files.move'), 'Replace photo', /could not be added/],
-    [
-      () => phone.nextPick(new Uint8Array(20_000_001)),
-      'Choose image',
-      /is 20 MB/,
-    ],
-  ]) {
-    prepare();
-    await press(action);
-    expect(screen.getByText(message)).toBeVisible();
-    expect(button('View full size')).toBeVisible();
-    expect(await phone.fileNames()).toEqual(['photos/a.jpg']);
-  }
+test('pages are reordered and removed only by saving', async () => {
+  const phone = await openStored({
+    'a.png': PAGE,
+    'b.png': PAGE,
+    'c.png': PAGE,
+  });
+  const arrange = async () => {
+    for (const name of [
+      'Add photo',
+      'Reorder or remove',
+      'Move page 3 earlier',
+      'Move page 3 later',
+      'Remove page 1',
+    ]) {
+      await press(name);
+    }
+  };
+  await arrange();
+  await press('Back');
+  await press('Discard');
+  expect(await savedFiles(phone)).toEqual(['a.png', 'b.png', 'c.png']);
+  await press(/January statement/);
+  await arrange();
+  await press('Save evidence');
+  expect(await savedFiles(phone)).toEqual([
+    'c.png',
+    expect.stringMatching(/jpg$/),
+    'b.png',
+  ]);
 });
 
-test('a failed save keeps the form with its photo', async () => {
+test('unsaved pages outlive a failed save, and the clearing of temporary files', async () => {
   const phone = await startNew();
   await press('Add photo');
   await wait(1000);
+  await settle(() => phone.services.files.clearTemporary());
   phone.failNext('repository.write');
   await press('Save evidence');
   expect(screen.getByText(/could not be saved/)).toBeVisible();
   await press('Save evidence');
-  const [{ name }] = await phone.read('attachments');
-  expect(await phone.fileNames()).toEqual([`photos/${name}`]);
+  expect(await savedFiles(phone)).toHaveLength(1);
 });
 
-test('an unsaved photo outlives the system’s clearing of temporary files', async () => {
+test('saving does not leave behind a file that is still being fetched', async () => {
   const phone = await startNew();
-  await press('Add photo');
-  await settle(() => phone.services.files.clearTemporary());
-  await press('Save evidence');
-  const [{ name }] = await phone.read('attachments');
-  expect(await phone.fileNames()).toEqual([`photos/${name}`]);
-});
-
-test('saving does not leave behind an image that is still being fetched', async () => {
-  const phone = await startNew();
-  phone.nextPick(PNG);
-  const release = phone.holdNext('files.pick');
-  await press('Choose image');
+  phone.nextPickMany({ 'a.png': PAGE });
+  const release = phone.holdNext('files.pickMany');
+  await press('Choose files');
   await press('Save evidence');
   expect(screen.getByText(/still being added/)).toBeVisible();
   await settle(release);
   await press('Save evidence');
-  expect(await phone.fileNames()).toEqual([expect.stringMatching(/^photos/)]);
+  expect(await savedFiles(phone)).toHaveLength(1);
 });
 
-test('a photo is replaced or removed only by saving', async () => {
-  const phone = await openStored();
-  await press('Replace photo');
-  await press('Back');
-  await press('Discard');
-  expect(await phone.fileNames()).toEqual(['photos/a.jpg']);
-  await press(/January statement/);
-  await press('Remove photo');
-  await press('Save evidence');
-  expect(await phone.fileNames()).toEqual([]);
-  expect(await phone.read('evidence')).toHaveLength(1);
-  expect(await phone.read('attachments')).toEqual([]);
-});
-
-test('text is offered back when the app is killed with the camera open', async () => {
+test('files that arrive after the form has closed are not kept', async () => {
   const phone = await startNew();
+  phone.nextPickMany({ 'a.png': PAGE, 'b.png': PAGE });
+  const release = phone.holdNext('images.redraw');
+  await press('Choose files');
+  await press('Back');
+  await settle(release);
+  expect(await phone.fileNames()).toEqual([]);
+});
+
+test('pages, text and date are offered back after a kill with the camera open', async () => {
+  const phone = await startNew();
+  await press('Add photo');
+  await press('Add photo');
+  await type('Title', 'Final notice');
   phone.holdNext('camera.takePhoto');
   await press('Add photo');
+  phone.set({ now: Date.parse('2027-03-10T12:00:00Z') });
   await restart(phone);
   await press('Continue');
-  expect(shown('Title')).toBe('Final notice');
-});
-
-test('a new photo is offered back with the text after a kill', async () => {
-  const phone = await openStored();
-  await type('Text', 'Page 3');
-  await press('Replace photo');
-  await restart(phone);
-  expect(await phone.fileNames()).toHaveLength(2);
-  await press('Continue');
-  await press('Save evidence');
-  expect(await phone.read('evidence')).toMatchObject([{ body: 'Page 3' }]);
-  const [{ name }] = await phone.read('attachments');
-  expect(name).not.toBe('a.jpg');
-  expect(await phone.fileNames()).toEqual([`photos/${name}`]);
-});
-
-test('a missing photo shows a placeholder, and the text can still be edited', async () => {
-  const phone = await openStored({});
-  expect(screen.getByText(/photo is missing/)).toBeVisible();
-  await type('Title', 'Bill');
-  await press('Save evidence');
-  expect(await phone.read('evidence')).toMatchObject([
-    { title: 'Bill', body: 'Page 2' },
+  expect([shown('Title'), shown('Date on it'), pagesShown()]).toEqual([
+    'Final notice',
+    '2027-03-08',
+    2,
   ]);
-});
-
-test('a photo opens and zooms after the sandbox has moved', async () => {
-  const phone = await openStored();
-  phone.set({ sandboxPath: '/moved' });
-  await restart(phone);
-  await open(/January statement/);
-  await press('View full size');
-  const stage = screen.getByRole('img', { name: 'Photo: January statement' });
-  expect(stage.findByType(Image).props.source.uri).toBe(
-    'file:///moved/photos/a.jpg',
-  );
-  await press('Zoom in');
-  expect(screen.getByText('200%')).toBeVisible();
-  await press('Look right');
-  expect(
-    stage.findByType(Image).props.style.transform[0].translateX,
-  ).toBeLessThan(0);
+  await press('Save evidence');
+  expect(await savedFiles(phone)).toHaveLength(2);
 });

@@ -1,7 +1,7 @@
 import { HISTORY_TABLES } from '@/domain/records';
 import { launchWith, press, restart, type, wait } from '../support/app';
 import { atEveryStep } from '../support/faults';
-import { PHOTO } from '../support/phone';
+import { aDocument, aPng } from '../support/documents';
 import {
   aCharge,
   aContact,
@@ -12,8 +12,9 @@ import {
   evidenceWithFiles,
   someSettings,
 } from '../support/records';
+import { choose, openStored, savedFiles } from './support';
 
-jest.setTimeout(120_000);
+const PHOTO = aPng(30, 40);
 
 async function openDebt() {
   const debt = aDebt({ dueDate: '2027-03-25', disputedAmount: 100 });
@@ -37,26 +38,20 @@ async function openDebt() {
 
 /** Each photo as 'old' or 'new', after checking that files and rows match one for one. */
 async function photosOn(phone) {
-  const names = (await phone.read('attachments')).map(row => row.name);
-  const drafted = (await phone.read('drafts')).flatMap(
-    row => row.fields.files ?? [],
-  );
-  expect(await phone.fileNames()).toEqual(
-    [...names, ...drafted].map(name => `photos/${name}`).sort(),
-  );
-  return names.map(name => (name === 'old.jpg' ? 'old' : 'new'));
+  const names = await savedFiles(phone);
+  return names.map(name => (name === 'old.jpg' ? 'old' : 'new')).sort();
 }
 
 test.each([
   {
     change: 'saving with a photo',
     taps: ['Add evidence', 'Add photo', 'Save evidence'],
-    after: ['old', 'new'],
+    after: ['new', 'old'],
   },
   {
-    change: 'replacing a photo',
-    taps: [/January statement/, 'Replace photo', 'Save evidence'],
-    after: ['new'],
+    change: 'removing a page',
+    taps: [/January statement/, 'Remove page 1', 'Save evidence'],
+    after: [],
   },
   {
     change: 'deleting evidence',
@@ -79,6 +74,23 @@ test.each([
   });
 });
 
+test.each([
+  ['taking a photo', () => press('Add photo')],
+  [
+    'choosing files',
+    phone =>
+      choose(phone, { 'a.png': PHOTO, 'b.pdf': aDocument('statement.pdf') }),
+  ],
+  ['sharing', () => press('Share files')],
+])('%s leaves no stray or missing file', async (_change, act) => {
+  await atEveryStep(async withFault => {
+    const phone = await openStored({ 'old.jpg': PHOTO });
+    await withFault(phone, () => act(phone));
+    await restart(phone);
+    expect(await photosOn(phone)).toEqual(['old']);
+  });
+});
+
 test('deleting a debt takes everything with it, or nothing', async () => {
   const tables = [...HISTORY_TABLES, 'drafts', 'reminders'];
   const steps = await atEveryStep(async withFault => {
@@ -95,6 +107,7 @@ test('deleting a debt takes everything with it, or nothing', async () => {
     expect(await phone.reminders()).toHaveLength(left);
   });
   expect(steps.sort()).toEqual([
+    'files.remove',
     'files.remove',
     'repository.write',
     'scheduler.cancel',

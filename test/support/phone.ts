@@ -46,6 +46,7 @@ import { createKeychain } from '../../dev/standIns/keychain';
 import { createPreferences } from '../../dev/standIns/preferences';
 import { createSandbox } from '../../dev/standIns/sandbox';
 import { createScheduler } from '../../dev/standIns/scheduler';
+import { createImages, createPdf } from './documentServices';
 import { watchLog } from './log';
 import { createPhoneDatabase } from './phoneDatabase';
 import { aRegion, NOW } from './records';
@@ -61,6 +62,7 @@ const DEFAULTS = {
   /** 'fingerprint' or 'face', and whether the sensor knows the user. */
   biometry: null,
   recognised: true,
+  readsHeic: true,
   freeSpace: 8e9,
   sandboxPath: '/sandbox',
 };
@@ -127,10 +129,12 @@ export function createPhone(options = {}) {
       },
       imageUri: path => `file://${path}`,
     }),
+    images: createImages(sandbox, () => state.readsHeic),
     keychain: createKeychain(memoryCell({}), {
       enrolled: () => state.biometry,
       ask: async () => state.recognised,
     }),
+    pdf: createPdf(sandbox),
     preferences: createPreferences(memoryCell({})),
     printer: {
       async toPdf(html, path, paper) {
@@ -147,6 +151,13 @@ export function createPhone(options = {}) {
       setCovered() {},
     },
     sharing: {
+      async shareAll(paths, title) {
+        for (const path of paths) {
+          const bytes = await sandbox.read(path);
+          seen.shared.push({ name: basename(path), title, bytes });
+        }
+        return next.shares.shift() ?? 'finished';
+      },
       async share({ path, mimeType, title }) {
         const bytes = await sandbox.read(path);
         const text = Buffer.from(bytes).toString();

@@ -6,6 +6,7 @@ import {
   type ObjectSchema,
 } from 'yup';
 import type { ContactDetails } from './contacts';
+import type { EvidenceStart } from '../evidence/form';
 import { FIRST_DAY, isDay, type Instant } from '../time/days';
 import type { Formatter } from '../wording/formatter';
 import { LIMITS } from '../records/limits';
@@ -141,5 +142,17 @@ export function contactDetails(answers: ContactAnswers): ContactDetails {
     amountMentioned: answers.amountMentioned,
     confirmedResponse: answers.confirmedResponse,
     evidenceId: answers.evidenceId,
+  };
+}
+
+/** What evidence that is added from a contact starts with. */
+export function evidenceOfContact({
+  at,
+  channel,
+}: ContactValues): EvidenceStart {
+  const type = channel === 'message' ? 'screenshot' : 'other';
+  return {
+    type: channel === 'letter' ? 'letter' : type,
+    datedOn: at.split('T')[0],
   };
 }

@@ -25,8 +25,22 @@ export const withAttachments: Step = ({ evidence, drafts }) => ({
   drafts: drafts.map(withFiles),
 });
 
+/** A draft holds only what was changed, and version 1's form started on "Other". */
+function withType(draft: LooseRow): LooseRow {
+  const { id, fields } = draft;
+  const isNew = /^evidence:.*:$/.test(String(id));
+  return isNew && fields instanceof Object
+    ? { ...draft, fields: { type: 'other', ...fields } }
+    : draft;
+}
+
 /** Each debt's evidence is numbered in the order it was added, and dated the day it was added. */
-export const withEvidenceNumbers: Step = ({ debts, evidence, contacts }) => {
+export const withEvidenceNumbers: Step = ({
+  debts,
+  evidence,
+  contacts,
+  drafts,
+}) => {
   const addedAt = ({ createdAt }: LooseRow): number =>
     is.instant.accepts(createdAt) ? createdAt : 0;
   const lastOfDebt = new Map<unknown, number>();
@@ -47,5 +61,6 @@ export const withEvidenceNumbers: Step = ({ debts, evidence, contacts }) => {
       lastEvidenceNumber: lastOfDebt.get(row.id) ?? 0,
     })),
     contacts: contacts.map(row => ({ ...row, evidenceId: null })),
+    drafts: drafts.map(withType),
   };
 };

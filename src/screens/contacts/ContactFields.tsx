@@ -2,6 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
+  evidenceOfContact,
   PRESSURE_LEVELS,
   type ContactAnswers,
   type ContactValues,
@@ -17,6 +18,7 @@ import { TextField } from '../components/form/TextField';
 import { Columns } from '../components/layout/Columns';
 import { Spread } from '../components/layout/Spread';
 import { Text } from '../components/Text';
+import { EvidenceField } from '../evidence/EvidenceField';
 import { TypedAboveBalance } from './AboveBalance';
 
 /** The width at which a field's label still fits on one line. */
@@ -116,6 +118,14 @@ export function ContactFields({ control, debtId }: Props): ReactNode {
         label={t('contact.response')}
         placeholder={t('contact.responseExample')}
       />
+      {debtId && (
+        <EvidenceField
+          control={control}
+          name="evidenceId"
+          debtId={debtId}
+          suggest={evidenceOfContact}
+        />
+      )}
     </>
   );
 }

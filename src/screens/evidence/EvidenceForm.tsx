@@ -1,93 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import {
-  BLANK_EVIDENCE,
-  evidenceSchema,
-  type EvidenceDetails,
-} from '@/domain/evidence/form';
-import { EVIDENCE_TYPES, type Evidence } from '@/domain/records';
+import { codeOf } from '@/domain/evidence/words';
+import type { Evidence } from '@/domain/records';
 import { useAppDispatch, useDebt } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
-import { Refusal } from '@/store/refusal';
-import {
-  addEvidence,
-  deleteEvidence,
-  editEvidence,
-} from '@/store/evidence/evidence';
+import { deleteEvidence } from '@/store/evidence/evidence';
+import { useTheme } from '@/theme';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
-import { ChoiceField } from '../components/form/ChoiceField';
 import { FormScreen } from '../components/form/FormScreen';
-import { TextField } from '../components/form/TextField';
-import { useEntryForm } from '../components/form/useEntryForm';
-import { PhotoCard } from './PhotoCard';
-import { usePhotoField } from './usePhotoField';
+import { DetailFields } from './form/DetailFields';
+import { PageFields } from './form/PageFields';
+import { useEvidenceForm, type EvidenceOptions } from './form/useEvidenceForm';
+import { ShareFiles } from './ShareFiles';
 
-interface Props {
-  debtId: string;
-  evidence?: Evidence;
-  files: string[];
-  suggested?: Pick<Evidence, 'type' | 'title'>;
-}
-
-export function EvidenceForm({
-  debtId,
-  evidence,
-  files,
-  suggested,
-}: Props): ReactNode {
+export function EvidenceForm(options: EvidenceOptions): ReactNode {
+  const { debtId, evidence } = options;
   const { t } = useWording();
+  const { cardRoom } = useTheme();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const debt = useDebt(debtId);
-  const { type, title, body } = evidence ?? {
-    ...BLANK_EVIDENCE,
-    ...suggested,
-  };
 
   function leaveWith(message: string): void {
     toast(message);
-    // The user may have gone back while a large photo was being copied.
+    // The user may have gone back during a slow save.
     if (navigation.isFocused()) {
       navigation.goBack();
     }
   }
 
-  const form = useEntryForm({
-    schema: evidenceSchema,
-    initial: { type, title, body, files },
-    draft: {
-      form: 'evidence',
-      debtId,
-      entryId: evidence?.id,
-      alsoKeep: suggested && ['type', 'title'],
-    },
-    save,
-    onSaved: () => leaveWith(t('evidence.saved')),
-  });
-  const { control } = form;
-  const photo = usePhotoField(form);
-
-  async function save(
-    details: EvidenceDetails,
-    changed: Partial<EvidenceDetails>,
-  ): Promise<void> {
-    if (photo.busy) {
-      throw new Refusal(() => t('evidence.photo.onItsWay'));
-    }
-    await dispatch(
-      evidence ? editEvidence(evidence, changed) : addEvidence(debtId, details),
-    );
-  }
+  const { form, pages } = useEvidenceForm(options, () =>
+    leaveWith(t('evidence.saved')),
+  );
 
   function askToDelete(stored: Evidence): Promise<void> {
     return form.confirmDelete(
       {
         title: t('evidence.delete.title'),
-        text: t('evidence.delete.text', { title }),
+        text: t('evidence.delete.text', { title: stored.title }),
       },
       () => dispatch(deleteEvidence(stored)),
       () => leaveWith(t('evidence.delete.done')),
@@ -97,45 +51,35 @@ export function EvidenceForm({
   return (
     <FormScreen
       form={form}
-      title={evidence ? t('evidence.edit') : t('actions.addEvidence')}
+      title={
+        evidence
+          ? t('evidence.numbered', { code: codeOf(evidence) })
+          : t('actions.addEvidence')
+      }
       subtitle={debt?.creditor}
       saveLabel={t('evidence.save')}
     >
       <Card>
-        <ChoiceField
-          control={control}
-          name="type"
-          label={t('evidence.type')}
-          options={EVIDENCE_TYPES.map(value => ({
-            value,
-            label: t(`terms.evidenceType.${value}`),
-          }))}
-        />
-        <TextField control={control} name="title" label={t('evidence.title')} />
-        <TextField
-          multiline
-          control={control}
-          name="body"
-          label={t('evidence.text')}
-          hint={t('evidence.textHint')}
-        />
+        <PageFields pages={pages} room={cardRoom} />
       </Card>
-      <PhotoCard
-        field={photo}
-        onView={path =>
-          navigation.navigate('Photo', {
-            path,
-            title: form.getValues('title').trim(),
-          })
-        }
-      />
+      <Card>
+        <DetailFields control={form.control} />
+      </Card>
       {evidence && (
-        <Button
-          kind="danger"
-          icon={Trash}
-          label={t('evidence.delete.action')}
-          onPress={() => askToDelete(evidence)}
-        />
+        <>
+          {pages.names.length > 0 && (
+            <ShareFiles
+              kind="secondary"
+              items={() => [{ evidence, files: pages.names }]}
+            />
+          )}
+          <Button
+            kind="danger"
+            icon={Trash}
+            label={t('evidence.delete.action')}
+            onPress={() => askToDelete(evidence)}
+          />
+        </>
       )}
     </FormScreen>
   );

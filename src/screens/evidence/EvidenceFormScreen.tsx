@@ -19,7 +19,7 @@ export default function EvidenceFormScreen({
   const { history } = useHistory(evidenceId && debtId);
   const files = filesOf(history?.attachments.records ?? [], evidenceId);
   return placeholder ? (
-    <Screen title={t('evidence.edit')}>{placeholder}</Screen>
+    <Screen title={t('evidence.link.label')}>{placeholder}</Screen>
   ) : (
     <EvidenceForm
       debtId={debtId}

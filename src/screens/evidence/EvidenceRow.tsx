@@ -1,48 +1,52 @@
-import Calculator from 'lucide-react-native/icons/calculator';
-import FileText from 'lucide-react-native/icons/file-text';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { dayOf } from '@/domain/time/days';
-import { filesOf, type Evidence, type EvidenceType } from '@/domain/records';
+import { StyleSheet, View } from 'react-native';
+import { filesText, labelOf } from '@/domain/evidence/words';
+import { filesOf, type Evidence } from '@/domain/records';
+import { inOneLine } from '@/helper/text';
 import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import type { Glyph } from '../components/Icon';
+import { SIZE, SPACE, useTheme } from '@/theme';
 import { Row } from '../components/Row';
 import type { EntryRowProps } from '../components/entryView';
+import { TYPE_ICONS } from './icons';
+import { Thumbnail } from './Thumbnail';
 
-const ICONS: Record<EvidenceType, Glyph> = {
-  letter: FileText,
-  statement: FileText,
-  receipt: ReceiptText,
-  contract: FileText,
-  screenshot: Smartphone,
-  calculation: Calculator,
-  handwritten: PencilLine,
-  other: Paperclip,
-};
+/** The width at which three thumbnails still leave the title its line. */
+const ROOMY = 300;
 
-/** Shows an icon and never the photo, so that a long list decodes no images. */
 export function EvidenceRow({
   entry,
   history,
   onPress,
 }: EntryRowProps<Evidence>): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
+  const { cardRoom, scale } = useTheme();
   const today = useToday();
-  const { id, type, title, createdAt } = entry;
-  const [photo] = filesOf(history.attachments.records, id);
+  const files = filesOf(history.attachments.records, entry.id);
+  const shown = files.slice(0, cardRoom / scale >= ROOMY ? 3 : 1);
   return (
     <Row
-      icon={ICONS[type]}
-      title={title}
-      detail={t(photo ? 'evidence.rowWithPhoto' : 'evidence.row', {
-        type: t(`terms.evidenceType.${type}`),
-        date: format.shortDay(dayOf(createdAt), today),
-      })}
+      icon={TYPE_ICONS[entry.type]}
+      picture={
+        shown.length > 0 && (
+          <View style={styles.pages}>
+            {shown.map(name => (
+              <Thumbnail key={name} name={name} width={SIZE.tile} />
+            ))}
+          </View>
+        )
+      }
+      title={labelOf(entry)}
+      detail={inOneLine([
+        format.shortDay(entry.datedOn, today),
+        filesText(files, wording) || t(`terms.evidenceType.${entry.type}`),
+      ])}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pages: { flexDirection: 'row', gap: SPACE.xs },
+});

@@ -8,6 +8,7 @@ import { ListScreen } from '../components/layout/ListScreen';
 import { Loading } from '../components/Loading';
 import type { ScreenProps } from '../components/screenProps';
 import { MissingDebtScreen } from '../components/debt/MissingDebtScreen';
+import { hasFilesToShare, ShareAllFiles } from '../evidence/ShareFiles';
 import { EntryRow } from './EntryRow';
 import { entriesOf } from './views';
 import { ListSummary } from './ListSummary';
@@ -56,6 +57,11 @@ export default function DebtHistoryScreen({
         />
       ) : (
         <Loading {...loading} />
+      )}
+      {list === 'evidence' && history && hasFilesToShare(history) && (
+        <RowCard>
+          <ShareAllFiles history={history} />
+        </RowCard>
       )}
     </ListScreen>
   );

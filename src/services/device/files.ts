@@ -1,5 +1,6 @@
 import {
   appendFile,
+  CachesDirectoryPath,
   copyFile,
   exists,
   getFSInfo,
@@ -18,7 +19,7 @@ import type { FileEntry, Files, Folder } from '@/services/files';
 import { documents } from './documents';
 import { fileUri, folderPath, remove, writeAnew } from './sandbox';
 
-/** What the camera and PDF libraries write into the system's temporary folder. */
+/** What the camera, image and PDF libraries write into the system's temporary folder. */
 const LEFT_BEHIND = /\.(jpg|png|gif|pdf)$/;
 
 /** Bytes cross to native code as base64. In pieces, they fit Android's small Java heap. */
@@ -89,6 +90,8 @@ export const files: Files = {
   async clearTemporary() {
     await remove(folderPath('outbox'));
     await remove(folderPath('scratch'));
+    // Where the image editor writes on iOS.
+    await remove(`${CachesDirectoryPath}/ReactNative_cropped_image_`);
     for (const { name } of await list(TemporaryDirectoryPath)) {
       if (LEFT_BEHIND.test(name)) {
         await remove(`${TemporaryDirectoryPath}/${name}`);

@@ -49,10 +49,11 @@ function runEntry() {
       plugins: [inlineRequiresPlugin],
     });
     const exports = {};
-    require('node:vm').compileFunction(code, ['require', 'exports'])(
-      name => load(name, file),
-      exports,
-    );
+    require('node:vm').compileFunction(code, [
+      'require',
+      'exports',
+      'ErrorUtils',
+    ])(name => load(name, file), exports, anything);
     return exports;
   }
 
@@ -68,7 +69,7 @@ test('the entry point hands App its services and picker, and listens in the back
   const { type, props } = getRoot()();
   expect([name, type]).toEqual(['Fernfold', App]);
   expect(props.DatePicker.name).toBe('DatePicker');
-  expect(Object.values(props.services).filter(Boolean)).toHaveLength(14);
+  expect(Object.values(props.services).filter(Boolean)).toHaveLength(16);
 });
 
 test('start-up evaluates no library that only one action needs', () => {
@@ -76,9 +77,7 @@ test('start-up evaluates no library that only one action needs', () => {
   expect(loaded).toContain('react-native-mmkv');
   expect(
     loaded.filter(name =>
-      /zip|pdf|documents|exodus|share|image-picker|permissions|rate-app/.test(
-        name,
-      ),
+      /zip|pdf|documents|exodus|share|image-|permissions|rate-app/.test(name),
     ),
   ).toEqual([]);
 });

@@ -5,6 +5,7 @@ import { archive } from './archive';
 import { camera } from './camera';
 import { clock } from './clock';
 import { files } from './files';
+import { images } from './images';
 import { keychain } from './keychain';
 import { createPreferences } from './preferences';
 import { printer } from './printer';
@@ -22,8 +23,10 @@ export function createDeviceServices(): Services {
     camera,
     clock,
     files,
+    images,
     keychain,
     log: createLog(preferences, clock),
+    pdf: { loadView: () => import('./PdfView') },
     preferences,
     printer,
     repository: createSqlRepository(createSqliteDriver()),

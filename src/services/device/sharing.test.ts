@@ -28,6 +28,17 @@ describe.each(PLATFORMS)('sharing on %s', os => {
     expect(disk.names()).toHaveLength(1);
   });
 
+  test('several files reach one sheet, which can be closed too', async () => {
+    const paths = ['é 1.jpg', '#2.pdf'].map(name =>
+      disk.put(require('./files').files.path('outbox', `all/${name}`), name),
+    );
+    const { shareAll } = require('./sharing').sharing;
+    expect(await shareAll(paths, 'Evidence')).toBe('handedOver');
+    expect(sheet.shown.content).toBe('é 1.jpg and #2.pdf');
+    sheet.cancels = true;
+    expect(await shareAll(paths, 'Evidence')).toBe('cancelled');
+  });
+
   test('closing the sheet is a cancel, not an error', async () => {
     sheet.cancels = true;
     expect(await share()).toBe('cancelled');

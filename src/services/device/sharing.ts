@@ -2,6 +2,7 @@ import { Platform, Share } from 'react-native';
 import type { SharedFile, Sharing } from '@/services';
 import { fileUri } from './sandbox';
 import { shareOnAndroid } from './shareOnAndroid';
+import { shareSeveral } from './shareSeveral';
 
 async function shareOnIos({ path, title }: SharedFile): Promise<boolean> {
   // No message: "Save to Files" would store it as a second file.
@@ -18,4 +19,6 @@ export const sharing: Sharing = {
     // Neither system says when the other app has finished reading.
     return (await open(file)) ? 'handedOver' : 'cancelled';
   },
+  shareAll: async (paths, title) =>
+    (await shareSeveral(paths, title)) ? 'handedOver' : 'cancelled',
 };

@@ -1,58 +1,17 @@
 import { v4 as uuid } from 'uuid';
 import { dropDraft } from '@/domain/forms/drafts';
 import type { EvidenceDetails } from '@/domain/evidence/form';
-import { LIMITS } from '@/domain/records/limits';
-import { imageExtension, SIGNATURE_BYTES } from '@/domain/evidence/photos';
-import { logFailure } from '@/helper/log';
+import { unlinking } from '@/domain/evidence/links';
 import { insert, update, type Evidence } from '@/domain/records';
-import type { Files } from '@/services/files';
 import { attaching, removing } from '../entries';
 import { currentDebt, queued, type Thunk } from '../job';
-import { keepFile, removeUnused } from '../keptFiles';
+import { historyOf } from '../loadHistory';
 
-export type PhotoProblem =
-  | { type: 'refused'; permanent: boolean }
-  | { type: 'unavailable' | 'tooLarge' | 'notImage' | 'failed' };
-
-export type PhotoResult =
-  { type: 'ready'; name: string } | { type: 'cancelled' } | PhotoProblem;
-
-async function takeIn(files: Files, path: string): Promise<PhotoResult> {
-  try {
-    const extension = imageExtension(
-      await files.readStart(path, SIGNATURE_BYTES),
-    );
-    if (!extension) {
-      return { type: 'notImage' };
-    }
-    return { type: 'ready', name: await keepFile(files, path, extension) };
-  } finally {
-    await files.remove(path).catch(logFailure('files.remove'));
-  }
-}
-
-export const takePhoto =
-  (): Thunk<PhotoResult> =>
-  async (_dispatch, _getState, { services: { camera, files } }) => {
-    const result = await camera.takePhoto();
-    return result.type === 'taken' ? takeIn(files, result.path) : result;
-  };
-
-export const chooseImage =
-  (): Thunk<PhotoResult> =>
-  async (_dispatch, _getState, { services: { files } }) => {
-    const result = await files.pick(LIMITS.fileBytes);
-    return result.type === 'picked' ? takeIn(files, result.path) : result;
-  };
-
-/** For a photo that arrived after its form had closed. */
-export const discardPhoto = (name: string): Thunk =>
-  queued(job => removeUnused(job, [name]));
-
+/** Resolves with the new item's id. */
 export const addEvidence = (
   debtId: string,
   { files, ...details }: EvidenceDetails,
-): Thunk =>
+): Thunk<string> =>
   queued(async job => {
     const number = currentDebt(job, debtId).lastEvidenceNumber + 1;
     const evidence = {
@@ -60,7 +19,6 @@ export const addEvidence = (
       id: uuid(),
       debtId,
       number,
-      datedOn: job.today,
       createdAt: job.now,
     };
     await job.write([
@@ -69,6 +27,7 @@ export const addEvidence = (
       ...(await attaching(job, evidence, files)),
       dropDraft({ form: 'evidence', debtId }),
     ]);
+    return evidence.id;
   });
 
 export const editEvidence = (
@@ -88,4 +47,11 @@ export const editEvidence = (
   });
 
 export const deleteEvidence = (evidence: Evidence): Thunk =>
-  queued(async job => job.write(await removing(job, 'evidence', evidence)));
+  queued(async job => {
+    const history = await historyOf(job, evidence.debtId);
+    const { drafts } = job.getState().records;
+    await job.write([
+      ...unlinking(evidence.id, history, drafts.records),
+      ...(await removing(job, 'evidence', evidence)),
+    ]);
+  });

@@ -24,6 +24,8 @@ interface Props<Values extends FieldValues, Output>
   optional?: boolean;
   /** The picker stops at today. */
   past?: boolean;
+  /** Leaves out this year, for a narrow field. */
+  brief?: boolean;
 }
 
 export function DateField<Values extends FieldValues, Output>({
@@ -32,6 +34,7 @@ export function DateField<Values extends FieldValues, Output>({
   withTime,
   optional,
   past,
+  brief,
   ...binding
 }: Props<Values, Output>): ReactNode {
   const { t, format } = useWording();
@@ -51,7 +54,7 @@ export function DateField<Values extends FieldValues, Output>({
       return value;
     }
     if (!withTime) {
-      return format.day(day);
+      return brief ? format.shortDay(day, today) : format.day(day);
     }
     return day === today
       ? t('fields.todayAt', { time: format.time(instantOf(value)) })

@@ -8,6 +8,7 @@ import { RowCard } from '../../components/Card';
 import { Loading } from '../../components/Loading';
 import { Section } from '../../components/Section';
 import { HISTORY_LISTS } from '../../components/entryView';
+import { hasFilesToShare, ShareAllFiles } from '../../evidence/ShareFiles';
 import { EntryRow } from '../../history/EntryRow';
 import { entriesOf, type ListProps } from '../../history/views';
 import { ListSummary } from '../../history/ListSummary';
@@ -47,6 +48,9 @@ function HistorySection(props: ListProps): ReactNode {
                 navigation.navigate('DebtHistory', { debtId: debt.id, list })
               }
             />
+          )}
+          {list === 'evidence' && hasFilesToShare(history) && (
+            <ShareAllFiles history={history} />
           )}
         </RowCard>
       )}

@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/domain/evidence/drawing';
 
 export interface Point {
   x: number;
@@ -9,7 +6,7 @@ export interface Point {
 }
 
 /** Where the photo's centre is, from the stage's. At a zoom of 1 the whole photo just fits. */
-interface Viewpoint extends Point {
+export interface Viewpoint extends Point {
   zoom: number;
 }
 
@@ -22,13 +19,48 @@ export interface Movement extends Partial<Point> {
 export const WHOLE: Viewpoint = { zoom: 1, x: 0, y: 0 };
 
 const LEAST_FULL_ZOOM = 4;
+/** Taller than any phone's screen, against its width. */
+const LONG = 2.4;
+const LEAST_SWIPE = 60;
 
-const clamp = (value: number, low: number, high: number): number =>
+export const clamp = (value: number, low: number, high: number): number =>
   Math.min(Math.max(value, low), high);
 
 /** Points for each pixel when the whole photo fits. */
 export function fitOf(photo: Size, stage: Size): number {
   return Math.min(stage.width / photo.width, stage.height / photo.height);
+}
+
+export const isLong = ({ width, height }: Size): boolean =>
+  height / width > LONG;
+
+const zoomToWidth = (photo: Size, stage: Size): number =>
+  stage.width / photo.width / fitOf(photo, stage);
+
+/** A long screenshot would be a sliver if it were shown whole, so it fills the width from its top. */
+export function opening(photo: Size, stage: Size): Viewpoint {
+  return isLong(photo)
+    ? moved(
+        WHOLE,
+        { factor: zoomToWidth(photo, stage), y: Infinity },
+        photo,
+        stage,
+      )
+    : WHOLE;
+}
+
+/** The pages that a drag turns: 1, -1 or 0. None while the photo has room to slide sideways. */
+export function turnOf(
+  drag: Point,
+  { zoom }: Viewpoint,
+  photo: Size,
+  stage: Size,
+): number {
+  const sideways =
+    Math.abs(drag.x) > Math.max(LEAST_SWIPE, 2 * Math.abs(drag.y));
+  return sideways && zoom <= zoomToWidth(photo, stage) * 1.01
+    ? -Math.sign(drag.x)
+    : 0;
 }
 
 /** Zooms until a pixel fills a point, and never lets the photo slide out of sight. */
@@ -39,7 +71,8 @@ export function moved(
   stage: Size,
 ): Viewpoint {
   const fit = fitOf(photo, stage);
-  const zoom = clamp(from.zoom * factor, 1, Math.max(LEAST_FULL_ZOOM, 1 / fit));
+  const most = Math.max(LEAST_FULL_ZOOM * zoomToWidth(photo, stage), 1 / fit);
+  const zoom = clamp(from.zoom * factor, 1, most);
   const along = (
     axis: keyof Point,
     side: keyof Size,

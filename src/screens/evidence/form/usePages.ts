@@ -1,0 +1,84 @@
+import { useEffect, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { EvidenceDetails } from '@/domain/evidence/form';
+import { LIMITS } from '@/domain/records/limits';
+import { useAppDispatch } from '@/hooks/store';
+import {
+  discardFile,
+  failureReason,
+  type FileSource,
+  type IntakeProblem,
+  type Receiver,
+} from '@/store/evidence/intake';
+import type { EntryForm } from '../../components/form/useEntryForm';
+
+export interface Pages {
+  names: string[];
+  problems: IntakeProblem[];
+  /** Files are on their way. */
+  busy: boolean;
+  add: (source: FileSource) => void;
+  remove: (name: string) => void;
+  move: (name: string, places: -1 | 1) => void;
+}
+
+/** The form's list of files. */
+export function usePages(
+  form: EntryForm<EvidenceDetails, EvidenceDetails>,
+): Pages {
+  const dispatch = useAppDispatch();
+  const names = useWatch({ control: form.control, name: 'files' });
+  const [problems, setProblems] = useState<IntakeProblem[]>([]);
+  const [busy, setBusy] = useState(false);
+  const open = useRef(false);
+
+  useEffect(() => {
+    open.current = true;
+    return () => {
+      open.current = false;
+    };
+  }, []);
+
+  const current = (): string[] => form.getValues('files');
+  const without = (name: string) => current().filter(one => one !== name);
+
+  // It is the draft that keeps a new file, so it is written at once.
+  function set(files: string[]): Promise<void> {
+    form.setValue('files', files);
+    return form.keepDraft();
+  }
+
+  const receiver: Receiver = {
+    room: () => (open.current ? LIMITS.entryFiles - current().length : 0),
+    add: name =>
+      open.current ? set([...current(), name]) : dispatch(discardFile(name)),
+  };
+
+  async function add(source: FileSource): Promise<void> {
+    setProblems([]);
+    setBusy(true);
+    await form.keepDraft();
+    setProblems(
+      await dispatch(source(receiver)).catch(error => [
+        { type: failureReason(error) },
+      ]),
+    );
+    setBusy(false);
+  }
+
+  return {
+    names,
+    problems,
+    busy,
+    add: source => busy || add(source),
+    remove(name) {
+      setProblems([]);
+      set(without(name));
+    },
+    move(name, places) {
+      const files = without(name);
+      files.splice(Math.max(0, current().indexOf(name) + places), 0, name);
+      set(files);
+    },
+  };
+}
