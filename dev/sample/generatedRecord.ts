@@ -2,6 +2,7 @@ import { insertAll } from '@/domain/safety/backup/replacement';
 import { dayOf, plusDays, type Instant } from '@/domain/time/days';
 import { newDebt } from '@/domain/records/debtState';
 import {
+  BLANK_CONTACT,
   CHANNELS,
   EVIDENCE_TYPES,
   REPEATS,
@@ -10,6 +11,7 @@ import {
   type Change,
   type Debt,
 } from '@/domain/records';
+import { contactFactsOf } from '@/domain/contacts/facts';
 import { madeUpDecision } from './decision';
 import { ledgerIn } from './ledger';
 import { emptyRecord } from './record';
@@ -76,6 +78,7 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
         repeat: oneOf(REPEATS),
         collector: chance(0.3) ? oneOf(words.COLLECTORS) : '',
         reference: chance(0.7) ? `${between(10, 99)}-${between(1e5, 1e6)}` : '',
+        phone: '',
         priority: chance(0.15),
         respondBy: chance(0.05) ? plusDays(today, between(1, 30)) : null,
       },
@@ -101,6 +104,7 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
     });
     if (kind < 0.5) {
       record.contacts.push({
+        ...BLANK_CONTACT,
         ...entry,
         at: createdAt,
         channel: oneOf(CHANNELS),
@@ -109,7 +113,6 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
         tone: oneOf(TONES),
         confirmedResponse: prose(2),
         pressure: between(0, 5),
-        evidenceId: null,
       });
     } else if (kind < 0.7) {
       record.evidence.push({
@@ -148,6 +151,19 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
   record.debts.forEach(debt => ledger.open(debt, id));
   for (let index = 0; index < entries; index++) {
     addEntry(record.debts[index % debts]);
+  }
+  for (const debt of record.debts.filter((_, index) => index % 10 === 0)) {
+    const earlier = {
+      id: id(),
+      debtId: debt.id,
+      name: oneOf(words.COLLECTORS),
+      reference: `${between(1e5, 1e6)}`,
+      phone: '',
+      since: null,
+      until: dayOf(debt.createdAt),
+    };
+    record.collectors.push(earlier);
+    Object.assign(debt, contactFactsOf([], [earlier]));
   }
   ledger.close();
   return insertAll(record);

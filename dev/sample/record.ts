@@ -24,6 +24,7 @@ export function emptyRecord(now: Instant, daysAgo: number): UserRecords {
     debts: [],
     attachments: [],
     contacts: [],
+    collectors: [],
     evidence: [],
     decisions: [],
     statedBalances: [],

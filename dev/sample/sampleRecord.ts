@@ -2,7 +2,15 @@
 import { insertAll } from '@/domain/safety/backup/replacement';
 import { atHour, dayOf, plusDays, type Instant } from '@/domain/time/days';
 import { BLANK_DEBT, newDebt } from '@/domain/records/debtState';
-import type { Change, Contact, Debt, Evidence, Minor } from '@/domain/records';
+import {
+  BLANK_CONTACT,
+  type Change,
+  type Contact,
+  type Debt,
+  type Evidence,
+  type Minor,
+} from '@/domain/records';
+import { contactFactsOf } from '@/domain/contacts/facts';
 import { madeUpDecision } from './decision';
 import { ledgerIn } from './ledger';
 import { emptyRecord } from './record';
@@ -26,15 +34,11 @@ export function sampleRecord(now: Instant): Change[] {
   }
   function contact(of: Debt, offset: number, fields: Partial<Contact>) {
     record.contacts.push({
+      ...BLANK_CONTACT,
       ...entryOf(of),
       at: at(offset),
-      channel: 'call',
-      person: '',
-      amountMentioned: null,
       tone: 'neutral',
-      confirmedResponse: '',
       pressure: 1,
-      evidenceId: null,
       ...fields,
     });
   }
@@ -136,6 +140,7 @@ export function sampleRecord(now: Instant): Change[] {
   contact(orbit, -2, {
     amountMentioned: 100000,
     tone: 'hostile',
+    theirWords: 'Pay today or we visit',
     confirmedResponse: 'I said that I would not agree to anything on the call',
     pressure: 5,
   });
@@ -143,19 +148,56 @@ export function sampleRecord(now: Instant): Change[] {
   ledger.charge(fact(orbit, -21, 3500, 'Late fee'), false);
   ledger.state(fact(orbit, -16, 100000));
 
-  const northgate = debt('northgate', -9, {
+  const northgate = debt('northgate', -47, {
     creditor: 'Northgate Recovery',
-    receivedDate: day(-10),
+    collector: 'Kestrel Collections',
+    reference: 'KC-20931',
+    phone: '555 0187',
+    receivedDate: day(-48),
     confirmedBalance: 110000,
     reviewFlags: ['confirmedBalance'],
     notes: 'I do not recognise this. It may be an old phone contract.',
   });
-  contact(northgate, -10, {
+  contact(northgate, -48, {
     channel: 'letter',
     amountMentioned: 110000,
     tone: 'insistent',
     pressure: 3,
+    theirWords: 'Pay in full within 14 days',
   });
+  const nobodySpoke = { tone: null, pressure: null };
+  contact(northgate, -39, {
+    ...nobodySpoke,
+    direction: 'sent',
+    channel: 'letter',
+    confirmedResponse: 'I dispute this. Please send me a copy of the contract.',
+    respondBy: day(-34),
+    checkOn: day(-9),
+  });
+  record.collectors.push({
+    ...entryOf(northgate),
+    name: 'Heron Agency',
+    reference: 'HA-7741',
+    phone: '555 0142',
+    since: day(-48),
+    until: day(-18),
+  });
+  for (const hour of [7, 13, 20]) {
+    contact(northgate, -12, {
+      ...nobodySpoke,
+      missed: true,
+      at: at(-12, hour),
+    });
+  }
+  contact(northgate, -10, {
+    person: 'Desk 4',
+    tone: 'insistent',
+    pressure: 3,
+    theirWords: 'We have no letter from you',
+    confirmedResponse: 'I wrote to Heron Agency, and kept a copy',
+  });
+  // No other debt has a wait or an earlier collector.
+  Object.assign(northgate, contactFactsOf(record.contacts, record.collectors));
 
   const library = debt('library', -54, {
     creditor: 'City Library',

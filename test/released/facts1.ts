@@ -42,7 +42,14 @@ export function factsOf1({ balanceChanges: [change], ...old }) {
       lastEvidenceNumber: old.evidence.filter(row => row.debtId === debt.id)
         .length,
     })),
-    contacts: old.contacts.map(row => ({ ...row, evidenceId: null })),
+    contacts: old.contacts.map(row => ({
+      ...row,
+      direction: null,
+      missed: false,
+      theirWords: '',
+      checkOn: null,
+      evidenceId: null,
+    })),
     evidence: without('photoPath', old.evidence).map(row => ({
       ...row,
       number: 1,

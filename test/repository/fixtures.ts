@@ -7,6 +7,7 @@ import {
   aDebt,
   aDecision,
   anAttachment,
+  anEarlierCollector,
   aPayment,
   aRule,
   aStatedBalance,
@@ -27,6 +28,7 @@ export function aDebtWithEverything() {
   return {
     debts: debt,
     contacts: aContact(debt),
+    collectors: anEarlierCollector(debt),
     evidence,
     attachments: anAttachment(evidence, `${debt.id}.jpg`),
     decisions: aDecision(debt),

@@ -1,6 +1,6 @@
 // Valid records for tests. Pass only the fields that the test is about.
 import { BLANK_DEBT, newDebt } from '@/domain/records/debtState';
-import { insert, NOT_ASKED } from '@/domain/records';
+import { BLANK_CONTACT, insert, NOT_ASKED } from '@/domain/records';
 import { dayOf } from '@/domain/time/days';
 
 export const NOW = Date.parse('2027-03-08T12:00:00Z');
@@ -49,16 +49,36 @@ export const aDebt = (fields = {}) => ({
 });
 
 export const aContact = (debt, fields = {}) => ({
+  ...BLANK_CONTACT,
   id: nextId('contact'),
   debtId: debt.id,
   at: NOW,
-  channel: 'call',
-  person: '',
-  amountMentioned: null,
   tone: 'neutral',
-  confirmedResponse: '',
   pressure: 1,
-  evidenceId: null,
+  ...fields,
+});
+
+const NOBODY_SPOKE = { tone: null, pressure: null };
+
+export const aMissedCall = (debt, fields = {}) =>
+  aContact(debt, { ...NOBODY_SPOKE, missed: true, ...fields });
+
+export const aSentLetter = (debt, fields = {}) =>
+  aContact(debt, {
+    ...NOBODY_SPOKE,
+    direction: 'sent',
+    channel: 'letter',
+    ...fields,
+  });
+
+export const anEarlierCollector = (debt, fields = {}) => ({
+  id: nextId('collector'),
+  debtId: debt.id,
+  name: 'Heron Agency',
+  reference: 'HA-7741',
+  phone: '555 0142',
+  since: null,
+  until: '2027-02-20',
   ...fields,
 });
 

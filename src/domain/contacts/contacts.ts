@@ -36,8 +36,8 @@ export const PRESSURE_BANDS = ['low', 'medium', 'high'] as const;
 export type PressureBand = (typeof PRESSURE_BANDS)[number];
 
 /** 0–1, 2–3 and 4–5. */
-export function bandOf(pressure: number): PressureBand {
-  return PRESSURE_BANDS[Math.floor(pressure / 2)];
+export function bandOf(pressure: number | null): PressureBand {
+  return PRESSURE_BANDS[Math.floor((pressure ?? 0) / 2)];
 }
 
 /** How many contacts there were, from a day on. */

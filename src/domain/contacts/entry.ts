@@ -35,7 +35,7 @@ export const contactKind: EntryKind<Contact> = {
       ),
       details: [
         inOneLine([
-          t(`terms.tone.${entry.tone}`),
+          !!entry.tone && t(`terms.tone.${entry.tone}`),
           t('terms.pressure', { level: entry.pressure }),
           person && t('export.history.person', { text: person }),
         ]),

@@ -11,7 +11,13 @@ import { FIRST_DAY, isDay, type Instant } from '../time/days';
 import type { Formatter } from '../wording/formatter';
 import { LIMITS } from '../records/limits';
 import { instantOf, localTimeOf, type LocalTime } from '../time/localTime';
-import { CHANNELS, TONES, type Channel, type ContactTone } from '../records';
+import {
+  BLANK_CONTACT,
+  CHANNELS,
+  TONES,
+  type Channel,
+  type ContactTone,
+} from '../records';
 import {
   amount,
   amountText,
@@ -46,7 +52,10 @@ export interface ContactValues {
   evidenceId: string | null;
 }
 
-export type ContactAnswers = ContactDetails &
+export type ContactAnswers = Pick<
+  ContactDetails,
+  keyof ContactDetails & keyof ContactValues
+> &
   Pick<ContactValues, 'creditor' | 'opening'>;
 
 /** A time that is left alone keeps its instant, whatever the phone's clock has done since. */
@@ -122,8 +131,8 @@ export function contactValues(
   return {
     ...blankContact(contact.at),
     channel: contact.channel,
-    tone: contact.tone,
-    pressure: contact.pressure,
+    tone: contact.tone ?? '',
+    pressure: contact.pressure ?? '',
     person: contact.person,
     amountMentioned: amountText(format, contact.amountMentioned),
     confirmedResponse: contact.confirmedResponse,
@@ -134,6 +143,7 @@ export function contactValues(
 /** The answers that belong on the contact's own row. */
 export function contactDetails(answers: ContactAnswers): ContactDetails {
   return {
+    ...BLANK_CONTACT,
     at: answers.at,
     channel: answers.channel,
     tone: answers.tone,

@@ -60,6 +60,7 @@ export function debtSchema(wording: Wording): ObjectSchema<DebtDetails> {
     repeat: choice(REPEATS),
     collector: text(wording, LIMITS.name),
     reference: text(wording, LIMITS.name),
+    phone: text(wording, LIMITS.name),
     priority: boolean().defined(),
     respondBy: day(wording),
   });
@@ -97,6 +98,7 @@ export function debtValues(
     repeat: debt.repeat,
     collector: debt.collector,
     reference: debt.reference,
+    phone: debt.phone,
     priority: debt.priority,
     respondBy: debt.respondBy ?? '',
   };

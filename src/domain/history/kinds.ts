@@ -1,3 +1,4 @@
+import { collectorKind } from '../contacts/collectors';
 import { contactKind } from '../contacts/entry';
 import { evidenceKind } from '../evidence/entry';
 import { LEDGER_KINDS } from '../ledger/entry';
@@ -8,6 +9,7 @@ import type { EntryKind } from '../records/entryKind';
 /** Search, exports and the lists know an entry only through this table. */
 export const ENTRY_KINDS: { [T in EntryTable]: EntryKind<Entries[T]> } = {
   contacts: contactKind,
+  collectors: collectorKind,
   evidence: evidenceKind,
   decisions: decisionKind,
   ...LEDGER_KINDS,

@@ -78,7 +78,8 @@ export function checkPressure(contacts: Rows<Contact>, today: Day): Check {
   const since = atHour(plusDays(today, -PRESSURE_DAYS), 0);
   const recent = contacts.records.filter(({ at }) => at >= since);
   const pressing = recent.filter(
-    ({ pressure, tone }) => pressure >= HIGH_PRESSURE || tone === 'hostile',
+    ({ pressure, tone }) =>
+      (pressure ?? 0) >= HIGH_PRESSURE || tone === 'hostile',
   );
   if (pressing.length > 0) {
     const latest = pressing.reduce((a, b) => (b.at >= a.at ? b : a));
@@ -86,7 +87,7 @@ export function checkPressure(contacts: Rows<Contact>, today: Day): Check {
       code: 'pressured',
       day: dayOf(latest.at),
       channel: latest.channel,
-      pressure: latest.pressure,
+      pressure: latest.pressure ?? 0,
       hostile: latest.tone === 'hostile',
     } as const;
     return { key, result: 'fail', reason };

@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../time/days';
+import { waitShape, type Wait } from './contact';
 import * as is from './shape';
 import type { Field, Minor, Shape } from './shape';
 
@@ -31,6 +32,7 @@ export interface DebtDetails {
   repeat: Repeat;
   collector: string;
   reference: string;
+  phone: string;
   priority: boolean;
   respondBy: Day | null;
 }
@@ -46,8 +48,15 @@ export interface DebtFigures extends Pick<
   paid: Minor;
 }
 
+/** What Home, reminders and pickers need of a debt's contacts. Only `writeContacts` changes it. */
+export interface ContactFacts {
+  waits: Wait[];
+  /** A line for each, the latest first: name, reference and phone number. */
+  earlierCollectors: string;
+}
+
 /** Status is not stored: `statusOf` derives it. */
-export interface Debt extends DebtDetails, DebtFigures {
+export interface Debt extends DebtDetails, DebtFigures, ContactFacts {
   id: string;
   settled: boolean;
   /** Null too for a settled debt from version 1 or from a spreadsheet. */
@@ -78,6 +87,9 @@ export const debtShape: Shape<Debt> = {
   repeat: is.oneOf(REPEATS),
   collector: is.text,
   reference: is.text,
+  phone: is.text,
+  waits: is.listOf(is.shaped(waitShape)),
+  earlierCollectors: is.text,
   priority: is.flag,
   respondBy: is.optional(is.day),
   settled: is.flag,

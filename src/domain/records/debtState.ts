@@ -17,6 +17,7 @@ export const BLANK_DEBT: DebtDetails = {
   repeat: 'none',
   collector: '',
   reference: '',
+  phone: '',
   priority: false,
   respondBy: null,
 };
@@ -98,6 +99,8 @@ export function newDebt(
     disputedCharges: 0,
     paid: 0,
     lastEvidenceNumber: 0,
+    waits: [],
+    earlierCollectors: '',
     createdAt: now,
     updatedAt: now,
   };

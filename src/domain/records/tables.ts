@@ -1,5 +1,10 @@
 import { attachmentShape, type Attachment } from './attachment';
-import { contactShape, type Contact } from './contact';
+import {
+  contactShape,
+  earlierCollectorShape,
+  type Contact,
+  type EarlierCollector,
+} from './contact';
 import { debtShape, type Debt } from './debt';
 import { decisionShape, type Decision } from './decision';
 import { evidenceShape, type Evidence } from './evidence';
@@ -23,6 +28,7 @@ import {
 /** The kinds of entry in a debt's history. Add one here, and the compiler names what it still needs. */
 export interface Entries extends LedgerEntries {
   contacts: Contact;
+  collectors: EarlierCollector;
   evidence: Evidence;
   decisions: Decision;
 }
@@ -43,6 +49,7 @@ export type Table = keyof Tables;
 
 const ENTRY_SHAPES: { [T in EntryTable]: Shape<Entries[T]> } = {
   contacts: contactShape,
+  collectors: earlierCollectorShape,
   evidence: evidenceShape,
   decisions: decisionShape,
   ...LEDGER_SHAPES,

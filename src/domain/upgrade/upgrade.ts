@@ -1,4 +1,5 @@
 // Turns the rows of an earlier version into today's. The database and a backup both come through here.
+import { withDirections } from './contacts';
 import { withAttachments, withEvidenceNumbers } from './evidence';
 import { withDraftsInAnyCurrency, withDraftsNamedByTable } from './drafts';
 import { withLedger } from './ledger';
@@ -15,6 +16,7 @@ const UPGRADES: Step[][] = [
     withLastBackupUnknown,
     withAttachments,
     withEvidenceNumbers,
+    withDirections,
     withLedger,
     withDraftsInAnyCurrency,
   ],

@@ -38,7 +38,10 @@ export function ContactRow({
     <Row
       wordy
       icon={ICONS[channel]}
-      title={`${t(`terms.channel.${channel}`)} · ${t(`terms.tone.${tone}`)}`}
+      title={inOneLine([
+        t(`terms.channel.${channel}`),
+        !!tone && t(`terms.tone.${tone}`),
+      ])}
       detail={inOneLine([moment, contact.person])}
       aside={
         <Chip

@@ -7,7 +7,7 @@ import {
   type History,
 } from '@/domain/records';
 import type { EntryView, HistoryList } from '../components/entryView';
-import { contactView } from '../contacts/view';
+import { collectorView, contactView } from '../contacts/view';
 import { evidenceView } from '../evidence/view';
 import { LEDGER_VIEWS } from '../ledger/view';
 import { decisionView } from '../quorum/view';
@@ -15,6 +15,7 @@ import { decisionView } from '../quorum/view';
 /** Lists and waiting drafts reach an entry's row and editor only through this table. */
 export const ENTRY_VIEWS: { [T in EntryTable]: EntryView<Entries[T]> } = {
   contacts: contactView,
+  collectors: collectorView,
   evidence: evidenceView,
   decisions: decisionView,
   ...LEDGER_VIEWS,

@@ -13,6 +13,7 @@ const DAMAGE = {
     "reviewFlags = '[oops'",
   ],
   contacts: ['pressure = 9'],
+  collectors: ['until = NULL'],
   evidence: ["title = ''"],
   decisions: ["checks = '[{}]'", "ruleHits = 'null'"],
   payments: ['amount = 12.5'],
