@@ -147,23 +147,25 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
     }
   }
 
-  record.debts = Array.from({ length: debts }, makeDebt);
-  record.debts.forEach(debt => ledger.open(debt, id));
-  for (let index = 0; index < entries; index++) {
-    addEntry(record.debts[index % debts]);
-  }
-  for (const debt of record.debts.filter((_, index) => index % 10 === 0)) {
-    const earlier = {
+  function changeHands(debt: Debt) {
+    record.collectors.push({
       id: id(),
       debtId: debt.id,
       name: oneOf(words.COLLECTORS),
       reference: `${between(1e5, 1e6)}`,
       phone: '',
       since: null,
-      until: dayOf(debt.createdAt),
-    };
-    record.collectors.push(earlier);
-    Object.assign(debt, contactFactsOf([], [earlier]));
+      until: dayOf(between(debt.createdAt, now)),
+    });
+    const own = record.collectors.filter(({ debtId }) => debtId === debt.id);
+    Object.assign(debt, contactFactsOf([], own));
+  }
+
+  record.debts = Array.from({ length: debts }, makeDebt);
+  record.debts.forEach(debt => ledger.open(debt, id));
+  for (let index = 0; index < entries; index++) {
+    const add = index % 101 === 100 ? changeHands : addEntry;
+    add(record.debts[index % debts]);
   }
   ledger.close();
   return insertAll(record);
