@@ -108,6 +108,16 @@ test('nothing is written until every question is answered', async () => {
   expect(screen.getByText('$100.00 overpaid')).toBeVisible();
 });
 
+test('text that is no amount blocks the save only while its question is asked', async () => {
+  const phone = await typePayment('400', { disputedAmount: 20000 });
+  await type('Still disputed', 'some');
+  await press('Save payment');
+  await expectStored(phone, { disputedAmount: 20000 }, []);
+  await type('Amount paid', '40');
+  await press('Save payment');
+  await expectStored(phone, { disputedAmount: 20000 }, [{ amount: 4000 }]);
+});
+
 test('a payment that the balance already includes is only recorded', async () => {
   const phone = await typePayment('600');
   await pickDate('Date', '2026-01-01');

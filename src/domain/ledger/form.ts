@@ -4,6 +4,7 @@ import {
   object,
   string,
   ValidationError,
+  type MixedSchema,
   type ObjectSchema,
   type StringSchema,
 } from 'yup';
@@ -52,6 +53,16 @@ export function pastDay(
 const optionalId = (): StringSchema<string | null> =>
   string().defined().nullable();
 
+/** For a field that can go away again: what was left in it must not block the save. */
+function uncheckedAmount(context: FormContext): MixedSchema<Minor | null> {
+  const checked = amount(context);
+  return mixed<Minor>()
+    .defined()
+    .nullable()
+    .meta({ ...checked.meta() })
+    .transform(typed => checked.cast(typed));
+}
+
 /** Whether enough has been typed to work anything out. Text that is no amount reads as NaN. */
 export const isProposable = (details: MovementDetails): boolean =>
   details.amount > 0 && isDay(details.day);
@@ -69,7 +80,7 @@ export function movementFields(
     disputed: boolean().defined(),
     inBalance: mixed<Answer>().defined(),
     inDispute: mixed<Answer>().defined(),
-    stillDisputed: amount(context),
+    stillDisputed: uncheckedAmount(context),
   });
 }
 

@@ -72,7 +72,7 @@ export const BalanceChart = memo(({ debt, history }: Account): ReactNode => {
   }
 
   const [first, last] = [steps[0], steps[steps.length - 1]];
-  const lastDay = debt.settled || last.day > today ? last.day : today;
+  const lastDay = last.day > today ? last.day : today;
   const known = steps.flatMap(({ balance }) => balance ?? []);
   const [low, high] = [Math.min(...known), Math.max(...known)];
   const { line, area } = pathsOf(steps, { width, lastDay, low, high });
