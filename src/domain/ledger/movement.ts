@@ -203,7 +203,9 @@ export function propose(subject: Subject, details: MovementDetails): Proposal {
   // Most debts never had a dispute, and need no replay to find that nothing reaches into one.
   const { stated, charges, reaches } = subject.ledger.dispute;
   const everDisputed = !!stated || charges + reaches.size > 0;
-  const after = everDisputed ? withItem(subject.ledger, itemWith()) : subject.ledger;
+  const after = everDisputed
+    ? withItem(subject.ledger, itemWith())
+    : subject.ledger;
   const reach = after.dispute.reaches.get(entry.id);
   if (!reach || reach.reach + reach.givenUp === 0) {
     return { item: itemWith(NOT_ASKED), questions };
