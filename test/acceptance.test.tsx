@@ -157,7 +157,7 @@ test('8. With the camera refused, a notice shows and text evidence saves', async
   await type('Title', 'Meter reading');
   await type('Text', '40418 on 1 March');
   await press('Save evidence');
-  see('Meter reading');
+  see('E1 Meter reading');
   expect(await phone.read('evidence')).toMatchObject([
     { body: '40418 on 1 March' },
   ]);

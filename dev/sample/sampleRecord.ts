@@ -84,7 +84,7 @@ export function sampleRecord(now: Instant): Change[] {
     pressure: 4,
   });
   evidence(alder, -15, {
-    type: 'receipt',
+    type: 'statement',
     title: 'Latest statement',
     body: 'Shows $1,240.50, of which $500.00 is for the estimated period.',
   });

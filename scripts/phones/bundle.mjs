@@ -25,6 +25,7 @@ const HERMES_LACKS = new RegExp(
 
 // Package → name → why that use is safe.
 const GUARDED = {
+  '@exodus/bytes': { TextDecoder: 'Used only where the engine has one.' },
   buffer: { Buffer: 'It defines its own.' },
   i18next: {
     PluralRules: 'intl-pluralrules supplies it.',

@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { EntryTable, ReviewField } from '@/domain/records';
-import type { EvidenceStart } from '@/domain/evidence/form';
 
 export type TabRoutes = {
   Home: undefined;
@@ -28,7 +27,6 @@ export type StackRoutes = {
   EvidenceForm: {
     debtId: string;
     evidenceId?: string;
-    suggested?: EvidenceStart;
   };
   Quorum: { debtId?: string } | undefined;
   Decision: { debtId: string; decisionId: string };

@@ -137,7 +137,7 @@ test('a decision keeps its currency and opens, and no photo is drawn', async () 
       photos: { 'a.jpg': PHOTO },
     },
   );
-  sees('January statement');
+  sees('E1 January statement');
   expect(screen.UNSAFE_queryAllByType('Image')).toEqual([]);
   await press(/¥10,000/);
   sees('Basic expenses');

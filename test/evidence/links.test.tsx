@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchWith, pickDate, press, shown, type } from '../support/app';
 import { aPng } from '../support/documents';
-import { aContact, aDebt } from '../support/records';
+import { aContact, aDebt, aPayment } from '../support/records';
 import { button, open, recordWith, savedFiles } from './support';
 
 const CITED = 'Evidence: E4 January statement';
@@ -43,6 +43,27 @@ test('a contact points to an item, opens its pages, and lets it go', async () =>
   expect(await phone.read('evidence')).toHaveLength(1);
 });
 
+test.each([
+  ['in its form', ['Attach evidence', 'Save evidence', 'Save payment']],
+  [
+    'once it is saved',
+    ['Save payment', 'Add receipt as evidence', 'Save evidence'],
+  ],
+])('a payment gets its receipt %s', async (_when, taps) => {
+  const phone = await launchWith({ debts: [aDebt()] });
+  await open('Record payment');
+  await type('Amount paid', '50');
+  for (const name of taps) {
+    await press(name);
+  }
+  const [item] = await phone.read('evidence');
+  expect(item.type).toBe('receipt');
+  expect(await phone.read('payments')).toMatchObject([
+    { amount: 5000, evidenceId: item.id },
+  ]);
+  expect(button('Add receipt as evidence')).toBeNull();
+});
+
 test('deleting an item clears the links to it, in a waiting draft too', async () => {
   const record = recordWith({});
   const [debt] = record.debts;
@@ -50,6 +71,7 @@ test('deleting an item clears the links to it, in a waiting draft too', async ()
   const phone = await launchWith({
     ...record,
     contacts: [aContact(debt, link)],
+    payments: [aPayment(debt, link)],
     drafts: [
       {
         id: `contacts:${debt.id}:`,
@@ -60,6 +82,7 @@ test('deleting an item clears the links to it, in a waiting draft too', async ()
   });
   await open(/^E4 January/, 'Delete evidence', 'Delete');
   expect(await phone.read('contacts')).toMatchObject([{ evidenceId: null }]);
+  expect(await phone.read('payments')).toMatchObject([{ evidenceId: null }]);
   expect(await phone.read('drafts')).toMatchObject([
     { fields: { evidenceId: null, person: 'Sam' } },
   ]);

@@ -17,9 +17,9 @@ import { Button } from '../components/Button';
 import { PickField } from '../components/form/PickField';
 import type { FieldProps } from '../components/form/useField';
 import type { PickerOption } from '../components/overlay/PickerSheet';
-import { useOverlay } from '../components/overlay/useOverlay';
 import { usePicker } from '../components/overlay/usePicker';
 import { TYPE_ICONS } from './icons';
+import { useEvidenceSheet } from './useEvidenceSheet';
 import { useViewer } from './viewer/useViewer';
 
 interface Props<Values extends FieldValues, Output> extends FieldProps<
@@ -43,7 +43,6 @@ export function EvidenceField<Values extends FieldValues, Output>({
   suggest,
 }: Props<Values, Output>): ReactNode {
   const { t, format } = useWording();
-  const { present } = useOverlay();
   const { field } = useController({ control, name });
   const suggested = useWatch({
     control,
@@ -53,6 +52,7 @@ export function EvidenceField<Values extends FieldValues, Output>({
   const today = useToday();
   const attempt = useAttempt();
   const pick = usePicker();
+  const addOne = useEvidenceSheet();
   const view = useViewer();
   if (!history) {
     return null;
@@ -88,16 +88,9 @@ export function EvidenceField<Values extends FieldValues, Output>({
     });
   }
 
-  async function addOne(): Promise<string | undefined> {
-    const { EvidenceSheet } = await import('./EvidenceSheet');
-    return present<string>(close => (
-      <EvidenceSheet debtId={debtId} suggested={suggested} onClose={close} />
-    ));
-  }
-
   async function choose(): Promise<void> {
     const choice = items.length > 0 ? await pickOne() : ADD;
-    const id = choice === ADD ? await addOne() : choice;
+    const id = choice === ADD ? await addOne(debtId, suggested) : choice;
     if (id) {
       field.onChange(id === NONE ? null : id);
     }

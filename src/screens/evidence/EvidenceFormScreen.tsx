@@ -10,7 +10,7 @@ import { useStoredEntry } from '../components/form/useStoredEntry';
 export default function EvidenceFormScreen({
   route,
 }: ScreenProps<'EvidenceForm'>): ReactNode {
-  const { debtId, evidenceId, suggested } = route.params;
+  const { debtId, evidenceId } = route.params;
   const { t } = useWording();
   const { entry, placeholder } = useStoredEntry(
     { form: 'evidence', debtId, entryId: evidenceId },
@@ -21,11 +21,6 @@ export default function EvidenceFormScreen({
   return placeholder ? (
     <Screen title={t('evidence.link.label')}>{placeholder}</Screen>
   ) : (
-    <EvidenceForm
-      debtId={debtId}
-      evidence={entry}
-      files={files}
-      suggested={suggested}
-    />
+    <EvidenceForm debtId={debtId} evidence={entry} files={files} />
   );
 }

@@ -1,4 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
+import { v4 as uuid } from 'uuid';
 import { amountText, type FormContext } from '@/domain/forms/fields';
 import { movementSchema, movementValues } from '@/domain/ledger/form';
 import {
@@ -21,6 +22,7 @@ import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { useOverlay } from '../components/overlay/useOverlay';
 import { Text } from '../components/Text';
+import { EvidenceField } from '../evidence/EvidenceField';
 import { DeleteEntry } from './DeleteEntry';
 import { MovementQuestions } from './MovementQuestions';
 import { NextStepsSheet } from './NextStepsSheet';
@@ -57,6 +59,7 @@ export function MovementForm(props: Props): ReactNode {
     return { ledger, item, decisions: history.decisions.records };
   });
   const key = { form: table, debtId: debt.id, entryId: stored?.entry.id };
+  const [entryId] = useState(() => key.entryId ?? uuid());
 
   function finish(details: MovementDetails, after: Debt): void {
     onClose(true);
@@ -66,6 +69,7 @@ export function MovementForm(props: Props): ReactNode {
         <NextStepsSheet
           before={debt}
           paid={after}
+          paymentId={entryId}
           details={details}
           isNew={!stored}
           onClose={close}
@@ -89,7 +93,7 @@ export function MovementForm(props: Props): ReactNode {
     draft: { ...key, alsoKeep: stored ? [] : ['amount', 'day', 'decisionId'] },
     save: async details => ({
       details,
-      after: await dispatch(saveMovement(key, details)),
+      after: await dispatch(saveMovement(key, details, entryId)),
     }),
     onSaved: ({ details, after }) => finish(details, after),
   });
@@ -124,6 +128,15 @@ export function MovementForm(props: Props): ReactNode {
         control={control}
         name="note"
         label={t('ledger.note')}
+      />
+      <EvidenceField
+        control={control}
+        name="evidenceId"
+        debtId={debt.id}
+        suggest={({ day }) => ({
+          type: table === 'payments' ? 'receipt' : 'statement',
+          datedOn: day,
+        })}
       />
       {stored && (
         <DeleteEntry

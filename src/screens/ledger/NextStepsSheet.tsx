@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { MovementDetails } from '@/domain/ledger/movement';
 import { resultText } from '@/domain/ledger/words';
 import { nextDueDate } from '@/domain/schedule/nextDueDate';
@@ -14,14 +13,17 @@ import { useWording } from '@/hooks/useWording';
 import type { Thunk } from '@/store/job';
 import { setSettled } from '@/store/debtState';
 import { moveDueDate } from '@/store/ledger/moveDueDate';
+import { linkEvidence } from '@/store/evidence/evidence';
 import { Button } from '../components/Button';
 import { ErrorNotice, Notice } from '../components/Notice';
 import { Sheet } from '../components/overlay/Sheet';
+import { useEvidenceSheet } from '../evidence/useEvidenceSheet';
 
 interface Props {
   /** The debt before the payment, and as the payment left it. */
   before: Debt;
   paid: Debt;
+  paymentId: string;
   details: MovementDetails;
   isNew: boolean;
   onClose: () => void;
@@ -36,13 +38,15 @@ function StepTaken({ text }: { text: string }): ReactNode {
 export function NextStepsSheet({
   before,
   paid,
+  paymentId,
   details,
   isNew,
   onClose,
 }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const navigation = useNavigation();
+  const addEvidence = useEvidenceSheet();
+  const [receiptAdded, setReceiptAdded] = useState(false);
   const dispatch = useAppDispatch();
   const today = useToday();
   const debt = useDebt(paid.id) ?? paid;
@@ -59,15 +63,16 @@ export function NextStepsSheet({
     attempt(() => dispatch(step));
   }
 
-  function addReceipt(): void {
-    onClose();
-    navigation.navigate('EvidenceForm', {
-      debtId: debt.id,
-      suggested: {
-        type: 'receipt',
-        title: t('payment.next.receiptTitle', facts),
-      },
+  async function addReceipt(): Promise<void> {
+    const evidenceId = await addEvidence(debt.id, {
+      type: 'receipt',
+      datedOn: details.day,
+      title: t('payment.next.receiptTitle', facts),
     });
+    if (evidenceId) {
+      await dispatch(linkEvidence('payments', paymentId, evidenceId));
+      setReceiptAdded(true);
+    }
   }
 
   return (
@@ -113,12 +118,15 @@ export function NextStepsSheet({
             onPress={() => take(moveDueDate(debt.id, dueDate))}
           />
         ))}
-      <Button
-        kind="secondary"
-        icon={ReceiptText}
-        label={t('payment.next.receipt')}
-        onPress={addReceipt}
-      />
+      {receiptAdded && <StepTaken text={t('evidence.saved')} />}
+      {!receiptAdded && !details.evidenceId && (
+        <Button
+          kind="secondary"
+          icon={ReceiptText}
+          label={t('payment.next.receipt')}
+          onPress={() => attempt(addReceipt)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -15,6 +15,7 @@ import { FormSheet } from '../components/form/FormSheet';
 import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { useTyped } from '../components/form/useTyped';
+import { EvidenceField } from '../evidence/EvidenceField';
 import { DeleteEntry } from './DeleteEntry';
 import { Result, type Account } from './Result';
 
@@ -91,6 +92,15 @@ export function StatedForm({
         control={control}
         name="note"
         label={t('ledger.note')}
+      />
+      <EvidenceField
+        control={control}
+        name="evidenceId"
+        debtId={entry.debtId}
+        suggest={({ day }) => ({
+          type: 'statement',
+          ...(day && { datedOn: day }),
+        })}
       />
       <DeleteEntry {...account} form={form} item={stored} onDeleted={onClose} />
     </FormSheet>

@@ -2,7 +2,12 @@ import { v4 as uuid } from 'uuid';
 import { dropDraft } from '@/domain/forms/drafts';
 import type { EvidenceDetails } from '@/domain/evidence/form';
 import { unlinking } from '@/domain/evidence/links';
-import { insert, update, type Evidence } from '@/domain/records';
+import {
+  insert,
+  update,
+  type EntryTable,
+  type Evidence,
+} from '@/domain/records';
 import { attaching, removing } from '../entries';
 import { currentDebt, queued, type Thunk } from '../job';
 import { historyOf } from '../loadHistory';
@@ -45,6 +50,13 @@ export const editEvidence = (
     }
     await job.write(changes);
   });
+
+/** For an entry that is saved already. */
+export const linkEvidence = (
+  table: EntryTable,
+  entryId: string,
+  evidenceId: string,
+): Thunk => queued(job => job.write([update(table, entryId, { evidenceId })]));
 
 export const deleteEvidence = (evidence: Evidence): Thunk =>
   queued(async job => {

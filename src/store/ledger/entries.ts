@@ -45,6 +45,7 @@ function storedItem<T extends LedgerTable>(
 export const saveMovement = (
   key: LedgerKey<MovementTable>,
   details: MovementDetails,
+  idIfNew: string = uuid(),
 ): Thunk<Debt> =>
   queued(async job => {
     const { form, debtId, entryId } = key;
@@ -52,7 +53,10 @@ export const saveMovement = (
     const ledger = ledgerOf(history);
     const start = entryId
       ? storedItem(history, key)
-      : blankMovement(ledger, form, debtId, { now: job.now, newId: uuid });
+      : blankMovement(ledger, form, debtId, {
+          now: job.now,
+          newId: () => idIfNew,
+        });
     const { item, questions } = propose(
       { ledger, item: start, decisions: history.decisions.records },
       details,

@@ -2,7 +2,8 @@
 // A stop is `['Place: state', ...steps]`, where the place is a route or a component.
 import { test } from '@playwright/test';
 import { openApp } from './openApp';
-import { calls, debts, decisions, evidence } from './tour/everyday';
+import { calls, debts, decisions } from './tour/everyday';
+import { evidence } from './tour/evidence';
 import { emptyRecord, faults } from './tour/firstAndWorst';
 import { ledger } from './tour/ledger';
 import { backups, lock, lostShortcut } from './tour/safety';
