@@ -36,7 +36,10 @@ export function shareSheetDouble(os, disk) {
           content: disk.text(fileURLToPath(url)),
           title: subject,
         };
-        closed(!sheet.cancels, sheet.cancels ? null : 'com.example.mail');
+        // React Native passes on no cancel that comes from inside Mail or Print.
+        if (!sheet.cancelsInside) {
+          closed(!sheet.cancels, sheet.cancels ? null : 'com.example.mail');
+        }
       },
     },
   };
@@ -44,6 +47,7 @@ export function shareSheetDouble(os, disk) {
   const sheet = {
     modules: os === 'android' ? android : ios,
     cancels: false,
+    cancelsInside: false,
     fails: false,
     shown: null,
   };

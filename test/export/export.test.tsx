@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchWith, press, pressTwice, restart } from '../support/app';
+import { launchWith, press, pressTwice, restart, wait } from '../support/app';
 import { atEveryStep } from '../support/faults';
 import { aContact, aDebt, aDecision, aPayment } from '../support/records';
 import { PLAN_LINES } from '../support/summary';
@@ -135,6 +135,17 @@ test('two taps open one share sheet, and cancelling keeps nothing', async () => 
   await pressTwice('Share');
   expect(phone.shared).toHaveLength(1);
   expect(await phone.fileNames()).toEqual([]);
+});
+
+test('a share sheet that never answers keeps nobody waiting', async () => {
+  const phone = await openExport();
+  phone.holdNext('sharing.share');
+  await press('Share');
+  await wait(1000);
+  await press('Share');
+  expect(phone.callsTo('sharing.share')).toHaveLength(2);
+  // The first sheet may still be open, and needs its file.
+  expect(await phone.fileNames()).toHaveLength(1);
 });
 
 test('a file that was handed over is not overwritten by a fuller one', async () => {

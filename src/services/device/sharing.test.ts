@@ -1,3 +1,4 @@
+import { shareFile } from '@/store/share';
 import { fileSystemDouble } from '../../../test/doubles/fileSystem';
 import { PLATFORMS, startRuntime } from '../../../test/doubles/platform';
 import { shareSheetDouble } from '../../../test/doubles/shareSheet';
@@ -42,6 +43,16 @@ describe.each(PLATFORMS)('sharing on %s', os => {
   test('closing the sheet is a cancel, not an error', async () => {
     sheet.cancels = true;
     expect(await share()).toBe('cancelled');
+  });
+
+  test('cancelling inside the chosen app keeps no caller waiting', async () => {
+    jest.useFakeTimers();
+    sheet.cancelsInside = true;
+    const ended = jest.fn();
+    shareFile({ sharing: { share } }, {}).then(ended);
+    await jest.advanceTimersByTimeAsync(1000);
+    jest.useRealTimers();
+    expect(ended).toHaveBeenCalled();
   });
 
   test('a failure is an error', async () => {

@@ -2,10 +2,10 @@ import { v4 as uuid } from 'uuid';
 import { wholePage } from '@/domain/evidence/drawing';
 import { sharedName } from '@/domain/evidence/words';
 import { isPdf, type Evidence } from '@/domain/records';
-import { logFailure } from '@/helper/log';
-import type { Services, ShareResult } from '@/services';
+import type { Services } from '@/services';
 import type { Thunk } from '../job';
 import { isCleaned, keptPath, presentFiles } from '../keptFiles';
+import { handOver, removeShared } from '../share';
 import { redraw } from './images';
 
 export interface ItemFiles {
@@ -65,15 +65,16 @@ export const shareFiles =
     const { files, sharing } = services;
     // A folder of its own, since another debt's E1 may still be waiting to be read.
     const folder = files.path('outbox', uuid());
-    let result: ShareResult | undefined;
+    let offered = false;
     try {
       const copies = await copyAllOut(services, items, folder);
-      if (await mayShare(copies)) {
-        result = await sharing.shareAll(copies.paths, title);
+      offered = await mayShare(copies);
+      if (offered) {
+        await handOver(files, folder, sharing.shareAll(copies.paths, title));
       }
     } finally {
-      if (result !== 'handedOver') {
-        await files.remove(folder).catch(logFailure('share.removeFile'));
+      if (!offered) {
+        await removeShared(files, folder);
       }
     }
   };
