@@ -31,5 +31,6 @@ export function createCamera(sandbox: Sandbox): Camera {
       await sandbox.write(path, await toJpeg(file));
       return { type: 'taken', path };
     },
+    lostPhoto: async () => null,
   };
 }

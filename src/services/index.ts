@@ -25,6 +25,8 @@ export type CameraResult =
 export interface Camera {
   /** Asks for permission first. The photo is a JPEG with no location in it. */
   takePhoto(): Promise<CameraResult>;
+  /** The temporary file of a photo that was taken after the app had been killed, location and all. */
+  lostPhoto(): Promise<string | null>;
 }
 
 export interface SharedFile {
@@ -55,6 +57,7 @@ export type PreferenceKey =
   | 'settings'
   | 'resetPending'
   | 'restoreBegun'
+  | 'cameraOpenFor'
   | 'wrongTries'
   | 'log';
 

@@ -17,11 +17,17 @@ export function cameraDouble(os, disk) {
   const reencoded = ({ maxWidth }) =>
     JSON.stringify({ width: Math.min(phone.width, maxWidth || Infinity) });
 
-  function shootOnAndroid(options) {
-    const original = disk.put(
+  // The picker makes an empty file, and the camera app fills it.
+  const capture = () =>
+    disk.put(
       newFile('rn_image_picker_lib_temp_'),
-      JSON.stringify({ width: phone.width, location: '51.5,-0.1' }),
+      phone.cancels
+        ? ''
+        : JSON.stringify({ width: phone.width, location: '51.5,-0.1' }),
     );
+
+  function shootOnAndroid(options) {
+    const original = capture();
     const tooWide = options.maxWidth > 0 && options.maxWidth < phone.width;
     let path = original;
     if ((tooWide || options.quality < 1) && disk.free > 0) {
@@ -70,6 +76,8 @@ export function cameraDouble(os, disk) {
       RNPermissions: { request },
       ImagePicker: { launchCamera: (options, done) => done(answer(options)) },
     },
+    /** On iOS the camera is part of the app, and dies with it. */
+    shootAfterKill: () => os === 'android' && capture(),
     width: 4000,
     allows: true,
     restricted: false,

@@ -16,6 +16,7 @@
 //
 // What the user does in the system's windows. Unasked, they take PHOTO, cancel the picker, save and share.
 //   phone.nextPhoto(bytes | { type: 'refused', permanent: false })
+//   await phone.losePhoto(bytes)        takes a photo that the app is never told of
 //   phone.nextPick(text | bytes, name?)
 //   phone.nextPickMany({ 'a.jpg': bytes, 'b.pdf': bytes })
 //   phone.nextSave({ type: 'cancelled' })
@@ -103,6 +104,8 @@ export function createPhone(options = {}) {
     },
   };
 
+  const lostPath = () => sandbox.path('temporary', 'lost.jpg');
+
   const lasting = {
     archive: createArchive(sandbox),
     camera: {
@@ -115,6 +118,8 @@ export function createPhone(options = {}) {
         await sandbox.write(path, photo);
         return { type: 'taken', path };
       },
+      lostPhoto: async () =>
+        (await sandbox.find(lostPath())) ? lostPath() : null,
     },
     clock,
     files: createFiles(sandbox, {
@@ -222,6 +227,7 @@ export function createPhone(options = {}) {
         .filter(call => call.name === name)
         .map(call => call.args),
 
+    losePhoto: bytes => sandbox.write(lostPath(), bytes),
     nextPhoto: result => next.photos.push(result),
     nextPick: (content, name = 'chosen') =>
       phone.nextPickMany({ [name]: content }),

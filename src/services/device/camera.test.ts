@@ -31,6 +31,15 @@ describe.each(PLATFORMS)('the camera on %s', os => {
     expect(disk.names()).toEqual([]);
   });
 
+  test('a photo taken after the app was killed is found, and a cancelled one is not', async () => {
+    phone.cancels = true;
+    phone.shootAfterKill();
+    expect(await camera.lostPhoto()).toBeNull();
+    phone.cancels = false;
+    const path = phone.shootAfterKill();
+    expect(await camera.lostPhoto()).toBe(os === 'android' ? path : null);
+  });
+
   test('a photo that nobody collected is cleared with the temporary files', async () => {
     await camera.takePhoto();
     await require('./files').files.clearTemporary();

@@ -1,12 +1,17 @@
+import { TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { launchCamera } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
 import { LIMITS } from '@/domain/records/limits';
 import type { Camera, CameraResult } from '@/services';
+import { files } from './files';
 import { pathOfUri, remove } from './sandbox';
 
 /** Android with its camera app removed or disabled. The error code is only `others`. */
 const NO_CAMERA_APP = /^No Activity found/;
+
+/** How the picker names the file that Android's camera app writes to. */
+const CAPTURE = 'rn_image_picker_lib_temp_';
 
 async function shoot(): Promise<CameraResult> {
   const { assets, didCancel, errorCode, errorMessage } = await launchCamera({
@@ -54,5 +59,13 @@ export const camera: Camera = {
       return { type: 'refused', permanent: status === 'blocked' };
     }
     return status === 'unavailable' ? { type: 'unavailable' } : shoot();
+  },
+
+  async lostPhoto() {
+    // An empty file is a photo that was never taken, and a smaller one is a half-made copy.
+    const [largest] = (await files.list(TemporaryDirectoryPath))
+      .filter(({ name, size }) => name.startsWith(CAPTURE) && size > 0)
+      .sort((a, b) => b.size - a.size);
+    return largest ? `${TemporaryDirectoryPath}/${largest.name}` : null;
   },
 };

@@ -1,6 +1,8 @@
 // How files come in. Each is handed to the form as soon as it is kept, so that a kill loses none before it.
 import { wholePage } from '@/domain/evidence/drawing';
 import { checkFile, type FileFault } from '@/domain/evidence/fileCheck';
+import type { EvidenceDetails } from '@/domain/evidence/form';
+import type { DraftKey } from '@/domain/forms/drafts';
 import { LIMITS } from '@/domain/records/limits';
 import { isDiskFull } from '@/helper/errors';
 import { logFailure } from '@/helper/log';
@@ -19,11 +21,18 @@ export type IntakeProblem =
   | { type: 'refused'; permanent: boolean }
   | { type: 'unavailable' | 'noSpace' | 'failed' };
 
+/** Enough to add a photo to a form's draft after a kill, with none of the user's words. */
+export interface WaitingForm {
+  key: DraftKey & { debtId: string };
+  fields: Pick<EvidenceDetails, 'type' | 'datedOn' | 'files'>;
+}
+
 /** The form that files are added to. */
 export interface Receiver {
   /** How many more it can take. */
   room: () => number;
   add: (name: string) => Promise<void>;
+  describe: () => WaitingForm;
 }
 
 export type FileSource = (receiver: Receiver) => Thunk<IntakeProblem[]>;
@@ -94,8 +103,15 @@ export const chooseFiles: FileSource =
 
 export const takePhoto: FileSource =
   receiver =>
-  async (_dispatch, _getState, { services: { camera, files } }) => {
-    const result = await camera.takePhoto();
+  async (
+    _dispatch,
+    _getState,
+    { services: { camera, files, preferences } },
+  ) => {
+    preferences.set('cameraOpenFor', JSON.stringify(receiver.describe()));
+    const result = await camera
+      .takePhoto()
+      .finally(() => preferences.set('cameraOpenFor', ''));
     if (result.type !== 'taken') {
       return result.type === 'cancelled' ? [] : [result];
     }

@@ -157,6 +157,15 @@ async function applyLock(job: Job, found: StartResult): Promise<StartResult> {
   }
 }
 
+/** Comes before Home offers the draft, and before temporary files are cleared. */
+async function finishPhoto(job: Job): Promise<void> {
+  const marker = job.services.preferences.get('cameraOpenFor');
+  if (marker) {
+    const { collectLostPhoto } = await import('../evidence/lostPhoto');
+    await collectLostPhoto(job, marker);
+  }
+}
+
 export async function openAfresh(job: Job, after: After = null): Promise<void> {
   job.dispatch(closed());
   const found = await finishOwedWork(job, await look(job, after));
@@ -165,6 +174,9 @@ export async function openAfresh(job: Job, after: After = null): Promise<void> {
     await askForReset(job).catch(logFailure('reset.mark'));
   }
   const result = hasNoOwner(found.state) ? found : await applyLock(job, found);
+  if (result.state === 'inUse') {
+    await finishPhoto(job).catch(logFailure('evidence.lostPhoto'));
+  }
   await job.dispatch(applyLanguage()).catch(logFailure('language.load'));
   job.dispatch(startEnded(result));
 }

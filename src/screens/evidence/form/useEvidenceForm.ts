@@ -37,6 +37,7 @@ export function useEvidenceForm(
   const wording = useWording();
   const dispatch = useAppDispatch();
   const today = useToday();
+  const key = { form: 'evidence', debtId, entryId: evidence?.id } as const;
 
   const form = useEntryForm({
     schema: evidenceSchema,
@@ -44,15 +45,13 @@ export function useEvidenceForm(
       ? evidenceValues(evidence, files, wording)
       : { ...blankEvidence(today), ...suggested },
     draft: {
-      form: 'evidence',
-      debtId,
-      entryId: evidence?.id,
+      ...key,
       alsoKeep: evidence ? [] : ['type', 'datedOn', 'title'],
     },
     save,
     onSaved,
   });
-  const pages = usePages(form);
+  const pages = usePages(form, key);
 
   async function save(
     typed: EvidenceDetails,

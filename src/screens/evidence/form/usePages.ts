@@ -9,6 +9,7 @@ import {
   type FileSource,
   type IntakeProblem,
   type Receiver,
+  type WaitingForm,
 } from '@/store/evidence/intake';
 import type { EntryForm } from '../../components/form/useEntryForm';
 
@@ -25,6 +26,7 @@ export interface Pages {
 /** The form's list of files. */
 export function usePages(
   form: EntryForm<EvidenceDetails, EvidenceDetails>,
+  key: WaitingForm['key'],
 ): Pages {
   const dispatch = useAppDispatch();
   const names = useWatch({ control: form.control, name: 'files' });
@@ -52,6 +54,10 @@ export function usePages(
     room: () => (open.current ? LIMITS.entryFiles - current().length : 0),
     add: name =>
       open.current ? set([...current(), name]) : dispatch(discardFile(name)),
+    describe() {
+      const { type, datedOn, files } = form.getValues();
+      return { key, fields: { type, datedOn, files } };
+    },
   };
 
   async function add(source: FileSource): Promise<void> {
