@@ -123,19 +123,33 @@ test.each([
   ['=A1\nsecond line', "'=A1\nsecond line"],
   ["'=2+3", "''=2+3"],
   ["'t Hoekje", "'t Hoekje"],
+  ['Acme;=1+1;', "Acme;'=1+1;"],
+  ['Plan:\n=10*3', "Plan:\n'=10*3"],
+  ['a\t "=1+1"', 'a\t\' "=1+1"'],
+  ['2 + 3 = 5, -1', '2 + 3 = 5, -1'],
 ])('the text %j is written as %j, and comes back', (text, cell) => {
   expect(noteCell(text)).toBe(cell);
   expect(unguard(cell)).toBe(text);
 });
 
-test('no text is left as a formula, and all of it comes back', () => {
-  const unit = fc.constantFrom(...'\'=+-@\t\r\n", a');
+test('no text is left as a formula with any usual separator, and all of it comes back', () => {
+  const unit = fc.constantFrom(...'\'=+-@\t\r\n",; a');
   fc.assert(
-    fc.property(fc.string({ unit, maxLength: 5 }), text => {
-      const cell = noteCell(text);
-      expect(cell).not.toMatch(/^[=+\-@\t\r]/);
-      expect(unguard(cell)).toBe(text);
+    fc.property(fc.string({ unit, maxLength: 8 }), notes => {
+      const csv = exported(
+        'csv',
+        { debts: [aDebt({ notes })] },
+        { notes: true },
+      );
+      const cells = [
+        ...parse(csv, { delimiter: ',', newline: '\r\n' }).data.flat(),
+        ...csv.split(/[;\r\n]/),
+        ...csv.split(/[\t\r\n]/),
+      ];
+      expect(cells.filter(cell => /^[" ]*[=+\-@]/.test(cell))).toEqual([]);
+      expect(noteCell(notes)).not.toMatch(/^[\t\r]/);
+      expect(unguard(noteCell(notes))).toBe(notes);
     }),
-    { seed: 20270308, numRuns: 200 },
+    { seed: 20270308, numRuns: 300 },
   );
 });

@@ -10,7 +10,7 @@ import {
   CSV_COLUMNS,
   CSV_HEADINGS,
   EMPTY_FLAGGED,
-  FORMULA,
+  guard,
   reviewColumn,
   type CsvColumn,
 } from './csvColumns';
@@ -57,6 +57,7 @@ function sheetOf(summary: Summary, { t }: Wording): Sheet {
       respondBy: debt.respondBy,
       pausedUntil: entry.pausedUntil,
       settledOn: debt.settledOn,
+      dueDayOfMonth: debt.repeat === 'monthly' ? debt.dueDayOfMonth : null,
       priority: t(debt.priority ? 'export.yes' : 'export.no'),
       collector: debt.collector,
       reference: debt.reference,
@@ -97,7 +98,7 @@ function sheetOf(summary: Summary, { t }: Wording): Sheet {
 export function toCsv(summary: Summary, wording: Wording): string {
   const { headings, row } = sheetOf(summary, wording);
   const rows = [headings, ...summary.debts.map(row)];
-  return `\ufeff${unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+  return `\ufeff${unparse(rows.map(cells => cells.map(guard)))}\r\n`;
 }
 
 /** The filled cells of each row under their headings, which a phone's width can show. */

@@ -47,6 +47,7 @@ export const CSV_HEADINGS = {
   costs: 'plan.costs',
   planned: 'export.csv.planned',
   settledOn: 'ledger.settled.column',
+  dueDayOfMonth: 'import.columns.dueDayOfMonth',
 } as const satisfies Record<string, ParseKeys>;
 
 export type CsvColumn = keyof typeof CSV_HEADINGS;
@@ -61,12 +62,20 @@ export function reviewColumn(field: ReviewField): CsvColumn {
 /** Stands in a review column when the field is flagged but has no value. */
 export const EMPTY_FLAGGED = '?';
 
-/**
- * Text that gets a leading apostrophe, so that no spreadsheet runs it. Text that only
- * looks guarded gets one too, which is what lets `unguard` undo it exactly.
- */
-export const FORMULA = /^'*[=+\-@\t\r]/;
+// A spreadsheet that assumes semicolons or tabs ignores our quotes, so a cell can start inside ours.
+const CELL_START = /(?<=^|[;\t\r\n])/.source;
+// Text that only looks guarded is guarded too, which is what lets `unguard` undo it exactly.
+const FORMULA = /(?=['" ]*[=+\-@\t\r])/.source;
 
-export function unguard(cell: string): string {
-  return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
-}
+const UNGUARDED = new RegExp(CELL_START + FORMULA, 'g');
+const GUARDED = new RegExp(`${CELL_START}'${FORMULA}`, 'g');
+
+/** Puts an apostrophe wherever a spreadsheet could take what follows for a formula. */
+export const guard = (text: string): string => text.replace(UNGUARDED, "'");
+
+export const unguard = (cell: string): string =>
+  cell.includes("'") ? cell.replace(GUARDED, '') : cell;
+
+/** Version 1 guarded only the start of a cell. */
+export const unguardVersion1 = (cell: string): string =>
+  cell.replace(/^'(?='*[=+\-@\t\r])/, '');
