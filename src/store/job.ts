@@ -60,7 +60,8 @@ async function writeAll(
   const { services, dispatch, getState, now } = job;
   const mark = isFirstSinceBackup(changes, getState()) && { changedSince: now };
   // A device row on a damaged page would fail the whole write.
-  const storable = getState().records.device.unreadable === 0;
+  const { records, unreadable } = getState().records.device;
+  const storable = records.length > 0 || unreadable === 0;
   const all =
     mark && storable
       ? [...changes, put('device', { ...selectDevice(getState()), ...mark })]

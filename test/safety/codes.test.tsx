@@ -112,3 +112,32 @@ test('after a restore, the record counts as changed only if it differs from the 
     ]);
   }
 });
+
+test('a change is dated once a backup has mended the device’s row', async () => {
+  const phone = await phoneWithCode(RECORD);
+  await phone.sql("UPDATE device SET lockOn = 'x'");
+  const { run } = await startStore(phone);
+  await run(createBackup(CODE, {}));
+  await run(pauseDebt(RECORD.debts[0].id));
+  expect(await phone.read('device')).toMatchObject([{ changedSince: NOW }]);
+});
+
+test('Reset says to write the code down only where there is a backup, and it can be shown', async () => {
+  const phone = await launch(await phoneWithCode(RECORD, { lockOn: true }));
+  await enterPins(PIN);
+  await openSetting('Reset data');
+  expect(screen.queryByText(/Your backups/)).toBeNull();
+  await press('Close');
+  await press(/^Backup/);
+  await press('Create backup');
+  await press('Back');
+  await press('Reset data');
+  expect(screen.getByText(/write it down first/)).toBeVisible();
+  expect(await viewCodes()).toEqual([CODE]);
+
+  await restart(phone);
+  await press('Forgot PIN?');
+  await press('Reset data');
+  expect(screen.getByText(/Your backups are not deleted/)).toBeVisible();
+  expect(screen.queryByText(/write it down|View recovery code/)).toBeNull();
+});

@@ -5,7 +5,7 @@ export type OpenFailure = 'damaged' | 'newer' | 'unavailable';
 export interface Findings {
   /** `asked` until everything is deleted, and `done` for the rest of that start. */
   reset: 'none' | 'asked' | 'done';
-  /** `blank` has neither settings nor debts. It stays `unopened` while a reset is owed. */
+  /** `blank` has neither settings nor debts. It stays `unopened` until a reset has finished. */
   database: 'unopened' | 'blank' | 'filled' | OpenFailure;
   /** A restore has put a backup in waiting, to replace a database that could not be read. */
   backupWaiting: boolean;

@@ -123,7 +123,7 @@ async function look(job: Job, after: After): Promise<StartResult> {
 }
 
 /** Finishes the reset or restore that was found unfinished, and looks again. */
-async function finishOwedWork(
+async function finishInterrupted(
   job: Job,
   found: StartResult,
 ): Promise<StartResult> {
@@ -168,7 +168,7 @@ async function finishPhoto(job: Job): Promise<void> {
 
 export async function openAfresh(job: Job, after: After = null): Promise<void> {
   job.dispatch(closed());
-  const found = await finishOwedWork(job, await look(job, after));
+  const found = await finishInterrupted(job, await look(job, after));
   if (found.state === 'noDatabaseAfterReset') {
     // Without the marker, the next start would say that nothing has been deleted.
     await askForReset(job).catch(logFailure('reset.mark'));
