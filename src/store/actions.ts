@@ -19,5 +19,10 @@ export const loaded = createAction<HeldRecords>('database/loaded');
 /** The database has accepted these changes. */
 export const written = createAction<readonly Change[]>('database/written');
 
+/** The database refused these changes to a debt, but they must hold until it is next opened. */
+export const heldUnwritten = createAction<readonly Change[]>(
+  'database/heldUnwritten',
+);
+
 /** The database is about to be opened afresh, so nothing read from it holds. */
 export const closed = createAction('database/closed');

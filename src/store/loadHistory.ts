@@ -1,7 +1,7 @@
 import { hasUnreadable, inDoubt } from '@/domain/ledger/figures';
 import { differ, HISTORY_TABLES, update, type History } from '@/domain/records';
 import { logFailure } from '@/helper/log';
-import { written } from './actions';
+import { heldUnwritten } from './actions';
 import { queued, readTables, type Job, type Thunk } from './job';
 import { historyLoaded } from './reducers/histories';
 import { selectDebt, selectHistory } from './selectors';
@@ -14,7 +14,7 @@ async function markForReview(job: Job, debtId: string): Promise<void> {
     await job.write(changes).catch(error => {
       logFailure('history.markForReview')(error);
       // The quorum must not trust the figures just because the mark could not be saved.
-      job.dispatch(written(changes));
+      job.dispatch(heldUnwritten(changes));
     });
   }
 }

@@ -64,13 +64,15 @@ test('back up, reset and restore brings back the record and its photo', async ({
   await page.reload();
   await press(page, /Harbor Dental/);
   await press(page, /Scanned letter/);
-  const shown = await page
-    .locator('img[src^="blob:"]')
-    .last()
-    .evaluate(async ({ src }) => [
-      ...new Uint8Array(await (await fetch(src)).arrayBuffer()),
-    ]);
-  expect(shown).toEqual([...photo]);
+  // The row's thumbnail is the last image until the viewer has drawn the file itself.
+  const shown = () =>
+    page
+      .locator('img[src^="blob:"]')
+      .last()
+      .evaluate(async ({ src }) => [
+        ...new Uint8Array(await (await fetch(src)).arrayBuffer()),
+      ]);
+  await expect.poll(shown).toEqual([...photo]);
 });
 
 test('the lock loads only when it is wanted, and takes a PIN from the keyboard', async ({

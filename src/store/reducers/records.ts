@@ -3,6 +3,7 @@ import { emptyTables, remove } from '@/domain/records';
 import {
   closed,
   HELD_TABLES,
+  heldUnwritten,
   loaded,
   written,
   type HeldRecords,
@@ -26,6 +27,9 @@ export function records(
         .map(({ id }) => remove(table, id)),
     );
     return applyChanges(state, [...cascade, ...action.payload]);
+  }
+  if (heldUnwritten.match(action)) {
+    return applyChanges(state, action.payload);
   }
   return closed.match(action) ? NOTHING : state;
 }
