@@ -1,9 +1,6 @@
 import { debtFrom } from '@/domain/ledger/figures';
 import { emptyTables, USER_TABLES } from '@/domain/records';
-import {
-  byTable,
-  contentsOf,
-} from '@/domain/safety/backup/contents';
+import { byTable, contentsOf } from '@/domain/safety/backup/contents';
 import { aDebt, aPayment, NOW, withOpenings } from '../support/records';
 import { summaryOf } from '../support/summary';
 
