@@ -94,4 +94,9 @@ test('a search, an export and the rating window each log their failure', async (
   phone.failNext('files.writeText');
   await press('Share');
   expect(labelsOn(phone)).toEqual(['search', 'review.request', 'action']);
+  expect(screen.queryByText(/space/)).toBeNull();
+
+  phone.failNext('files.writeText', new Error('ENOSPC'));
+  await press('Share');
+  expect(screen.getByText(/out of space/)).toBeVisible();
 });

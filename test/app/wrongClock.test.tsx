@@ -5,6 +5,7 @@ import {
   aContact,
   aDebt,
   aDecision,
+  aPayment,
   NOW,
   someEvidence,
 } from '../support/records';
@@ -28,8 +29,9 @@ test('each kind of entry is pointed out, and one of today is not', async () => {
     ],
     evidence: [someEvidence(debt, { createdAt: AHEAD })],
     decisions: [aDecision(debt, { createdAt: AHEAD })],
+    payments: [aPayment(debt, { paidOn: '2030-03-08' })],
   });
-  expect(pointedOut()).toBe(3);
+  expect(pointedOut()).toBe(4);
 });
 
 test('check 4 leads to the contact, and passes once its date is corrected', async () => {
@@ -44,4 +46,19 @@ test('check 4 leads to the contact, and passes once its date is corrected', asyn
   expect(pointedOut()).toBe(0);
   await press('Back');
   expect(screen.getByLabelText('Contact pressure: Pass')).toBeVisible();
+});
+
+test('such a decision can be deleted, and no other', async () => {
+  const sound = aDecision(debt, { outcome: 'pause' });
+  const phone = await openDebt({
+    decisions: [aDecision(debt, { createdAt: AHEAD }), sound],
+  });
+  await press(/^Pausing is advisable/);
+  expect(screen.queryByText('Delete decision')).toBeNull();
+  await press('Back');
+  await press(/Dated after today/);
+  await press('Delete decision');
+  await press('Delete');
+  expect(screen.getByText('Contact log')).toBeVisible();
+  expect(await phone.read('decisions')).toEqual([sound]);
 });

@@ -51,7 +51,9 @@ const isNear = (a?: Point, b?: Point): boolean =>
 /** Makes a double tap act once, anywhere in the app. */
 export function TapShield({ children }: { children: ReactNode }): ReactNode {
   const frame = useRef<View>(null);
-  const [origin, setOrigin] = useState<Point>({ x: 0, y: 0 });
+  // Touches are measured from the page's corner, which need not be the app's.
+  const [left, setLeft] = useState(0);
+  const [top, setTop] = useState(0);
   const [cover, setCover] = useState<Cover>();
   const lastSpot = useRef<Point>(undefined);
   // A touch that began before the view was there still reaches its control, which asks these.
@@ -73,9 +75,10 @@ export function TapShield({ children }: { children: ReactNode }): ReactNode {
         lastSpot.current = repeats ? undefined : spot;
         if (!repeats) {
           raise(DOUBLE_TAP_MS);
-          frame.current?.measure((_x, _y, _width, _height, x, y) =>
-            setOrigin({ x, y }),
-          );
+          frame.current?.measure((_x, _y, _width, _height, x, y) => {
+            setLeft(x);
+            setTop(y);
+          });
         }
         return true;
       },
@@ -105,8 +108,8 @@ export function TapShield({ children }: { children: ReactNode }): ReactNode {
           style={[
             styles.patch,
             {
-              left: cover.spot.x - origin.x - REACH,
-              top: cover.spot.y - origin.y - REACH,
+              left: cover.spot.x - left - REACH,
+              top: cover.spot.y - top - REACH,
             },
           ]}
         />

@@ -17,6 +17,7 @@ import { Text } from '../components/Text';
 import { LedgerRow } from '../ledger/LedgerRow';
 import { useLedgerSheet } from '../ledger/useLedgerSheet';
 import { CheckList } from './CheckList';
+import { DatedAhead } from './DatedAhead';
 import { OutcomeBanner } from './OutcomeBanner';
 import { RuleWarnings } from './RuleWarnings';
 
@@ -41,6 +42,7 @@ function Snapshot({ decision }: Props): ReactNode {
   ];
   return (
     <>
+      <DatedAhead decision={decision} />
       <Card>
         <OutcomeBanner verdict={decision} />
         {inputs.map(([label, value]) => (

@@ -1,4 +1,5 @@
 import { v4 as uuid } from 'uuid';
+import { isDiskFull } from '@/helper/errors';
 import { logFailure } from '@/helper/log';
 import { HISTORY_TABLES } from '@/domain/records';
 import type { Region } from '@/domain/wording/region';
@@ -49,7 +50,15 @@ export const shareSummary =
         : files.writeText(path, text));
     } catch (error) {
       await files.remove(path).catch(logFailure('export.removeFile'));
-      throw new Refusal(({ t }) => t('export.screen.fileFailed'), error);
+      throw new Refusal(
+        ({ t }) =>
+          t(
+            isDiskFull(error)
+              ? 'export.screen.noSpace'
+              : 'export.screen.fileFailed',
+          ),
+        error,
+      );
     }
 
     const title = wording.t('export.subject');

@@ -13,8 +13,8 @@ import { Refusal } from '../refusal';
 import { selectFormatter } from '../selectors';
 import { requireRoomForDebts } from '../debtState';
 
-function refuseUnopened(): never {
-  throw new Refusal(({ t }) => t('import.refused.notOpened'));
+function refuseUnopened(cause: unknown): never {
+  throw new Refusal(({ t }) => t('import.refused.notOpened'), cause);
 }
 
 async function pickText(files: Files): Promise<string | null> {

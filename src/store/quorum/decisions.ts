@@ -7,6 +7,7 @@ import {
   type Proposal,
 } from '@/domain/quorum/quorum';
 import { insert, type Decision } from '@/domain/records';
+import { removing } from '../entries';
 import { currentDebt, queued, type Thunk } from '../job';
 import { selectRules, selectSettings } from '../selectors';
 import { historyOf } from '../loadHistory';
@@ -40,3 +41,6 @@ export const saveDecision = (
     ]);
     return decision;
   });
+
+export const deleteDecision = (decision: Decision): Thunk =>
+  queued(async job => job.write(await removing(job, 'decisions', decision)));
