@@ -8,6 +8,7 @@ import { emptyRecord, faults } from './tour/firstAndWorst';
 import { ledger } from './tour/ledger';
 import { backups, lock, lostShortcut } from './tour/safety';
 import { files, settings } from './tour/upkeep';
+import { wrongClock } from './tour/wrongClock';
 import { atRest, userOf } from './user';
 
 export const TOUR = {
@@ -23,6 +24,7 @@ export const TOUR = {
   'the lock': lock,
   'a lost fingerprint': lostShortcut,
   faults,
+  'a wrong clock': wrongClock,
 };
 
 /** Walks one leg, and calls `look` with each stop's name once the page is at rest there. */

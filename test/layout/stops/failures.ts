@@ -1,5 +1,6 @@
+import { DATED_AHEAD } from '../../browser/support/tour/datedAhead';
 import { planted } from '../../support/log';
-import { press, see } from '../steps';
+import { open, press, see } from '../steps';
 
 export const log = {
   stops: [
@@ -13,5 +14,17 @@ export const log = {
       press('tabs.Settings', 'failureLog.title'),
       see('failureLog.text'),
     ],
+  ],
+};
+
+export const wrongClock = {
+  record: DATED_AHEAD,
+  stops: [
+    [
+      'Decision: dated ahead',
+      open('Decision', { debtId: 'alder', decisionId: 'ahead' }),
+      see('quorum.decision.delete.why'),
+    ],
+    ['Dialog: delete a decision', press('quorum.decision.delete.action')],
   ],
 };
