@@ -65,12 +65,10 @@ test('back up, reset and restore brings back the record and its photo', async ({
   await press(page, /Harbor Dental/);
   await press(page, /Scanned letter/);
   await press(page, 'View page 1');
-  await press(page, 'View page 1');
-  // The row's thumbnail is the last image until the viewer has drawn the file itself.
   const shown = () =>
     page
-      .locator('img[src^="blob:"]')
-      .last()
+      .getByRole('dialog')
+      .locator('img')
       .evaluate(async ({ src }) => [
         ...new Uint8Array(await (await fetch(src)).arrayBuffer()),
       ]);

@@ -39,7 +39,8 @@ test('from Setup to an exported decision, across a reload, then deleted whole', 
   await press('Add evidence');
   await type('Title', 'March bill');
   await give('Add photo', PHOTO);
-  await see('View full size');
+  await control('View page 1').waitFor();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await press('Save evidence', 'Run quorum');
   await type('Proposed payment', '100');
   await type('Available funds', '1000');

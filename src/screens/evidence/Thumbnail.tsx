@@ -30,7 +30,7 @@ const uriOf = (services: Services, name: string): Promise<string | null> =>
 /** A kept file as a small page. It never draws the file itself. */
 export function Thumbnail({ name, width }: Props): ReactNode {
   const { t } = useWording();
-  const { scale } = useTheme();
+  const { scale, stacked } = useTheme();
   const styles = useStyles();
   const uri = useLoaded(uriOf, name);
   const height = (width * THUMBNAIL.height) / THUMBNAIL.width;
@@ -44,7 +44,7 @@ export function Thumbnail({ name, width }: Props): ReactNode {
     >
       {uri === null && <Icon of={ImageOff} ink="neutral" size={iconSize} />}
       {pdf && <Icon of={FileText} size={iconSize} />}
-      {pdf && width >= LABEL_WIDTH * scale && (
+      {pdf && !stacked && width >= LABEL_WIDTH * scale && (
         <Text bold size="caption" ink="brand">
           {t('evidence.pdf')}
         </Text>

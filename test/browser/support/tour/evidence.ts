@@ -5,6 +5,8 @@ import { give, openDebt, press, see, setPhone, type } from './steps';
 
 const back = press('common.back');
 const close = press('common.close');
+// By key, because a double tap would rightly turn two pages.
+const next = user => user.control('evidence.viewer.next').press('Enter');
 
 export const evidence = {
   ...WITH_PAGES,
@@ -48,14 +50,10 @@ export const evidence = {
       see('evidence.viewer.file'),
     ],
     ['ViewerSheet: zoomed', press('evidence.zoom.in', 'evidence.zoom.left')],
-    [
-      'ViewerSheet: missing',
-      press('evidence.viewer.next'),
-      see('evidence.viewer.missing'),
-    ],
+    ['ViewerSheet: missing', next, see('evidence.viewer.missing')],
     [
       'ViewerSheet: wrong password',
-      press('evidence.viewer.next'),
+      next,
       type('evidence.password.label', 'guess'),
       press('evidence.password.open'),
       see('evidence.password.wrong'),
