@@ -130,6 +130,10 @@ export function generatedRecord({ seed, debts, entries, now }: Size): Change[] {
       ledger.charge(fact(0.02), chance(0.3));
     } else if (kind < 0.87) {
       ledger.credit(fact(0.02));
+    } else if (kind < 0.885) {
+      ledger.agree(fact(0.05), plusDays(today, between(-20, 30)), {
+        count: 12,
+      });
     } else if (kind < 0.97) {
       const payable = debt.confirmedBalance ?? amount();
       record.decisions.push(

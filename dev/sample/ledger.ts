@@ -4,12 +4,15 @@ import { replay } from '@/domain/ledger/replay';
 import { statedItems } from '@/domain/ledger/stating';
 import {
   NOT_ASKED,
+  type Agreement,
   type Debt,
   type LedgerEntry,
   type Minor,
 } from '@/domain/records';
 import type { UserRecords } from '@/domain/safety/backup/contents';
-import { dayOf } from '@/domain/time/days';
+import { withSchedule } from '@/domain/schedule/copy';
+import { dayOf, partsOf, type Day } from '@/domain/time/days';
+import { groupedBy } from '@/helper/order';
 
 type Fact = Pick<LedgerEntry, 'id' | 'debtId' | 'createdAt' | 'note'> & {
   amount: Minor;
@@ -48,20 +51,45 @@ export function ledgerIn(record: UserRecords) {
       }),
     charge: (fact: Fact, disputed: boolean) =>
       record.charges.push({ ...movement(fact), day: day(fact), disputed }),
-    pay: (fact: Fact) =>
+    /** Schedule 0 says that it was recorded before the due date was typed. */
+    pay: (fact: Fact, scheduleNumber = 0) =>
       record.payments.push({
         ...movement(fact),
         ...NOT_ASKED,
         paidOn: day(fact),
         decisionId: null,
+        scheduleNumber,
+        countsUntil: null,
       }),
     credit: (fact: Fact) =>
       record.credits.push({ ...movement(fact), ...NOT_ASKED, day: day(fact) }),
+    agree: (fact: Fact, firstDate: Day, terms: Partial<Agreement>) =>
+      record.agreements.push({
+        ...fact,
+        standing: 'inWriting',
+        frequency: 'monthly',
+        firstDate,
+        dayOfMonth: partsOf(firstDate)[2],
+        count: null,
+        total: null,
+        settles: false,
+        skipped: [],
+        scheduleNumber: sequence++,
+        enteredOn: day(fact),
+        endedOn: null,
+        evidenceId: null,
+        ...terms,
+      }),
     /** Gives each debt the figures that its entries come to. */
     close() {
       const items = itemsByDebt(record);
+      const agreements = groupedBy(record.agreements, row => row.debtId);
+      const payments = groupedBy(record.payments, row => row.debtId);
       record.debts = record.debts.map(debt =>
-        withFigures(debt, replay(items.get(debt.id) ?? [])),
+        withSchedule(withFigures(debt, replay(items.get(debt.id) ?? [])), {
+          agreements: { records: agreements.get(debt.id) ?? [] },
+          payments: { records: payments.get(debt.id) ?? [] },
+        }),
       );
     },
   };

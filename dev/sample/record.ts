@@ -27,6 +27,7 @@ export function emptyRecord(now: Instant, daysAgo: number): UserRecords {
     collectors: [],
     evidence: [],
     decisions: [],
+    agreements: [],
     statedBalances: [],
     statedDisputes: [],
     charges: [],

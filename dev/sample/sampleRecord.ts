@@ -1,6 +1,13 @@
 // A made-up person's record, dated from `now`.
 import { insertAll } from '@/domain/safety/backup/replacement';
-import { atHour, dayOf, plusDays, type Instant } from '@/domain/time/days';
+import {
+  atHour,
+  dayInMonth,
+  dayOf,
+  partsOf,
+  plusDays,
+  type Instant,
+} from '@/domain/time/days';
 import { BLANK_DEBT, newDebt } from '@/domain/records/debtState';
 import {
   BLANK_CONTACT,
@@ -9,7 +16,9 @@ import {
   type Debt,
   type Evidence,
   type Minor,
+  type UsualCost,
 } from '@/domain/records';
+import { planLinesOf, type Line } from '@/domain/plan/budget';
 import { contactFactsOf } from '@/domain/contacts/facts';
 import { madeUpDecision } from './decision';
 import { ledgerIn } from './ledger';
@@ -92,11 +101,8 @@ export function sampleRecord(now: Instant): Change[] {
   const harbor = debt('harbor', -40, {
     creditor: 'Harbor Dental',
     receivedDate: day(-44),
-    dueDate: day(25),
-    repeat: 'monthly',
     originalAmount: 13600,
     confirmedBalance: 13600,
-    desiredMinPayment: 2500,
   });
   contact(harbor, -36, {
     channel: 'inPerson',
@@ -110,6 +116,13 @@ export function sampleRecord(now: Instant): Change[] {
     title: 'Payment agreement',
     body: '$25 a month, with no interest or fees.',
   });
+  // Two months before the date that is due.
+  const [, , dayOfMonth] = partsOf(day(25));
+  ledger.agree(fact(harbor, -36, 2500), dayInMonth(day(25), -2, dayOfMonth), {
+    dayOfMonth,
+    total: 13600,
+    evidenceId: record.evidence.at(-1)?.id,
+  });
   ledger.pay(fact(harbor, -34, 2500, 'Bank transfer'));
   ledger.pay(fact(harbor, -6, 2500, 'Bank transfer'));
 
@@ -118,10 +131,11 @@ export function sampleRecord(now: Instant): Change[] {
     reference: 'Flat 3B',
     priority: true,
     receivedDate: day(-52),
-    dueDate: day(38),
+    dueDate: day(-17),
+    repeat: 'weekly',
     originalAmount: 245000,
     confirmedBalance: 245000,
-    desiredMinPayment: 15000,
+    desiredMinPayment: 2000,
   });
   contact(pine, -24, { channel: 'message', person: 'Mr Okafor', tone: 'calm' });
   evidence(pine, -48, {
@@ -129,7 +143,10 @@ export function sampleRecord(now: Instant): Change[] {
     title: 'Missed rent',
     body: 'Two months at $1,225.',
   });
-  ledger.pay(fact(pine, -21, 15000));
+  ledger.pay(fact(pine, -24, 9000));
+  for (const offset of [-17, -10, -3]) {
+    ledger.pay(fact(pine, offset, 2000), pine.scheduleNumber);
+  }
 
   const orbit = debt('orbit', -30, {
     creditor: 'Orbit Card',
@@ -220,10 +237,10 @@ export function sampleRecord(now: Instant): Change[] {
     }),
     madeUpDecision(settings, {
       ...entryOf(pine),
-      createdAt: at(-4),
+      createdAt: at(-2),
       proposedAmount: 40000,
       payable: 230000,
-      dueDate: day(38),
+      dueDate: day(4),
       fromHousing: true,
     }),
     madeUpDecision(settings, {
@@ -243,16 +260,23 @@ export function sampleRecord(now: Instant): Change[] {
     enabled: true,
     createdAt: at(-30),
   });
-  const costs = { Rent: 122500, Food: 38000, Utilities: 16500, Travel: 9000 };
-  record.planLines.push(
-    { id: 'income', kind: 'income', label: '', amount: 215000, position: 0 },
-    ...Object.entries(costs).map(([label, amount], index) => ({
-      id: `sample-cost-${index}`,
-      kind: 'cost' as const,
-      label,
-      amount,
-      position: index + 1,
-    })),
+  const line = (amount: Minor, usual: UsualCost | null = null): Line => ({
+    label: '',
+    usual,
+    amount,
+    period: 'monthly',
+  });
+  record.planLines = planLinesOf(
+    {
+      income: [line(215000)],
+      cost: [
+        line(122500, 'housing'),
+        line(16500, 'bills'),
+        line(38000, 'food'),
+        line(9000, 'travel'),
+      ],
+    },
+    () => `sample-${++serial}`,
   );
   ledger.close();
   return insertAll(record);

@@ -32,7 +32,8 @@ export type StackRoutes = {
   Decision: { debtId: string; decisionId: string };
   /** With no debt, the caller is someone else. `resume` opens the contact sheet on its draft. */
   OnCall: { debtId?: string; resume?: boolean };
-  Plan: { addCost?: boolean } | undefined;
+  /** `edit` opens the form, and `add` the sheet that a draft belongs to. */
+  Plan: { edit?: boolean; add?: 'income' | 'cost' } | undefined;
   Export: { debtId?: string } | undefined;
   Import: undefined;
   Backup: undefined;

@@ -59,6 +59,7 @@ export type PreferenceKey =
   | 'restoreBegun'
   | 'cameraOpenFor'
   | 'wrongTries'
+  | 'remindersOffered'
   | 'log';
 
 /** Small values that are read synchronously. The database wins where they disagree. */

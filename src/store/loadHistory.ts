@@ -1,4 +1,4 @@
-import { hasUnreadable, inDoubt } from '@/domain/ledger/figures';
+import { withDoubts } from '@/domain/ledger/figures';
 import { differ, HISTORY_TABLES, update, type History } from '@/domain/records';
 import { logFailure } from '@/helper/log';
 import { heldUnwritten } from './actions';
@@ -6,10 +6,14 @@ import { queued, readTables, type Job, type Thunk } from './job';
 import { historyLoaded } from './reducers/histories';
 import { selectDebt, selectHistory } from './selectors';
 
-async function markForReview(job: Job, debtId: string): Promise<void> {
+async function markForReview(
+  job: Job,
+  debtId: string,
+  history: History,
+): Promise<void> {
   const debt = selectDebt(job.getState(), debtId);
-  if (debt && differ(debt, inDoubt(debt))) {
-    const { reviewFlags } = inDoubt(debt);
+  if (debt && differ(debt, withDoubts(debt, history))) {
+    const { reviewFlags } = withDoubts(debt, history);
     const changes = [update('debts', debtId, { reviewFlags })];
     await job.write(changes).catch(error => {
       logFailure('history.markForReview')(error);
@@ -25,9 +29,7 @@ export async function historyOf(job: Job, debtId: string): Promise<History> {
   if (!history) {
     const { repository } = job.services;
     history = await readTables(repository, HISTORY_TABLES, { debtId });
-    if (hasUnreadable(history)) {
-      await markForReview(job, debtId);
-    }
+    await markForReview(job, debtId, history);
     job.dispatch(historyLoaded({ debtId, history }));
   }
   return history;

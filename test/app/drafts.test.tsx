@@ -125,11 +125,11 @@ describe('the quorum', () => {
 test('the plan comes back under its cost sheet', async () => {
   const phone = await launchWith({ debts: [debt] });
   await press(/^Monthly plan/);
-  await type('Monthly income', '2000');
+  await type('Income', '2000');
   await press('Add cost');
   await type('Name of the cost', 'Childcare');
   await killAndResume(phone, 'adding a cost');
-  await type('Monthly amount', '120');
+  await type('Amount', '120');
   await press('Add to the list');
   await killAndResume(phone, 'monthly plan');
   await press('Save plan');

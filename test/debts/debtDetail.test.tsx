@@ -24,7 +24,7 @@ const column = name => within(screen.getByLabelText(name));
 const sees = text => expect(screen.getByText(text)).toBeVisible();
 
 async function openDebt(fields = {}, records = {}, options) {
-  const debts = [{ ...debt, ...fields }];
+  const debts = [aDebt({ id: debt.id, ...fields })];
   const phone = await launchWith({ debts, ...records }, options);
   await tapNotification(debt.id);
   return phone;
@@ -183,8 +183,9 @@ describe('with reminders on', () => {
   test.each([
     [{ dueDate }, 'granted', 'Set for Mar 23, 2027, 09:00'],
     [{ respondBy: dueDate }, 'granted', 'Respond-by reminder'],
-    [{ dueDate: '2027-03-09' }, 'granted', /No reminder is set.*has passed/],
-    [{}, 'granted', /No reminder is set.*no due date/],
+    [{ dueDate: '2027-03-09' }, 'granted', 'Set for Mar 9, 2027, 09:00'],
+    [{ dueDate: '2027-03-07' }, 'granted', /No reminder is set.*has passed/],
+    [{}, 'granted', /No reminder is set.*no date is due/],
     [{ dueDate, settled: true }, 'granted', /No reminder is set.*settled/],
     [{ dueDate }, 'refused', /No reminder is set.*not allowed/],
   ])('%j, %s: %s', async (fields, notifications, sentence) => {

@@ -5,7 +5,7 @@ import { aContact, aDebt, aPayment, someEvidence } from '../support/records';
 
 const DAY = 86_400_000;
 const names = () =>
-  screen.queryAllByText(/^Debt \w$/).map(text => text.props.children.at(-1));
+  screen.queryAllByText(/Debt \w$/).map(text => text.children.at(-1).at(-1));
 const debt = (letter, fields) =>
   aDebt({ creditor: `Debt ${letter}`, ...fields });
 
@@ -35,7 +35,7 @@ test('Home lists respond-by dates, then overdue ones, then the next three', asyn
     ],
   });
   expect(names()).toEqual(['A', 'B', 'C', 'D', 'E']);
-  expect(screen.getByText('Mar 7 · 1 day ago')).toBeVisible();
+  expect(screen.getByText('Since Mar 7 · whole balance')).toBeVisible();
   await press(/See all 4/);
   expect(names()).toEqual(['C', 'D', 'E', 'F']);
 });

@@ -14,22 +14,25 @@ import { startStore } from '../safety/backup/support';
 import { createPhone } from '../support/phone';
 
 const AMOUNTS =
-  /^(amount|stillDisputed|confirmedBalance|disputedAmount|originalAmount)$/;
+  /^(amount|stillDisputed|confirmedBalance|disputedAmount|originalAmount|desiredMinPayment|total)$/;
+const DAYS = /^(day|asOf|dueDate|firstDate|countsUntil|paidFor)$/;
 
-function stored(fields) {
+export function stored(fields) {
   const convert = ([name, value]) => {
     if (AMOUNTS.test(name) && value !== null) {
       return [name, Math.round(value * 100)];
     }
-    return [name, /^(day|asOf)$/.test(name) ? `2027-${value}` : value];
+    return [name, value && DAYS.test(name) ? `2027-${value}` : value];
   };
   return Object.fromEntries(Object.entries(fields).map(convert));
 }
 
-const UNANSWERED = {
+export const UNANSWERED = {
   note: '',
   evidenceId: null,
   decisionId: null,
+  countsUntil: null,
+  paidFor: null,
   disputed: false,
   inBalance: '',
   inDispute: '',
@@ -79,11 +82,11 @@ export async function openAccount(fields, day = '03-01') {
         return run(editStated(key, stored(changed)));
       }
       const { item } = ledger().lineOf.get(id);
-      const { amount, disputed = false } = item.entry;
+      const { amount, disputed = false, countsUntil = null } = item.entry;
       const details = {
         ...UNANSWERED,
         ...answersOf({ ledger: ledger(), item }),
-        ...{ amount, disputed, day: dateOf(item) },
+        ...{ amount, disputed, countsUntil, day: dateOf(item) },
         ...stored(changed),
       };
       return run(saveMovement(key, details));

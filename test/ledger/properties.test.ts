@@ -3,7 +3,17 @@ import { debtFrom } from '@/domain/ledger/figures';
 import { HISTORY_TABLES } from '@/domain/records';
 import { readTables } from '@/store/job';
 import { Refusal } from '@/store/refusal';
-import { openAccount } from './account';
+import {
+  deleteAgreement,
+  setAgreementEnded,
+} from '@/store/agreements/agreements';
+import { openSchedule } from '../schedule/schedule';
+
+async function openAccount(fields) {
+  const account = await openSchedule({ confirmedBalance: null, ...fields });
+  account.on('03-31');
+  return account;
+}
 
 // So few days and amounts that entries often meet each other.
 const day = fc.constantFrom('02-20', '03-01', '03-05', '03-10', '03-31');
@@ -16,6 +26,7 @@ const answers = {
   inBalance: fc.boolean(),
   inDispute: fc.boolean(),
   stillDisputed: dollars(50),
+  countsUntil: fc.option(fc.constantFrom('01-01', '04-30'), { freq: 2 }),
 };
 
 const movement = fc
@@ -44,7 +55,56 @@ const onAnEntry = (change, act) =>
     return items.length && act(account, items[index % items.length], fields);
   });
 
+const terms = fc.record({
+  standing: fc.constantFrom('offered', 'byPhone', 'inWriting'),
+  amount,
+  frequency: fc.constantFrom('once', 'weekly', 'monthly'),
+  firstDate: day,
+  count: fc.constantFrom(null, 3),
+});
+const ownDate = some({
+  dueDate: fc.option(day),
+  repeat: fc.constantFrom('none', 'weekly', 'monthly'),
+  desiredMinPayment: fc.option(amount),
+});
+const onAnAgreement = (change, act) =>
+  fc.tuple(fc.nat(), change).map(([index, given]) => async account => {
+    const { records } = account.history().agreements;
+    return (
+      records.length && act(account, records[index % records.length], given)
+    );
+  });
+const scheduleStep = fc.oneof(
+  terms.map(typed => account => account.agree(typed)),
+  ownDate.map(typed => account => account.retype(typed)),
+  onAnAgreement(terms, (account, row, typed) => account.correct(row, typed)),
+  onAnAgreement(fc.boolean(), ({ run }, row, ended) =>
+    run(setAgreementEnded(row, ended)),
+  ),
+  onAnAgreement(fc.constant(), ({ run }, row) => run(deleteAgreement(row))),
+  fc.nat(1).map(index => async account => {
+    const dates = account.all(2);
+    return dates.length === 2 && account.skip(dates[index][1]);
+  }),
+);
+
+/** What is due adds up to what is left to pay, and starts on the debt's due date. */
+function expectSoundDates(account) {
+  const { agreed, agreedLeft, confirmedBalance, dueDate } = account.debt();
+  const dates = account.all(200);
+  const sum = dates.reduce((total, [owed]) => total + owed * 100, 0);
+  const left = agreedLeft ?? confirmedBalance;
+  expect(sum).toBeLessThanOrEqual(left ?? Infinity);
+  if (agreed && left !== null) {
+    expect(sum).toBe(left);
+  }
+  if (dates.length > 0) {
+    expect(dueDate).toContain(dates[0][1]);
+  }
+}
+
 const step = fc.oneof(
+  { weight: 3, arbitrary: scheduleStep },
   { weight: 4, arbitrary: addition },
   some({ reviewFlags, confirmedBalance: fc.constant(null) }).map(
     typed => account => account.retype(typed),
@@ -71,7 +131,7 @@ async function stored({ phone: { services } }) {
 }
 
 test(
-  'the stored figures always equal the replay, and an entry that is added and deleted changes nothing',
+  'the stored figures and schedule always equal the replay, and an entry that is added and deleted changes nothing',
   () =>
     fc.assert(
       fc.asyncProperty(
@@ -83,6 +143,7 @@ test(
             await tried(take(account));
             const before = await stored(account);
             expect(before.debt).toEqual(debtFrom(before.debt, before.history));
+            expectSoundDates(account);
 
             const added = await tried(add(account));
             if (added) {

@@ -202,7 +202,7 @@ test('a debt settled for less shows the day and what was paid, and nowhere what 
   expect(text + pdf + csv).not.toMatch(/1,?920/);
   expect(text).toContain(settled);
   expect(pdf).toContain(settled);
-  expect(csv).toMatch(/Settled,USD,,.*1280\.00.*,2027-03-08\r\n$/);
+  expect(csv).toMatch(/Settled,USD,,.*1280\.00.*,2027-03-08,*\r\n$/);
 });
 
 test('a decision shows the payment that came from it', async () => {
@@ -213,7 +213,6 @@ test('a decision shows the payment that came from it', async () => {
   await press(/Payment can be considered/);
   await press('Record payment');
   await press('Save payment');
-  await press('Done');
   sees('−$100.00');
   expect(screen.queryByRole('button', { name: 'Record payment' })).toBeNull();
   expect(await phone.read('payments')).toMatchObject([

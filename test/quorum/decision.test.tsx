@@ -101,7 +101,6 @@ test('a payment is two taps after a decision, and leads on to the debt', async (
   await press('Record payment');
   await press('Save payment');
   expect(await phone.read('payments')).toMatchObject([{ amount: 40000 }]);
-  await press('Close');
   expect(screen.getByText('$100.00 remaining')).toBeVisible();
   await press('Back');
   expect(screen.getByText('Next due dates')).toBeVisible();

@@ -32,13 +32,34 @@ export function factsOf1({ balanceChanges: [change], ...old }) {
     payments: without(
       'applied disputedApplied lowersBalance balanceRevision',
       old.payments,
-    ).map(row => ({ ...row, includedIn: [], givenUp: 0 })),
+    ).map(row => ({ ...row, includedIn: [], givenUp: 0, scheduleNumber: 0 })),
+    planLines: old.planLines.map(row => {
+      const usual = { Food: 'food', Travel: 'travel' }[row.label] ?? null;
+      return {
+        ...row,
+        usual,
+        label: usual ? '' : row.label,
+        period: 'monthly',
+      };
+    }),
+    reminders: old.reminders.map(row => {
+      const { dueDate, respondBy } = old.debts.find(
+        ({ id }) => id === row.debtId,
+      );
+      return {
+        ...row,
+        id: `${row.id}:${row.kind === 'due' ? dueDate : respondBy}`,
+      };
+    }),
     statedBalances: old.debts.flatMap(balancesOf),
     statedDisputes: [{ debtId: 'alder', amount: 50000, day: null }],
     debts: without('balanceRevision balanceTypedOn', old.debts).map(debt => ({
       ...debt,
       paid: paidTo(debt),
       settledOn: null,
+      typedDueDate: debt.dueDate,
+      scheduleNumber: 1,
+      agreed: null,
       lastEvidenceNumber: old.evidence.filter(row => row.debtId === debt.id)
         .length,
     })),

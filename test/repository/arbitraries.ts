@@ -7,13 +7,17 @@ import {
   CHECK_KEYS,
   DIRECTIONS,
   EVIDENCE_TYPES,
+  FREQUENCIES,
   LANGUAGES,
   OUTCOMES,
+  PERIODS,
   REPEATS,
   REVIEW_FIELDS,
   SOURCES,
+  STANDINGS,
   THEMES,
   TONES,
+  USUAL_COSTS,
 } from '@/domain/records';
 
 const plain = fields => fc.record(fields, { noNullPrototype: true });
@@ -110,10 +114,23 @@ function ledgerFields(id, debtId) {
       ...answer,
       paidOn: anyDay,
       decisionId: optional(id),
+      scheduleNumber: count,
+      countsUntil: optional(anyDay),
     },
     credits: { ...movement, ...answer, day: anyDay },
   };
 }
+
+const someDays = fc.array(anyDay, { maxLength: 2 });
+const termFields = id => ({
+  id,
+  standing: oneOf(STANDINGS),
+  frequency: oneOf(FREQUENCIES),
+  dayOfMonth: between(1, 31),
+  count: optional(between(1, 1000)),
+  settles: flag,
+  skipped: someDays,
+});
 
 const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
   settings: {
@@ -151,6 +168,8 @@ const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
     id,
     kind: oneOf(['income', 'cost']),
     label: anyText,
+    usual: optional(oneOf(USUAL_COSTS)),
+    period: oneOf(PERIODS),
     amount: money,
     position: count,
   },
@@ -178,7 +197,17 @@ const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
     respondBy: optional(anyDay),
     settled: flag,
     pausedUntil: optional(anyDay),
+    typedDueDate: optional(anyDay),
+    dueTypedOn: anyDay,
     dueDayOfMonth: optional(between(1, 31)),
+    scheduleNumber: count,
+    skippedDates: someDays,
+    datesCovered: count,
+    partPaid: count,
+    agreed: optional(plain(termFields(id))),
+    agreedAmount: money,
+    agreedTotal: optional(count),
+    agreedLeft: optional(count),
     settledOn: optional(anyDay),
     overpaid: count,
     disputedCharges: money,
@@ -238,6 +267,19 @@ const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
     createdAt: instant,
   },
   ...ledgerFields(id, debtId),
+  agreements: {
+    ...termFields(id),
+    debtId,
+    amount: between(1, LIMITS.amount),
+    total: optional(between(1, LIMITS.amount)),
+    firstDate: anyDay,
+    scheduleNumber: count,
+    enteredOn: anyDay,
+    endedOn: optional(anyDay),
+    evidenceId: optional(id),
+    note: anyText,
+    createdAt: instant,
+  },
   attachments: {
     id,
     debtId,

@@ -6,6 +6,7 @@ import {
   aDebt,
   aDecision,
   aPayment,
+  aPlanLine,
   someSettings,
 } from '../support/records';
 
@@ -28,9 +29,7 @@ function aRecord(fields) {
     contacts: [aContact(debt, { amountMentioned: 70000 })],
     payments: [aPayment(debt)],
     decisions: [aDecision(debt)],
-    planLines: [
-      { id: 'a', kind: 'income', label: '', amount: 90000, position: 0 },
-    ],
+    planLines: [aPlanLine('income', 90000)],
   };
 }
 

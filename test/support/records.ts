@@ -2,6 +2,7 @@
 import { BLANK_DEBT, newDebt } from '@/domain/records/debtState';
 import { BLANK_CONTACT, insert, NOT_ASKED } from '@/domain/records';
 import { dayOf } from '@/domain/time/days';
+import { withSchedule } from '@/domain/schedule/copy';
 
 export const NOW = Date.parse('2027-03-08T12:00:00Z');
 export const TODAY = '2027-03-08';
@@ -135,6 +136,9 @@ export const aPayment = ledgerEntry('payment', {
   ...NOT_ASKED,
   paidOn: TODAY,
   decisionId: null,
+  // Recorded before the debt's due date was typed.
+  scheduleNumber: 0,
+  countsUntil: null,
 });
 export const aCharge = ledgerEntry('charge', {
   ...MOVEMENT,
@@ -165,10 +169,10 @@ export function withOpenings(tables) {
   }
   const added = { debts: [], statedBalances: [], statedDisputes: [] };
   for (const debt of [tables.debts].flat()) {
+    const own = table =>
+      (tables[table] ?? []).filter(({ debtId }) => debtId === debt.id);
     const sum = (table, name = 'amount') =>
-      (tables[table] ?? [])
-        .filter(({ debtId }) => debtId === debt.id)
-        .reduce((total, row) => total + row[name], 0);
+      own(table).reduce((total, row) => total + row[name], 0);
     const { confirmedBalance: left, reviewFlags } = debt;
     const taken = sum('payments') + sum('credits') - sum('charges');
     const balance = aStatedBalance(debt, {
@@ -182,7 +186,15 @@ export function withOpenings(tables) {
         debt.disputedAmount - debt.disputedCharges + sum('payments', 'givenUp'),
       needsReview: reviewFlags.includes('disputedAmount'),
     });
-    added.debts.push({ ...debt, paid: sum('payments') });
+    added.debts.push(
+      withSchedule(
+        { ...debt, paid: sum('payments') },
+        {
+          agreements: { records: own('agreements') },
+          payments: { records: own('payments') },
+        },
+      ),
+    );
     if (left !== null || balance.needsReview) {
       added.statedBalances.push(balance);
     }
@@ -228,5 +240,37 @@ export const aRule = (fields = {}) => ({
   text: 'Sleep on it first',
   enabled: true,
   createdAt: NOW,
+  ...fields,
+});
+
+export const anAgreement = (debt, fields = {}) => ({
+  id: nextId('agreement'),
+  debtId: debt.id,
+  standing: 'inWriting',
+  amount: 2000,
+  frequency: 'weekly',
+  firstDate: '2027-03-12',
+  dayOfMonth: Number(fields.firstDate?.slice(8) ?? 12),
+  count: null,
+  total: null,
+  settles: false,
+  skipped: [],
+  scheduleNumber: fields.standing === 'offered' ? 0 : 2,
+  enteredOn: TODAY,
+  endedOn: null,
+  evidenceId: null,
+  note: '',
+  createdAt: NOW,
+  ...fields,
+});
+
+export const aPlanLine = (kind, amount, fields = {}) => ({
+  id: nextId('line'),
+  kind,
+  label: '',
+  usual: null,
+  amount,
+  period: 'monthly',
+  position: serial,
   ...fields,
 });

@@ -3,7 +3,13 @@ import { HISTORY_TABLES } from '@/domain/records';
 import { FORMATS } from '@/domain/export/formats';
 import { summarize } from '@/domain/export/summary';
 import { createI18n } from '@/i18n';
-import { aRegion, someSettings, TODAY, withOpenings } from './records';
+import {
+  aPlanLine,
+  aRegion,
+  someSettings,
+  TODAY,
+  withOpenings,
+} from './records';
 
 export const wording = {
   t: createI18n().t,
@@ -11,8 +17,8 @@ export const wording = {
 };
 
 export const PLAN_LINES = [
-  { id: 'pay', kind: 'income', label: '', amount: 213700, position: 0 },
-  { id: 'rent', kind: 'cost', label: 'Rent', amount: 203700, position: 1 },
+  aPlanLine('income', 213700, { id: 'pay', position: 0 }),
+  aPlanLine('cost', 203700, { id: 'rent', label: 'Rent', position: 1 }),
 ];
 
 export function summaryOf(

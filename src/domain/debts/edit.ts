@@ -4,25 +4,31 @@ import { saving, statedItems, type Stated } from '../ledger/stating';
 import {
   update,
   type Change,
+  type Debt,
   type DebtDetails,
   type History,
 } from '../records';
-import { fieldsAfterEdit } from '../records/debtState';
+import { scheduleAfterEdit } from '../schedule/retyping';
+import { dayOf } from '../time/days';
 
 /** The fields that the user changed in the Debt form. */
 export type DebtEdit = Partial<DebtDetails> & Stated;
 
 /** The balance and the disputed portion become entries. The rest goes on the debt's row. */
 export function editing(
-  debtId: string,
+  debt: Debt,
   history: History,
   { confirmedBalance, disputedAmount, asOf, ...others }: DebtEdit,
   recorder: Recorder,
 ): Change[] {
   const { reviewFlags } = others;
   const stated = { confirmedBalance, disputedAmount, reviewFlags, asOf };
-  const items = statedItems(ledgerOf(history), debtId, stated, recorder);
-  const row = update('debts', debtId, fieldsAfterEdit(others, recorder.now));
+  const items = statedItems(ledgerOf(history), debt.id, stated, recorder);
+  const row = update('debts', debt.id, {
+    ...others,
+    ...scheduleAfterEdit(debt, history, others, dayOf(recorder.now)),
+    updatedAt: recorder.now,
+  });
   return [
     ...items.map(saving),
     ...(Object.keys(others).length > 0 ? [row] : []),

@@ -88,7 +88,8 @@ export function debtValues(
     asOf: today,
     creditor: debt.creditor,
     receivedDate: debt.receivedDate ?? '',
-    dueDate: debt.dueDate ?? '',
+    // An agreement's date is not typed here, so it must not be checked here either.
+    dueDate: (!stored?.agreed && debt.dueDate) || '',
     originalAmount: amountText(format, debt.originalAmount),
     confirmedBalance: amountText(format, debt.confirmedBalance),
     disputedAmount: amountText(format, portion || null),

@@ -1,9 +1,11 @@
 import { unparse } from 'papaparse';
-import { dayOf } from '../time/days';
+import { dayOf, FIRST_DAY, LAST_DAY } from '../time/days';
 import { isFlagged } from '../records/debtState';
 import { toDecimal } from '../money/decimal';
-import { sumOf } from '../money/sum';
-import { REVIEW_FIELDS, type Minor } from '../records';
+import { monthlySum } from '../plan/budget';
+import { hasPayment } from '../plan/plan';
+import { REVIEW_FIELDS, type Debt, type Minor } from '../records';
+import { dueBetween, termsInForce } from '../schedule/due';
 import type { Wording } from '../wording';
 import { known, type Section } from './blocks';
 import {
@@ -41,10 +43,26 @@ function sheetOf(summary: Summary, { t }: Wording): Sheet {
     amount === null ? null : toDecimal(amount, unit.exponent);
   const planned = new Map(
     plan?.priority
-      .filter(({ debt }) => debt.desiredMinPayment !== null)
-      .concat(plan.shared)
+      .filter(({ debt }) => hasPayment(debt))
+      .concat(plan.agreed, plan.shared)
       .map(({ debt, amount }) => [debt.id, amount]),
   );
+
+  function agreementCells(debt: Debt): Cells | null {
+    const terms = termsInForce(debt);
+    return (
+      terms && {
+        dueDayOfMonth: terms.frequency === 'monthly' ? terms.dayOfMonth : null,
+        agreement: t(`agreement.standing.${terms.standing}`),
+        agreedAmount: decimal(debt.agreedAmount),
+        agreedFrequency: t(`schedule.every.${terms.frequency}`),
+        agreedCount:
+          terms.count && dueBetween(debt, FIRST_DAY, LAST_DAY)?.dates,
+        agreedLeft: decimal(debt.agreedLeft),
+        agreedSettles: t(terms.settles ? 'export.yes' : 'export.no'),
+      }
+    );
+  }
 
   function row(entry: DebtSummary, index: number): string[] {
     const { debt, latestDecision: decision } = entry;
@@ -70,9 +88,10 @@ function sheetOf(summary: Summary, { t }: Wording): Sheet {
       preparedOn: summary.preparedOn,
       unreadable: unreadable.debts + unreadable.entries,
       notes: debt.notes,
-      income: decimal(budget?.income),
-      costs: budget?.costs.length ? decimal(sumOf(budget.costs)) : null,
+      income: decimal(budget && monthlySum(budget.income)),
+      costs: decimal(budget && monthlySum(budget.cost)),
       planned: decimal(planned.get(debt.id)),
+      ...agreementCells(debt),
       ...(decision && {
         decisionOutcome: t(`terms.outcome.${decision.outcome}`),
         decisionDate: dayOf(decision.createdAt),

@@ -48,6 +48,13 @@ export const CSV_HEADINGS = {
   planned: 'export.csv.planned',
   settledOn: 'ledger.settled.column',
   dueDayOfMonth: 'import.columns.dueDayOfMonth',
+  // What is left of the agreement in force. Its next payment is on `dueDate`.
+  agreement: 'agreement.name',
+  agreedAmount: 'agreement.column.amount',
+  agreedFrequency: 'agreement.column.frequency',
+  agreedCount: 'agreement.column.count',
+  agreedLeft: 'agreement.column.total',
+  agreedSettles: 'agreement.column.settles',
 } as const satisfies Record<string, ParseKeys>;
 
 export type CsvColumn = keyof typeof CSV_HEADINGS;

@@ -1,3 +1,4 @@
+import { agreementText } from '../agreements/words';
 import { settledText } from '../ledger/words';
 import { sumOf } from '../money/sum';
 import { isFlagged } from '../records/debtState';
@@ -58,8 +59,11 @@ function details(entry: DebtSummary, wording: Wording): Fact[] {
     [t('terms.field.respondBy'), debt.respondBy && format.day(debt.respondBy)],
     [
       t('terms.field.repeat'),
-      debt.repeat !== 'none' && t(`terms.repeat.${debt.repeat}`),
+      !debt.agreed &&
+        debt.repeat !== 'none' &&
+        t(`terms.repeat.${debt.repeat}`),
     ],
+    [t('agreement.name'), agreementText(debt, entry.history, wording)],
     [
       t('export.totalPaid'),
       payments.records.length > 0 && format.money(entry.paid),

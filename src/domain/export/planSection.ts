@@ -1,5 +1,5 @@
 import { undisputed } from '../records/debtState';
-import { sumOf } from '../money/sum';
+import { monthly, monthlySum, type Line } from '../plan/budget';
 import {
   belowDesired,
   PLAN_GROUPS,
@@ -7,7 +7,8 @@ import {
   type PlanGroup,
   type PlanItem,
 } from '../plan/plan';
-import { describeItem, planSteps, shortfalls } from '../plan/words';
+import { describeItem, lineName, partsOfPlan, shortfalls } from '../plan/words';
+import { rateText } from '../schedule/words';
 import { inOneLine } from '@/helper/text';
 import { valueText, type Wording } from '../wording';
 import { saying, type Column, type Fact, type Section } from './blocks';
@@ -34,12 +35,13 @@ function columnsOf(group: PlanGroup, wording: Wording): PlanColumn[] {
     heading: t('export.details'),
     cell: item => inOneLine(words(item).details),
   };
-  const monthly = amount(
+  const eachMonth = amount(
     t('plan.monthlyAmount'),
     item => words(item).figure ?? '',
   );
   return {
-    priority: [creditor, details, monthly],
+    priority: [creditor, details, eachMonth],
+    agreed: [creditor, details, eachMonth],
     shared: [
       creditor,
       amount(t('export.undisputed'), ({ debt }) =>
@@ -51,7 +53,7 @@ function columnsOf(group: PlanGroup, wording: Wording): PlanColumn[] {
       amount(t('export.belowMinimum'), item =>
         belowDesired(item) > 0 ? format.money(belowDesired(item)) : '',
       ),
-      monthly,
+      eachMonth,
     ],
     leftOut: [creditor, details],
   }[group];
@@ -60,7 +62,7 @@ function columnsOf(group: PlanGroup, wording: Wording): PlanColumn[] {
 function groupTable(plan: Plan, group: PlanGroup, wording: Wording): Section {
   const { t } = wording;
   const columns = columnsOf(group, wording);
-  const head = { caption: t(`plan.group.${group}`), columns };
+  const head = { caption: t(`plan.part.${group}`), columns };
   const rows: Section = plan[group].map(item => () => ({
     kind: 'row',
     head,
@@ -80,28 +82,41 @@ export function planSection(
   if (!budget) {
     return [];
   }
-  const { income, costs } = budget;
+  const { income, cost } = budget;
   const heading = saying(
     'heading',
     t(oneDebt ? 'export.budget' : 'actions.monthlyPlan'),
   );
-  if (income === null && costs.length === 0) {
+  if (income.length + cost.length === 0) {
     return [heading, saying('remark', t('export.noBudget'))];
   }
 
-  const essentials = costs.length > 0 ? sumOf(costs) : null;
   const sums: Fact[] = [
-    [t('plan.income'), valueText(income, wording)],
-    [t('plan.costs'), valueText(essentials, wording)],
-    ...(plan ? planSteps(plan, wording) : []),
+    [t('plan.income'), valueText(monthlySum(income), wording)],
+    [t('plan.costs'), valueText(monthlySum(cost), wording)],
   ];
-  const lines = costs.map((cost): Fact => [
-    cost.label,
-    format.money(cost.amount),
-  ]);
+  if (plan) {
+    sums.push([t('plan.left'), format.money(plan.left)]);
+    for (const { name, amount } of partsOfPlan(plan).slice(1)) {
+      sums.push([t(`plan.part.${name}`), format.money(amount)]);
+    }
+  }
+  const factOf = (line: Line): Fact => [
+    inOneLine([
+      lineName(line, wording),
+      line.period !== 'monthly' && rateText(line.amount, line.period, wording),
+    ]),
+    format.money(monthly(line.amount, line.period)),
+  ];
+  // One monthly income would only repeat the sum.
+  const itemized =
+    income.length > 1 || income.some(({ period }) => period !== 'monthly');
   const groups = [
-    { title: t('export.eachMonth'), facts: sums },
-    { title: t('plan.costs'), facts: lines },
+    {
+      title: t('export.eachMonth'),
+      facts: [...(itemized ? income.map(factOf) : []), ...sums],
+    },
+    { title: t('plan.costs'), facts: cost.map(factOf) },
   ];
   const figures: Section = [heading, () => ({ kind: 'facts', groups })];
   return plan

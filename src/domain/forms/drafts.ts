@@ -8,12 +8,15 @@ import {
 
 /** Forms that Debt detail does not open. Add one here, and the compiler asks for its route and its sentence on Home. */
 export type StandaloneForm =
-  'debt' | 'call' | 'decisions' | 'plan' | 'cost' | 'rule';
+  'debt' | 'call' | 'decisions' | 'plan' | 'income' | 'cost' | 'rule';
 
 export type DraftForm = StandaloneForm | EntryTable;
 
 /** The forms that can also change something that was saved before. */
-type EditForm = Exclude<DraftForm, 'call' | 'decisions' | 'plan' | 'cost'>;
+type EditForm = Exclude<
+  DraftForm,
+  'call' | 'decisions' | 'plan' | 'income' | 'cost'
+>;
 
 /** Which form a draft belongs to. An id is absent while its record is new. */
 export interface DraftKey {

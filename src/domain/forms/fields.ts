@@ -94,23 +94,33 @@ export function requiredDay(wording: Wording): StringSchema<Day> {
   return day(wording).required(wording.t('fields.dayRequired'));
 }
 
-/** Read by the amount parser, so that digits of any script count. */
-export function wholeNumber(
+/** Read by the amount parser, so that digits of any script count. Blank is null. */
+export function optionalWholeNumber(
   { t, format }: Wording,
   min: number,
   max: number,
-): MixedSchema<number> {
+): MixedSchema<number | null> {
   const rules = { ...format.amounts.rules, exponent: 0 };
   return mixed<number>()
     .defined()
+    .nullable()
     .transform((typed: string) => {
       const parsed = parseAmount(typed, rules);
-      return (parsed.ok ? parsed.amount : null) ?? NaN;
+      return parsed.ok ? parsed.amount : NaN;
     })
     .test({
       message: t('fields.wholeNumber', { min, max }),
-      test: value => value >= min && value <= max,
+      test: value => value === null || (value >= min && value <= max),
     });
+}
+
+export function wholeNumber(
+  wording: Wording,
+  min: number,
+  max: number,
+): MixedSchema<number> {
+  const message = wording.t('fields.wholeNumber', { min, max });
+  return optionalWholeNumber(wording, min, max).required(message);
 }
 
 /** For segments. The form holds '' until the user has chosen. */

@@ -1,3 +1,4 @@
+import { agreementKind } from '../agreements/entry';
 import { collectorKind } from '../contacts/collectors';
 import { contactKind } from '../contacts/entry';
 import { evidenceKind } from '../evidence/entry';
@@ -12,5 +13,6 @@ export const ENTRY_KINDS: { [T in EntryTable]: EntryKind<Entries[T]> } = {
   collectors: collectorKind,
   evidence: evidenceKind,
   decisions: decisionKind,
+  agreements: agreementKind,
   ...LEDGER_KINDS,
 };

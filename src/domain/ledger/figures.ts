@@ -9,6 +9,7 @@ import {
   type ReviewField,
 } from '../records';
 import { LIMITS } from '../records/limits';
+import { withSchedule } from '../schedule/copy';
 import { ledgerOf, type Ledger } from './replay';
 
 function flagsWith(
@@ -41,6 +42,12 @@ export function withFigures(debt: Debt, ledger: Ledger): Debt {
   };
 }
 
+/** For when a payment or an agreement cannot be read: the last stored due date stands, and needs review. */
+export const dueInDoubt = (debt: Debt): Debt => ({
+  ...debt,
+  reviewFlags: flagsWith(debt, { dueDate: true }),
+});
+
 /** For when an entry cannot be read: the last stored figures stand, and need review. */
 export function inDoubt(debt: Debt): Debt {
   const reviewFlags = flagsWith(debt, {
@@ -57,11 +64,26 @@ export const hasUnreadable = (history: History): boolean =>
 export const explains = (ledger: Ledger, debt: Debt): boolean =>
   !differ<DebtFigures>(debt, figuresOf(ledger));
 
+export const isScheduleFrozen = ({ agreements, payments }: History): boolean =>
+  agreements.unreadable + payments.unreadable > 0;
+
+/** Marks for review whatever depends on an entry that cannot be read. */
+export function withDoubts(debt: Debt, history: History): Debt {
+  const marked = hasUnreadable(history) ? inDoubt(debt) : debt;
+  // A date that no entry has moved is just what the user typed.
+  const isMoved = !!debt.agreed || debt.datesCovered + debt.partPaid > 0;
+  return isMoved && isScheduleFrozen(history) ? dueInDoubt(marked) : marked;
+}
+
 /** The debt's row as its history makes it. Whatever else follows from the history belongs here too. */
 export function debtFrom(debt: Debt, history: History): Debt {
-  return hasUnreadable(history)
-    ? inDoubt(debt)
+  const figured = hasUnreadable(history)
+    ? debt
     : withFigures(debt, ledgerOf(history));
+  return withDoubts(
+    isScheduleFrozen(history) ? figured : withSchedule(figured, history),
+    history,
+  );
 }
 
 export const exceedsLimit = (figures: DebtFigures): boolean =>

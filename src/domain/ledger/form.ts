@@ -77,6 +77,8 @@ export function movementFields(
     note: text(context, LIMITS.notes),
     evidenceId: optionalId(),
     decisionId: optionalId(),
+    countsUntil: day(context),
+    paidFor: day(context),
     disputed: boolean().defined(),
     inBalance: mixed<Answer>().defined(),
     inDispute: mixed<Answer>().defined(),
@@ -120,6 +122,8 @@ export function movementValues(
     note: item.entry.note,
     evidenceId: item.entry.evidenceId,
     decisionId: item.table === 'payments' ? item.entry.decisionId : null,
+    countsUntil: item.table === 'payments' ? item.entry.countsUntil : null,
+    paidFor: null,
     disputed: item.table === 'charges' && item.entry.disputed,
     stillDisputed: '',
   };

@@ -1,3 +1,4 @@
+import { groupedBy } from '@/helper/order';
 import {
   LEDGER_TABLES,
   type LedgerEntries,
@@ -26,15 +27,10 @@ export type LedgerRecords = { [T in LedgerTable]: LedgerEntries[T][] };
 
 /** Sorts a whole record's entries by the id of their debt. */
 export function itemsByDebt(records: LedgerRecords): Map<string, Item[]> {
-  const byDebt = new Map<string, Item[]>();
-  for (const table of LEDGER_TABLES) {
-    for (const entry of records[table]) {
-      const items = byDebt.get(entry.debtId) ?? [];
-      byDebt.set(entry.debtId, items);
-      items.push({ table, entry } as Item);
-    }
-  }
-  return byDebt;
+  const items = LEDGER_TABLES.flatMap(table =>
+    records[table].map(entry => ({ table, entry }) as Item),
+  );
+  return groupedBy(items, ({ entry }) => entry.debtId);
 }
 
 export const isMovement = (item: Item): item is Item<MovementTable> =>

@@ -1,6 +1,14 @@
-import type { Debt, StatedTable } from '../records';
+import { groupedBy } from '@/helper/order';
+import {
+  differ,
+  type Agreement,
+  type Debt,
+  type Payment,
+  type StatedTable,
+} from '../records';
+import { withSchedule } from '../schedule/copy';
 import { dayOf, type Instant } from '../time/days';
-import { explains, inDoubt, withFigures } from './figures';
+import { dueInDoubt, explains, inDoubt, withFigures } from './figures';
 import { itemsByDebt, type Item, type LedgerRecords } from './items';
 import { replay, withItem } from './replay';
 import { statedItems } from './stating';
@@ -45,4 +53,20 @@ export function withFiguresRestated<
     statedBalances: merged('statedBalances'),
     statedDisputes: merged('statedDisputes'),
   };
+}
+
+/** The same for what is due: where the entries that are left give another answer, the due date needs review. */
+export function withSchedulesReplayed<
+  R extends { debts: Debt[]; agreements: Agreement[]; payments: Payment[] },
+>(records: R): R {
+  const agreements = groupedBy(records.agreements, ({ debtId }) => debtId);
+  const payments = groupedBy(records.payments, ({ debtId }) => debtId);
+  const debts = records.debts.map(debt => {
+    const replayed = withSchedule(debt, {
+      agreements: { records: agreements.get(debt.id) ?? [] },
+      payments: { records: payments.get(debt.id) ?? [] },
+    });
+    return differ(debt, replayed) ? dueInDoubt(replayed) : debt;
+  });
+  return { ...records, debts };
 }

@@ -26,6 +26,9 @@ export interface MovementDetails {
   evidenceId: string | null;
   /** For a payment. */
   decisionId: string | null;
+  countsUntil: Day | null;
+  /** The date whose "I paid" opened the form. */
+  paidFor: Day | null;
   /** For a charge. */
   disputed: boolean;
   inBalance: Answer;
@@ -76,7 +79,14 @@ export function blankMovement(
     case 'payments':
       return {
         table,
-        entry: { ...entry, ...NOT_ASKED, paidOn: day, decisionId: null },
+        entry: {
+          ...entry,
+          ...NOT_ASKED,
+          paidOn: day,
+          decisionId: null,
+          scheduleNumber: 0,
+          countsUntil: null,
+        },
       };
   }
 }

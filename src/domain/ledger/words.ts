@@ -1,6 +1,7 @@
 // What screens and exports both say about a ledger.
 import type { Debt, History, MovementTable } from '../records';
 import { isFlagged } from '../records/debtState';
+import { oldestDue } from '../schedule/due';
 import type { Wording } from '../wording';
 import { hasUnreadable } from './figures';
 import { changeBy, dateOf, isMovement, type Item } from './items';
@@ -74,9 +75,8 @@ export function excessText(
   );
 }
 
-/** The figures that a change will leave, or has left. */
+/** The figures that a change will leave. */
 export function resultText(
-  tense: 'will' | 'now',
   before: Debt,
   after: Debt,
   { t, format }: Wording,
@@ -85,14 +85,19 @@ export function resultText(
     return t('ledger.settled.stays');
   }
   const { confirmedBalance: balance, disputedAmount, overpaid } = after;
+  const due = oldestDue(after);
   const known = isFlagged(after, 'confirmedBalance') ? 'flagged' : 'balance';
   return [
-    t(`ledger.${tense}.${balance === null ? 'unknown' : known}`, {
+    t(`ledger.will.${balance === null ? 'unknown' : known}`, {
       amount: format.money(balance ?? 0),
     }),
     overpaid > 0 && t('ledger.overpaidBy', { amount: format.money(overpaid) }),
     disputedAmount !== before.disputedAmount &&
-      t(`ledger.${tense}.disputed`, { amount: format.money(disputedAmount) }),
+      t('ledger.will.disputed', { amount: format.money(disputedAmount) }),
+    due !== oldestDue(before) &&
+      (due
+        ? t('schedule.will.next', { date: format.day(due) })
+        : t('schedule.will.none')),
   ]
     .filter(Boolean)
     .join(' ');

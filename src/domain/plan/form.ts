@@ -1,76 +1,70 @@
-import { array, object, string, type ObjectSchema } from 'yup';
-import type { Formatter } from '../wording/formatter';
+import { array, mixed, object, string, type ObjectSchema } from 'yup';
+import { amount, choice, requiredAmount, text } from '../forms/fields';
+import { PERIODS, USUAL_COSTS, type Minor, type UsualCost } from '../records';
 import { LIMITS } from '../records/limits';
-import type { Budget, Cost } from './budget';
-import type { Minor } from '../records';
 import type { Wording } from '../wording';
-import { amount, amountText, requiredAmount, text } from '../forms/fields';
+import type { Formatter } from '../wording/formatter';
+import type { Budget, Line, LineKind } from './budget';
 
-/** Offered blank while the plan has no costs. */
-const USUAL_COSTS = ['housing', 'bills', 'food', 'travel'] as const;
+type LineWith<Amount> = Omit<Line, 'amount'> & { amount: Amount };
 
-interface BudgetFields<Amount> {
-  income: Amount;
-  costs: { label: string; amount: Amount }[];
-}
+export type LineValues = LineWith<string>;
+export type PlanValues = Record<LineKind, LineValues[]>;
+export type PlanAnswers = Record<LineKind, LineWith<Minor | null>[]>;
 
-export type PlanValues = BudgetFields<string>;
-export type PlanAnswers = BudgetFields<Minor | null>;
+export const BLANK_LINE: LineValues = {
+  label: '',
+  usual: null,
+  amount: '',
+  period: 'monthly',
+};
+
+const lineFields = () => ({
+  usual: mixed<UsualCost>().defined().nullable(),
+  period: choice(PERIODS),
+});
 
 export function planSchema(wording: Wording): ObjectSchema<PlanAnswers> {
-  return object({
-    income: amount(wording),
-    costs: array(
-      object({ label: string().defined(), amount: amount(wording) }),
-    ).defined(),
-  });
+  const lines = array(
+    object({
+      ...lineFields(),
+      label: string().defined(),
+      amount: amount(wording),
+    }),
+  ).defined();
+  return object({ income: lines, cost: lines });
 }
 
-export function costSchema(wording: Wording): ObjectSchema<Cost> {
+export function lineSchema(wording: Wording): ObjectSchema<Line> {
   return object({
-    label: text(wording, LIMITS.name).required(
-      wording.t('plan.cost.nameRequired'),
-    ),
+    ...lineFields(),
+    label: text(wording, LIMITS.name).required(wording.t('plan.nameRequired')),
     amount: requiredAmount(wording),
   });
 }
 
-export function costValues(
-  cost: Cost,
-  format: Formatter,
-): PlanValues['costs'][number] {
-  return { label: cost.label, amount: format.money(cost.amount) };
+export function lineValues(line: Line, format: Formatter): LineValues {
+  return { ...BLANK_LINE, ...line, amount: format.money(line.amount) };
 }
 
-export function planValues(
-  { income, costs }: Budget,
-  { t, format }: Wording,
-): PlanValues {
+/** With no lines yet, one income and the usual costs are offered blank. */
+export function planValues(budget: Budget, format: Formatter): PlanValues {
+  const shown = (lines: Line[], blank: LineValues[]): LineValues[] =>
+    lines.length > 0 ? lines.map(line => lineValues(line, format)) : blank;
   return {
-    income: amountText(format, income),
-    costs:
-      costs.length > 0
-        ? costs.map(cost => costValues(cost, format))
-        : USUAL_COSTS.map(id => ({ label: t(`plan.usual.${id}`), amount: '' })),
-  };
-}
-
-/** A cost that is left blank is no cost. */
-export function answeredBudget({ income, costs }: PlanAnswers): Budget {
-  return {
-    income,
-    costs: costs.flatMap(cost =>
-      cost.amount === null ? [] : { label: cost.label, amount: cost.amount },
+    income: shown(budget.income, [{ ...BLANK_LINE }]),
+    cost: shown(
+      budget.cost,
+      USUAL_COSTS.map(usual => ({ ...BLANK_LINE, usual })),
     ),
   };
 }
 
-/** The budget as it is being typed, or null while an amount cannot be read. */
-export function typedBudget(
-  values: PlanValues,
-  schema: ObjectSchema<PlanAnswers>,
-): Budget | null {
-  return schema.isValidSync(values)
-    ? answeredBudget(schema.cast(values))
-    : null;
+/** A line that is left blank is no line. */
+export function answeredBudget(answers: PlanAnswers): Budget {
+  const filled = (kind: LineKind): Line[] =>
+    answers[kind].flatMap(({ label, usual, amount: typed, period }) =>
+      typed === null ? [] : { label, usual, amount: typed, period },
+    );
+  return { income: filled('income'), cost: filled('cost') };
 }

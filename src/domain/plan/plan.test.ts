@@ -1,14 +1,21 @@
-import { aDebt } from '../../../test/support/records';
+import {
+  aDebt,
+  anAgreement,
+  withOpenings,
+} from '../../../test/support/records';
 import { wording } from '../../../test/support/summary';
-import { budgetOf, planLinesOf } from './budget';
+import { budgetOf, monthly, planLinesOf } from './budget';
 import { groupDebts, planOf } from './plan';
-import { describeItem, planSteps, shortfalls } from './words';
+import { describeItem, partsOfPlan, shortfalls } from './words';
 
+const line = (amount, period = 'monthly') => ({
+  label: '',
+  usual: null,
+  amount,
+  period,
+});
 const plan = (income, rent, debts) =>
-  planOf(
-    { income, costs: [{ label: 'Rent', amount: rent }] },
-    groupDebts(debts),
-  );
+  planOf({ income: [line(income)], cost: [line(rent)] }, groupDebts(debts));
 const amounts = items => items.map(({ amount }) => amount);
 const priority = fields => aDebt({ priority: true, ...fields });
 
@@ -29,10 +36,10 @@ test('priority payments come first, confirmed or not, and stop at a confirmed ba
   ]);
   expect(amounts(result.priority)).toEqual([3000, 7000, 10000]);
   expect(amounts(result.shared)).toEqual([15000, 5000]);
-  expect(planSteps(result, wording)).toEqual([
-    ['Left after essential costs', '$400.00'],
-    ['Priority payments', '$200.00'],
-    ['Left for other debts', '$200.00'],
+  expect(partsOfPlan(result)).toEqual([
+    { name: 'essentials', amount: 60000 },
+    { name: 'priority', amount: 20000 },
+    { name: 'shared', amount: 20000 },
   ]);
   expect(shortfalls(result, wording)).toEqual([]);
 });
@@ -51,10 +58,7 @@ test.each([
 test('a share that clears its debt is no shortfall, and the rest is named', () => {
   const result = plan(100000, 0, [aDebt({ desiredMinPayment: 60000 })]);
   expect(amounts(result.shared)).toEqual([50000]);
-  expect(planSteps(result, wording)).toContainEqual([
-    'Not shared out',
-    '$500.00',
-  ]);
+  expect(partsOfPlan(result)).toContainEqual({ name: 'spare', amount: 50000 });
   expect(shortfalls(result, wording)).toEqual([]);
 });
 
@@ -72,13 +76,58 @@ test('every shortfall is said', () => {
   ]);
 });
 
-test('a weekly debt says that its payment is counted once', () => {
-  const weekly = priority({ desiredMinPayment: 4000, repeat: 'weekly' });
-  const [item] = plan(50000, 0, [weekly]).priority;
-  expect(describeItem.priority(item, wording)).toEqual({
-    figure: '$40.00',
-    details: ['Desired minimum $40.00', expect.stringMatching(/once a month/)],
+test.each([
+  [2000, 'weekly', 8667],
+  [81500, 'fortnightly', 176583],
+  [5000, 'fourWeekly', 5417],
+  [5000, 'twiceMonthly', 10000],
+  [10000, 'quarterly', 3333],
+  [15900, 'yearly', 1325],
+  [6, 'yearly', 1],
+  [5, 'yearly', 0],
+  [999_999_999_999, 'weekly', 4_333_333_333_329],
+])('%d %s is %d a month', (amount, period, expected) => {
+  expect(monthly(amount, period)).toBe(expected);
+});
+
+function agreed(terms, fields) {
+  const debt = aDebt(fields);
+  const agreements = [anAgreement(debt, terms)];
+  return withOpenings({ debts: [debt], agreements }).debts[0];
+}
+
+test('costs come first, then priority debts, then agreements, and the rest is shared', () => {
+  const result = planOf(
+    {
+      income: [line(41000, 'weekly'), line(9600, 'fourWeekly')],
+      cost: [line(15000, 'weekly'), line(7000, 'weekly'), line(56000)],
+    },
+    groupDebts([
+      priority({ desiredMinPayment: 2000, repeat: 'weekly' }),
+      agreed({ amount: 18990, frequency: 'monthly', count: 12 }),
+      aDebt({ confirmedBalance: 500000 }),
+      agreed({ standing: 'offered' }, { confirmedBalance: 120000 }),
+    ]),
+  );
+  expect(result.left).toBe(36734);
+  expect(amounts(result.priority)).toEqual([8667]);
+  expect(amounts(result.agreed)).toEqual([18990]);
+  expect(amounts(result.shared)).toEqual([7320, 1757]);
+});
+
+test('an agreement takes the desired minimum’s place, and never more than is left of it', () => {
+  const result = plan(10000, 0, [
+    agreed({}, { priority: true, desiredMinPayment: 100 }),
+    agreed({ total: 3000 }),
+  ]);
+  expect(describeItem.priority(result.priority[0], wording)).toEqual({
+    figure: '$86.67',
+    details: ['$20.00 weekly', 'Until Aug 27, 2027'],
   });
+  expect(amounts(result.agreed)).toEqual([3000]);
+  expect(shortfalls(result, wording)).toEqual([
+    'What is left is $16.67 short of the agreed payments.',
+  ]);
 });
 
 test('a tie goes to the same debt in any order', () => {
@@ -92,14 +141,10 @@ test('a tie goes to the same debt in any order', () => {
   }
 });
 
-test.each([null, 0, 215000])(
-  'a budget with income %s is read back as saved',
-  income => {
-    const costs = [
-      { label: 'Rent', amount: 0 },
-      { label: 'Food', amount: 300 },
-    ];
-    const lines = planLinesOf({ income, costs }, () => 'id').reverse();
-    expect(budgetOf(lines)).toEqual({ income, costs });
-  },
-);
+test('a budget is read back as saved', () => {
+  const budget = {
+    income: [line(0), line(5, 'weekly')],
+    cost: [line(0), line(300)],
+  };
+  expect(budgetOf(planLinesOf(budget, () => 'id').reverse())).toEqual(budget);
+});

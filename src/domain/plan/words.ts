@@ -1,36 +1,56 @@
 // The plan in words, the same on its screen and in an export.
+import { sumOf } from '../money/sum';
+import type { Minor } from '../records';
 import { isFlagged, undisputed } from '../records/debtState';
-import type { Debt } from '../records';
+import { lastDue, termsInForce } from '../schedule/due';
+import { rateText } from '../schedule/words';
 import type { Wording } from '../wording';
-import { belowDesired, type Plan, type PlanGroup, type PlanItem } from './plan';
+import type { Line } from './budget';
+import {
+  belowDesired,
+  hasPayment,
+  isSettlementPaid,
+  type Plan,
+  type PlanGroup,
+  type PlanItem,
+} from './plan';
 
-/** The sums that follow from the budget, each as a label and an amount. */
-export function planSteps(
-  plan: Plan,
-  { t, format }: Wording,
-): [string, string][] {
-  const steps = [
-    'left',
-    plan.priority.length > 0 && 'setAside',
-    plan.shared.length > 0 && 'toShare',
-    plan.spare > 0 && plan.spare < plan.left && 'spare',
-  ] as const;
-  return steps
-    .filter(step => step !== false)
-    .map(step => [t(`plan.step.${step}`), format.money(plan[step])]);
+/** Only the first income has no name at all. */
+export function lineName(
+  { label, usual }: Pick<Line, 'label' | 'usual'>,
+  { t }: Wording,
+): string {
+  return label || t(usual ? `plan.usual.${usual}` : 'plan.part.income');
+}
+
+export interface Part {
+  name: 'essentials' | 'priority' | 'agreed' | 'shared' | 'spare';
+  amount: Minor;
+}
+
+/** Where the income goes, in the order in which it is set aside. */
+export function partsOfPlan(plan: Plan): Part[] {
+  const groups = (['priority', 'agreed', 'shared'] as const)
+    .filter(name => plan[name].length > 0)
+    .map(name => ({ name, amount: sumOf(plan[name]) }));
+  return [
+    { name: 'essentials', amount: plan.essentials },
+    ...groups,
+    ...(plan.spare > 0 ? [{ name: 'spare', amount: plan.spare } as const] : []),
+  ];
 }
 
 /** A sentence for each thing that the plan does not cover. */
 export function shortfalls(plan: Plan, { t, format }: Wording): string[] {
-  const unasked = plan.priority.filter(
-    ({ debt }) => debt.desiredMinPayment === null,
-  ).length;
+  const unasked = plan.priority.filter(({ debt }) => !hasPayment(debt)).length;
   const below = plan.shared.filter(belowDesired).length;
+  const lacks = (what: 'costs' | 'priority' | 'agreed') =>
+    plan[`${what}Short`] > 0 &&
+    t(`plan.short.${what}`, { amount: format.money(plan[`${what}Short`]) });
   return [
-    plan.costsShort > 0 &&
-      t('plan.short.costs', { amount: format.money(plan.costsShort) }),
-    plan.priorityShort > 0 &&
-      t('plan.short.priority', { amount: format.money(plan.priorityShort) }),
+    lacks('costs'),
+    lacks('priority'),
+    lacks('agreed'),
     unasked > 0 && t('plan.short.unasked', { count: unasked }),
     below > 0 && t('plan.short.below', { count: below }),
   ].filter(sentence => sentence !== false);
@@ -39,49 +59,52 @@ export function shortfalls(plan: Plan, { t, format }: Wording): string[] {
 interface ItemWords {
   /** Absent when the plan has no amount for the debt. */
   figure?: string;
-  details: string[];
+  details: (string | false)[];
   /** The field of the debt that the plan is waiting for. */
   needs?: 'desiredMinPayment' | 'confirmedBalance';
 }
 
-function aboutDesired(debt: Debt, { t, format }: Wording): string[] {
-  if (debt.desiredMinPayment === null) {
-    return [t('plan.item.noDesired')];
-  }
-  const flagged = isFlagged(debt, 'desiredMinPayment');
-  const desired = t(`plan.item.${flagged ? 'desiredToReview' : 'desired'}`, {
-    amount: format.money(debt.desiredMinPayment),
-  });
-  const oftener = debt.repeat === 'weekly' || debt.repeat === 'fortnightly';
-  return oftener ? [desired, t('plan.item.countedOnce')] : [desired];
-}
-
-function priority({ debt, amount }: PlanItem, wording: Wording): ItemWords {
-  const details = aboutDesired(debt, wording);
-  if (debt.desiredMinPayment === null) {
-    return { details, needs: 'desiredMinPayment' };
-  }
-  if (amount < debt.desiredMinPayment) {
-    details.push(wording.t('plan.item.wholeBalance'));
-  }
-  return { details, figure: wording.format.money(amount) };
-}
-
-function shared(item: PlanItem, wording: Wording): ItemWords {
+function setAside({ debt, amount }: PlanItem, wording: Wording): ItemWords {
   const { t, format } = wording;
+  const { desiredMinPayment: desired, repeat } = debt;
+  const terms = termsInForce(debt);
+  const figure = format.money(amount);
+  const isAll = amount === (debt.agreedLeft ?? debt.confirmedBalance);
+  if (terms) {
+    const last = terms.frequency !== 'once' && lastDue(debt);
+    const details = [
+      rateText(debt.agreedAmount, terms.frequency, wording),
+      !!last && t('plan.item.until', { date: format.day(last.day) }),
+    ];
+    return { figure, details };
+  }
+  if (desired === null) {
+    return { details: [t('plan.item.noDesired')], needs: 'desiredMinPayment' };
+  }
+  const details = [
+    repeat === 'none'
+      ? t('plan.item.desired', { amount: format.money(desired) })
+      : rateText(desired, repeat, wording),
+    isFlagged(debt, 'desiredMinPayment') && t('terms.needsReview'),
+    isAll && t('schedule.whole'),
+  ];
+  return { figure, details };
+}
+
+function shared(item: PlanItem, { t, format }: Wording): ItemWords {
+  const below = belowDesired(item);
   const details = [
     t('plan.item.owed', { amount: format.money(undisputed(item.debt)) }),
-    ...aboutDesired(item.debt, wording),
+    below > 0 && t('plan.item.below', { amount: format.money(below) }),
   ];
-  const below = belowDesired(item);
-  if (below > 0) {
-    details.push(t('plan.item.below', { amount: format.money(below) }));
-  }
   return { details, figure: format.money(item.amount) };
 }
 
 function leftOut({ debt }: PlanItem, { t }: Wording): ItemWords {
   const needs = 'confirmedBalance';
+  if (isSettlementPaid(debt)) {
+    return { details: [t('plan.reason.settlement')] };
+  }
   if (debt.confirmedBalance === null) {
     return { needs, details: [t('plan.reason.noBalance')] };
   }
@@ -95,4 +118,4 @@ function leftOut({ debt }: PlanItem, { t }: Wording): ItemWords {
 export const describeItem: Record<
   PlanGroup,
   (item: PlanItem, wording: Wording) => ItemWords
-> = { priority, shared, leftOut };
+> = { priority: setAside, agreed: setAside, shared, leftOut };

@@ -1,5 +1,5 @@
 import { plusDays, type Day } from '../time/days';
-import { deadlinesOf } from '../schedule/deadlines';
+import { deadlineFrom } from '../schedule/deadlines';
 import type { Debt } from '../records';
 import type { Wording } from '../wording';
 
@@ -12,15 +12,15 @@ export function describeStakes(
 ): string {
   // A pause that is running may outlast a new one, if the period was shortened since.
   const insidePause = (day: Day): boolean =>
-    day >= today &&
-    (day <= plusDays(today, pauseDays) || day <= (debt.pausedUntil ?? today));
+    day <= plusDays(today, pauseDays) || day <= (debt.pausedUntil ?? today);
   const stakes = [
     ...(debt.priority ? [t('quorum.stakes.priority')] : []),
-    ...deadlinesOf([debt])
-      .filter(({ day }) => insidePause(day))
-      .map(({ kind, day }) =>
-        t(`quorum.stakes.${kind}`, { date: format.shortDay(day, today) }),
-      ),
+    ...(['respondBy', 'due'] as const).flatMap(kind => {
+      const day = deadlineFrom(debt, kind, today)?.day;
+      return day && insidePause(day)
+        ? t(`quorum.stakes.${kind}`, { date: format.shortDay(day, today) })
+        : [];
+    }),
   ];
   return stakes.length > 0
     ? [...stakes, t('quorum.stakes.advice')].join(' ')

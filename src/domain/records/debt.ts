@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../time/days';
+import { termsShape, type Terms } from './agreement';
 import { waitShape, type Wait } from './contact';
 import * as is from './shape';
 import type { Field, Minor, Shape } from './shape';
@@ -48,6 +49,32 @@ export interface DebtFigures extends Pick<
   paid: Minor;
 }
 
+/** The due date as the user last typed it, from which a repeating one runs. */
+export interface TypedDueDate {
+  typedDueDate: Day | null;
+  dueTypedOn: Day;
+  /** So that 31 January, 28 February leads to 31 March. */
+  dueDayOfMonth: number | null;
+  /** Its place among the debt's schedules. Payments with a lower number were recorded before it. */
+  scheduleNumber: number;
+  /** Earliest first. */
+  skippedDates: Day[];
+}
+
+/** A copy of how the debt's schedule stands, enough to say what is due on any day. Only `writeToDebt` changes it. */
+export interface ScheduleCopy {
+  /** The oldest date that is not covered. One that does not repeat stays here. */
+  dueDate: Day | null;
+  datesCovered: number;
+  /** Toward `dueDate`. */
+  partPaid: Minor;
+  /** The agreement that the schedule comes from. Its money is in the next fields, which follow the currency. */
+  agreed: Terms | null;
+  agreedAmount: Minor;
+  agreedTotal: Minor | null;
+  agreedLeft: Minor | null;
+}
+
 /** What Home, reminders and pickers need of a debt's contacts. Only `writeContacts` changes it. */
 export interface ContactFacts {
   waits: Wait[];
@@ -56,14 +83,13 @@ export interface ContactFacts {
 }
 
 /** Status is not stored: `statusOf` derives it. */
-export interface Debt extends DebtDetails, DebtFigures, ContactFacts {
+export interface Debt
+  extends DebtDetails, DebtFigures, ContactFacts, TypedDueDate, ScheduleCopy {
   id: string;
   settled: boolean;
   /** Null too for a settled debt from version 1 or from a spreadsheet. */
   settledOn: Day | null;
   pausedUntil: Day | null;
-  /** The day of the month last typed, so that 31 January, 28 February leads to 31 March. */
-  dueDayOfMonth: number | null;
   /** The highest number that its evidence has had, so that a deleted item's is not used again. */
   lastEvidenceNumber: number;
   createdAt: Instant;
@@ -95,7 +121,17 @@ export const debtShape: Shape<Debt> = {
   settled: is.flag,
   settledOn: is.optional(is.day),
   pausedUntil: is.optional(is.day),
+  typedDueDate: is.optional(is.day),
+  dueTypedOn: is.day,
   dueDayOfMonth: is.optional(is.integer(1, 31)),
+  scheduleNumber: is.count,
+  skippedDates: is.listOf(is.day),
+  datesCovered: is.count,
+  partPaid: total,
+  agreed: is.optional(is.shaped(termsShape)),
+  agreedAmount: is.money,
+  agreedTotal: is.optional(total),
+  agreedLeft: is.optional(total),
   overpaid: total,
   disputedCharges: is.money,
   paid: total,

@@ -1,5 +1,12 @@
-import { partsOf, type Day, type Instant } from '../time/days';
-import type { Debt, DebtDetails, Minor, ReviewField } from '.';
+import { dayOf, partsOf, type Day, type Instant } from '../time/days';
+import type {
+  Debt,
+  DebtDetails,
+  Minor,
+  ReviewField,
+  ScheduleCopy,
+  TypedDueDate,
+} from '.';
 
 export const STATUSES = ['active', 'review', 'paused', 'settled'] as const;
 export type Status = (typeof STATUSES)[number];
@@ -64,25 +71,38 @@ export function asShown(debt: Debt): Debt {
     confirmedBalance: null,
     disputedAmount: 0,
     disputedCharges: 0,
+    dueDate: debt.agreed ? null : debt.dueDate,
     reviewFlags: debt.reviewFlags.filter(
       name => name !== 'confirmedBalance' && name !== 'disputedAmount',
     ),
   };
 }
 
-/** The fields to write when the user types `typed` over a debt. */
-export function fieldsAfterEdit(
-  typed: Partial<DebtDetails>,
-  now: Instant,
-): Partial<Debt> {
-  const fields: Partial<Debt> = { ...typed, updatedAt: now };
-  if (typed.dueDate !== undefined) {
-    fields.dueDayOfMonth = typed.dueDate ? partsOf(typed.dueDate)[2] : null;
-  }
-  return fields;
+export const NOTHING_COVERED: Omit<ScheduleCopy, 'dueDate'> = {
+  datesCovered: 0,
+  partPaid: 0,
+  agreed: null,
+  agreedAmount: 0,
+  agreedTotal: null,
+  agreedLeft: null,
+};
+
+/** A due date that is typed `today`. */
+export function startingOn(
+  day: Day | null,
+  today: Day,
+): Omit<TypedDueDate, 'scheduleNumber'> & ScheduleCopy {
+  return {
+    ...NOTHING_COVERED,
+    dueDate: day,
+    typedDueDate: day,
+    dueTypedOn: today,
+    dueDayOfMonth: day ? partsOf(day)[2] : null,
+    skippedDates: [],
+  };
 }
 
-/** Save it with `addingDebts`, which adds the entries behind its figures. */
+/** Save it with `addingDebts`, which adds the entries behind its figures. `dueDayOfMonth` may give a month-end anchor. */
 export function newDebt(
   id: string,
   details: DebtDetails & Partial<Debt>,
@@ -90,11 +110,12 @@ export function newDebt(
 ): Debt {
   const blank: Debt = {
     ...BLANK_DEBT,
+    ...startingOn(details.dueDate, dayOf(now)),
+    scheduleNumber: 1,
     id,
     settled: false,
     settledOn: null,
     pausedUntil: null,
-    dueDayOfMonth: null,
     overpaid: 0,
     disputedCharges: 0,
     paid: 0,
@@ -104,5 +125,6 @@ export function newDebt(
     createdAt: now,
     updatedAt: now,
   };
-  return { ...blank, ...fieldsAfterEdit(details, now) };
+  const dueDayOfMonth = details.dueDayOfMonth ?? blank.dueDayOfMonth;
+  return { ...blank, ...details, dueDayOfMonth, updatedAt: now };
 }

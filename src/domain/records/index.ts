@@ -1,3 +1,4 @@
+export * from './agreement';
 export * from './attachment';
 export * from './changes';
 export * from './contact';

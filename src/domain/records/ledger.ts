@@ -101,6 +101,10 @@ const answerShape: Shape<DisputeAnswer> = {
 export interface Payment extends Movement, DisputeAnswer {
   paidOn: Day;
   decisionId: string | null;
+  /** That of the debt's latest schedule when it was recorded. */
+  scheduleNumber: number;
+  /** The last date that the user said it counts toward. Null leaves that to the usual rule. */
+  countsUntil: Day | null;
 }
 
 export const paymentShape: Shape<Payment> = {
@@ -108,6 +112,8 @@ export const paymentShape: Shape<Payment> = {
   ...answerShape,
   paidOn: is.day,
   decisionId: is.optional(is.id),
+  scheduleNumber: is.count,
+  countsUntil: is.optional(is.day),
 };
 
 /** A refund or a write-off. */

@@ -1,3 +1,4 @@
+import { agreementShape, type Agreement } from './agreement';
 import { attachmentShape, type Attachment } from './attachment';
 import {
   contactShape,
@@ -31,6 +32,7 @@ export interface Entries extends LedgerEntries {
   collectors: EarlierCollector;
   evidence: Evidence;
   decisions: Decision;
+  agreements: Agreement;
 }
 
 export interface Tables extends Entries {
@@ -52,6 +54,7 @@ const ENTRY_SHAPES: { [T in EntryTable]: Shape<Entries[T]> } = {
   collectors: earlierCollectorShape,
   evidence: evidenceShape,
   decisions: decisionShape,
+  agreements: agreementShape,
   ...LEDGER_SHAPES,
 };
 

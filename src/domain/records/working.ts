@@ -3,7 +3,7 @@ import type { Instant } from '../time/days';
 import * as is from './shape';
 import type { Shape } from './shape';
 
-const REMINDER_KINDS = ['due', 'respondBy'] as const;
+export const REMINDER_KINDS = ['due', 'respondBy', 'answer'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 export interface Reminder {

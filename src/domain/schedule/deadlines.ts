@@ -1,6 +1,7 @@
-import type { Day } from '../time/days';
 import { compare } from '@/helper/order';
-import type { Debt, ReminderKind } from '../records';
+import { REMINDER_KINDS, type Debt, type ReminderKind } from '../records';
+import { FIRST_DAY, type Day } from '../time/days';
+import { nextDueFrom } from './due';
 
 export interface Deadline {
   debt: Debt;
@@ -8,33 +9,69 @@ export interface Deadline {
   day: Day;
 }
 
-/** Every due and respond-by date of unsettled debts, earliest first. A pause stops none. */
-export function deadlinesOf(debts: readonly Debt[]): Deadline[] {
-  const deadlines: Deadline[] = [];
-  for (const debt of debts) {
-    if (debt.dueDate && !debt.settled) {
-      deadlines.push({ debt, kind: 'due', day: debt.dueDate });
-    }
-    if (debt.respondBy && !debt.settled) {
-      deadlines.push({ debt, kind: 'respondBy', day: debt.respondBy });
-    }
-  }
-  return deadlines.sort((a, b) => compare(a.day, b.day));
+interface Kind {
+  /** The debt's first such date on or after `from`. */
+  next: (debt: Debt, from: Day) => Day | null | undefined;
+  /** Whether its reminder comes the chosen number of days before, or on the day. */
+  hasLead: boolean;
 }
 
-type Agenda = Record<'respondBy' | 'overdue' | 'upcoming', Deadline[]>;
+/** Home and the reminders know a kind of date only through this table. */
+export const DEADLINE_KINDS: Record<ReminderKind, Kind> = {
+  due: { next: nextDueFrom, hasLead: true },
+  respondBy: {
+    next: ({ respondBy }, from) =>
+      respondBy && respondBy >= from ? respondBy : null,
+    hasLead: true,
+  },
+  answer: {
+    next: ({ waits }, from) =>
+      waits.find(({ checkOn }) => checkOn >= from)?.checkOn,
+    hasLead: false,
+  },
+};
 
-/** Home's three groups, each with the date nearest to today first. */
-export function agendaOf(debts: readonly Debt[], today: Day): Agenda {
-  const all = deadlinesOf(debts);
-  const ahead = (kind: ReminderKind) =>
-    all.filter(item => item.kind === kind && item.day >= today);
-  const passed = (kind: ReminderKind) =>
-    all.filter(item => item.kind === kind && item.day < today).reverse();
-  return {
+/** A debt's first date of that kind on or after `from`. Settling stops them all, and a pause none. */
+export function deadlineFrom(
+  debt: Debt,
+  kind: ReminderKind,
+  from: Day,
+): Deadline | null {
+  const day = !debt.settled && DEADLINE_KINDS[kind].next(debt, from);
+  return day ? { debt, kind, day } : null;
+}
+
+/** That date for each debt and kind, earliest first. */
+export function deadlinesFrom(
+  debts: readonly Debt[],
+  from: Day,
+  kinds: readonly ReminderKind[] = REMINDER_KINDS,
+): Deadline[] {
+  return kinds
+    .flatMap(kind => debts.map(debt => deadlineFrom(debt, kind, from)))
+    .filter(deadline => deadline !== null)
+    .sort((a, b) => compare(a.day, b.day));
+}
+
+type Group = Exclude<ReminderKind, 'due'> | 'overdue' | 'upcoming';
+
+/** Home's groups, each with the date nearest to today first. A debt can be both overdue and upcoming. */
+export function agendaOf(
+  debts: readonly Debt[],
+  today: Day,
+): Record<Group, Deadline[]> {
+  const groups = REMINDER_KINDS.flatMap((kind): [Group, Deadline[]][] => {
+    const ahead = deadlinesFrom(debts, today, [kind]);
+    const passed = deadlinesFrom(debts, FIRST_DAY, [kind])
+      .filter(({ day }) => day < today)
+      .reverse();
     // Old letters must not push one that can still be answered out of sight.
-    respondBy: [...ahead('respondBy'), ...passed('respondBy')],
-    overdue: passed('due'),
-    upcoming: ahead('due'),
-  };
+    return kind === 'due'
+      ? [
+          ['overdue', passed],
+          ['upcoming', ahead],
+        ]
+      : [[kind, [...ahead, ...passed]]];
+  });
+  return Object.fromEntries(groups) as Record<Group, Deadline[]>;
 }

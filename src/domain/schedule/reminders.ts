@@ -1,33 +1,74 @@
-import { atHour, dayOf, plusDays, type Day, type Instant } from '../time/days';
-import { deadlinesOf } from './deadlines';
-import { LIMITS } from '../records/limits';
 import type { Debt, Reminder, Settings } from '../records';
+import { LIMITS } from '../records/limits';
+import { atHour, dayOf, plusDays, type Day, type Instant } from '../time/days';
+import {
+  DEADLINE_KINDS,
+  deadlineFrom,
+  deadlinesFrom,
+  type Deadline,
+} from './deadlines';
 
 const REMINDER_HOUR = 9;
 
-export function reminderTime(day: Day, leadDays: number): Instant {
-  return atHour(plusDays(day, -leadDays), REMINDER_HOUR);
+/** The day of the next 09:00. */
+export function nextReminderDay(now: Instant): Day {
+  const today = dayOf(now);
+  return atHour(today, REMINDER_HOUR) > now ? today : plusDays(today, 1);
 }
 
-/** What should be scheduled now: the nearest reminders that are still ahead. */
+/** A date that is already inside the lead time is reminded of on `earliest`. */
+export function reminderOf(
+  { debt, kind, day }: Deadline,
+  leadDays: number,
+  earliest: Day,
+): Reminder {
+  const usual = DEADLINE_KINDS[kind].hasLead ? plusDays(day, -leadDays) : day;
+  return {
+    id: `${debt.id}:${kind}:${day}`,
+    debtId: debt.id,
+    kind,
+    fireAt: atHour(usual > earliest ? usual : earliest, REMINDER_HOUR),
+  };
+}
+
+/** Those that have come, and whose date may still be ahead. They are kept so that no date gets two. */
+export function alreadyShown(
+  stored: readonly Reminder[],
+  now: Instant,
+): Reminder[] {
+  const since = atHour(plusDays(dayOf(now), -LIMITS.reminderLeadDays - 1), 0);
+  return stored.filter(({ fireAt }) => fireAt <= now && fireAt >= since);
+}
+
+/** What should be scheduled now: the nearest reminders, however far ahead a schedule has to run for them. */
 export function remindersFor(
   debts: readonly Debt[],
   { remindersOn, reminderLeadDays }: Settings,
+  shown: readonly Reminder[],
   now: Instant,
 ): Reminder[] {
   if (!remindersOn) {
     return [];
   }
-  const today = dayOf(now);
-  const todaysHasPassed = atHour(today, REMINDER_HOUR) <= now;
-  const firstDay = plusDays(today, reminderLeadDays + Number(todaysHasPassed));
-  return deadlinesOf(debts)
-    .filter(({ day }) => day >= firstDay)
-    .slice(0, LIMITS.reminders)
-    .map(({ debt, kind, day }) => ({
-      id: `${debt.id}:${kind}`,
-      debtId: debt.id,
-      kind,
-      fireAt: reminderTime(day, reminderLeadDays),
-    }));
+  const earliest = nextReminderDay(now);
+  const had = new Set(shown.map(({ id }) => id));
+  const waiting = deadlinesFrom(debts, earliest).slice(
+    0,
+    LIMITS.reminders + had.size,
+  );
+  const wanted: Reminder[] = [];
+  while (waiting.length > 0 && wanted.length < LIMITS.reminders) {
+    const [nearest] = waiting.splice(0, 1);
+    const reminder = reminderOf(nearest, reminderLeadDays, earliest);
+    if (!had.has(reminder.id)) {
+      wanted.push(reminder);
+    }
+    const { debt, kind, day } = nearest;
+    const next = deadlineFrom(debt, kind, plusDays(day, 1));
+    if (next) {
+      const place = waiting.filter(other => other.day <= next.day).length;
+      waiting.splice(place, 0, next);
+    }
+  }
+  return wanted;
 }

@@ -58,6 +58,15 @@ export function plusDays(day: Day, days: number): Day {
   return utcDay(utcMidnight(day) + days * UTC_DAY_MS);
 }
 
+/** That day of the month, `months` after the month of `day`, or its last if the month is shorter. */
+export function dayInMonth(day: Day, months: number, dayOfMonth: number): Day {
+  const [year, month] = partsOf(day);
+  const lastOfMonth = Date.UTC(year, month + months + 1, 0);
+  return utcDay(
+    Math.min(Date.UTC(year, month + months, dayOfMonth), lastOfMonth),
+  );
+}
+
 /** Calendar days from `from` to `to`; negative when `to` is earlier. */
 export function daysBetween(from: Day, to: Day): number {
   return (utcMidnight(to) - utcMidnight(from)) / UTC_DAY_MS;

@@ -170,6 +170,8 @@ function balancesAndPayments(
       sequence: first * stride + at + 1,
       evidenceId: null,
       decisionId: null,
+      scheduleNumber: 0,
+      countsUntil: null,
       includedIn: ids(
         all
           .slice(first)

@@ -4,6 +4,8 @@ import { withAttachments, withEvidenceNumbers } from './evidence';
 import { withDraftsInAnyCurrency, withDraftsNamedByTable } from './drafts';
 import { withLedger } from './ledger';
 import { withLastBackupUnknown } from './safety';
+import { withPlanPeriods } from './plan';
+import { withSchedules } from './schedule';
 import type { LooseTables, Step } from './step';
 
 export type { LooseTables };
@@ -18,6 +20,8 @@ const UPGRADES: Step[][] = [
     withEvidenceNumbers,
     withDirections,
     withLedger,
+    withSchedules,
+    withPlanPeriods,
     withDraftsInAnyCurrency,
   ],
 ];

@@ -1,3 +1,4 @@
+import agreements from './agreements.json';
 import common from './common.json';
 import contacts from './contacts.json';
 import debts from './debts.json';
@@ -14,6 +15,7 @@ import settings from './settings.json';
 import terms from './terms.json';
 
 export default {
+  ...agreements,
   ...common,
   ...contacts,
   ...debts,

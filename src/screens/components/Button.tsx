@@ -4,7 +4,7 @@ import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `pill` sits on the blue band, `link` beside a heading or inside a notice, and `compact` in a card's wrapping line. */
+/** `pill` sits on the blue band, `link` beside a heading or inside a notice, `compact` in a card's wrapping line, and `outline` at the end of a row. */
 export type ButtonKind = keyof typeof INKS;
 
 const INKS = {
@@ -13,6 +13,7 @@ const INKS = {
   danger: 'danger',
   compact: 'brand',
   pill: 'brand',
+  outline: 'brand',
   link: 'brand',
 } as const;
 
@@ -28,6 +29,8 @@ export interface ButtonAction {
 
 interface Props extends ButtonAction {
   kind?: ButtonKind;
+  /** Read out after its name. */
+  hint?: string;
   disabled?: boolean;
   /** Shares a wrapping line equally with its neighbour, until the text is large. */
   paired?: boolean;
@@ -38,6 +41,7 @@ export function Button({
   onPress,
   icon,
   name,
+  hint,
   repeats,
   kind = 'primary',
   disabled,
@@ -45,10 +49,11 @@ export function Button({
 }: Props): ReactNode {
   const styles = useStyles();
   const { stacked } = useTheme();
-  const small = kind === 'pill' || kind === 'link' || kind === 'compact';
+  const small = ['pill', 'link', 'compact', 'outline'].includes(kind);
   return (
     <Touchable
       aria-label={name}
+      accessibilityHint={hint}
       disabled={disabled}
       repeats={repeats}
       onPress={onPress}
@@ -133,6 +138,12 @@ const useStyles = themedStyles(({ colors, stacked }) => ({
     borderRadius: RADIUS.pill,
     paddingHorizontal: SPACE.md,
     gap: 7,
+  },
+  outline: {
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.ink.brand,
+    paddingHorizontal: SPACE.md,
   },
   link: {
     alignSelf: 'flex-start',

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
+  /** Comes before the title, in bold. */
+  lead?: string;
   /** The muted line under the title. */
   detail?: string;
   icon?: Glyph;
@@ -39,6 +41,7 @@ export const RowWarning = createContext('');
 /** A list row. With large text the right side moves below and the icon makes way. */
 export function Row({
   title,
+  lead,
   detail,
   icon,
   tone,
@@ -75,7 +78,15 @@ export function Row({
             </Spread>
           ) : (
             // Without its chevron, the colour says that the row leads on.
-            <Text ink={chevron && stacked ? 'brand' : 'text'}>{title}</Text>
+            <Text ink={chevron && stacked ? 'brand' : 'text'}>
+              {lead ? (
+                <>
+                  <Text bold>{lead}</Text> {title}
+                </>
+              ) : (
+                title
+              )}
+            </Text>
           )}
           {!!detail && (
             <Text size="caption" ink="neutral">

@@ -11,6 +11,7 @@ import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
 import { settledText } from '@/domain/ledger/words';
+import { oldestDue } from '@/domain/schedule/due';
 import { Card } from '../components/Card';
 import { StatusChip } from '../components/Chip';
 import { atLeast, Spread } from '../components/layout/Spread';
@@ -28,7 +29,7 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
   const { t, format } = wording;
   const pausedUntil = pauseEnd(debt, today);
   const balance = trustedBalance(debt);
-  const overdue = !debt.settled && !!debt.dueDate && debt.dueDate < today;
+  const overdue = (oldestDue(debt) ?? today) < today;
   const due = debt.dueDate
     ? t(isFlagged(debt, 'dueDate') ? 'debts.dueDoubtful' : 'debts.due', {
         date: format.shortDay(debt.dueDate, today),

@@ -6,6 +6,7 @@ import {
   type EntryTable,
   type History,
 } from '@/domain/records';
+import { agreementView } from '../agreements/view';
 import type { EntryView, HistoryList } from '../components/entryView';
 import { collectorView, contactView } from '../contacts/view';
 import { evidenceView } from '../evidence/view';
@@ -18,6 +19,7 @@ export const ENTRY_VIEWS: { [T in EntryTable]: EntryView<Entries[T]> } = {
   collectors: collectorView,
   evidence: evidenceView,
   decisions: decisionView,
+  agreements: agreementView,
   ...LEDGER_VIEWS,
 };
 

@@ -1,25 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { daysBetween } from '@/domain/time/days';
+import { isFlagged, statusOf } from '@/domain/records/debtState';
 import type { Deadline } from '@/domain/schedule/deadlines';
-import {
-  isFlagged,
-  statusOf,
-  trustedBalance,
-} from '@/domain/records/debtState';
+import { overdueOn, upcomingOn, type Due } from '@/domain/schedule/due';
+import { dueRemark } from '@/domain/schedule/words';
+import { daysBetween, type Day } from '@/domain/time/days';
+import type { Wording } from '@/domain/wording';
 import { inOneLine } from '@/helper/text';
 import { useAppSelector, useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectAgenda } from '@/store/selectors';
+import { DueRow } from '../agreements/DueRow';
 import { Card, RowCard } from '../components/Card';
 import { usePicker } from '../components/overlay/usePicker';
 import { Row } from '../components/Row';
 import { Section } from '../components/Section';
 import { Text } from '../components/Text';
+import { AfterPayments } from './AfterPayments';
 
 const SHOWN = 3;
+
+const NEAR_DAYS = ['home.today', 'home.tomorrow'] as const;
+
+function describe(
+  { debt, kind, day }: Deadline,
+  today: Day,
+  wording: Wording,
+): { due: Due | null; detail: string } {
+  const { t, format } = wording;
+  const dueOn = day < today ? overdueOn : upcomingOn;
+  const due = kind === 'due' ? dueOn(debt, today) : null;
+  const date = format.shortDay(day, today);
+  const near = NEAR_DAYS[daysBetween(today, day)];
+  const passed = t(due ? 'home.since' : 'home.passed', { date });
+  const detail = inOneLine([
+    day < today ? passed : near ? t(near) : date,
+    !!due && isFlagged(debt, 'dueDate') && t('home.dateNeedsReview'),
+    !!due && dueRemark(debt, due, wording),
+    debt.priority && t('debts.priority'),
+    statusOf(debt, today) === 'paused' && t('home.pausedHere'),
+  ]);
+  return { due, detail };
+}
 
 interface GroupProps {
   title: string;
@@ -27,7 +50,8 @@ interface GroupProps {
 }
 
 function Group({ title, deadlines }: GroupProps): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const today = useToday();
   const navigation = useNavigation();
   const pick = usePicker();
@@ -37,34 +61,25 @@ function Group({ title, deadlines }: GroupProps): ReactNode {
     }
   };
 
-  function describe({ debt, kind, day }: Deadline) {
-    const days = daysBetween(today, day);
-    const distance = t(days > 0 ? 'home.inDays' : 'home.daysAgo', {
-      count: Math.abs(days),
-    });
-    const doubtful = kind === 'due' && isFlagged(debt, 'dueDate');
-    const balance = trustedBalance(debt);
-    const facts = [
-      format.shortDay(day, today),
-      doubtful && t('home.dateNeedsReview'),
-      !doubtful && (days === 0 ? t('home.today') : distance),
-      balance === null && t('home.balanceNotConfirmed'),
-      statusOf(debt, today) === 'paused' && t('home.pausedHere'),
-    ];
-    return {
-      icon: kind === 'due' ? Calendar : Mail,
-      detail: inOneLine(facts),
-      figure: balance === null ? undefined : format.money(balance),
-      tone: doubtful || days < 0 ? ('caution' as const) : undefined,
-    };
+  function rowOf(deadline: Deadline): ReactNode {
+    const { debt } = deadline;
+    const { due, detail } = describe(deadline, today, wording);
+    const row = { title: debt.creditor, detail, onPress: () => open(debt.id) };
+    const tone = deadline.day < today ? 'caution' : undefined;
+    return due ? (
+      <DueRow key={debt.id} {...row} debt={debt} due={due} />
+    ) : (
+      <Row key={debt.id} {...row} chevron icon={Mail} tone={tone} />
+    );
   }
 
   async function showAll(): Promise<void> {
-    const options = deadlines.map(item => ({
-      value: item.debt.id,
-      label: item.debt.creditor,
-      ...describe(item),
-    }));
+    const options = deadlines.map(deadline => {
+      const { id, creditor } = deadline.debt;
+      const { due, detail } = describe(deadline, today, wording);
+      const figure = due?.amount ? format.money(due.amount) : undefined;
+      return { value: id, label: creditor, detail, figure };
+    });
     open(await pick({ title, options }));
   }
 
@@ -80,17 +95,7 @@ function Group({ title, deadlines }: GroupProps): ReactNode {
           <Text ink="neutral">{t('home.noDueDates')}</Text>
         </Card>
       ) : (
-        <RowCard>
-          {deadlines.slice(0, SHOWN).map(item => (
-            <Row
-              key={item.debt.id}
-
-              title={item.debt.creditor}
-              {...describe(item)}
-              onPress={() => open(item.debt.id)}
-            />
-          ))}
-        </RowCard>
+        <RowCard>{deadlines.slice(0, SHOWN).map(rowOf)}</RowCard>
       )}
     </Section>
   );
@@ -108,6 +113,7 @@ export function Agenda(): ReactNode {
         <Group title={t('home.overdue')} deadlines={overdue} />
       )}
       <Group title={t('home.nextDueDates')} deadlines={upcoming} />
+      <AfterPayments />
     </>
   );
 }

@@ -14,8 +14,9 @@ const ROUTES: Record<StandaloneForm, (key: DraftKey) => Route> = {
   debt: ({ debtId }) => ['DebtForm', { debtId }],
   call: ({ debtId }) => ['OnCall', { debtId }],
   decisions: ({ debtId }) => ['Quorum', { debtId }],
-  plan: () => ['Plan', undefined],
-  cost: () => ['Plan', { addCost: true }],
+  plan: () => ['Plan', { edit: true }],
+  income: () => ['Plan', { edit: true, add: 'income' }],
+  cost: () => ['Plan', { edit: true, add: 'cost' }],
   rule: ({ entryId: ruleId }) => [
     'Tabs',
     { screen: 'Rules', params: { resume: { ruleId } } },
@@ -38,7 +39,7 @@ export function routeToDraft(key: DraftKey): Route {
 
 /** A sheet that adds to another form is offered back together with that form. */
 export function draftIdUnder(draft: Draft): string | undefined {
-  return draftKeyOf(draft).form === 'cost'
+  return ['income', 'cost'].includes(draftKeyOf(draft).form)
     ? draftId({ form: 'plan' })
     : undefined;
 }

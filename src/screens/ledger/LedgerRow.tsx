@@ -8,8 +8,7 @@ import { dateOf, isMovement, type Item } from '@/domain/ledger/items';
 import { remarksOn, signedText } from '@/domain/ledger/words';
 import type { History, LedgerTable } from '@/domain/records';
 import { inOneLine } from '@/helper/text';
-import { useToday } from '@/hooks/store';
-import { useWording } from '@/hooks/useWording';
+import { useBriefWording } from '@/hooks/useBriefWording';
 import type { Tone } from '@/theme';
 import type { Glyph } from '../components/Icon';
 import { Row } from '../components/Row';
@@ -33,10 +32,8 @@ interface Props {
 }
 
 export function LedgerRow({ item, history, onPress }: Props): ReactNode {
-  const { t, format } = useWording();
-  const today = useToday();
-  const day = (value: string): string => format.shortDay(value, today);
-  const wording = { t, format: { ...format, day } };
+  const wording = useBriefWording();
+  const { t, format } = wording;
   const { table, entry } = item;
   const { amount, note } = entry;
   const named =
@@ -53,7 +50,10 @@ export function LedgerRow({ item, history, onPress }: Props): ReactNode {
       title={
         named ? note : t(stated ? `ledger.${table}.name` : 'ledger.leftBlank')
       }
-      detail={inOneLine([date ? day(date) : t('fields.noDate'), ...remarks])}
+      detail={inOneLine([
+        date ? format.day(date) : t('fields.noDate'),
+        ...remarks,
+      ])}
       figure={isMovement(item) ? signedText(item, wording) : stated}
       onPress={onPress}
     >

@@ -1,15 +1,14 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { v4 as uuid } from 'uuid';
 import { amountText, type FormContext } from '@/domain/forms/fields';
 import { movementSchema, movementValues } from '@/domain/ledger/form';
 import {
   blankMovement,
-  type MovementDetails,
   type MovementItem,
   type Subject,
 } from '@/domain/ledger/movement';
 import { ledgerOf } from '@/domain/ledger/replay';
-import type { Debt, Minor, MovementTable } from '@/domain/records';
+import type { Minor, MovementTable } from '@/domain/records';
+import type { Day } from '@/domain/time/days';
 import { useAppDispatch } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
@@ -20,12 +19,10 @@ import { DateField } from '../components/form/DateField';
 import { FormSheet } from '../components/form/FormSheet';
 import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
-import { useOverlay } from '../components/overlay/useOverlay';
 import { Text } from '../components/Text';
 import { EvidenceField } from '../evidence/EvidenceField';
 import { DeleteEntry } from './DeleteEntry';
 import { MovementQuestions } from './MovementQuestions';
-import { NextStepsSheet } from './NextStepsSheet';
 import type { Account } from './Result';
 import { usePreviewRecorder } from './usePreviewRecorder';
 
@@ -33,7 +30,10 @@ import { usePreviewRecorder } from './usePreviewRecorder';
 export interface Suggestion {
   amount?: Minor;
   decisionId?: string;
+  paidFor?: Day;
 }
+
+const SUGGESTED = ['amount', 'day', 'decisionId', 'paidFor'] as const;
 
 interface Props extends Account, Suggestion {
   title: string;
@@ -44,10 +44,9 @@ interface Props extends Account, Suggestion {
 
 /** The form for a payment, a charge or a credit. */
 export function MovementForm(props: Props): ReactNode {
-  const { title, table, stored, amount, decisionId, onClose } = props;
+  const { title, table, stored, amount, decisionId, paidFor, onClose } = props;
   const { t, format } = useWording();
   const dispatch = useAppDispatch();
-  const { present } = useOverlay();
   const toast = useToast();
   const recorder = usePreviewRecorder();
   // Held, so that the closing form does not count the saved entry a second time.
@@ -59,26 +58,6 @@ export function MovementForm(props: Props): ReactNode {
     return { ledger, item, decisions: history.decisions.records };
   });
   const key = { form: table, debtId: debt.id, entryId: stored?.entry.id };
-  const [entryId] = useState(() => key.entryId ?? uuid());
-
-  function finish(details: MovementDetails, after: Debt): void {
-    onClose(true);
-    const cleared = after.confirmedBalance === 0 && debt.confirmedBalance !== 0;
-    if (table === 'payments' && (!stored || cleared)) {
-      present(close => (
-        <NextStepsSheet
-          before={debt}
-          paid={after}
-          paymentId={entryId}
-          details={details}
-          isNew={!stored}
-          onClose={close}
-        />
-      ));
-    } else {
-      toast(t(`ledger.${table}.saved`));
-    }
-  }
 
   const form = useEntryForm({
     schema: useCallback(
@@ -89,13 +68,14 @@ export function MovementForm(props: Props): ReactNode {
       ...movementValues(subject, format),
       ...(amount && { amount: amountText(format, amount) }),
       ...(decisionId && { decisionId }),
+      ...(paidFor && { paidFor }),
     },
-    draft: { ...key, alsoKeep: stored ? [] : ['amount', 'day', 'decisionId'] },
-    save: async details => ({
-      details,
-      after: await dispatch(saveMovement(key, details, entryId)),
-    }),
-    onSaved: ({ details, after }) => finish(details, after),
+    draft: { ...key, alsoKeep: stored ? [] : SUGGESTED },
+    save: details => dispatch(saveMovement(key, details)),
+    onSaved() {
+      onClose(true);
+      toast(t(`ledger.${table}.saved`));
+    },
   });
   const { control } = form;
 

@@ -13,9 +13,12 @@ import {
 } from '@/domain/ledger/movement';
 import { saving } from '@/domain/ledger/stating';
 import { useWording } from '@/hooks/useWording';
+import { onSchedule } from '@/domain/ledger/onSchedule';
+import { repeats } from '@/domain/schedule/due';
 import { AmountField } from '../components/form/AmountField';
 import { ChoiceField } from '../components/form/ChoiceField';
 import { useTyped } from '../components/form/useTyped';
+import { AheadField } from './AheadField';
 import { Result, type Account } from './Result';
 
 interface Props extends Account {
@@ -31,7 +34,9 @@ export const MovementQuestions = memo(
     if (!isProposable(details)) {
       return null;
     }
-    const { item, questions } = propose(subject, details);
+    const { debt, history } = account;
+    const { questions, ...proposed } = propose(subject, details);
+    const { item, ahead } = onSchedule(debt, history, proposed.item, details);
     const { inBalance, inDispute, stillDisputed: still } = questions;
     const yesOrNo = [
       { value: true, label: t('export.yes') },
@@ -72,6 +77,11 @@ export const MovementQuestions = memo(
             })}
           />
         )}
+        {/* A single date that the payment covers anyway leaves nothing to ask. */}
+        {ahead &&
+          (repeats(debt) || ahead.chosen === 0 || !!details.countsUntil) && (
+            <AheadField control={control} ahead={ahead} />
+          )}
         {openQuestions(questions, details).length === 0 && (
           <Result {...account} changes={[saving(item)]} />
         )}

@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 import { isFlagged } from '@/domain/records/debtState';
 import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
-import { FILL, SPACE, useTheme } from '@/theme';
+import { FILL, SPACE } from '@/theme';
+import { Bar } from '../components/Bar';
 import { Spread } from '../components/layout/Spread';
 import { Text } from '../components/Text';
-
-const HEIGHT = 10;
 
 /** Paid against remaining. With no balance there is nothing to draw, so only the words show. */
 export function PaidBar({ debt }: { debt: Debt }): ReactNode {
   const { t, format } = useWording();
-  const { colors } = useTheme();
   const { paid, overpaid, settled } = debt;
   const remaining = settled ? 0 : debt.confirmedBalance;
   const flagged = !settled && isFlagged(debt, 'confirmedBalance');
@@ -39,22 +36,13 @@ export function PaidBar({ debt }: { debt: Debt }): ReactNode {
         <Text ink={flagged ? 'caution' : 'neutral'}>{rest()}</Text>
       </Spread>
       {remaining !== null && (
-        <View aria-hidden style={styles.bar}>
-          <Svg width="100%" height={HEIGHT}>
-            <Rect
-              width="100%"
-              height={HEIGHT}
-              fill={flagged ? FILL.caution : colors.divider}
-            />
-            {paid > 0 && (
-              <Rect
-                width={`${((100 * paid) / (paid + remaining)).toFixed(2)}%`}
-                height={HEIGHT}
-                fill={FILL.good}
-              />
-            )}
-          </Svg>
-        </View>
+        <Bar
+          whole={paid + remaining}
+          parts={[
+            { amount: paid, color: FILL.good },
+            { amount: flagged ? remaining : 0, color: FILL.caution },
+          ]}
+        />
       )}
     </View>
   );
@@ -62,5 +50,4 @@ export function PaidBar({ debt }: { debt: Debt }): ReactNode {
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.sm },
-  bar: { borderRadius: HEIGHT / 2, overflow: 'hidden' },
 });

@@ -22,7 +22,7 @@ export function forecastText(
 ): string {
   return hasUnreadable(history) && hasUnreadable(applyChanges(history, changes))
     ? wording.t('ledger.unreadable.frozen')
-    : resultText('will', debt, debtAfter(debt, history, changes), wording);
+    : resultText(debt, debtAfter(debt, history, changes), wording);
 }
 
 export function Result({

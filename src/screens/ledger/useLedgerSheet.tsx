@@ -1,14 +1,14 @@
 import { useOverlay } from '../components/overlay/useOverlay';
-import { LedgerSheet, type LedgerOptions } from './LedgerSheet';
+import type { LedgerOptions } from './LedgerSheet';
 
-/**
- * Adds a ledger entry, or edits one. Resolves with true as soon as it is saved. A payment's next
- * steps are then offered over whatever screen is showing, so the caller may navigate.
- */
+/** Adds a ledger entry, or edits one. Resolves with true once it is saved. */
 export function useLedgerSheet(): (options: LedgerOptions) => Promise<boolean> {
   const { present } = useOverlay();
-  return async options =>
-    !!(await present<boolean>(close => (
+  return async options => {
+    // Home opens it too, and must start without the form libraries.
+    const { LedgerSheet } = await import('./LedgerSheet');
+    return !!(await present<boolean>(close => (
       <LedgerSheet {...options} onClose={close} />
     )));
+  };
 }

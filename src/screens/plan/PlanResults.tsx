@@ -1,26 +1,35 @@
-import { useMemo, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { planSchema, typedBudget } from '@/domain/plan/form';
-import { groupDebts, PLAN_GROUPS, planOf, type Plan } from '@/domain/plan/plan';
-import { planSteps, shortfalls } from '@/domain/plan/words';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PLAN_GROUPS, type Plan } from '@/domain/plan/plan';
+import { partsOfPlan, shortfalls, type Part } from '@/domain/plan/words';
+import type { Minor } from '@/domain/records';
 import { useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import { useTheme } from '@/theme';
+import { FILL, SPACE, useTheme } from '@/theme';
+import { Bar } from '../components/Bar';
 import { Card } from '../components/Card';
+import { useAddDebt } from '../components/debt/useAddDebt';
 import { Spread } from '../components/layout/Spread';
 import { Notice, UnreadableNotice } from '../components/Notice';
 import { Text } from '../components/Text';
-import { useAddDebt } from '../components/debt/useAddDebt';
-import type { PlanFieldsProps } from './CostFields';
 import { DebtGroup } from './DebtGroup';
 
-function Sum({ label, figure }: { label: string; figure: string }): ReactNode {
+interface SumProps {
+  name: Part['name'] | 'income';
+  amount: Minor;
+  color?: string;
+}
+
+function Sum({ name, amount, color: backgroundColor }: SumProps): ReactNode {
+  const { t, format } = useWording();
   return (
     <View accessible>
       <Spread>
-        <Text>{label}</Text>
-        <Text bold>{figure}</Text>
+        <View style={styles.name}>
+          <View style={[styles.dot, { backgroundColor }]} />
+          <Text ink="neutral">{t(`plan.part.${name}`)}</Text>
+        </View>
+        <Text>{format.money(amount)}</Text>
       </Spread>
     </View>
   );
@@ -29,53 +38,56 @@ function Sum({ label, figure }: { label: string; figure: string }): ReactNode {
 function SumsCard({ plan }: { plan: Plan }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const { cardRoom } = useTheme();
-  const [[leftLabel, left], ...steps] = planSteps(plan, wording);
+  const { cardRoom, colors } = useTheme();
+  const fills: Record<Part['name'], string> = {
+    essentials: FILL.neutral,
+    priority: FILL.caution,
+    agreed: FILL.good,
+    shared: FILL.brand,
+    spare: colors.divider,
+  };
+  const parts = partsOfPlan(plan).map(part => ({
+    ...part,
+    color: fills[part.name],
+  }));
   const lacking = shortfalls(plan, wording).join('\n');
   return (
     <Card>
-      <Sum label={t('plan.allCosts')} figure={format.money(plan.essentials)} />
       <View accessible>
         <Text size="caption" ink="neutral">
-          {leftLabel}
+          {t('plan.left')}
         </Text>
         <Text bold size="title" room={cardRoom}>
-          {left}
+          {format.money(plan.left)}
         </Text>
       </View>
-      {steps.map(([label, figure]) => (
-        <Sum key={label} label={label} figure={figure} />
-      ))}
+      <Bar parts={parts} whole={plan.income} />
+      <View style={styles.sums}>
+        <Sum name="income" amount={plan.income} />
+        {parts.map(part => (
+          <Sum key={part.name} {...part} />
+        ))}
+      </View>
       {!!lacking && <Notice tone="caution" text={lacking} />}
-      <Text size="caption" ink="neutral">
-        {t('plan.notAdvice')}
-      </Text>
     </Card>
   );
 }
 
-/** Follows the form as it is typed in, saved or not. */
-export function PlanResults({ control }: PlanFieldsProps): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
-  const addDebt = useAddDebt();
-  const debts = useAppSelector(state => state.records.debts);
-  const grouped = useMemo(() => groupDebts(debts.records), [debts]);
-  const schema = useMemo(() => planSchema(wording), [wording]);
-  const [income, costs] = useWatch({ control, name: ['income', 'costs'] });
-  const budget = typedBudget({ income, costs }, schema);
-  const plan = budget && planOf(budget, grouped);
+interface Props {
+  plan: Plan;
+  unreadableLines: number;
+}
 
-  if (!plan) {
-    return (
-      <Notice text={t(budget ? 'plan.needsIncome' : 'plan.needsAmounts')} />
-    );
-  }
+export function PlanResults({ plan, unreadableLines }: Props): ReactNode {
+  const { t } = useWording();
+  const addDebt = useAddDebt();
+  const unreadable = useAppSelector(state => state.records.debts.unreadable);
   const groups = PLAN_GROUPS.filter(group => plan[group].length > 0);
   return (
     <>
       <SumsCard plan={plan} />
-      <UnreadableNotice what="debts" count={debts.unreadable} />
+      <UnreadableNotice what="entries" count={unreadableLines} />
+      <UnreadableNotice what="debts" count={unreadable} />
       {groups.map(group => (
         <DebtGroup key={group} group={group} items={plan[group]} />
       ))}
@@ -85,3 +97,14 @@ export function PlanResults({ control }: PlanFieldsProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sums: { gap: SPACE.xs },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    maxWidth: '100%',
+  },
+  dot: { width: 10, height: 10, borderRadius: 5 },
+});

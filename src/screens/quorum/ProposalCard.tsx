@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SOURCES } from '@/domain/records';
+import { SOURCES, type Debt } from '@/domain/records';
+import { termsInForce } from '@/domain/schedule/due';
+import { rateText } from '@/domain/schedule/words';
 import { useWording } from '@/hooks/useWording';
 import { SPACE, useTheme } from '@/theme';
 import { Card } from '../components/Card';
@@ -17,16 +19,14 @@ const LABEL_WIDTH = 140;
 
 interface Props {
   control: QuorumControl;
-  creditor: string;
+  debt: Debt | undefined;
   onPickDebt: () => void;
 }
 
-export function ProposalCard({
-  control,
-  creditor,
-  onPickDebt,
-}: Props): ReactNode {
-  const { t } = useWording();
+export function ProposalCard({ control, debt, onPickDebt }: Props): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const terms = debt && termsInForce(debt);
   const { scale, cardRoom } = useTheme();
   const half = (cardRoom - SPACE.sm) / 2;
   const sideBySide = half >= LABEL_WIDTH * scale;
@@ -43,7 +43,7 @@ export function ProposalCard({
     <Card style={styles.card}>
       <PickField
         label={t('quorum.debt')}
-        text={creditor}
+        text={debt?.creditor ?? ''}
         onPress={onPickDebt}
       />
       {sideBySide ? <Columns>{amounts}</Columns> : amounts}
@@ -60,6 +60,13 @@ export function ProposalCard({
         control={control}
         name="agreedInWriting"
         label={t('quorum.agreedInWriting')}
+        hint={
+          debt && terms?.standing === 'inWriting'
+            ? t('agreement.named', {
+                terms: rateText(debt.agreedAmount, terms.frequency, wording),
+              })
+            : undefined
+        }
       />
     </Card>
   );

@@ -101,11 +101,7 @@ export default function QuorumScreen({
       }
     >
       <DraftNotice form={form} />
-      <ProposalCard
-        control={form.control}
-        creditor={debt?.creditor ?? ''}
-        onPickDebt={pickDebt}
-      />
+      <ProposalCard control={form.control} debt={debt} onPickDebt={pickDebt} />
       {debt ? (
         <>
           {squeezed && <LiveOutcome form={form} debt={debt} />}

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { amountText } from '@/domain/forms/fields';
 import {
   BLANK_QUORUM,
   quorumSchema,
@@ -8,7 +9,8 @@ import {
 } from '@/domain/quorum/form';
 import type { Proposal } from '@/domain/quorum/quorum';
 import type { Decision } from '@/domain/records';
-import { useAppDispatch } from '@/hooks/store';
+import { agreedPayment } from '@/domain/schedule/due';
+import { useAppDispatch, useDebt } from '@/hooks/store';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
 import { saveDecision } from '@/store/quorum/decisions';
@@ -24,16 +26,18 @@ export type QuorumForm = EntryForm<QuorumValues, Proposal> & {
 
 /** The quorum's inputs. They stay after a save, and leaving asks only about what is not saved. */
 export function useQuorumForm(debtId = ''): QuorumForm {
-  const { t } = useWording();
+  const { t, format } = useWording();
   const { screenReader } = useServices();
   const dispatch = useAppDispatch();
   const [saved, setSaved] = useState<Decision>();
   // A second key press can come before the screen has been redrawn.
   const last = useRef<Decision>(undefined);
+  const debt = useDebt(debtId);
+  const agreed = amountText(format, debt ? agreedPayment(debt) : null);
 
   const form = useEntryForm({
     schema: quorumSchema,
-    initial: BLANK_QUORUM,
+    initial: { ...BLANK_QUORUM, proposedAmount: agreed },
     staysOpen: true,
     leaveQuestion: {
       title: t('quorum.leave.title'),
@@ -53,6 +57,9 @@ export function useQuorumForm(debtId = ''): QuorumForm {
       screenReader.announce(t('quorum.saved'));
     },
   });
+
+  const suggest = useEffectEvent(() => form.suggest('proposedAmount', agreed));
+  useEffect(() => suggest(), [debtId]);
 
   // A covered quorum is removed only when its debt is deleted, which leaves nothing to ask about.
   const inFront = useIsFocused();

@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector, useSettings } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
-import { askToNotify, changeSettings } from '@/store/settings/settings';
+import { askToNotify, switchReminders } from '@/store/schedule/reminders';
 import type { Glyph } from '../components/Icon';
 import { Notice } from '../components/Notice';
 import { useOverlay } from '../components/overlay/useOverlay';
@@ -66,14 +66,6 @@ export function ReviewPanel(): ReactNode {
     />
   );
 
-  const switchReminders = (on: boolean): Promise<void> =>
-    attempt(async () => {
-      if (on) {
-        await dispatch(askToNotify());
-      }
-      await dispatch(changeSettings({ remindersOn: on }));
-    });
-
   const lead =
     reminderLeadDays === 0
       ? t('settings.onTheDay')
@@ -98,7 +90,7 @@ export function ReviewPanel(): ReactNode {
         icon={Bell}
         label={t('settings.reminders')}
         value={remindersOn}
-        onChange={switchReminders}
+        onChange={on => attempt(() => dispatch(switchReminders(on)))}
       />
       {remindersOn && row('reminderLeadDays', Clock, lead)}
       {remindersOn && <PermissionNote />}

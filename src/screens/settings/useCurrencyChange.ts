@@ -30,7 +30,7 @@ export function useCurrencyChange(): () => Promise<void> {
     } else if (table === 'debts') {
       navigate('DebtForm', { debtId: record.id });
     } else {
-      navigate('Plan');
+      navigate('Plan', { edit: true });
     }
   }
 

@@ -11,7 +11,7 @@ import {
 import { newDebt } from '@/domain/records/debtState';
 import { applyChanges } from '../applyChanges';
 import { requireRoomForDebts } from '../debtState';
-import { queued, type Thunk } from '../job';
+import { currentDebt, queued, type Thunk } from '../job';
 import { writeToDebt } from '../ledger/writeToDebt';
 import { historyOf } from '../loadHistory';
 import { historyLoaded } from '../reducers/histories';
@@ -32,7 +32,10 @@ export const editDebt = (debtId: string, typed: DebtEdit): Thunk =>
   queued(async job => {
     const history = await historyOf(job, debtId);
     await writeToDebt(job, debtId, [
-      ...editing(debtId, history, typed, { now: job.now, newId: uuid }),
+      ...editing(currentDebt(job, debtId), history, typed, {
+        now: job.now,
+        newId: uuid,
+      }),
       dropDraft({ form: 'debt', debtId }),
     ]);
   });

@@ -8,6 +8,7 @@ import {
   propose,
   type MovementDetails,
 } from '@/domain/ledger/movement';
+import { onSchedule } from '@/domain/ledger/onSchedule';
 import { ledgerOf } from '@/domain/ledger/replay';
 import { saving } from '@/domain/ledger/stating';
 import type {
@@ -18,7 +19,7 @@ import type {
   StatedTable,
 } from '@/domain/records';
 import { removing } from '../entries';
-import { queued, type Thunk } from '../job';
+import { currentDebt, queued, type Thunk } from '../job';
 import { historyOf } from '../loadHistory';
 import { Refusal } from '../refusal';
 import { writeToDebt } from './writeToDebt';
@@ -45,7 +46,6 @@ function storedItem<T extends LedgerTable>(
 export const saveMovement = (
   key: LedgerKey<MovementTable>,
   details: MovementDetails,
-  idIfNew: string = uuid(),
 ): Thunk<Debt> =>
   queued(async job => {
     const { form, debtId, entryId } = key;
@@ -53,17 +53,16 @@ export const saveMovement = (
     const ledger = ledgerOf(history);
     const start = entryId
       ? storedItem(history, key)
-      : blankMovement(ledger, form, debtId, {
-          now: job.now,
-          newId: () => idIfNew,
-        });
-    const { item, questions } = propose(
+      : blankMovement(ledger, form, debtId, { now: job.now, newId: uuid });
+    const { questions, ...proposed } = propose(
       { ledger, item: start, decisions: history.decisions.records },
       details,
     );
     if (openQuestions(questions, details).length > 0) {
       throw new Refusal(({ t }) => t('ledger.changedSince'));
     }
+    const debt = currentDebt(job, debtId);
+    const { item } = onSchedule(debt, history, proposed.item, details);
     return writeToDebt(job, debtId, [saving(item), dropDraft(key)]);
   });
 

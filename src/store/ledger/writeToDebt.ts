@@ -13,15 +13,18 @@ import { currentDebt, type Job } from '../job';
 import { historyOf } from '../loadHistory';
 import { Refusal } from '../refusal';
 
+function edited(debt: Debt, changes: readonly Change[]): Debt {
+  const held = { debts: { records: [debt], unreadable: 0 } };
+  return applyChanges(held, changes).debts.records[0];
+}
+
 /** The debt as changes to it and to its history would leave it. Forms show this before saving. */
 export function debtAfter(
   debt: Debt,
   history: History,
   changes: readonly Change[],
 ): Debt {
-  const held = { debts: { records: [debt], unreadable: 0 } };
-  const [edited] = applyChanges(held, changes).debts.records;
-  return debtFrom(edited, applyChanges(history, changes));
+  return debtFrom(edited(debt, changes), applyChanges(history, changes));
 }
 
 /** Writes the changes and the debt's replayed figures in one transaction. Resolves with the debt. */
@@ -38,7 +41,7 @@ export async function writeToDebt(
       t('ledger.pastLimit', { limit: format.money(LIMITS.amount) }),
     );
   }
-  const fields = changedFields(debt, after);
+  const fields = changedFields(edited(debt, changes), after);
   const copy = update('debts', debtId, { ...fields, updatedAt: job.now });
   await job.write(
     Object.keys(fields).length > 0 ? [...changes, copy] : changes,

@@ -1,6 +1,6 @@
 import { logFailure } from '@/helper/log';
 import { put, remove, type Reminder } from '@/domain/records';
-import { remindersFor } from '@/domain/schedule/reminders';
+import { alreadyShown, remindersFor } from '@/domain/schedule/reminders';
 import type { Notice, Scheduler } from '@/services/scheduler';
 import { queued, type Thunk } from '../job';
 import { permissionRead } from '../reducers/app';
@@ -65,14 +65,42 @@ export const reconcileReminders =
       if (state.app.phase !== 'ready') {
         return;
       }
-      const wanted =
-        permission === 'granted' && selectIsSetUp(state)
-          ? remindersFor(selectDebts(state), selectSettings(state), clock.now())
-          : [];
+      const now = clock.now();
+      const allowed = permission === 'granted' && selectIsSetUp(state);
+      const stored = allowed ? state.records.reminders.records : [];
+      const shown = alreadyShown(stored, now);
+      const wanted = allowed
+        ? remindersFor(selectDebts(state), selectSettings(state), shown, now)
+        : [];
       const set = await arrange(scheduler, wanted, {
         title: i18n.t('common.appName'),
         body: i18n.t('reminders.body'),
         channelName: i18n.t('reminders.channel'),
       });
-      await dispatch(recordReminders(set));
+      await dispatch(recordReminders([...shown, ...set]));
     }).catch(logFailure('reminder.reconcile'));
+
+/** A refusal changes nothing else: Settings shows a note, and reminders start once it is lifted. */
+export const askToNotify =
+  (): Thunk =>
+  async (dispatch, _getState, { services }) => {
+    await services.scheduler
+      .requestPermission()
+      .catch(logFailure('reminder.permission'));
+    await dispatch(reconcileReminders());
+  };
+
+export const switchReminders =
+  (remindersOn: boolean): Thunk =>
+  async dispatch => {
+    if (remindersOn) {
+      await dispatch(askToNotify());
+    }
+    await dispatch(
+      queued(({ write, getState }) =>
+        write([
+          put('settings', { ...selectSettings(getState()), remindersOn }),
+        ]),
+      ),
+    );
+  };

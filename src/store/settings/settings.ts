@@ -4,7 +4,6 @@ import {
   type Obstacle,
 } from '@/domain/settings/currencyChange';
 import { LIMITS } from '@/domain/records/limits';
-import { logFailure } from '@/helper/log';
 import {
   put,
   type Change,
@@ -15,7 +14,6 @@ import { markingDrafts } from '../drafts';
 import { queued, readTables, type Job, type Thunk } from '../job';
 import { Refusal } from '../refusal';
 import { selectDebt, selectSettings } from '../selectors';
-import { reconcileReminders } from '../schedule/reminders';
 
 type Editable = Omit<Settings, 'id' | keyof MoneyUnit>;
 
@@ -25,16 +23,6 @@ const settingsWith = (job: Job, fields: Partial<Settings>): Change =>
 
 export const changeSettings = (fields: Partial<Editable>): Thunk =>
   queued(job => job.write([settingsWith(job, fields)]));
-
-/** A refusal changes nothing else: Settings shows a note, and reminders start once it is lifted. */
-export const askToNotify =
-  (): Thunk =>
-  async (dispatch, _getState, { services }) => {
-    await services.scheduler
-      .requestPermission()
-      .catch(logFailure('reminder.permission'));
-    await dispatch(reconcileReminders());
-  };
 
 /** A change of currency that one amount stands in the way of. */
 export class Obstructed extends Refusal {

@@ -3,11 +3,12 @@ import { open, press, see, type } from '../steps';
 
 export const full = {
   stops: [
-    ['Plan: full', open('Plan'), type('plan.income', HUGE)],
+    ['Plan: full', open('Plan'), see('plan.left')],
+    ['Plan: form', press('common.edit'), type('plan.part.income', HUGE)],
     [
-      'CostSheet: errors',
-      press('plan.cost.add', 'plan.cost.confirm'),
-      see('plan.cost.nameRequired'),
+      'LineSheet: errors',
+      press('plan.lines.cost.add', 'plan.addToList'),
+      see('plan.nameRequired'),
     ],
   ],
 };

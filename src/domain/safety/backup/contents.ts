@@ -1,5 +1,8 @@
 import type { Instant } from '../../time/days';
-import { withFiguresRestated } from '../../ledger/leftOut';
+import {
+  withFiguresRestated,
+  withSchedulesReplayed,
+} from '../../ledger/leftOut';
 import {
   LEDGER_TABLES,
   USER_TABLES,
@@ -47,7 +50,7 @@ export function contentsOf(snapshot: Snapshot, now: Instant): Contents {
     const stored = snapshot[table].records.length + snapshot[table].unreadable;
     return stored - records[table].length;
   });
-  const lacksMoney = LEDGER_TABLES.some(
+  const lacksMoney = [...LEDGER_TABLES, 'agreements' as const].some(
     table => snapshot[table].unreadable > 0,
   );
   return {
@@ -55,7 +58,9 @@ export function contentsOf(snapshot: Snapshot, now: Instant): Contents {
     version: VERSION,
     createdAt: now,
     leftOut,
-    records: lacksMoney ? withFiguresRestated(records, now) : records,
+    records: lacksMoney
+      ? withSchedulesReplayed(withFiguresRestated(records, now))
+      : records,
   };
 }
 

@@ -11,6 +11,8 @@ import {
   useForm,
   type DefaultValues,
   type FieldValues,
+  type Path,
+  type PathValue,
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
@@ -73,7 +75,13 @@ export interface FormControls {
 }
 
 export type EntryForm<Values extends FieldValues, Output> = FormControls &
-  UseFormReturn<Values, unknown, Output>;
+  UseFormReturn<Values, unknown, Output> & {
+    /** Gives a field another starting value. Anything that the user has typed in it stays. */
+    suggest: <Name extends Path<Values>>(
+      name: Name,
+      value: PathValue<Values, Name>,
+    ) => void;
+  };
 
 const messagesIn = (errors: object): string[] =>
   Object.values(errors).flatMap(
@@ -279,6 +287,14 @@ export function useEntryForm<
 
   return {
     ...form,
+    suggest(name, value) {
+      if (value !== initial[name]) {
+        if (form.getValues(name) === initial[name]) {
+          form.setValue(name, value);
+        }
+        setInitial({ ...initial, [name]: value });
+      }
+    },
     submit,
     confirmDelete,
     mayLeave,

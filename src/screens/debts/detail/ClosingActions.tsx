@@ -3,29 +3,22 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import type { Debt } from '@/domain/records';
-import { useAppDispatch } from '@/hooks/store';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
-import { setSettled } from '@/store/debtState';
+import { closingStep } from '@/domain/schedule/due';
+import { useAddAgreement } from '../../agreements/useAddAgreement';
 import { Button } from '../../components/Button';
+import { useSettle } from '../../components/debt/useSettle';
 import { Notice } from '../../components/Notice';
 
 export function ClosingActions({ debt }: { debt: Debt }): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const attempt = useAttempt();
-  const toast = useToast();
-
-  const settle = (settled: boolean): Promise<void> =>
-    attempt(async () => {
-      await dispatch(setSettled(debt.id, settled));
-      toast(t(settled ? 'detail.settled' : 'detail.reopened'));
-    });
+  const settle = useSettle(debt.id);
+  const addAgreement = useAddAgreement(debt);
 
   return (
     <>
+      {!debt.settled && <Button kind="secondary" {...addAgreement} />}
       <Button
         kind="secondary"
         icon={Share}
@@ -41,12 +34,15 @@ export function ClosingActions({ debt }: { debt: Debt }): ReactNode {
           ]}
         />
       ) : (
-        <Button
-          kind="secondary"
-          icon={CircleCheck}
-          label={t('actions.markSettled')}
-          onPress={() => settle(true)}
-        />
+        // It is offered further up once the payments have run out.
+        closingStep(debt) !== 'settle' && (
+          <Button
+            kind="secondary"
+            icon={CircleCheck}
+            label={t('actions.markSettled')}
+            onPress={() => settle(true)}
+          />
+        )
       )}
     </>
   );

@@ -3,10 +3,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useDebt } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
+import { ClosingStep } from '../../agreements/ClosingStep';
+import { DueCard } from '../../agreements/DueCard';
 import { Button } from '../../components/Button';
 import { Later } from '../../components/layout/Later';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../components/screenProps';
+import { ReceiptOffer } from '../../ledger/ReceiptOffer';
+import { ReminderOffer } from '../../schedule/ReminderOffer';
 import { ClosingActions } from './ClosingActions';
 import { FactsCard } from './FactsCard';
 import { FiguresCard } from './FiguresCard';
@@ -43,6 +47,10 @@ export default function DebtDetailScreen({
     >
       <FiguresCard debt={debt} />
       <Later>
+        <DueCard debt={debt} />
+        <ClosingStep debt={debt} />
+        <ReceiptOffer debtId={debtId} />
+        <ReminderOffer debt={debt} />
         <FactsCard debt={debt} />
         <HistorySections debt={debt} />
         <ClosingActions debt={debt} />

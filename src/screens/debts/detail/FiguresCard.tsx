@@ -10,6 +10,7 @@ import { SPACE } from '@/theme';
 import { balanceDay } from '@/domain/ledger/overTime';
 import { settledText } from '@/domain/ledger/words';
 import { selectHistory } from '@/store/selectors';
+import { AgreementLine } from '../../agreements/AgreementLine';
 import { Card } from '../../components/Card';
 import { Chip, StatusChip } from '../../components/Chip';
 import { Columns } from '../../components/layout/Columns';
@@ -51,6 +52,7 @@ export function FiguresCard({ debt }: { debt: Debt }): ReactNode {
         <FieldColumn {...column} kind="confirmed" />
         <FieldColumn {...column} kind="needsReview" />
       </Columns>
+      <AgreementLine debt={debt} />
       <PausedNotice debt={debt} onResumed={() => toast(t('detail.resumed'))} />
     </Card>
   );

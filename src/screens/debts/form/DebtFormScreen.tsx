@@ -1,19 +1,19 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactNode } from 'react';
 import { debtFormSchema, debtValues } from '@/domain/debts/form';
-import { REPEATS, type Debt } from '@/domain/records';
+import type { Debt } from '@/domain/records';
 import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { addDebt, deleteDebt, editDebt } from '@/store/debts/debts';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useEntryForm } from '../../components/form/useEntryForm';
 import { Later } from '../../components/layout/Later';
 import type { ScreenProps } from '../../components/screenProps';
+import { DueFields } from './DueFields';
 import { FigureFields } from './FigureFields';
 import { ReviewedField } from './ReviewedField';
 import { STAKE_FIELDS, StakeFields } from './StakeFields';
@@ -62,7 +62,7 @@ export default function DebtFormScreen({
       () => dispatch(deleteDebt(id)),
       () => {
         toast(t('debtForm.delete.done'));
-        // The plan may hold typing of its own. Any other screen below is about this debt.
+        // Any screen below but the plan is about this debt.
         const { routes } = navigation.getState();
         navigation.popTo(
           routes.some(({ name }) => name === 'Plan') ? 'Plan' : 'Tabs',
@@ -89,16 +89,7 @@ export default function DebtFormScreen({
       </Card>
       <Later now={!!focus}>
         <Card>
-          <ReviewedField control={control} name="dueDate" />
-          <ChoiceField
-            control={control}
-            name="repeat"
-            label={t('terms.field.repeat')}
-            options={REPEATS.map(value => ({
-              value,
-              label: t(`terms.repeat.${value}`),
-            }))}
-          />
+          <DueFields control={control} debt={debt} />
           <ReviewedField control={control} name="desiredMinPayment" />
         </Card>
         <Card>

@@ -38,7 +38,7 @@ function NewBalance({ control, debt }: Required<Props>): ReactNode {
         <Result
           debt={debt}
           history={history}
-          changes={editing(debt.id, history, typed, recorder)}
+          changes={editing(debt, history, typed, recorder)}
         />
       )}
     </>

@@ -16,6 +16,8 @@ interface Props {
   name: ReviewField;
   hint?: string;
   affects?: ReviewField;
+  /** Stands in for the field where its value is set elsewhere. */
+  children?: ReactNode;
 }
 
 function ReviewToggle({ control, name }: Props): ReactNode {
@@ -41,17 +43,18 @@ function ReviewToggle({ control, name }: Props): ReactNode {
 }
 
 /** An amount or a date, with its "Confirmed / Needs review" toggle. */
-export function ReviewedField(props: Props): ReactNode {
+export function ReviewedField({ children, ...props }: Props): ReactNode {
   const { t } = useWording();
   const { name } = props;
   const label = t(`terms.field.${name}`);
   return (
     <View style={styles.field}>
-      {name === 'dueDate' || name === 'receivedDate' ? (
-        <DateField {...props} label={label} optional />
-      ) : (
-        <AmountField {...props} label={label} />
-      )}
+      {children ??
+        (name === 'dueDate' || name === 'receivedDate' ? (
+          <DateField {...props} label={label} optional />
+        ) : (
+          <AmountField {...props} label={label} />
+        ))}
       <ReviewToggle {...props} />
     </View>
   );

@@ -1,0 +1,110 @@
+// Which dates the payments cover. docs/guide.md has the rules.
+import { compare } from '@/helper/order';
+import type { Debt, Payment } from '../records';
+import { daysBetween, plusDays, type Day } from '../time/days';
+import { dateAt, dateCount, datesUpTo } from './calendar';
+import { schedulesOf, type Schedule, type ScheduleRows } from './schedules';
+
+/** A payment counts toward the next date, unasked, if that is no further off than this. */
+const DAYS_AHEAD = 14;
+/** An agreement counts the payments already recorded from this long before its first date. */
+const DAYS_EARLY = 7;
+
+/** What one payment does. Each figure is a number of dates, counted from the schedule's first. */
+export interface Share {
+  /** Covered before it. */
+  before: number;
+  /** Covered before it, or fallen by its day. Any other date is a later one. */
+  fallen: number;
+  /** How far it would count if the user said nothing. */
+  usual: number;
+  /** How far it does count. */
+  allowed: number;
+  /** How far its amount could go. */
+  furthest: number;
+  counts: boolean;
+}
+
+export interface Cover {
+  schedule: Schedule;
+  datesCovered: number;
+  /** Toward the oldest date that is not covered. */
+  part: number;
+  /** Toward the total, which extra payments shorten even where they cover no date. */
+  paid: number;
+  /** By payment id, for those that belong to the schedule. */
+  shares: Map<string, Share>;
+}
+
+const neededFor = ({ each, total, count }: Schedule, dates: number): number =>
+  dates >= count ? total : dates * each;
+
+const coveredBy = ({ each, total, count }: Schedule, credit: number): number =>
+  credit >= total ? count : Math.min(Math.floor(credit / each), count - 1);
+
+function cover(schedule: Schedule, payments: readonly Payment[]): Cover {
+  const { each, enteredOn, firstDate } = schedule;
+  const last = Math.min(schedule.count, dateCount(schedule));
+  const early = plusDays(firstDate, -DAYS_EARLY);
+  const shares = new Map<string, Share>();
+  let credit = 0;
+  let paid = 0;
+  for (const { id, amount, paidOn, countsUntil } of payments) {
+    const worth = schedule.worth(amount);
+    const before = coveredBy(schedule, credit);
+    const fallen = Math.max(before, datesUpTo(schedule, paidOn));
+    const reachesNext =
+      fallen < last &&
+      ((fallen === 0 && paidOn >= enteredOn) ||
+        daysBetween(paidOn, dateAt(schedule, fallen)) <= DAYS_AHEAD);
+    const usual = fallen + Number(reachesNext);
+    const allowed = countsUntil
+      ? Math.max(fallen, datesUpTo(schedule, countsUntil))
+      : usual;
+    const useful = Math.max(0, Math.min(worth, schedule.total - paid));
+    const furthest = Math.min(last, Math.ceil((credit + useful) / each));
+    const room = Math.max(0, neededFor(schedule, allowed) - credit);
+    const counts = room > 0 && useful > 0;
+    shares.set(id, { before, fallen, usual, allowed, furthest, counts });
+    credit += Math.min(useful, room);
+    paid += counts || paidOn >= enteredOn || paidOn >= early ? worth : 0;
+  }
+  const datesCovered = coveredBy(schedule, credit);
+  const part = credit - neededFor(schedule, datesCovered);
+  return { schedule, datesCovered, part, paid, shares };
+}
+
+/** Whether it paid a date of an earlier schedule that came before `day`. */
+const isSpent = ({ id }: Payment, earlier: Cover[], day: Day): boolean =>
+  earlier.some(({ schedule, shares }) => {
+    const share = shares.get(id);
+    const repeats = !!schedule.agreement || schedule.frequency !== 'once';
+    return repeats && !!share?.counts && dateAt(schedule, share.before) < day;
+  });
+
+/** How the schedule that applies stands. Absent if the debt has none. */
+export function coverOf(debt: Debt, rows: ScheduleRows): Cover | undefined {
+  const payments = [...rows.payments.records].sort(
+    (a, b) => compare(a.paidOn, b.paidOn) || a.sequence - b.sequence,
+  );
+  const covers: Cover[] = [];
+  for (const schedule of schedulesOf(debt, rows)) {
+    const { agreement, firstDate, enteredOn } = schedule;
+    const early = plusDays(firstDate, -DAYS_EARLY);
+    const own = payments.filter(payment => {
+      const { paidOn, scheduleNumber } = payment;
+      const recordedSince = scheduleNumber >= schedule.scheduleNumber;
+      if (!agreement) {
+        return recordedSince;
+      }
+      return (
+        paidOn >= firstDate ||
+        (recordedSince && paidOn >= enteredOn) ||
+        ((recordedSince || paidOn >= early) &&
+          !isSpent(payment, covers, firstDate))
+      );
+    });
+    covers.push(cover(schedule, own));
+  }
+  return covers.at(-1);
+}

@@ -1,0 +1,83 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import type { Stage } from '@/domain/agreements/agreement';
+import type { Agreement } from '@/domain/records';
+import { useAppDispatch } from '@/hooks/store';
+import { useInlineAttempt } from '@/hooks/useAttempt';
+import { useToast } from '@/hooks/useToast';
+import { useWording } from '@/hooks/useWording';
+import {
+  deleteAgreement,
+  setAgreementEnded,
+} from '@/store/agreements/agreements';
+import { Button } from '../components/Button';
+import type { FormControls } from '../components/form/useEntryForm';
+import { ErrorNotice } from '../components/Notice';
+import { useDialog } from '../components/overlay/useDialog';
+
+interface Props {
+  form: FormControls;
+  agreement: Agreement;
+  stage: Stage;
+  onDone: () => void;
+}
+
+export function EndOrDelete({
+  form,
+  agreement,
+  stage,
+  onDone,
+}: Props): ReactNode {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const dialog = useDialog();
+  const toast = useToast();
+  const { attempt, failure } = useInlineAttempt();
+
+  async function setEnded(ended: boolean): Promise<void> {
+    const sure =
+      stage !== 'inForce' ||
+      (await dialog.confirm({
+        title: t('agreement.askEnd'),
+        text: t('agreement.endMeaning'),
+        yes: t('agreement.end.inForce'),
+      }));
+    if (sure && (!form.hasUnsavedChanges() || (await form.mayLeave()))) {
+      await dispatch(setAgreementEnded(agreement, ended));
+      form.end();
+      onDone();
+    }
+  }
+
+  const askToDelete = (): Promise<void> =>
+    form.confirmDelete(
+      {
+        title: t('agreement.askDelete'),
+        text: `${t('agreement.deleteMeaning')} ${t('ledger.final')}`,
+      },
+      () => dispatch(deleteAgreement(agreement)),
+      () => {
+        toast(t('agreement.deleted'));
+        onDone();
+      },
+    );
+
+  return (
+    <>
+      <ErrorNotice text={failure} />
+      {stage !== 'paid' && stage !== 'earlier' && (
+        <Button
+          kind="secondary"
+          label={t(`agreement.end.${stage}`)}
+          onPress={() => attempt(() => setEnded(stage !== 'ended'))}
+        />
+      )}
+      <Button
+        kind="danger"
+        icon={Trash}
+        label={t('agreement.delete')}
+        onPress={askToDelete}
+      />
+    </>
+  );
+}
