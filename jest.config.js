@@ -9,6 +9,7 @@ const ESM_PACKAGES = [
   '@reduxjs',
   '@hookform',
   'dinero\\.js',
+  'ensure-string',
   'image-dimensions',
   'immer',
   'lucide-react-native',

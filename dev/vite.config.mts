@@ -15,6 +15,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 // Bundled once at start, so that opening a screen never reloads the page.
 // A package that is not listed is served as it is, which needs ES modules.
 const PREBUNDLED = [
+  '@exodus/bytes/encoding-lite.js',
   '@hookform/resolvers/yup',
   '@legendapp/list/react-native',
   '@react-navigation/bottom-tabs',
@@ -24,6 +25,8 @@ const PREBUNDLED = [
   '@zip.js/zip.js',
   'comlink',
   'dinero.js/currencies',
+  'ensure-string',
+  'fflate',
   'i18next',
   'intl-pluralrules',
   'papaparse',
@@ -37,6 +40,7 @@ const PREBUNDLED = [
   'react-native-toast-message',
   'react-native-web',
   'react-redux',
+  'read-excel-file/universal',
   'sql.js',
   'uuid',
   'yup',

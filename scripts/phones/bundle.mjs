@@ -23,10 +23,12 @@ const HERMES_LACKS = new RegExp(
   'g',
 );
 
-// Package → name → why that use is safe.
+// Package or file → name → why that use is safe.
 const GUARDED = {
   '@exodus/bytes': { TextDecoder: 'Used only where the engine has one.' },
   buffer: { Buffer: 'It defines its own.' },
+  'ensure-string': { TextDecoder: 'The import supplies it first.' },
+  fflate: { TextDecoder: 'Used only where there is one.' },
   i18next: {
     PluralRules: 'intl-pluralrules supplies it.',
     RelativeTimeFormat:
@@ -37,6 +39,8 @@ const GUARDED = {
   },
   'intl-pluralrules': { PluralRules: 'It is the polyfill.' },
   'react-native': { structuredClone: 'Named in the errors of its own copy.' },
+  'read-excel-file': { TextDecoder: 'Used only where there is one.' },
+  'src/domain/import/file.ts': { TextDecoder: 'It installs the polyfill.' },
 };
 
 const packageOf = path =>
@@ -50,7 +54,7 @@ function* hermesFaults(code, sourceMap) {
         index,
       );
       // A line with no mapping of its own is a JSON file: words, not code.
-      if (generatedLine === line && !GUARDED[packageOf(path)]?.[name]) {
+      if (generatedLine === line && !GUARDED[packageOf(path) ?? path]?.[name]) {
         yield `${path} uses ${name}, which Hermes lacks.`;
       }
     }

@@ -43,6 +43,7 @@ test('imported', async () => {
   await press('Import');
   expect(await phone.read('debts')).toMatchObject([
     { creditor: 'Acme' },
+    { creditor: 'Wren', notes: 'Balance: soon' },
     { creditor: 'Oak' },
   ]);
 });

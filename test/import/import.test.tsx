@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { readFileSync } from 'node:fs';
 import { launchWith, press, pressTwice, restart } from '../support/app';
 import { atEveryStep } from '../support/faults';
+import { sample } from '../support/import';
+import { expectLogged } from '../support/log';
 import { aDebt, someSettings } from '../support/records';
 import { exported } from '../support/summary';
 
-const sample = name => readFileSync(`test/cases/import/${name}.csv`);
 const importButton = () => screen.getByRole('button', { name: 'Import' });
 const manyDebts = length =>
   Array.from({ length }, () => aDebt({ creditor: 'Elm' }));
@@ -28,10 +28,11 @@ async function openWith(file, debts) {
 }
 
 test('a spreadsheet is previewed, imported as needing review, and shown in the Debt list', async () => {
-  const phone = await openWith(sample('spreadsheet'));
+  const phone = await openWith(sample('spreadsheet.csv'));
   expect(screen.getByText('€1,240.50')).toBeVisible();
   expect(screen.getByText('Mar 25, 2027')).toBeVisible();
-  expect(screen.getByText('2 title or totals rows are skipped.')).toBeVisible();
+  expect(screen.getByText('3 debts will be added')).toBeVisible();
+  expect(phone.announced).toContain('3 debts will be added: €3,626.50');
   expect(await phone.fileNames()).toEqual([]);
   expect(await phone.read('debts')).toEqual([]);
 
@@ -52,12 +53,10 @@ test('a spreadsheet is previewed, imported as needing review, and shown in the D
 });
 
 test('dates that could be read two ways wait for an answer', async () => {
-  const phone = await openWith(sample('ambiguous-dates'));
+  const phone = await openWith(sample('ambiguous-dates.csv'));
   expect(importButton()).toBeDisabled();
-  expect(phone.announced).toContain(
-    'How should “03/04/2027” under “Due” be read?',
-  );
-  await press('Day first: Apr 3, 2027');
+  expect(phone.announced).toContain('Which day is “03/04/2027”?');
+  await press(/^Day first/);
   await press('Confirmed');
   await press('Import');
   expect(await phone.read('debts')).toMatchObject([
@@ -66,38 +65,106 @@ test('dates that could be read two ways wait for an answer', async () => {
   ]);
 });
 
-test('columns can be matched by hand', async () => {
-  const phone = await openWith('Gläubiger;Betrag\nAlder;86,50');
-  await press(/Gläubiger/);
+async function matchByHand() {
+  const phone = await openWith('Art;Gläubiger;Betrag\nStrom;Alder;86,50');
+  await press(/^Gläubiger/);
   await press('Creditor', { role: 'radio' });
-  await press(/Betrag/);
+  await press(/^Betrag/);
   await press('Balance', { role: 'radio' });
+  return phone;
+}
+
+test('columns can be matched by hand', async () => {
+  const phone = await matchByHand();
   await press('Import');
   expect(await phone.read('debts')).toMatchObject([
     { creditor: 'Alder', confirmedBalance: 8650 },
   ]);
+  expect(screen.getByRole('button', { name: 'Debts' })).toBeSelected();
 });
 
-test('an unreadable row is listed, and a duplicate is added only when ticked', async () => {
+test('leaving after matching columns by hand asks first', async () => {
+  const phone = await matchByHand();
+  await press('Choose another file');
+  await press('Keep editing');
+  expect(phone.callsTo('files.pick')).toHaveLength(1);
+  await press('Back');
+  await press('Keep editing');
+  expect(importButton()).toBeEnabled();
+  await press('Back');
+  await press('Discard');
+  expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
+});
+
+test('a workbook offers its sheets, and each keeps its own ticks', async () => {
+  const phone = await openWith(sample('workbook.xlsx'));
+  await press('Rook Card', { role: 'checkbox' });
+  await press('Sheet: Debts');
+  await press('Budget', { role: 'radio' });
+  expect(screen.queryByRole('checkbox', { name: 'Rook Card' })).toBeNull();
+  await press('Sheet: Budget');
+  await press('Debts', { role: 'radio' });
+  await press('Import');
+  expect(await phone.read('debts')).toMatchObject([
+    { creditor: 'Café O’Dell', confirmedBalance: 21430 },
+  ]);
+});
+
+test('"Latest of each" dates each balance by its row', async () => {
+  const phone = await openWith(sample('dated-balances.csv'));
+  await press(/^Latest of each/);
+  expect(screen.getByText('€4,515.50')).toBeVisible();
+  await press('Import');
+  expect(await phone.read('statedBalances')).toMatchObject([
+    { amount: 81550, day: '2027-01-01' },
+    { amount: 370000, day: '2027-01-01' },
+  ]);
+});
+
+test('every row with a name can be ticked, and the total follows', async () => {
   const phone = await openWith(
-    'Creditor,Balance\nALDER ENERGY,5\nBirch,lots\nPine,7',
+    'Creditor,Balance\nALDER ENERGY,5\nBirch,{{cell}} $t(common.ok)\nPine,7.33333\nTotal,64.20\n,9',
     [aDebt()],
   );
-  expect(screen.getByText('Line 3')).toBeVisible();
-  expect(screen.getByText(/“lots” under “Balance”/)).toBeVisible();
-  expect(
-    screen.getByText(/duplicate of a debt that you already have/),
-  ).toBeVisible();
-  expect(phone.announced).toContain(
-    '1 debt will be added. 1 row can’t be read.',
-  );
-  await press('ALDER ENERGY', { role: 'checkbox' });
-  await press('Pine', { role: 'checkbox' });
+  for (const text of [
+    /^“{{cell}} \$t\(common.ok\)” under “Balance” can’t be read/,
+    /^“7.33333” under “Balance” was rounded/,
+    /duplicate of a debt that you already have/,
+    '1 row has an amount and no name.',
+  ]) {
+    expect(screen.getByText(text)).toBeVisible();
+  }
+  for (const name of ['ALDER ENERGY', 'Pine', 'Total']) {
+    await press(name, { role: 'checkbox' });
+  }
+  expect(screen.getByText('€69.20')).toBeVisible();
+  await press('Confirmed');
   await press('Import');
-  expect((await phone.read('debts')).map(debt => debt.creditor)).toEqual([
-    'Alder Energy',
-    'ALDER ENERGY',
+  expect(await phone.read('debts')).toMatchObject([
+    { creditor: 'Alder Energy' },
+    { creditor: 'ALDER ENERGY', reviewFlags: [] },
+    { creditor: 'Birch', reviewFlags: ['confirmedBalance'] },
+    { creditor: 'Total', confirmedBalance: 6420 },
   ]);
+});
+
+const exportOf = debts =>
+  exported('csv', { debts }, { settings: { currency: 'EUR' }, notes: true });
+
+test('a monthly due date that February shortened keeps its day through an export', async () => {
+  const due = { dueDate: '2027-02-28', repeat: 'monthly', dueDayOfMonth: 31 };
+  const phone = await openWith(exportOf([{ ...aDebt(due), ...due }]));
+  await press('Import');
+  expect(await phone.read('debts')).toMatchObject([due]);
+});
+
+test('our own export imports past the size limit of other files', async () => {
+  const notes = '信'.repeat(5000);
+  const csv = exportOf(Array.from({ length: 400 }, () => aDebt({ notes })));
+  expect(Buffer.byteLength(csv)).toBeGreaterThan(6_000_000);
+  const phone = await openWith(csv);
+  await press('Import');
+  expect(await phone.read('debts')).toMatchObject(Array(400).fill({ notes }));
 });
 
 test('our own export keeps its flags and statuses', async () => {
@@ -118,13 +185,16 @@ test('our own export keeps its flags and statuses', async () => {
 });
 
 test('a refused file says why, leaves no copy, and another can be chosen', async () => {
+  expectLogged('action');
   const phone = await openImport();
   for (const [file, reason] of [
-    [Buffer.from('Creditor\nCrédit', 'latin1'), /pick CSV UTF-8/],
+    ['%PDF-1.7', /pick Excel/],
+    [`Creditor\n${'a'.repeat(10_001)}`, /limit of 10,000 characters/],
+    [sample('workbook.xlsx').subarray(0, 3000), /could not be opened/],
     [Buffer.alloc(5_000_001), /limit of 5 MB/],
     ['', /no debts in it/],
     ['Creditor,Balance (USD)\nA,1', /in USD, and yours are in EUR/],
-    [`Creditor\n${'A\n'.repeat(2001)}`, /limit of 2,000 debts/],
+    [`Creditor\n${'A\n'.repeat(6000)}`, /limit of 6,000 rows/],
   ]) {
     phone.nextPick(file);
     await press(/^Choose (another )?file$/);
@@ -133,18 +203,18 @@ test('a refused file says why, leaves no copy, and another can be chosen', async
     expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
     expect(await phone.fileNames()).toEqual([]);
   }
-  phone.nextPick(sample('clean'));
-  await press('Choose another file');
+  phone.nextPick(sample('clean.csv'));
+  await press('Choose file');
   // Cancelling the picker keeps the preview.
   await press('Choose another file');
   expect(importButton()).toBeEnabled();
 });
 
-test.each(['files.pick', 'files.readText'])(
+test.each(['files.pick', 'files.readBytes'])(
   'a failure of %s is shown',
   async call => {
     const phone = await openImport();
-    phone.nextPick(sample('clean'));
+    phone.nextPick(sample('clean.csv'));
     phone.failNext(call);
     await press('Choose file');
     expect(screen.getByText(/could not be opened/)).toBeVisible();
@@ -153,7 +223,7 @@ test.each(['files.pick', 'files.readText'])(
 );
 
 test('more rows than there is room for are refused until some are unticked', async () => {
-  await openWith(sample('clean'), manyDebts(1998));
+  await openWith(sample('clean.csv'), manyDebts(1998));
   expect(
     screen.getByText(/up to 2,000 debts and has room for 2 more/),
   ).toBeVisible();
@@ -175,7 +245,7 @@ test('2,000 rows mount only a few cards, and fill the app to its limit', async (
 });
 
 test('a failed write keeps the preview, and can be tried again', async () => {
-  const phone = await openWith(sample('clean'));
+  const phone = await openWith(sample('clean.csv'));
   phone.failNext('repository.write');
   await press('Import');
   expect(screen.getByText(/could not be saved/)).toBeVisible();
@@ -186,7 +256,7 @@ test('a failed write keeps the preview, and can be tried again', async () => {
 test('an interrupted import adds every debt or none, and leaves no file', async () => {
   await atEveryStep(async withFault => {
     const phone = await openImport();
-    phone.nextPick(sample('clean'));
+    phone.nextPick(sample('clean.csv'));
     const step = await withFault(phone, async () => {
       await press('Choose file');
       if (screen.queryByRole('button', { name: 'Import' })) {

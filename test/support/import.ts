@@ -1,46 +1,60 @@
+import { readFileSync } from 'node:fs';
+import { lacksName, startsTicked, totalOf } from '@/domain/import/entries';
+import { readFile } from '@/domain/import/file';
 import { previewOf } from '@/domain/import/preview';
-import { readSheet } from '@/domain/import/sheet';
 import { createFormatter } from '@/domain/wording/formatter';
 import { unitOf } from '@/domain/money/currencies';
 import { createI18n } from '@/i18n';
 import { CURRENCY_NAMES } from '@/i18n/currencyNames';
 import { regionOf } from './money';
+import { TODAY } from './records';
 
 const t = createI18n().getFixedT('en');
 
-/** Takes a file's text as far as the preview. `problem` is set when the file is refused outright. */
-export function previewText(
-  text,
+export const sample = name => readFileSync(`test/cases/import/${name}`);
+
+/**
+ * Takes a file's text or bytes as far as the preview. `debts` are those that start ticked.
+ * `problem` is set when the file is refused outright.
+ */
+export async function preview(
+  content,
   {
     currency = 'EUR',
     locale = 'en-US',
     answers = {},
     saved = [],
     languages = [t],
+    today = TODAY,
   } = {},
 ) {
   const format = createFormatter(regionOf(locale), unitOf(currency));
-  const sheet = readSheet(text, format.amounts.rules, languages);
-  if (typeof sheet === 'string') {
-    return { problem: sheet };
+  const bytes = new Uint8Array(Buffer.from(content));
+  const file = await readFile(bytes, format.amounts.rules, languages);
+  if (typeof file === 'string') {
+    return { problem: file };
   }
-  const currencyNames = Object.values(CURRENCY_NAMES).map(
-    names => names[currency],
-  );
-  const context = { t, format, saved, currencyNames };
-  const preview = previewOf(sheet, sheet.columns, answers, context);
-  const ofType = type => preview.entries.filter(entry => entry.type === type);
+  const sheet = file.sheets[file.likeliest];
+  const currencyNames = Object.values(CURRENCY_NAMES)
+    .map(names => names[currency])
+    .join(' ');
+  const context = { t, format, saved, currencyNames, today };
+  const shown = previewOf(sheet, { answers }, context);
+  const { rows } = shown;
+  const ticked = rows.filter(startsTicked);
+  const byLine = what =>
+    Object.fromEntries(rows.filter(what).map(row => [row.line, what(row)]));
   return {
-    ...preview,
+    ...shown,
     sheet,
-    debts: ofType('debt').map(({ debt }) => debt),
-    balances: ofType('debt').map(({ debt }) => debt.confirmedBalance),
-    unreadable: Object.fromEntries(
-      ofType('unreadable').map(({ line, reasons }) => [
-        line,
-        reasons.join(' '),
-      ]),
+    sheets: file.sheets,
+    debts: ticked.map(({ debt }) => debt),
+    balances: ticked.map(({ debt }) => debt.confirmedBalance),
+    total: totalOf(ticked),
+    asked: shown.questions.flatMap(({ options }) =>
+      options.map(({ label, detail }) => `${label}: ${detail}`),
     ),
-    skipped: ofType('skipped').map(({ line }) => line),
+    doubts: byLine(row => (lacksName(row) ? 'noName' : row.doubt?.kind)),
+    problems: byLine(row => row.remarks.map(one => one.problem).join()),
   };
 }

@@ -1,46 +1,41 @@
-export const AMOUNT_FIELDS = [
-  'confirmedBalance',
-  'desiredMinPayment',
-  'originalAmount',
-  'disputedAmount',
-] as const;
-
-export const DATE_FIELDS = [
-  'dueDate',
-  'receivedDate',
-  'respondBy',
-  'pausedUntil',
-] as const;
-
-/** What a column can hold. Only our own export has `pausedUntil`. */
-export const FIELDS = [
-  'creditor',
-  ...AMOUNT_FIELDS,
-  ...DATE_FIELDS,
-  'collector',
-  'reference',
-  'notes',
-  'currency',
-] as const;
-export type Field = (typeof FIELDS)[number];
+/** What a column can hold. `asOf` is the day of the balance. */
+export const FIELD_TYPES = {
+  creditor: 'text',
+  confirmedBalance: 'amount',
+  asOf: 'date',
+  desiredMinPayment: 'amount',
+  originalAmount: 'amount',
+  disputedAmount: 'amount',
+  totalPaid: 'amount',
+  dueDate: 'date',
+  receivedDate: 'date',
+  respondBy: 'date',
+  pausedUntil: 'date',
+  settledOn: 'date',
+  collector: 'text',
+  reference: 'text',
+  notes: 'text',
+  currency: 'text',
+} as const;
+export type Field = keyof typeof FIELD_TYPES;
+export const FIELDS = Object.keys(FIELD_TYPES) as Field[];
 
 /** The column, counted from 0, that each field is read from. */
 export type Columns = Partial<Record<Field, number>>;
 
-export function isAmong(fields: readonly Field[], field: Field): boolean {
-  return fields.includes(field);
-}
+export const fieldAt = (columns: Columns, column: number): Field | undefined =>
+  FIELDS.find(field => columns[field] === column);
 
-export function fieldAt(columns: Columns, column: number): Field | undefined {
-  return FIELDS.find(field => columns[field] === column);
-}
+/** With these two, a missing balance is the original amount less what was paid. */
+export const hasTotalAndPaid = (columns: Columns): boolean =>
+  columns.originalAmount !== undefined && columns.totalPaid !== undefined;
 
 /** Gives a column to `field`, or to nothing. A field has one column, and a column one field. */
 export function withColumn(
   columns: Columns,
-  column: number,
-  field: Field | null,
+  at: number,
+  field?: Field,
 ): Columns {
-  const others = Object.entries(columns).filter(([, at]) => at !== column);
-  return { ...Object.fromEntries(others), ...(field && { [field]: column }) };
+  const others = Object.entries(columns).filter(([, column]) => column !== at);
+  return { ...Object.fromEntries(others), ...(field && { [field]: at }) };
 }

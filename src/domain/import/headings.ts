@@ -1,35 +1,31 @@
-import type { AmountRules } from '../money/parse';
+// What a heading means, and which row is the header.
 import { once } from '@/helper/once';
 import { fold } from '@/helper/text';
-import { isPlaceholder, kindOf, type Kind } from './cells';
-import { currencyInHeading, isCurrencyCode, isOurSign } from './currency';
-import {
-  AMOUNT_FIELDS,
-  DATE_FIELDS,
-  fieldAt,
-  isAmong,
-  type Columns,
-  type Field,
-} from './fields';
-import { cellAt, type Row } from './rows';
+import { filledCount, isPlaceholder, kindOf, type Row } from './cells';
+import { isCurrencyCode } from './currency';
+import { FIELDS, type Field } from './fields';
 import { FILLERS, HEADINGS, LEFT_TO_PAY, WORDS } from './vocabulary';
 
 const LONGEST_HEADING = 60;
-const SAMPLE_CELLS = 30;
+const CAMEL = /([a-z])([A-Z])/g;
 
-/** Added to the rank of a heading with unknown words or another currency, so that others win. */
-const SECOND_BEST = 100;
+/** The header is among these. */
+export const TOP_ROWS = 40;
+
+/** Added to the rank of a heading that has something against it, so that others win. */
+export const SECOND_BEST = 100;
 
 /** These say enough alone, even beside unknown words. "Amount" and "Name" do not. */
 const TELLING = ['creditor', 'balance', 'owed', 'notes', 'reference'];
 
-/** Beside one of these, "pago" is a payment to come. */
-const STILL_TO_PAY = ['minimum', 'monthly', 'date', 'next'];
-
 interface Match {
   field: Field;
+  /** The heading's meanings. */
+  key: string;
   /** Lower is better. */
   rank: number;
+  /** The heading says that payments have been taken off. */
+  isLeft?: boolean;
 }
 
 const keyOf = (meanings: string[]): string =>
@@ -45,19 +41,15 @@ const meaningsByWord = once(() => {
   return meanings;
 });
 
-const matchesByKey = once(() => {
-  const matches = new Map<string, Match[]>();
-  for (const [name, headings] of Object.entries(HEADINGS)) {
-    headings.split(', ').forEach((heading, rank) => {
-      const key = keyOf(heading.split(' '));
-      const match = { field: name as Field, rank };
-      matches.set(key, [...(matches.get(key) ?? []), match]);
-    });
-  }
-  return matches;
-});
+const allMatches = once((): Match[] =>
+  FIELDS.flatMap(field =>
+    (HEADINGS[field]?.split(', ') ?? [])
+      .map(heading => keyOf(heading.split(' ')))
+      .map((key, rank) => ({ field, key, rank })),
+  ),
+);
 
-/** Two meanings for words run together, as in "duedate". Null stands for an unknown word. */
+/** Two meanings for words run together, as in "duedate". */
 function meaningsOfWord(word: string): (string | null)[] {
   const known = meaningsByWord();
   const whole = known.get(word);
@@ -74,141 +66,75 @@ function meaningsOfWord(word: string): (string | null)[] {
   return [null];
 }
 
-function matchesOf(heading: string): Match[] {
-  if (heading.length > LONGEST_HEADING) {
+const wordsOf = (heading: string): string[] =>
+  fold(heading.length > LONGEST_HEADING ? '' : heading.replace(CAMEL, '$1 $2'))
+    .replace(/_|\b[a-z]{1,2}\$/g, ' ')
+    .replace(/%/g, ' percent ')
+    .replace(/#/g, ' number ')
+    .replace(/(\b(per|por|al?)|\/) ?(month|mes)\b/, ' monthly')
+    .replace(/\bpa(y|id)[ -]off\b/, 'payoff')
+    .replace(/^as ?(of|at)\b/, 'date')
+    .replace(/[ -]to\W*$/, ' who')
+    .match(/[a-z]+|\d+/g) ?? [];
+
+/** Null stands for an unknown word. */
+export const meaningsOf = (heading: string): (string | null)[] =>
+  wordsOf(heading).flatMap(meaningsOfWord);
+
+export function matchesOf(heading: string): Match[] {
+  const all = meaningsOf(heading);
+  const known = all.filter(meaning => meaning !== null);
+  // "Pago" is what has been paid in Portuguese, and a payment to come in Spanish.
+  const isToCome = /minimum|monthly|date|day|next/.test(known.join());
+  const pago = isToCome ? 'payment' : 'paid';
+  const key = keyOf(known.map(one => (one === 'pago' ? pago : one)));
+  const penalty = known.length === all.length ? 0 : SECOND_BEST;
+  if (!key || (penalty && !key.includes(' ') && !TELLING.includes(key))) {
     return [];
   }
-  const words: string[] =
-    fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
-      .replace(/%/g, ' percent ')
-      .replace(/#/g, ' number ')
-      .replace(/(per|por|al?|\/)[ _]?(month|mes)\b/, ' monthly')
-      .replace(/\b[a-z]{1,2}\$/g, '')
-      .replace(/[ _-]to\W*$/, ' who')
-      .match(/[a-z]+|\d+/g) ?? [];
-  const all = words.flatMap(meaningsOfWord);
-  const known = all.filter(meaning => meaning !== null);
-  const toPay = known.some(meaning => STILL_TO_PAY.includes(meaning));
-  const key = keyOf(
-    known.map(meaning => (meaning === 'pago' && toPay ? 'payment' : meaning)),
-  );
   // "Remaining" beats "Total owed", which beside it is the sum before payments.
-  const isLeft =
-    !known.includes('principal') &&
-    LEFT_TO_PAY.split(' ').some(word => words.includes(word));
-  const matches = (matchesByKey().get(key) ?? []).map(match =>
-    isLeft && match.field === 'confirmedBalance'
-      ? { ...match, rank: match.rank / SECOND_BEST }
-      : match,
-  );
-  if (known.length === all.length) {
-    return matches;
+  const remains = LEFT_TO_PAY.test(heading);
+  const scale = remains && !key.includes('principal') ? SECOND_BEST : 1;
+  const isLeft = remains || /balance|current/.test(key);
+  return allMatches()
+    .filter(match => match.key === key)
+    .map(match => ({ ...match, isLeft, rank: match.rank / scale + penalty }));
+}
+
+/** The fields that the row would name if it were a header. */
+export const fieldsNamedIn = ({ cells }: Row): Field[] =>
+  cells.flatMap(cell => matchesOf(cell)[0]?.field ?? []);
+
+export const holdsValues = ({ cells }: Row): boolean =>
+  cells.some(cell => kindOf(cell) !== 'text') || cells.some(isPlaceholder);
+
+/** How many fields a row names. Values count against it, but for a date over each of several columns. */
+export function headerScore(row: Row): number {
+  const named = new Set(fieldsNamedIn(row));
+  const kinds = row.cells.map(kindOf).filter(kind => kind !== 'text');
+  const isDated = kinds.length > 1 && kinds.every(kind => kind === 'date');
+  return isDated && named.has('creditor')
+    ? named.size + 1
+    : named.size - (holdsValues(row) ? 1 : 0);
+}
+
+/** The index of the header, or -1 when the file has none. */
+export function findHeader(rows: readonly Row[]): number {
+  const top = rows.slice(0, TOP_ROWS);
+  const scores = top.map(headerScore);
+  const best = Math.max(0, ...scores);
+  if (best >= 2) {
+    // A row of group names may stand just above the real headings.
+    const start = scores.indexOf(best);
+    const isGroups = scores[start + 1] === best && !holdsValues(top[start + 1]);
+    return isGroups ? start + 1 : start;
   }
-  return key.includes(' ') || TELLING.includes(key)
-    ? matches.map(({ field, rank }) => ({ field, rank: rank + SECOND_BEST }))
-    : [];
-}
-
-/** The field that each cell would stand for if the row were a header. */
-export function fieldsNamedIn({ cells }: Row): (Field | undefined)[] {
-  return cells.map(cell => matchesOf(cell)[0]?.field);
-}
-
-function kindsIn(rows: readonly Row[], column: number): Kind[] {
-  return rows
-    .map(row => cellAt(row, column))
-    .filter(Boolean)
-    .slice(0, SAMPLE_CELLS)
-    .filter(cell => !isPlaceholder(cell))
-    .map(kindOf);
-}
-
-function wantedKind(field: Field): Kind {
-  if (isAmong(DATE_FIELDS, field)) {
-    return 'date';
+  // Headings that we do not know still stand, as words, over the first figures.
+  const first = top.findIndex(row => filledCount(row) > 1 && holdsValues(row));
+  const covers = ({ cells }: Row): boolean =>
+    top[first].cells.every((cell, at) => cells[at] || kindOf(cell) === 'text');
+  if (first < 0) {
+    return scores[0] > 0 ? 0 : -1;
   }
-  return isAmong(AMOUNT_FIELDS, field) || field === 'reference'
-    ? 'figure'
-    : 'text';
-}
-
-function mostlyFits(field: Field, kinds: Kind[]): boolean {
-  const wanted = wantedKind(field);
-  return kinds.filter(kind => kind === wanted).length >= kinds.length / 2;
-}
-
-/** Cells that overrule a plain heading, as 15 and 28 do under "Due date". */
-function contradicts(field: Field, kinds: Kind[]): boolean {
-  const has = (...some: Kind[]): boolean =>
-    kinds.some(kind => some.includes(kind));
-  if (isAmong(DATE_FIELDS, field)) {
-    return !has('date') && has('small', 'partDate');
-  }
-  // Words under "Disputed" are a yes or a no. Under "Balance" they are faults to list.
-  const isOther =
-    has('date', 'partDate', 'percent') ||
-    (field !== 'confirmedBalance' && has('text'));
-  return isAmong(AMOUNT_FIELDS, field) && !has('figure', 'small') && isOther;
-}
-
-/** Gives each field the column whose heading names it best and whose cells agree. */
-export function matchColumns(
-  headings: readonly string[],
-  rows: readonly Row[],
-  rules: AmountRules,
-): Columns {
-  const candidates = headings.flatMap((heading, column) => {
-    const matches = matchesOf(heading);
-    if (matches.length === 0) {
-      return [];
-    }
-    const kinds = kindsIn(rows, column);
-    const currency = currencyInHeading(heading);
-    const isForeign = !!currency && !isOurSign(currency, rules);
-    const penalty = isForeign || kinds.length === 0 ? SECOND_BEST : 0;
-    return matches
-      .filter(({ field }) =>
-        matches.length > 1 && wantedKind(matches[0].field) !== 'figure'
-          ? mostlyFits(field, kinds)
-          : !contradicts(field, kinds),
-      )
-      .map(({ field, rank }) => ({ field, column, rank: rank + penalty }));
-  });
-  candidates.sort((a, b) => a.rank - b.rank || a.column - b.column);
-
-  const columns: Columns = {};
-  for (const name of Object.keys(HEADINGS)) {
-    const [best, next] = candidates.filter(
-      ({ field, column }) => field === name && !fieldAt(columns, column),
-    );
-    // Between "Jan balance" and "Feb balance" only the user can choose.
-    const isOpen =
-      name === 'confirmedBalance' &&
-      next &&
-      next.rank === best.rank &&
-      rows.some(row => cellAt(row, best.column) !== cellAt(row, next.column));
-    if (best && !isOpen) {
-      columns[best.field] = best.column;
-    }
-  }
-  return columns;
-}
-
-/** With no headings: the first column of words, and a column of amounts or dates that has no rival. */
-export function matchByCells(width: number, rows: readonly Row[]): Columns {
-  // Beside a real figure, 20 is an amount too and no day of the month.
-  const kinds = Array.from({ length: width }, (_, at) => kindsIn(rows, at)).map(
-    some =>
-      some.includes('figure') ? some.filter(kind => kind !== 'small') : some,
-  );
-  const columns: Columns = {};
-  for (const field of ['creditor', 'confirmedBalance', 'dueDate'] as const) {
-    const fitting = kinds.filter(
-      some => some.length > 0 && mostlyFits(field, some),
-    );
-    if (field === 'creditor' ? fitting.length > 0 : fitting.length === 1) {
-      columns[field] = kinds.indexOf(fitting[0]);
-    }
-  }
-  return columns;
+  return top.slice(0, first).findIndex(covers);
 }

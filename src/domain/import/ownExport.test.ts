@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { cleanText } from '@/helper/text';
 import { createI18n, loadEveryLanguage } from '@/i18n';
-import { previewText } from '../../../test/support/import';
+import { preview, sample } from '../../../test/support/import';
 import { aDebt, TODAY } from '../../../test/support/records';
 import { summaryOf, wording } from '../../../test/support/summary';
 import { plusDays } from '../time/days';
@@ -9,7 +10,6 @@ import { LIMITS } from '../records/limits';
 import { unitOf } from '../money/currencies';
 import { REPEATS, REVIEW_FIELDS } from '../records';
 import { toCsv } from '../export/csv';
-import { debtOf, tickedEntries } from './entries';
 
 const AWKWARD = [
   'Total',
@@ -22,6 +22,8 @@ const AWKWARD = [
   'Creditor',
   '---',
   'a;b;c',
+  'Acme;=1+1;',
+  "Plan:\n'- one\n- two",
   'a\n, "b"',
   'e\u0301\u00a0\ufffd',
   'Žółć Кредит 信用 😀',
@@ -32,7 +34,7 @@ const text = fc
     fc.string(),
     fc.string({ unit: 'grapheme', maxLength: 6 }),
   )
-  .map(value => value.trim());
+  .map(value => cleanText(value).trim());
 const amount = fc.oneof(
   fc.nat(999_999),
   fc.integer({ min: 0, max: LIMITS.amount }),
@@ -62,7 +64,6 @@ const debt = fc
     settled: fc.boolean(),
     pausedUntil: day(-5, 90),
   })
-  .filter(one => one.disputedAmount <= (one.originalAmount ?? Infinity))
   .map(one =>
     aDebt({ ...one, settledOn: one.settled ? one.receivedDate : null }),
   );
@@ -78,22 +79,23 @@ const backwards = key => [...wording.t(key)].reverse().join('');
 
 test('an export in any language imports back to the same debts', async () => {
   const languages = [...(await loadEveryLanguage(createI18n())), backwards];
-  fc.assert(
-    fc.property(
+  await fc.assert(
+    fc.asyncProperty(
       fc.array(debt, { minLength: 1, maxLength: 5 }),
       fc.constantFrom('EUR', 'JPY', 'KWD', 'CLF', 'ALL'),
       fc.constantFrom('en-US', 'de-DE', 'ar-EG'),
       fc.constantFrom(...languages),
-      (debts, currency, locale, t) => {
+      async (debts, currency, locale, t) => {
         const summary = summaryOf(
           { debts },
           { settings: unitOf(currency), notes: true },
         );
         const csv = toCsv(summary, { ...wording, t });
-        const { entries } = previewText(csv, { currency, locale, languages });
-        const imported = tickedEntries(entries, {}).map(entry =>
-          debtOf(entry, false),
-        );
+        const { debts: imported } = await preview(csv, {
+          currency,
+          locale,
+          languages,
+        });
         expect(imported.map(facts)).toEqual(
           summary.debts.map(entry => facts(entry.debt)),
         );
@@ -110,28 +112,58 @@ describe('an export of two debts', () => {
   ];
   const csv = toCsv(summaryOf({ debts }), wording);
 
-  test('is refused in another currency', () => {
-    expect(previewText(csv, { currency: 'CAD' }).refusal).toMatch(
+  test('is refused in another currency', async () => {
+    expect((await preview(csv, { currency: 'CAD' })).refusal).toMatch(
       /in USD, and yours are in CAD/,
     );
   });
 
-  test('survives being saved again by a spreadsheet', () => {
+  test('survives being saved again by a spreadsheet', async () => {
     const saved = csv
       .replaceAll(',', ';')
       .replaceAll('500.00', '500,0')
       .replace('2027-03-25', '25.03.27');
-    const read = previewText(`${saved};Total;;;1000`, { currency: 'USD' });
+    const read = await preview(`${saved};Total;;;1000`, { currency: 'USD' });
     expect(read.debts.map(facts)).toEqual(debts.map(facts));
-    expect(read.skipped).toEqual([4]);
+    expect(read.doubts).toEqual({ 4: 'total' });
   });
 
-  test('lists a row whose status was changed to an unknown word', () => {
-    const { unreadable } = previewText(csv.replace(',Settled,', ',Done,'), {
-      currency: 'USD',
-    });
-    expect(unreadable).toEqual({
-      3: expect.stringContaining('“Done” under “Status”'),
-    });
+  test('keeps a status that was changed to an unknown word in the notes', async () => {
+    const edited = csv.replace(',Settled,', ',Done,');
+    expect((await preview(edited, { currency: 'USD' })).debts[1]).toMatchObject(
+      {
+        settled: false,
+        notes: 'Status: Done',
+      },
+    );
   });
+
+  test('has its balances as of the day it was prepared', async () => {
+    const read = await preview(csv, { currency: 'USD', today: '2027-06-01' });
+    expect(read.debts[0].asOf).toBe(TODAY);
+  });
+});
+
+test('a CSV that version 1 wrote still imports', async () => {
+  const { debts } = await preview(sample('version-1.csv'), { currency: 'USD' });
+  expect(debts).toMatchObject([
+    {
+      creditor: '=Alder; Energy',
+      confirmedBalance: 124050,
+      disputedAmount: 20000,
+      originalAmount: 150000,
+      desiredMinPayment: 2500,
+      dueDate: '2027-03-31',
+      receivedDate: '2027-01-09',
+      respondBy: '2027-03-20',
+      repeat: 'monthly',
+      priority: true,
+      collector: 'Heron Agency',
+      reference: 'HA-7741',
+      notes: "Plan:\n- call\n'- write",
+      reviewFlags: ['disputedAmount'],
+    },
+    { reviewFlags: ['confirmedBalance'], pausedUntil: '2027-03-22' },
+    { creditor: 'Total', settled: true },
+  ]);
 });

@@ -1,127 +1,96 @@
 import type { TFunction } from 'i18next';
 import { STATUSES } from '../records/debtState';
-import { REPEATS, REVIEW_FIELDS, type Debt } from '../records';
-import {
-  CSV_COLUMNS,
-  CSV_HEADINGS,
-  EMPTY_FLAGGED,
-  reviewColumn,
-  unguard,
-  type CsvColumn,
-} from '../export/csvColumns';
-import { fold } from '@/helper/text';
-import { isDay } from '../time/days';
-import { FIELDS } from './fields';
-import { cellAt, type Row } from './rows';
+import { REPEATS, REVIEW_FIELDS } from '../records';
+import * as csv from '../export/csvColumns';
+import { cleanText, fold } from '@/helper/text';
+import { cellAt, excerpt, type Row } from './cells';
+import { dayOfMonthIn } from './dates';
+import type { Remark } from './entries';
+import { FIELDS, type Field } from './fields';
+import type { Sheet, SheetRow } from './sheet';
 
-/** What our own export says about a debt, beyond the fields of any other file. */
-interface OwnFacts {
-  state: Pick<
-    Debt,
-    'reviewFlags' | 'repeat' | 'priority' | 'settled' | 'settledOn'
-  >;
-  /** A cell that was edited into something that the export never writes. */
-  edited?: { heading: string; cell: string };
-}
-
-export type OwnRow = Row & { own?: OwnFacts };
-
-export interface OwnHeader {
-  /** Its index among the file's rows. */
-  at: number;
-  /** The language that the file is written in. */
-  t: TFunction;
-  places: Map<CsvColumn, number>;
-}
-
-/** Someone may have added a title above it. */
+/** Someone may have added a title above the header. */
 const TOP_ROWS = 5;
 
-/** Finds our own export's header, in whichever language names most of its columns. */
-export function findOwnHeader(
-  rows: readonly Row[],
-  languages: readonly TFunction[],
-): OwnHeader | undefined {
-  const top = rows.slice(0, TOP_ROWS).map(({ cells }) => cells.map(fold));
-  return languages
-    .flatMap(t => {
-      const headings = CSV_COLUMNS.map(column => fold(t(CSV_HEADINGS[column])));
-      return top.map((cells, at) => {
-        const found = CSV_COLUMNS.map(
-          (column, index) => [column, cells.indexOf(headings[index])] as const,
-        );
-        return {
-          at,
-          t,
-          places: new Map(found.filter(([, place]) => place >= 0)),
-        };
-      });
-    })
-    .filter(
-      ({ places }) =>
-        places.has('creditor') &&
-        REVIEW_FIELDS.some(field => places.has(reviewColumn(field))),
-    )
-    .sort((a, b) => b.places.size - a.places.size)[0];
+/** Our balance has had the payments taken off already. */
+const OWN_FIELDS = FIELDS.filter(field => field !== 'totalPaid');
+
+const columnOf = (field: Field) => (field === 'asOf' ? 'preparedOn' : field);
+
+/** Our own export's header, in whichever language names most of its columns. */
+function findHeader(rows: readonly Row[], languages: readonly TFunction[]) {
+  const plain = (heading: string): string => fold(excerpt(heading));
+  const tries = languages.flatMap(t => {
+    const known = csv.CSV_COLUMNS.map(one => plain(t(csv.CSV_HEADINGS[one])));
+    return rows.slice(0, TOP_ROWS).map(({ cells }, at) => {
+      const order = cells.map(
+        one => csv.CSV_COLUMNS[known.indexOf(plain(one))],
+      );
+      return { at, t, order, count: order.filter(Boolean).length };
+    });
+  });
+  const [best] = tries.sort((a, b) => b.count - a.count);
+  const has = (column: csv.CsvColumn): boolean => best?.order.includes(column);
+  return (
+    has('creditor') && REVIEW_FIELDS.map(csv.reviewColumn).some(has) && best
+  );
 }
 
-/** Gives each row one cell for each of `FIELDS`, from its confirmed column or its review column. */
-export function ownRowReader({ t, places }: OwnHeader): (row: Row) => OwnRow {
-  const words = <T>(blank: T, pairs: [string, T][]): Map<string, T> =>
-    new Map(pairs.map(([word, value]) => [fold(word), value])).set('', blank);
-  const statuses = words(
-    'active',
-    STATUSES.map(status => [t(`terms.status.${status}`), status]),
+/** Our own export, with one cell for each field, from its confirmed column or its review column. */
+export function ownSheet(
+  rows: readonly Row[],
+  languages: readonly TFunction[],
+): Sheet | undefined {
+  const header = findHeader(rows, languages);
+  if (!header) {
+    return undefined;
+  }
+  const { t, order } = header;
+  const words = <T>(all: readonly T[], name: (one: T) => string) =>
+    new Map(all.map(one => [name(one).toLowerCase(), one]));
+  const statuses = words(STATUSES, one => t(`terms.status.${one}`));
+  const repeats = words(REPEATS, one => t(`terms.repeat.${one}`));
+  const answers = words([true, false], yes =>
+    t(`export.${yes ? 'yes' : 'no'}`),
   );
-  const repeats = words<Debt['repeat']>(
-    'none',
-    REPEATS.map(repeat => [t(`terms.repeat.${repeat}`), repeat]),
-  );
-  const answers = words(false, [
-    [t('export.yes'), true],
-    [t('export.no'), false],
-  ]);
+  const isVersion1 = !order.includes('dueDayOfMonth');
+  const unguard = isVersion1 ? csv.unguardVersion1 : csv.unguard;
 
-  return row => {
-    const cell = (column: CsvColumn): string =>
-      unguard(cellAt(row, places.get(column)));
-    const reviewFlags = REVIEW_FIELDS.filter(field =>
-      cell(reviewColumn(field)),
-    );
-    const cells = FIELDS.map(field => {
-      const flagged = reviewFlags.find(flag => flag === field);
-      const text = cell(flagged ? reviewColumn(flagged) : field);
-      return flagged && text === EMPTY_FLAGGED ? '' : text;
+  function ownRow(row: Row): SheetRow {
+    const cell = (column: csv.CsvColumn): string =>
+      cleanText(unguard(cellAt(row, order.indexOf(column))));
+    const edited: csv.CsvColumn[] = [];
+    function word<T>(column: csv.CsvColumn, known: Map<string, T>) {
+      const text = cell(column).toLowerCase();
+      edited.push(...(text && !known.has(text) ? [column] : []));
+      return known.get(text);
+    }
+    const flags = REVIEW_FIELDS.filter(one => cell(csv.reviewColumn(one)));
+    const cells = OWN_FIELDS.map(field => {
+      const flagged = flags.find(flag => flag === field);
+      const text = cell(flagged ? csv.reviewColumn(flagged) : columnOf(field));
+      return flagged && text === csv.EMPTY_FLAGGED ? '' : text;
     });
-    const status = statuses.get(fold(cell('status')));
-    const repeat = repeats.get(fold(cell('repeat')));
-    const priority = answers.get(fold(cell('priority')));
-    const settledOn = cell('settledOn');
-
-    const suspects: [CsvColumn, boolean][] = [
-      ['status', !status || (status === 'paused' && !cell('pausedUntil'))],
-      ['repeat', !repeat],
-      ['priority', priority === undefined],
-    ];
-    const edited =
-      reviewFlags.find(cell) ?? suspects.find(([, wrong]) => wrong)?.[0];
-    const own: OwnFacts = {
-      state: {
-        reviewFlags,
-        repeat: repeat ?? 'none',
-        priority: !!priority,
-        settled: status === 'settled',
-        // A spreadsheet may have rewritten the day in its own order, and none is guessed.
-        settledOn: status === 'settled' && isDay(settledOn) ? settledOn : null,
-      },
-      edited: edited && {
-        heading: t(CSV_HEADINGS[edited]),
-        cell: cell(edited),
-      },
+    const state = {
+      settled: word('status', statuses) === 'settled',
+      reviewFlags: flags,
+      repeat: word('repeat', repeats) ?? 'none',
+      priority: !!word('priority', answers),
+      dueDayOfMonth: dayOfMonthIn(cell('dueDayOfMonth')),
     };
+    const remarks = [...edited, ...flags.filter(cell)].map((one): Remark => {
+      const heading = t(csv.CSV_HEADINGS[one]);
+      return { field: 'notes', problem: 'clash', heading, cell: cell(one) };
+    });
     // A row that someone added below ours, such as a total, is read as in any other file.
-    const isAdded =
-      places.has('status') && !cell('status') && reviewFlags.length === 0;
-    return { ...row, cells, own: isAdded ? undefined : own };
+    const isAdded = order.includes('status') && !cell('status') && !flags[0];
+    return { ...row, cells, own: isAdded ? undefined : { state, remarks } };
+  }
+
+  return {
+    source: 'ownExport',
+    headings: OWN_FIELDS.map(field => t(csv.CSV_HEADINGS[columnOf(field)])),
+    rows: rows.slice(header.at + 1).map(ownRow),
+    readings: [Object.fromEntries(OWN_FIELDS.map((field, at) => [field, at]))],
   };
 }

@@ -1,205 +1,154 @@
-import { LIMITS } from '../records/limits';
 import type { DebtDetails } from '../records';
-import type { Wording } from '../wording';
+import type { Day } from '../time/days';
+import { valueText, type Wording } from '../wording';
+import { inOneLine } from '@/helper/text';
 import { excerpt } from './cells';
-import {
-  codeFor,
-  currencyInHeading,
-  currencyInTitle,
-  isOurCurrency,
-} from './currency';
-import { markDuplicates, type ImportRow } from './entries';
-import { AMOUNT_FIELDS, FIELDS, isAmong, type Columns } from './fields';
-import { leftOut, readEntries, type ReadColumn } from './readEntries';
-import { cellAt, type Row } from './rows';
-import type { FileProblem, Sheet, SheetRow } from './sheet';
-import { isHeadingRow, isRuledLine, totalLabel } from './skipped';
-import { columnValues, type ReadingContext } from './values';
+import { earlierRows, markDuplicates, markOthers, markPaid } from './doubts';
+import { startsTicked, totalOf, type ImportRow } from './entries';
+import { hasTotalAndPaid, type Columns } from './fields';
+import { FILE_LIMITS, fileProblemText } from './limits';
+import { readRow } from './readRow';
+import type { Sheet } from './sheet';
+import { sheetValues } from './values';
 
-/** The user's answer about each column's format, by column. */
-export type Answers = Record<number, string | undefined>;
+type Topic = 'balance' | 'marks' | 'order' | 'repeats' | 'sign';
+type Reading = 'separate' | 'latest' | 'positive' | 'negative';
+export type Answers = Partial<Record<Topic, string>>;
 
 interface Question {
-  column: number;
-  text: string;
-  options: { value: string; label: string }[];
+  about: Topic;
+  /** The cell that it is about. */
+  cell?: string;
+  /** `detail` says what that answer would give. */
+  options: { value: string; label: string; detail: string }[];
+  answer?: string;
 }
 
-interface Preview {
-  /** Why nothing can be imported with these columns. */
-  refusal?: string;
-  /** Answered ones stay, so that an answer can be changed. */
-  questions: Question[];
-  /** How the file was read, where that is not plain to see. */
-  remarks: string[];
-  /** Every row that holds anything, the header aside. None while a question is open. */
-  entries: ImportRow[];
-}
-
-interface PreviewContext extends ReadingContext {
+export interface PreviewContext extends Wording {
+  /** The chosen currency's names in every language. */
+  currencyNames: string;
+  today: Day;
   saved: readonly DebtDetails[];
 }
 
-export function fileProblemText(
-  { t, format }: Wording,
-  problem: FileProblem,
-): string {
-  return t(`import.refused.${problem}`, { limit: format.count(LIMITS.debts) });
+interface Preview {
+  columns: Columns;
+  /** One for each column. */
+  names: string[];
+  /** Why nothing can be imported with these columns. */
+  refusal?: string;
+  /** Up to the first that is open. Answered ones stay, so that an answer can be changed. */
+  questions: Question[];
+  /** How the balance was read, where that is not plain to see. */
+  remark?: 'noBalance' | 'negatives';
+  /** Every row that holds anything, the header aside. None while a question is open. */
+  rows: ImportRow[];
 }
 
-export function columnName(
-  { t }: Wording,
-  sheet: Sheet,
-  column: number,
-): string {
-  return (
-    excerpt(sheet.headings[column]) ||
-    t('import.columns.numbered', { number: column + 1 })
-  );
-}
-
-type Skip = 'title' | 'heading' | 'total';
-
-function sortRows(sheet: Sheet, columns: Columns): [SheetRow[], [Row, Skip][]] {
-  const rows: SheetRow[] = [];
-  const skipped = sheet.titles.map((row): [Row, Skip] => [row, 'title']);
-  sheet.rows.forEach((row, at) => {
-    if (row.own) {
-      rows.push(row);
-    } else if (
-      isRuledLine(row) ||
-      isHeadingRow(row, at, sheet.headings, columns)
-    ) {
-      skipped.push([row, 'heading']);
-    } else if (totalLabel(row, columns) === 'plain') {
-      skipped.push([row, 'total']);
-    } else {
-      rows.push(row);
-    }
-  });
-  return [rows, skipped];
-}
-
-/**
- * Another currency that the whole file is in. Sheets often put the sign on one row only, so
- * bare figures count as ours beside a foreign one only if some cell or heading names ours too.
- */
-function foreignCurrency(
-  read: readonly ReadColumn[],
-  skipped: readonly [Row, Skip][],
-  { format, currencyNames }: ReadingContext,
-): string | undefined {
-  const named = (name: string | undefined) =>
-    name
-      ? [
-          {
-            name,
-            isOurs: isOurCurrency(name, format.amounts.rules, currencyNames),
-          },
-        ]
-      : [];
-  const amounts = read.filter(({ field }) => isAmong(AMOUNT_FIELDS, field));
-  const inHeadings = amounts.flatMap(({ name }) =>
-    named(currencyInHeading(name)),
-  );
-  const all = [
-    ...inHeadings,
-    ...read.flatMap(({ values }) => values.flatMap(one => one.currency ?? [])),
-    ...skipped.flatMap(([row, why]) =>
-      named(
-        why === 'title'
-          ? currencyInTitle(row.cells.map(excerpt).join(' '))
-          : currencyInHeading(
-              amounts
-                .map(({ column }) => excerpt(cellAt(row, column)))
-                .join(' '),
-            ),
-      ),
-    ),
-  ];
-  const decisive = all.some(({ isOurs }) => isOurs) ? inHeadings : all;
-  return decisive.find(({ isOurs }) => !isOurs)?.name;
-}
-
-/** What importing the sheet would do, with these columns and answers. */
+/** What importing the sheet would do. `byHand` is given once the user has matched a column. */
 export function previewOf(
   sheet: Sheet,
-  columns: Columns,
-  answers: Answers,
+  { answers, byHand }: { answers: Answers; byHand?: Columns },
   context: PreviewContext,
 ): Preview {
   const { t, format } = context;
-  const nothing = { questions: [], remarks: [], entries: [] };
-  if (columns.creditor === undefined) {
-    return { ...nothing, refusal: t('import.refused.noCreditor') };
-  }
-  const [rows, skipped] = sortRows(sheet, columns);
-  if (rows.filter(row => cellAt(row, columns.creditor)).length > LIMITS.debts) {
-    return { ...nothing, refusal: fileProblemText(context, 'tooMany') };
-  }
-
-  const fitting = rows.filter(row => !row.misfit);
-  const read = FIELDS.flatMap((field): ReadColumn | [] => {
-    const column = columns[field];
-    if (column === undefined) {
-      return [];
-    }
-    const source = { field, column, answer: answers[column] };
-    const name = columnName(context, sheet, column);
-    return { field, column, name, ...columnValues(fitting, source, context) };
-  });
-  const found = foreignCurrency(read, skipped, context);
-  if (found) {
-    const { currency } = format.amounts.unit;
-    const refusal = t('import.refused.otherCurrency', {
-      found: codeFor(found),
-      currency,
-    });
-    return { ...nothing, refusal };
-  }
-
-  const questions = read.flatMap(({ column, name, doubt }): Question | [] =>
-    doubt
-      ? {
-          column,
-          text: t('import.question.text', {
-            column: name,
-            cell: excerpt(doubt.cell),
-          }),
-          options: doubt.options,
-        }
-      : [],
+  const readings = byHand ? [byHand] : sheet.readings;
+  const columns = readings[Number(answers.balance)] ?? readings.at(-1);
+  const names = sheet.headings.map(
+    (name, at) =>
+      excerpt(name) || t('import.columns.numbered', { number: at + 1 }),
   );
-  const isAnswered = ({ column, options }: Question): boolean =>
-    options.some(({ value }) => value === answers[column]);
-  if (!questions.every(isAnswered)) {
-    return { ...nothing, questions };
+  const questions: Question[] = [];
+  const none = { columns, names, questions, rows: [] };
+  if (columns.creditor === undefined) {
+    const problem = sheet.problem ?? 'noCreditor';
+    return { ...none, refusal: fileProblemText(context, problem) };
   }
 
-  const entries = [
-    ...skipped.map(([row, why]) =>
-      leftOut('skipped', row, [t(`import.skipped.${why}`)]),
-    ),
-    ...rows.flatMap(row =>
-      row.misfit
-        ? leftOut('unreadable', row, [t(`import.row.${row.misfit}`)])
-        : [],
-    ),
-    ...markDuplicates(
-      readEntries(fitting, read, { ...sheet, columns }, context),
-      context.saved,
-    ),
-  ];
-  return {
-    questions,
-    remarks: [
-      ...(columns.confirmedBalance === undefined
-        ? [t('import.noBalance')]
-        : []),
-      ...read.flatMap(({ remark, name }) =>
-        remark ? t(`import.${remark}`, { column: name }) : [],
-      ),
-    ],
-    entries: entries.sort((a, b) => a.line - b.line),
-  };
+  function read(matched: Columns, change: Answers = {}, saved = context.saved) {
+    const said = { ...answers, ...change };
+    const values = sheetValues(sheet, matched, said, context);
+    const rows = sheet.rows.map(row => readRow(row, matched, names, values));
+    // A debt in our own export is a debt, whatever its name.
+    const others = rows.filter(({ own, role }) => !own && role !== 'title');
+    markOthers(others, row => values.signed(row));
+    const earlier = earlierRows(others, matched);
+    for (const [row, { line }] of said.repeats === 'latest' ? earlier : []) {
+      row.doubt = { kind: 'earlier', line };
+    }
+    markPaid(others, names, matched);
+    markDuplicates(rows, saved);
+    return { ...values, rows, hasRepeats: earlier.length > 0 };
+  }
+  function outcome(matched: Columns, change?: Answers): string {
+    const ticked = read(matched, change, []).rows.filter(startsTicked);
+    const debts = t('common.debtCount', { count: ticked.length });
+    return inOneLine([debts, format.money(totalOf(ticked))]);
+  }
+
+  const outcomes = (about: Topic, values: readonly Reading[]) =>
+    values.map(value => ({
+      value,
+      label: t(`import.question.${value}`),
+      detail: outcome(columns, { [about]: value }),
+    }));
+  function ask(question: Question): void {
+    const given = question.options.find(
+      one => one.value === answers[question.about],
+    );
+    questions.push({ answer: given?.value, ...question });
+  }
+
+  const { rows, foreign, doubts, ...found } = read(columns);
+  if (foreign) {
+    const both = { found: foreign, currency: format.amounts.unit.currency };
+    return { ...none, refusal: t('import.refused.otherCurrency', both) };
+  }
+  if (readings.length > 1) {
+    const options = readings.map((one, at) => {
+      const [total, paid] = [
+        names[one.originalAmount ?? -1],
+        names[one.totalPaid ?? -1],
+      ];
+      const label =
+        names[one.confirmedBalance ?? -1] ??
+        t(`import.question.${paid ? 'less' : 'none'}`, { total, paid });
+      return { value: String(at), label, detail: outcome(one) };
+    });
+    ask({ about: 'balance', options });
+  }
+  for (const about of ['marks', 'order'] as const) {
+    const options = doubts[about]?.options.map(([value, meaning]) => ({
+      value,
+      label: t(`import.question.${value}`),
+      detail: valueText(meaning, context),
+    }));
+    if (options) {
+      ask({ about, cell: doubts[about]?.cell, options });
+    }
+  }
+  if (found.hasRepeats) {
+    ask({
+      about: 'repeats',
+      options: outcomes('repeats', ['separate', 'latest']),
+    });
+  }
+  if (found.hasBothSigns) {
+    const options = outcomes('sign', ['positive', 'negative']);
+    ask({
+      about: 'sign',
+      options,
+      answer: found.isNegative ? 'negative' : 'positive',
+    });
+  }
+  const open = questions.findIndex(({ answer }) => !answer);
+  if (open >= 0) {
+    return { ...none, questions: questions.slice(0, open + 1) };
+  }
+  if (rows.filter(startsTicked).length > FILE_LIMITS.debts) {
+    return { ...none, refusal: fileProblemText(context, 'debts') };
+  }
+  const hasBalance = 'confirmedBalance' in columns || hasTotalAndPaid(columns);
+  const sign = found.isNegative ? 'negatives' : undefined;
+  return { ...none, rows, remark: hasBalance ? sign : 'noBalance' };
 }

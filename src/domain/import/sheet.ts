@@ -1,113 +1,138 @@
-import type { TFunction } from 'i18next';
-import { LIMITS } from '../records/limits';
+// Finds the table among a sheet's rows. Its amounts and dates stay text.
 import type { AmountRules } from '../money/parse';
-import { CSV_HEADINGS } from '../export/csvColumns';
-import { tidy } from './cells';
-import { FIELDS, type Columns } from './fields';
-import { matchByCells, matchColumns } from './headings';
-import { findHeader, tableOf, usualWidth, type CsvTable } from './layout';
-import { withMisfits, type Misfit } from './misfits';
-import {
-  findOwnHeader,
-  ownRowReader,
-  type OwnHeader,
-  type OwnRow,
-} from './ownExport';
-import { filledCells, type Row } from './rows';
+import { cellAt, filledCount, tidy, type Row } from './cells';
+import { readingsOf } from './columns';
+import type { ImportedDebt, Remark } from './entries';
+import { FIELD_TYPES, fieldAt, type Columns } from './fields';
+import { fieldsNamedIn, findHeader, holdsValues, meaningsOf } from './headings';
+import type { FileProblem } from './limits';
+import { ABOUT_DEBTS } from './vocabulary';
 
-export type SheetRow = OwnRow & { misfit?: Misfit };
+export interface SheetRow extends Row {
+  /** What our own export says beyond the fields of any other file, and cells that it never writes. */
+  own?: { state: Partial<ImportedDebt>; remarks: Remark[] };
+  /** A `title` is any row of headings. The cells of a `misfit` do not stand under their own. */
+  role?: 'title' | 'otherTable' | 'misfit';
+}
 
-/** A file split into its parts. Its amounts and dates are still text. */
 export interface Sheet {
-  source: 'ownExport' | 'headings' | 'noHeadings';
-  /** What stands above the header. */
-  titles: Row[];
+  name?: string;
+  /** A `turned` sheet has a column for each debt, and those are its `rows`. */
+  source: 'ownExport' | 'headings' | 'noHeadings' | 'turned';
   /** One for each column, blank where the file gives none. */
   headings: string[];
   rows: SheetRow[];
-  /** The first match of columns to fields, which the user may change. */
-  columns: Columns;
+  /** The likely matches of columns to fields. If there are several, they differ in the balance. */
+  readings: Columns[];
+  problem?: FileProblem;
 }
 
-export type FileProblem = 'notCsv' | 'empty' | 'tooMany';
+/** 1,240.50; then 1.240,50 or 86,50, or the end of a name. */
+const GROUPING_COMMA = /^\D{0,4}\d{1,3},\d{3}(\.\d+)?[^\d,]{0,4}$/;
+const OTHER_COMMA = /^\D{0,4}\d+(\.\d{3})*,\d\d?[^\d,]{0,4}$|^\D+,\d/;
 
-/** Leaves room for a title and a subtotal around every debt. */
-const MOST_ROWS = 3 * LIMITS.debts;
+/** A ruled line, or a row of units in brackets. */
+const DECORATION = /^([-=_*`~:#]{3,}|(\([^()]*\)|\[[^[\]]*\])+)$/;
 
-/** As wide as a spreadsheet can be, and far more filled columns than any list has. */
-const MOST_CELLS = 16_384;
-const MOST_FILLED_CELLS = 500;
-
-/** How PDF, zip (XLSX, ODS, Numbers), RTF, markup and JSON begin. */
-const OTHER_FORMAT =
-  /^\s*(%PDF|PK[^\s -\uffff]|\{\\rtf|<[?!]|<html|<table|[[{]\s*["{[])/i;
-
-/** Bytes that are not UTF-8, or the NULs that UTF-16 leaves around each letter. */
-const GARBLED = /\ufffd|\0[^\0]\0/;
-
-const isTooWide = ({ cells }: Row): boolean =>
-  cells.length > MOST_CELLS || cells.filter(Boolean).length > MOST_FILLED_CELLS;
-
-function ownSheet({ rows, delimiter }: CsvTable, header: OwnHeader): Sheet {
-  const { at, t } = header;
-  const body = { rows: rows.slice(at + 1), delimiter };
-  return {
-    source: 'ownExport',
-    titles: rows.slice(0, at),
-    headings: FIELDS.map(field => t(CSV_HEADINGS[field])),
-    rows: withMisfits(body, rows[at].cells, {}).map(ownRowReader(header)),
-    columns: Object.fromEntries(FIELDS.map((field, column) => [field, column])),
-  };
-}
-
-function otherSheet({ rows, delimiter }: CsvTable, rules: AmountRules): Sheet {
-  const all = rows.map(row => ({ ...row, cells: row.cells.map(tidy) }));
-  const at = findHeader(all);
-  const header: Row | undefined = all[at];
-  const titles = all.slice(
-    0,
-    Math.max(
-      0,
-      header ? at : all.findIndex(row => filledCells(row).length > 1),
-    ),
+/** A spreadsheet gives every row one width. Only in a file typed by hand can a comma lack its quotes. */
+function misfitsAmong(body: Row[], header: Row, columns: Columns): Row[] {
+  const widths = body.map(({ width }) => width).filter(width => width > 1);
+  const isRagged = widths.some(width => width !== header.width);
+  // Some programs end every row but the header with a delimiter.
+  const usual = Math.max(header.width, Math.min(...widths));
+  const amounts = [...header.cells.keys()].filter(
+    at => FIELD_TYPES[fieldAt(columns, at) ?? 'notes'] === 'amount',
   );
-  const body = all.slice(header ? at + 1 : titles.length);
-  const headings =
-    header?.cells ?? new Array<string>(usualWidth(body)).fill('');
-  const columns = header
-    ? matchColumns(headings, body, rules)
-    : matchByCells(headings.length, body);
-  return {
-    source: header ? 'headings' : 'noHeadings',
-    titles,
-    headings,
-    rows: withMisfits({ rows: body, delimiter }, headings, columns),
-    columns,
-  };
+  function isSplit({ cells, width }: Row, at: number): boolean {
+    const joined = `${cells[at]},${cells[at + 1]}`;
+    return GROUPING_COMMA.test(joined)
+      ? width > usual || at + 1 === columns.notes
+      : width > usual && OTHER_COMMA.test(joined);
+  }
+  const isMisfit = (row: Row): boolean =>
+    row.cells.length > header.width || amounts.some(at => isSplit(row, at));
+  return isRagged ? body.filter(isMisfit) : [];
 }
 
-/** `languages` holds a `t` for each language in which our own export may be written. */
-export function readSheet(
-  text: string,
-  rules: AmountRules,
-  languages: readonly TFunction[],
-): Sheet | FileProblem {
-  const isGarbled = GARBLED.test(text);
-  if (OTHER_FORMAT.test(text) || (isGarbled && !text.startsWith('\ufeff'))) {
-    return 'notCsv';
+/** Snowball sheets often have the names along the top, and "Balance" down the side. */
+function turned(rows: readonly Row[]): Row[] | undefined {
+  const block = rows.filter(row => filledCount(row) > 2).slice(0, 12);
+  const columns = (block[0]?.cells ?? [])
+    .map((_, at) => block.map(row => cellAt(row, at)))
+    .map((cells, at) => ({ line: at + 1, cells, width: block.length }))
+    .filter(filledCount);
+  const isBalance = (cell: string): boolean =>
+    /^((current|original),)?balance(,(current|original|owed))?$/.test(
+      meaningsOf(cell).join(),
+    );
+  const isTurned =
+    columns[0]?.cells.slice(1).some(isBalance) &&
+    !holdsValues(block[0]) &&
+    !block[0].cells.some(cell =>
+      /balance|owed|amount/.test(meaningsOf(cell).join()),
+    );
+  return isTurned ? columns : undefined;
+}
+
+/** A sheet from another program. */
+export function otherSheet(written: readonly Row[], rules: AmountRules): Sheet {
+  const tidied = written.map(row => ({ ...row, cells: row.cells.map(tidy) }));
+  const all = turned(tidied) ?? tidied;
+  const header: Row | undefined = all[findHeader(all)];
+  const firstFull = Math.max(
+    0,
+    all.map(row => filledCount(row) > 1).indexOf(true),
+  );
+  const start = header ? all.indexOf(header) + 1 : firstFull;
+  const length = Math.max(0, ...all.map(({ cells }) => cells.length));
+  const headings = Array.from({ length }, (_, at) => header?.cells[at] ?? '');
+
+  const isMain = (row: Row) => row.cells.join() === header?.cells.join();
+  const headers = all.map((row, at) => {
+    const isWords = header && filledCount(row) > 1 && !holdsValues(row);
+    const named = isWords ? fieldsNamedIn(row) : [];
+    const isApart = at > start && row.line > all[at - 1].line + 1;
+    const startsTable = isApart || named.includes('creditor');
+    return isMain(row) || (startsTable && named.includes('confirmedBalance'));
+  });
+  const body = all.slice(start, [...headers, true].indexOf(true, start + 1));
+  const readings = readingsOf(headings, body, rules);
+  const [main] = readings;
+  const misfits = new Set(
+    body[0] && misfitsAmong(body, header ?? body[0], main),
+  );
+
+  /** Makes a function that moves the cells of another table under the main table's headings. */
+  function mover([top, ...sample]: Row[]): (row: Row) => SheetRow {
+    const [theirs] = readingsOf(top.cells, sample, rules);
+    const fields = headings.map((_, at) => fieldAt(main, at));
+    const isAlike =
+      cellAt(top, theirs.confirmedBalance) ===
+        headings[main.confirmedBalance ?? -1] &&
+      (fieldsNamedIn(top).includes('creditor') ||
+        ABOUT_DEBTS.test(top.cells[0]));
+    return row => ({
+      ...row,
+      cells: fields.map(field => cellAt(row, field && theirs[field])),
+      role: isAlike ? undefined : 'otherTable',
+    });
   }
-  const table = tableOf(text, MOST_ROWS);
-  if (table.rows.some(isTooWide)) {
-    return 'notCsv';
-  }
-  if (table.rows.length >= MOST_ROWS) {
-    return 'tooMany';
-  }
-  const own = findOwnHeader(table.rows, languages);
-  // Our own export, which has a BOM, gives back even a U+FFFD that was pasted into a name.
-  if (isGarbled && !own) {
-    return 'notCsv';
-  }
-  const sheet = own ? ownSheet(table, own) : otherSheet(table, rules);
-  return sheet.rows.length > 0 ? sheet : 'empty';
+  const asTitle = (row: Row): SheetRow => ({ ...row, role: 'title' });
+  let place = asTitle;
+  const rows = all.flatMap((row, at) => {
+    if (at === start || isMain(row)) {
+      place = one => (misfits.has(one) ? { ...one, role: 'misfit' } : one);
+    } else if (headers[at]) {
+      place = mover(all.slice(at, at + 4));
+    }
+    const isUnits =
+      at === start &&
+      !cellAt(row, main.creditor) &&
+      !/\d/.test(row.cells.join());
+    const isTitle =
+      headers[at] || isUnits || DECORATION.test(row.cells.join(''));
+    return row === header ? [] : isTitle ? asTitle(row) : place(row);
+  });
+  const source = all !== tidied ? 'turned' : header ? 'headings' : 'noHeadings';
+  return { source, headings, rows, readings };
 }

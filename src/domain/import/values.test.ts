@@ -1,12 +1,12 @@
-import { previewText } from '../../../test/support/import';
+import { preview } from '../../../test/support/import';
 
 const column = (heading, cells, options) =>
-  previewText(
+  preview(
     `Creditor;${heading}\n${cells.map((cell, at) => `Firm ${at};${cell}`).join('\n')}`,
     options,
   );
-const dueDates = (cells, options) =>
-  column('Due date', cells, options).debts.map(debt => debt.dueDate);
+const dueDates = async (cells, options) =>
+  (await column('Due date', cells, options)).debts.map(debt => debt.dueDate);
 
 describe('amounts', () => {
   test.each([
@@ -38,9 +38,9 @@ describe('amounts', () => {
       ['-', 'N/A', '—', '€ -', '?', 'não sei', '0'],
       [null, null, null, null, null, null, 0],
     ],
-  ])('%j reads the same on any phone', (cells, balances) => {
+  ])('%j reads the same on any phone', async (cells, balances) => {
     for (const locale of ['en-US', 'de-DE']) {
-      expect(column('Balance', cells, { locale })).toMatchObject({
+      expect(await column('Balance', cells, { locale })).toMatchObject({
         balances,
         questions: [],
       });
@@ -48,17 +48,63 @@ describe('amounts', () => {
   });
 
   test.each([
-    [['86.50', '2.300'], /ambiguous/],
-    [['86.50', '1240.5678'], /more decimals/],
-    [['86.50', '1,0000'], /ambiguous/],
-    [['86.50', '#REF!'], /in digits/],
-    [['86.50', '1.23E+11'], /in digits/],
-    [['86.50', '-20'], /negative while others are not/],
-    [['-86.50', '20', '-5'], /positive while most are negative/],
-    [['€86.50', '$20'], /in \$, and your amounts are in EUR/],
-  ])('the second of %j is listed', (cells, reason) => {
-    expect(column('Balance', cells).unreadable).toEqual({
-      3: expect.stringMatching(reason),
+    [['86.50', '1,0000'], 'unread'],
+    [['86.50', '#REF!'], 'unread'],
+    [['86.50', '1.23E+11'], 'unread'],
+    [['86.50', '100-200'], 'unread'],
+    [['86.50', '-20'], 'otherSign'],
+    [['-86.50', '20', '-5'], 'otherSign'],
+    [['€86.50', '$20'], 'otherCurrency'],
+    [['86.50', '20 dollars'], 'otherCurrency'],
+  ])('the second of %j goes to the notes', async (cells, problem) => {
+    const { problems, debts } = await column('Balance', cells);
+    expect(problems).toEqual({ 3: problem });
+    expect(debts[1]).toMatchObject({
+      confirmedBalance: null,
+      reviewFlags: ['confirmedBalance'],
+      notes: `Balance: ${cells[1]}`,
+    });
+  });
+
+  test.each([
+    ['1240.5678', 'EUR', 124057],
+    ['41,66667', 'EUR', 4167],
+    ['0.995', 'EUR', 100],
+    ['1,240.50', 'JPY', 1241],
+  ])('%s %s is rounded, and says so', async (cell, currency, balance) => {
+    expect(await column('Balance', [cell], { currency })).toMatchObject({
+      balances: [balance],
+      problems: { 2: 'rounded' },
+    });
+  });
+
+  test('2.300 beside 86.50 is asked about, with what each answer gives', async () => {
+    expect((await column('Balance', ['86.50', '2.300'])).asked).toEqual([
+      'Thousands: €2,300.00',
+      'Decimals: €2.30',
+    ]);
+  });
+
+  test('one answer serves every column', async () => {
+    const text = 'Name;Balance;Original\nA;1.200;3.000';
+    expect(
+      await preview(text, { answers: { marks: 'thousands' } }),
+    ).toMatchObject({
+      questions: [{ about: 'marks' }],
+      debts: [{ confirmedBalance: 120000, originalAmount: 300000 }],
+    });
+  });
+
+  test('among savings, the user can say that the negatives are owed', async () => {
+    const answers = { sign: 'negative' };
+    expect(
+      await column('Balance', ['900', '40', '-75'], { answers }),
+    ).toMatchObject({
+      asked: [
+        'The positive ones: 3 debts · €940.00',
+        'The negative ones: 3 debts · €75.00',
+      ],
+      balances: [null, null, 7500],
     });
   });
 
@@ -68,16 +114,19 @@ describe('amounts', () => {
     ['KWD', 'en-US', 1250000, 1250],
   ])(
     '1.250 alone is asked about, in %s on %s',
-    (currency, locale, thousands, decimals) => {
+    async (currency, locale, thousands, decimals) => {
       const read = answer =>
         column('Balance', ['1.250', '0'], {
           currency,
           locale,
-          answers: { 1: answer },
+          answers: { marks: answer },
         });
-      expect(read()).toMatchObject({ questions: [{ column: 1 }], entries: [] });
-      expect(read('thousands').balances).toEqual([thousands, 0]);
-      expect(read('decimals').balances).toEqual([decimals, 0]);
+      expect(await read()).toMatchObject({
+        questions: [{ about: 'marks' }],
+        rows: [],
+      });
+      expect((await read('thousands')).balances).toEqual([thousands, 0]);
+      expect((await read('decimals')).balances).toEqual([decimals, 0]);
     },
   );
 });
@@ -101,13 +150,13 @@ describe('dates', () => {
     '3/25/2027 12:00:00 AM',
     '25/03/2027 às 18h40',
     '46471',
-  ])('%s', cell => {
-    expect(dueDates([cell])).toEqual(['2027-03-25']);
+  ])('%s', async cell => {
+    expect(await dueDates([cell])).toEqual(['2027-03-25']);
   });
 
-  test('month names of each language', () => {
+  test('month names of each language', async () => {
     expect(
-      dueDates([
+      await dueDates([
         '1º de enero de 2027',
         '2/dez/27',
         '3 Sept 99',
@@ -116,27 +165,29 @@ describe('dates', () => {
     ).toEqual(['2027-01-01', '2027-12-02', '1999-09-03', '2027-05-04']);
   });
 
-  test('one telling date settles its column', () => {
-    expect(dueDates(['03/04/2027', '25/03/2027'])[0]).toBe('2027-04-03');
-    expect(dueDates(['03/04/2027', '3/25/27'])[0]).toBe('2027-03-04');
-    expect(dueDates(['04/04/2027', 'TBC'])).toEqual(['2027-04-04', null]);
+  test('one telling date settles its column', async () => {
+    expect((await dueDates(['03/04/2027', '25/03/2027']))[0]).toBe(
+      '2027-04-03',
+    );
+    expect((await dueDates(['03/04/2027', '3/25/27']))[0]).toBe('2027-03-04');
+    expect(await dueDates(['04/04/2027', 'TBC'])).toEqual(['2027-04-04', null]);
   });
 
   test.each([
     [['03/04/2027', '2027-03-25']],
     [['03/04/2027', '25/03/2027', '03/25/2027']],
     [['03-04-27']],
-  ])('%j is asked about', cells => {
-    expect(column('Due date', cells)).toMatchObject({
-      questions: [{ column: 1 }],
-      entries: [],
+  ])('%j is asked about', async cells => {
+    expect(await column('Due date', cells)).toMatchObject({
+      questions: [{ about: 'order' }],
+      rows: [],
     });
-    expect(dueDates(cells, { answers: { 1: 'dayFirst' } })[0]).toBe(
+    expect((await dueDates(cells, { answers: { order: 'dayFirst' } }))[0]).toBe(
       '2027-04-03',
     );
-    expect(dueDates(cells, { answers: { 1: 'monthFirst' } })[0]).toBe(
-      '2027-03-04',
-    );
+    expect(
+      (await dueDates(cells, { answers: { order: 'monthFirst' } }))[0],
+    ).toBe('2027-03-04');
   });
 
   test.each([
@@ -147,11 +198,28 @@ describe('dates', () => {
     '15',
     'not before 25/03/2027',
     '2101-01-01',
-  ])('%s is listed', cell => {
-    expect(column('Due date', ['2027-03-25', cell]).unreadable).toEqual({
-      3: expect.stringContaining(`“${cell}” under “Due date”`),
+  ])('%s goes to the notes', async cell => {
+    const { debts } = await column('Due date', ['2027-03-25', cell]);
+    expect(debts[1]).toMatchObject({
+      dueDate: null,
+      reviewFlags: ['dueDate'],
+      notes: `Due date: ${cell}`,
     });
   });
+
+  test.each([
+    ['8', '2027-03-08', '2027-03-08', 8],
+    ['7th of each month', '2027-12-08', '2028-01-07', 7],
+    ['todo dia 31', '2027-02-01', '2027-02-28', 31],
+    ['día 30', '2027-01-31', '2027-02-28', 30],
+  ])(
+    '%s, read on %s, is monthly from %s',
+    async (cell, today, dueDate, dueDayOfMonth) => {
+      expect((await column('Due date', [cell], { today })).debts).toMatchObject(
+        [{ dueDate, dueDayOfMonth, repeat: 'monthly' }],
+      );
+    },
+  );
 });
 
 describe('currencies', () => {
@@ -160,22 +228,22 @@ describe('currencies', () => {
     ['Creditor,Balance\nA,100 dollars', 'dollars'],
     ['Creditor,Balance (GBP)\nA,100', 'GBP'],
     ['creditor,balance_usd\nA,100', 'USD'],
-    ['Credor,Valor (R$)\nA,100', 'BRL'],
+    ['Credor,Valor (R$)\nA,100', 'R$'],
     ['Creditor,Balance,Currency\nA,100,CHF', 'CHF'],
     ['Acreedor,Saldo,Moneda\nA,100,Pesos', 'Pesos'],
     ['Amounts in USD\nCreditor,Balance\nA,100', 'USD'],
     ['Creditor,Balance\nA,100\nTotal,£100', '£'],
-  ])('%j is refused, naming both', (text, found) => {
-    const { refusal, entries } = previewText(text);
+  ])('%j is refused, naming both', async (text, found) => {
+    const { refusal, rows } = await preview(text);
     expect(refusal).toContain(`in ${found}, and yours are in EUR`);
-    expect(entries).toEqual([]);
+    expect(rows).toEqual([]);
   });
 
-  test('ours may be written in any way, and a row in another is listed', () => {
-    const { balances, unreadable } = previewText(
+  test('ours may be written in any way, and an amount in another goes to the notes', async () => {
+    const { balances, debts } = await preview(
       'ALL DEBTS (Bob)\nCreditor,Balance,Currency\nA,1,eur\nB,2,€\nC,4,Euros\nD,8,USD',
     );
-    expect(balances).toEqual([100, 200, 400]);
-    expect(unreadable[6]).toMatch(/in USD, and your amounts are in EUR/);
+    expect(balances).toEqual([100, 200, 400, null]);
+    expect(debts[3].notes).toBe('Balance: 8 · USD');
   });
 });

@@ -1,163 +1,133 @@
-// Reads each matched column as a whole, since one cell can settle the format of the rest.
-import { amountProblemText } from '../forms/fields';
+// Reads a sheet's amounts together, and its dates, since one cell can settle the format of the rest.
 import type { Minor } from '../records';
-import type { Wording } from '../wording';
-import { readAmounts } from './amounts';
-import { excerpt, isPlaceholder } from './cells';
-import { CURRENCY_WORD, currencyInAmount, isOurCurrency } from './currency';
-import { readDates } from './dates';
-import { AMOUNT_FIELDS, DATE_FIELDS, isAmong, type Field } from './fields';
-import { cellAt } from './rows';
-import type { SheetRow } from './sheet';
+import type { Day } from '../time/days';
+import { readAmounts, type ReadCells } from './amounts';
+import { cellAt, isPlaceholder, LONGEST_VALUE, type Row } from './cells';
+import { CURRENCY_WORD, currencyIn, isOurs } from './currency';
+import { dayOfMonthIn, nextDayOfMonth, readDates } from './dates';
+import type { CellProblem } from './entries';
+import { FIELD_TYPES, FIELDS, type Columns, type Field } from './fields';
+import type { Answers, PreviewContext } from './preview';
+import type { Sheet } from './sheet';
+import { TOTAL } from './vocabulary';
 
-export interface ReadingContext extends Wording {
-  /** The chosen currency's name in each language. */
-  currencyNames: readonly string[];
+export interface Value {
+  /** Absent for a cell that can't be read. */
+  value?: Minor | Day;
+  problem?: CellProblem;
+  /** A due date was given as this day of the month. */
+  dayOfMonth?: number;
 }
 
-interface Value {
-  /** Words as they are written, a day, or an amount's minor units. */
-  text: string;
-  amount?: Minor | null;
-  problem?: string;
-  /** The currency that the cell names, if it names one. */
-  currency?: { name: string; isOurs: boolean };
+export interface SheetValues {
+  amountIn(row: Row, field: Field): Value;
+  dayIn(row: Row, field: Field): Value;
+  /** What the row says is owed, with its sign as written. It is 0 without an amount. */
+  signed(row: Row): Minor;
+  /** What is owed is written as negatives. */
+  isNegative: boolean;
+  hasBothSigns: boolean;
+  /** Another currency that the whole sheet is in. */
+  foreign?: string;
+  doubts: Record<'marks' | 'order', ReadCells<unknown>['doubt']>;
 }
 
-export interface ColumnValues {
-  values: Value[];
-  /** How the column was read, where that is not plain to see. */
-  remark?: 'negatives' | 'shortened';
-  /** A cell that could be read in more than one way, and the ways. */
-  doubt?: { cell: string; options: { value: string; label: string }[] };
-}
-
-/** What a spreadsheet makes of a long account number. Its last digits are gone. */
-const SCIENTIFIC = /^\d([.,]\d+)?E\+\d\d$/;
-
-function foreign(name: string, { t, format }: Wording): Value {
-  const found = excerpt(name);
-  const { currency } = format.amounts.unit;
-  return {
-    text: '',
-    problem: t('import.cell.otherCurrency', { found, currency }),
-    currency: { name: found, isOurs: false },
-  };
-}
-
-function amountValues(
-  cells: string[],
-  answer: string | undefined,
-  context: ReadingContext,
-): ColumnValues {
-  const { t, format, currencyNames } = context;
+export function sheetValues(
+  sheet: Sheet,
+  columns: Columns,
+  answers: Answers,
+  { format, currencyNames, today }: PreviewContext,
+): SheetValues {
   const { rules } = format.amounts;
-  const coded = cells.map(cell =>
+  const rows = sheet.rows.filter(({ role }) => role !== 'title');
+  const placesOf = (type: string): number[] =>
+    FIELDS.flatMap(one =>
+      FIELD_TYPES[one] === type ? (columns[one] ?? []) : [],
+    );
+  const cellsAt = (places: (number | undefined)[]): string[] =>
+    [...new Set(places.flatMap(at => rows.map(row => cellAt(row, at))))]
+      .filter(cell => cell && cell.length <= LONGEST_VALUE)
+      .filter(cell => !/[\n\t]/.test(cell) && !isPlaceholder(cell));
+  const isForeign = (name: string) => !isOurs(name, rules, currencyNames);
+  const coded = (cell: string): string =>
     cell.replace(CURRENCY_WORD, word =>
-      isOurCurrency(word, rules, currencyNames) ? rules.currency : word,
-    ),
-  );
-  const { amounts, negative, doubt } = readAmounts(coded, rules, answer);
-  const values = amounts.map((read, at): Value => {
-    const name = currencyInAmount(cells[at]);
-    if (read.ok) {
-      const currency = name ? { name, isOurs: true } : undefined;
-      return {
-        text: String(read.amount ?? ''),
-        amount: read.amount,
-        currency,
-      };
-    }
-    if (read.problem === 'otherCurrency' || CURRENCY_WORD.test(coded[at])) {
-      return foreign(name, context);
-    }
-    const problem =
-      read.problem === 'otherSign'
-        ? t(negative ? 'import.cell.positive' : 'import.cell.negative')
-        : amountProblemText(context, read.problem);
-    return { text: '', problem };
-  });
-  const options = (['thousands', 'decimals'] as const).map(value => ({
-    value,
-    label: t(`import.question.${value}`),
-  }));
-  return {
-    values,
-    remark: negative ? 'negatives' : undefined,
-    doubt: doubt ? { cell: doubt, options } : undefined,
-  };
-}
+      isForeign(word) ? '¤' : rules.currency,
+    );
 
-function dateValues(
-  cells: string[],
-  answer: string | undefined,
-  { t, format }: Wording,
-): ColumnValues {
-  const { days, doubt } = readDates(cells, answer);
-  const problem = t('import.cell.notADate');
+  // Our own export never groups, so its 1.234 dinars need no question.
+  const hasDinars = sheet.source === 'ownExport' && rules.exponent === 3;
+  const marks = hasDinars ? 'decimals' : answers.marks;
+  const figures = cellsAt(placesOf('amount'));
+  const amounts = readAmounts(figures.map(coded), rules, marks);
+  const dates = readDates(cellsAt(placesOf('date')), answers.order);
+  const hasDueDates = cellsAt([columns.dueDate]).some(one =>
+    dates.values.has(one),
+  );
+
+  const owed = columns.confirmedBalance ?? columns.originalAmount ?? -1;
+  const signed = (row: Row, at = owed): Minor =>
+    amounts.values.get(coded(cellAt(row, at)))?.signed ?? 0;
+  const hasBothSigns = [1, -1].every(sign =>
+    rows.some(row => sign * signed(row) > 0),
+  );
+  // Some lists write what is owed as negatives. Unless the user says otherwise, most rows are right.
+  const negatives = placesOf('amount').filter(at =>
+    answers.sign && hasBothSigns && at === owed
+      ? answers.sign === 'negative'
+      : rows.reduce((sum, row) => sum + Math.sign(signed(row, at)), 0) < 0,
+  );
+
+  // Sheets often put the sign only on their first figure or their total, so those speak for the rest.
+  const namesIn = (texts: string[]) =>
+    texts.flatMap(one => currencyIn(one) ?? []);
+  const titles = sheet.rows.filter(({ role }) => role === 'title').slice(0, 5);
+  const inColumn = cellsAt([columns.currency]);
+  const others = new Set(inColumn.filter(isForeign));
+  const inHeadings = namesIn(placesOf('amount').map(at => sheet.headings[at]));
+  const total = rows.filter(row => TOTAL.test(cellAt(row, columns.creditor)));
+  const around = namesIn([
+    ...titles.flatMap(row => row.cells),
+    ...figures.slice(0, 1),
+    ...total.slice(-1).map(row => cellAt(row, owed)),
+  ]);
+  const forAll = [...inHeadings, ...inColumn, ...around];
+  const isAll = forAll[0] && [...forAll, ...namesIn(figures)].every(isForeign);
+
   return {
-    values: days.map((day, at) =>
-      day || !cells[at] ? { text: day ?? '' } : { text: '', problem },
-    ),
-    doubt: doubt && {
-      cell: doubt.cell,
-      options: doubt.options.map(({ order, day }) => ({
-        value: order,
-        label: t(`import.question.${order}`, { date: format.day(day) }),
-      })),
+    amountIn(row, field) {
+      const at = columns[field] ?? -1;
+      const read = amounts.values.get(coded(cellAt(row, at)));
+      if (others.has(cellAt(row, columns.currency))) {
+        return { problem: 'otherCurrency' };
+      }
+      if (read?.signed === undefined) {
+        const { problem } = read ?? {};
+        const isNamed = problem === 'tooLarge' || problem === 'otherCurrency';
+        return { problem: isNamed ? problem : 'unread' };
+      }
+      return read.signed * (negatives.includes(at) ? -1 : 1) < 0
+        ? { problem: 'otherSign' }
+        : { value: Math.abs(read.signed), problem: read.problem && 'rounded' };
     },
-  };
-}
-
-function currencyValue(name: string, context: ReadingContext): Value {
-  if (!name) {
-    return { text: '' };
-  }
-  return isOurCurrency(
-    name,
-    context.format.amounts.rules,
-    context.currencyNames,
-  )
-    ? { text: '', currency: { name, isOurs: true } }
-    : foreign(name, context);
-}
-
-export function columnValues(
-  rows: readonly SheetRow[],
-  { field, column, answer }: { field: Field; column: number; answer?: string },
-  context: ReadingContext,
-): ColumnValues {
-  const isText = ['creditor', 'collector', 'reference', 'notes'].includes(
-    field,
-  );
-  const cells = rows.map(row => {
-    const cell = cellAt(row, column);
-    // "Unknown" says something as a name or a note.
-    const isMeant = isText && (row.own || /\w{3}/.test(cell));
-    return !isMeant && isPlaceholder(cell) ? '' : cell;
-  });
-  if (isAmong(AMOUNT_FIELDS, field)) {
-    // Our own export never groups, so its 1.234 dinars need no question.
-    const isDecimal =
-      context.format.amounts.unit.exponent === 3 && rows.every(row => row.own);
-    return isDecimal
-      ? { ...amountValues(cells, 'decimals', context), doubt: undefined }
-      : amountValues(cells, answer, context);
-  }
-  if (isAmong(DATE_FIELDS, field)) {
-    return dateValues(cells, answer, context);
-  }
-  const isCut = (cell: string, at: number): boolean =>
-    !rows[at].own && SCIENTIFIC.test(cell);
-  if (field === 'reference' && cells.some(isCut)) {
-    const values = cells.map((cell, at) => ({
-      text: isCut(cell, at) ? '' : cell,
-    }));
-    return { values, remark: 'shortened' };
-  }
-  return {
-    values: cells.map(text =>
-      isText ? { text } : currencyValue(text, context),
-    ),
+    dayIn(row, field) {
+      const cell = cellAt(row, columns[field]);
+      const dayOfMonth = field === 'dueDate' && dayOfMonthIn(cell);
+      const value = dates.values.get(cell);
+      if (dayOfMonth && !hasDueDates) {
+        return { value: nextDayOfMonth(dayOfMonth, today), dayOfMonth };
+      }
+      if (field === 'asOf' && value && value > today) {
+        return sheet.source === 'ownExport' ? {} : { problem: 'afterToday' };
+      }
+      return value ? { value } : { problem: 'unread' };
+    },
+    signed,
+    hasBothSigns,
+    isNegative: negatives.includes(owed),
+    foreign: (isAll ? forAll : inHeadings).find(isForeign),
+    doubts: {
+      marks: hasDinars ? undefined : amounts.doubt,
+      order: dates.doubt,
+    },
   };
 }

@@ -15,6 +15,8 @@ import { Touchable } from './Touchable';
 export interface Option<T> {
   value: T;
   label: string;
+  /** A second line, which says what choosing this gives. */
+  detail?: string;
   /** Tints the pill when it is chosen, which is quieter than filling it. */
   tone?: Tone;
 }
@@ -64,7 +66,12 @@ export function Segments<T>({
   const styles = useStyles();
   const { colors, cardRoom, scale } = useTheme();
   const columns = columnsFor(
-    options.map(option => emsOf(option.label) * TEXT_SIZE.caption * scale),
+    options.map(
+      option =>
+        Math.max(emsOf(option.label), emsOf(option.detail ?? '')) *
+        TEXT_SIZE.caption *
+        scale,
+    ),
     (room ?? cardRoom) - 2 * INSET,
   );
   // Just under the full share, so that rounding never pushes a pill down.
@@ -78,7 +85,7 @@ export function Segments<T>({
         const chosen = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={chosen}
             accessibilityHint={label}
@@ -88,6 +95,7 @@ export function Segments<T>({
             <View
               style={[
                 styles.pill,
+                !!option.detail && styles.raised,
                 chosen && styles.chosen,
                 chosen &&
                   tone && {
@@ -104,6 +112,15 @@ export function Segments<T>({
               >
                 {option.label}
               </Text>
+              {!!option.detail && (
+                <Text
+                  center
+                  size="caption"
+                  ink={chosen ? 'onSolid' : 'neutral'}
+                >
+                  {option.detail}
+                </Text>
+              )}
             </View>
           </Touchable>
         );
@@ -134,5 +151,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.tint.neutral,
   },
+  // Two lines on a bare track would read as a paragraph, not as a choice.
+  raised: { marginHorizontal: 1, backgroundColor: colors.card },
   chosen: { backgroundColor: colors.ink.brand, borderColor: colors.ink.brand },
 }));

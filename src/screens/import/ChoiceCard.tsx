@@ -6,7 +6,7 @@ import { Text } from '../components/Text';
 
 interface Props<T> {
   question: string;
-  hint: string;
+  hint?: string;
   options: readonly Option<T>[];
   value: T | undefined;
   onChange: (value: T) => void;
@@ -27,9 +27,11 @@ export function ChoiceCard<T>({
         {question}
       </Text>
       <Segments label={question} {...choice} />
-      <Text size="caption" ink="neutral">
-        {hint}
-      </Text>
+      {!!hint && (
+        <Text size="caption" ink="neutral">
+          {hint}
+        </Text>
+      )}
     </Card>
   );
 }

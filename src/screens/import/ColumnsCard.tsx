@@ -7,7 +7,6 @@ import {
   withColumn,
   type Columns,
 } from '@/domain/import/fields';
-import { columnName } from '@/domain/import/preview';
 import type { Sheet } from '@/domain/import/sheet';
 import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
@@ -20,42 +19,44 @@ import { fieldLabel } from './fieldLabel';
 
 interface Props {
   sheet: Sheet;
+  /** One for each column. */
+  names: string[];
   columns: Columns;
   onChange: (columns: Columns) => void;
 }
 
+// Only our own export pauses or settles a debt.
 const CHOICES = [
   'unused',
-  ...FIELDS.filter(field => field !== 'pausedUntil'),
+  ...FIELDS.filter(field => field !== 'pausedUntil' && field !== 'settledOn'),
 ] as const;
 
 /** The file's columns, each with the field that it fills. Unused ones share a row until it is tapped. */
 export const ColumnsCard = memo(
-  ({ sheet, columns, onChange }: Props): ReactNode => {
-    const wording = useWording();
-    const { t } = wording;
+  ({ sheet, names, columns, onChange }: Props): ReactNode => {
+    const { t } = useWording();
     const pick = usePicker();
-    const hasHeadings = sheet.source === 'headings';
+    const hasHeadings = sheet.source !== 'noHeadings';
     const [showsAll, setShowsAll] = useState(
       !hasHeadings ||
         columns.creditor === undefined ||
-        columns.confirmedBalance === undefined,
+        (columns.confirmedBalance ?? columns.totalPaid) === undefined,
     );
 
     const all = useMemo(
       () =>
         sheet.headings.flatMap((heading, column) => {
-          const sample = sheet.rows.find(row => row.cells[column])?.cells[
-            column
-          ];
+          const sample = sheet.rows.find(row => !row.role && row.cells[column])
+            ?.cells[column];
           return heading || sample
-            ? { column, name: columnName(wording, sheet, column), sample }
+            ? { column, name: names[column], sample }
             : [];
         }),
-      [sheet, wording],
+      [sheet, names],
     );
     const unmatched = all.filter(
-      ({ column }) => !fieldAt(sheet.columns, column),
+      ({ column }) =>
+        !fieldAt(sheet.readings[0], column) && !fieldAt(columns, column),
     );
     const folded = showsAll || unmatched.length < 2 ? [] : unmatched;
 
@@ -73,7 +74,7 @@ export const ColumnsCard = memo(
       });
       if (picked) {
         onChange(
-          withColumn(columns, column, picked === 'unused' ? null : picked),
+          withColumn(columns, column, picked === 'unused' ? undefined : picked),
         );
       }
     }

@@ -1,20 +1,12 @@
-import {
-  memo,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { statusOf } from '@/domain/records/debtState';
+import { LIMITS } from '@/domain/records/limits';
 import { excerpt } from '@/domain/import/cells';
-import {
-  debtOf,
-  type DebtEntry,
-  type ImportedDebt,
-  type RowTicks,
-} from '@/domain/import/entries';
-import { AMOUNT_FIELDS, DATE_FIELDS, type Field } from '@/domain/import/fields';
-import type { Wording } from '@/domain/wording';
+import { debtOf, type ImportRow, type Remark } from '@/domain/import/entries';
+import { FIELD_TYPES, FIELDS, type Field } from '@/domain/import/fields';
+import { valueText, type Wording } from '@/domain/wording';
+import { inOneLine } from '@/helper/text';
 import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { SPACE, themedStyles } from '@/theme';
@@ -27,50 +19,68 @@ import { Toggle } from '../components/Toggle';
 import { fieldLabel } from './fieldLabel';
 
 interface Props {
-  entry: DebtEntry;
+  row: ImportRow;
+  /** Where it is in the file. */
+  place: string;
   confirmed: boolean;
   ticked: boolean;
-  setTicks: Dispatch<SetStateAction<RowTicks>>;
+  onTick: (line: number, ticked: boolean) => void;
 }
 
-/** Each field that has a value. A missing balance is said too. */
-function factsOf(
-  debt: ImportedDebt,
-  { t, format }: Wording,
-): [Field, string][] {
-  const facts: [Field, string][] = [];
-  if (debt.confirmedBalance === null) {
-    facts.push(['confirmedBalance', t('terms.notEntered')]);
-  }
-  for (const field of AMOUNT_FIELDS) {
-    const amount = debt[field];
-    if (amount !== null && (amount > 0 || field !== 'disputedAmount')) {
-      facts.push([field, format.money(amount)]);
-    }
-  }
-  for (const field of DATE_FIELDS) {
-    const day = debt[field];
-    facts.push([field, day ? format.day(day) : '']);
-  }
-  facts.push(['collector', debt.collector], ['reference', debt.reference]);
-  return facts.filter(([, text]) => text);
+const NOT_FACTS = ['creditor', 'totalPaid', 'notes', 'currency'] as const;
+type Fact = Exclude<Field, (typeof NOT_FACTS)[number]>;
+const FACTS = FIELDS.filter((field): field is Fact =>
+  NOT_FACTS.every(other => other !== field),
+);
+
+function remarkText(remark: Remark, { t, format }: Wording): string {
+  const { field, problem, heading } = remark;
+  const length = field === 'notes' ? LIMITS.notes : LIMITS.name;
+  return t(`import.cell.${problem}`, {
+    cell: excerpt(remark.cell),
+    column: heading,
+    currency: format.amounts.unit.currency,
+    limit:
+      problem === 'tooLarge'
+        ? format.money(LIMITS.amount)
+        : format.count(length),
+  });
 }
 
 /** A row as it was understood, with a tick for whether to add it. */
 export const DebtPreview = memo(
-  ({ entry, confirmed, ticked, setTicks }: Props): ReactNode => {
+  ({ row, place, confirmed, ticked, onTick }: Props): ReactNode => {
     const wording = useWording();
     const { t } = wording;
     const today = useToday();
     const styles = useStyles();
-    const { line, doubt } = entry;
-    const debt = debtOf(entry, confirmed);
+    const { debt, doubt, remarks } = row;
+    const marked: Field[] = debt.reviewFlags;
 
-    function labelOf(field: Field): string {
-      // Only our own export has flags that differ from field to field.
-      const flag =
-        entry.keepsFlags && debt.reviewFlags.find(one => one === field);
-      return flag ? t(`export.toReview.${flag}`) : fieldLabel(t, field);
+    function labelOf(field: Fact): string {
+      const flag = debt.reviewFlags.find(one => one === field);
+      return flag && debt[flag] !== null && row.own
+        ? t(`export.toReview.${flag}`)
+        : fieldLabel(t, field);
+    }
+
+    /** Empty for a field that has nothing to show. A missing balance is said. */
+    function textOf(field: Fact): string {
+      const value = debt[field] ?? null;
+      if (FIELD_TYPES[field] === 'text') {
+        return String(value);
+      }
+      if (value !== null && (value !== 0 || field !== 'disputedAmount')) {
+        const repeats = field === 'dueDate' && debt.repeat !== 'none';
+        return inOneLine([
+          valueText(value, wording),
+          repeats && t(`terms.repeat.${debt.repeat}`),
+        ]);
+      }
+      if (marked.includes(field)) {
+        return t('terms.needsReview');
+      }
+      return field === 'confirmedBalance' ? t('terms.notEntered') : '';
     }
 
     return (
@@ -80,28 +90,38 @@ export const DebtPreview = memo(
             <Toggle
               kind="checkbox"
               label={debt.creditor}
-              hint={t('import.preview.line', { line })}
+              hint={place}
               value={ticked}
-              onChange={tick => setTicks(ticks => ({ ...ticks, [line]: tick }))}
+              onChange={tick => onTick(row.line, tick)}
             />
           </View>
-          <StatusChip status={statusOf(debt, today)} />
+          {ticked && (
+            <StatusChip status={statusOf(debtOf(row, confirmed), today)} />
+          )}
         </Spread>
         {doubt && (
           <Notice
-            tone="caution"
+            tone={doubt.kind === 'earlier' ? 'neutral' : 'caution'}
             text={t(`import.doubt.${doubt.kind}`, { line: doubt.line })}
           />
         )}
-        {factsOf(debt, wording).map(([field, text]) => (
+        {FACTS.filter(textOf).map(field => (
           <Spread key={field}>
             <Text size="caption" ink="neutral">
               {labelOf(field)}
             </Text>
-            <Text bold={field === 'confirmedBalance' && debt[field] !== null}>
-              {text}
+            <Text
+              bold={field === 'confirmedBalance' && debt[field] !== null}
+              ink={marked.includes(field) ? 'caution' : 'text'}
+            >
+              {textOf(field)}
             </Text>
           </Spread>
+        ))}
+        {remarks.map((remark, at) => (
+          <Text key={at} size="caption" ink="caution">
+            {remarkText(remark, wording)}
+          </Text>
         ))}
         {!!debt.notes && (
           <Text size="caption" ink="neutral">

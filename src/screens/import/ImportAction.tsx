@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { debtOf, type DebtEntry } from '@/domain/import/entries';
+import { debtOf, totalOf, type ImportRow } from '@/domain/import/entries';
 import { LIMITS } from '@/domain/records/limits';
 import { useAppDispatch } from '@/hooks/store';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -9,30 +8,28 @@ import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { importDebts } from '@/store/import/importDebts';
 import { Button } from '../components/Button';
+import { Spread } from '../components/layout/Spread';
 import { ErrorNotice } from '../components/Notice';
-import type { ScreenProps } from '../components/screenProps';
 import { Text } from '../components/Text';
 
 interface Props {
-  /** The ticked rows. */
-  entries: readonly DebtEntry[];
-  unreadable: number;
+  ticked: readonly ImportRow[];
   /** A question about the file is still open. */
   waiting: boolean;
   confirmed: boolean;
   room: number;
+  onImported: () => void;
 }
 
-/** The "Import" button, under a line that says what it will do. */
+/** The "Import" button, under the count and total of what it will add. */
 export function ImportAction({
-  entries,
-  unreadable,
+  ticked,
   waiting,
   confirmed,
   room,
+  onImported,
 }: Props): ReactNode {
   const { t, format } = useWording();
-  const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [failure, setFailure] = useState<string | null>(null);
@@ -45,41 +42,42 @@ export function ImportAction({
 
   const counted = (count: number) => ({ count, total: format.count(count) });
   const noRoom =
-    entries.length > room &&
+    ticked.length > room &&
     t('import.refused.noRoom', {
       limit: format.count(LIMITS.debts),
       room: format.count(room),
     });
-  const outlook = waiting
-    ? t('import.question.open')
-    : [
-        t('import.preview.ready', counted(entries.length)),
-        unreadable > 0 && t('import.preview.unreadable', counted(unreadable)),
-      ]
-        .filter(Boolean)
-        .join(' ');
-  useAnnouncement(waiting || noRoom ? null : outlook);
+  const ready = t('import.preview.ready', counted(ticked.length));
+  const total = format.money(totalOf(ticked));
+  useAnnouncement(waiting || noRoom ? null : `${ready}: ${total}`);
 
   const save = (): Promise<void> =>
     attempt(async () => {
       setFailure(null);
       setSaving(true);
-      await dispatch(importDebts(entries.map(one => debtOf(one, confirmed))));
-      toast(t('import.done', counted(entries.length)));
-      navigation.popTo('Tabs', { screen: 'Debts' });
+      await dispatch(importDebts(ticked.map(one => debtOf(one, confirmed))));
+      toast(t('import.done', counted(ticked.length)));
+      onImported();
     });
 
   return (
     <>
       <ErrorNotice text={noRoom || failure} />
-      {!noRoom && (
+      {waiting ? (
         <Text center size="caption" ink="neutral">
-          {outlook}
+          {t('import.question.open')}
         </Text>
+      ) : (
+        <Spread>
+          <Text>{ready}</Text>
+          <Text bold size="body">
+            {total}
+          </Text>
+        </Spread>
       )}
       <Button
         label={t('import.import')}
-        disabled={saving || !!noRoom || entries.length === 0}
+        disabled={saving || !!noRoom || ticked.length === 0}
         onPress={save}
       />
     </>

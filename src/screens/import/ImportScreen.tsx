@@ -12,7 +12,7 @@ import {
   selectIsFull,
   selectRoomForDebts,
 } from '@/store/selectors';
-import { chooseSheet } from '@/store/import/importDebts';
+import { chooseFile } from '@/store/import/chooseFile';
 import { Button } from '../components/Button';
 import { RowCard } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
@@ -20,7 +20,7 @@ import { Screen } from '../components/layout/Screen';
 import { Loading } from '../components/Loading';
 import { ErrorNotice } from '../components/Notice';
 import { Row } from '../components/Row';
-import { SheetPreview, type ChosenSheet } from './SheetPreview';
+import { FilePreview, type ChosenFile } from './FilePreview';
 
 const TIPS = [
   ['needs', List],
@@ -33,7 +33,7 @@ export default function ImportScreen(): ReactNode {
   const { t } = wording;
   const store = useAppStore();
   const full = useAppSelector(selectIsFull);
-  const [file, setFile] = useState<ChosenSheet | null>(null);
+  const [file, setFile] = useState<ChosenFile | null>(null);
   const [filesChosen, setFilesChosen] = useState(0);
   const [reading, setReading] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
@@ -46,13 +46,13 @@ export default function ImportScreen(): ReactNode {
     attempt(async () => {
       setFailure(null);
       setReading(true);
-      const sheet = await store
-        .dispatch(chooseSheet())
+      const chosen = await store
+        .dispatch(chooseFile())
         .finally(() => setReading(false));
-      if (sheet) {
+      if (chosen) {
         const state = store.getState();
         setFile({
-          sheet,
+          ...chosen,
           saved: selectDebts(state),
           room: selectRoomForDebts(state),
         });
@@ -62,9 +62,7 @@ export default function ImportScreen(): ReactNode {
 
   if (file) {
     // Each file starts with its own columns, answers and ticks.
-    return (
-      <SheetPreview key={filesChosen} {...file} onChooseAnother={choose} />
-    );
+    return <FilePreview key={filesChosen} {...file} onChooseAnother={choose} />;
   }
   const problem = full ? debtLimitText(wording) : failure;
   return (

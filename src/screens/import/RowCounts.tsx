@@ -1,45 +1,46 @@
 import type { ReactNode } from 'react';
-import type { ImportRow } from '@/domain/import/entries';
+import {
+  lacksName,
+  startsTicked,
+  type ImportRow,
+} from '@/domain/import/entries';
 import { useWording } from '@/hooks/useWording';
 import type { ButtonAction } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Section } from '../components/Section';
 
 interface Props {
-  entries: readonly ImportRow[];
-  remarks: readonly string[];
+  rows: readonly ImportRow[];
+  remark?: string;
   action: ButtonAction;
 }
 
 /** Heads the rows, and counts those that need a look. */
-export function RowCounts({ entries, remarks, action }: Props): ReactNode {
+export function RowCounts({ rows, remark, action }: Props): ReactNode {
   const { t, format } = useWording();
-  const counted = (matches: (entry: ImportRow) => boolean) => {
-    const count = entries.filter(matches).length;
+  const counted = (matches: (row: ImportRow) => unknown) => {
+    const count = rows.filter(matches).length;
     return { count, total: format.count(count) };
   };
-  const unreadable = counted(({ type }) => type === 'unreadable');
-  const doubtful = counted(entry => entry.type === 'debt' && !!entry.doubt);
-  const skipped = counted(({ type }) => type === 'skipped');
+  const nameless = counted(lacksName);
+  const doubtful = counted(
+    row =>
+      row.debt.creditor && !startsTicked(row) && row.doubt?.kind !== 'earlier',
+  );
 
   return (
     <Section title={t('import.preview.title')} action={action}>
-      {unreadable.count > 0 && (
+      {nameless.count > 0 && (
         <Notice
           tone="danger"
-          title={t('import.preview.unreadable', unreadable)}
-          text={t('import.preview.unreadableHint')}
+          title={t('import.preview.nameless', nameless)}
+          text={t('import.preview.namelessHint')}
         />
       )}
       {doubtful.count > 0 && (
         <Notice tone="caution" text={t('import.preview.doubtful', doubtful)} />
       )}
-      {remarks.map(remark => (
-        <Notice key={remark} text={remark} />
-      ))}
-      {skipped.count > 0 && (
-        <Notice text={t('import.preview.skipped', skipped)} />
-      )}
+      {!!remark && <Notice text={remark} />}
     </Section>
   );
 }

@@ -5,6 +5,7 @@ import { openApp } from './openApp';
 import { calls, debts, decisions } from './tour/everyday';
 import { evidence } from './tour/evidence';
 import { emptyRecord, faults } from './tour/firstAndWorst';
+import { importing } from './tour/import';
 import { ledger } from './tour/ledger';
 import { backups, lock, lostShortcut } from './tour/safety';
 import { files, settings } from './tour/upkeep';
@@ -19,7 +20,8 @@ export const TOUR = {
   decisions,
   'the ledger': ledger,
   'rules and settings': settings,
-  'the plan, export and import': files,
+  'the plan and export': files,
+  importing,
   backups,
   'the lock': lock,
   'a lost fingerprint': lostShortcut,
