@@ -58,7 +58,7 @@ test('from Setup to an exported decision, across a reload, then deleted whole', 
   await press('Kestrel Water');
   await expect(control('Call · Calm')).toBeVisible();
   await expect(control('Payment can be considered')).toContainText('$100.00');
-  await press('March bill');
+  await press('E1 March bill');
   await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty(
     'naturalWidth',
     512,
