@@ -55,16 +55,16 @@ test('from Setup to an exported decision, across a reload, then deleted whole', 
   });
 
   await page.reload();
-  await press('Kestrel Water');
+  await text('Kestrel Water').click();
   await expect(control('Call · Calm')).toBeVisible();
   await expect(control('Payment can be considered')).toContainText('$100.00');
-  await press('E1 March bill');
-  await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty(
+  await press('E1 March bill', 'View page 1');
+  await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty(
     'naturalWidth',
     512,
   );
 
-  await press('Back', 'Export summary');
+  await press('Close', 'Back', 'Export summary');
   const download = page.waitForEvent('download');
   await press('Share');
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(
