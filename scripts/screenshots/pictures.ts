@@ -18,7 +18,7 @@ const call = [
   press('actions.onACall'),
   see('home.whoIsCalling'),
   press('Alder Energy'),
-  see('call.lastResponse'),
+  see('call.last.user'),
 ];
 const quorum = [
   press('Harbor Dental', 'actions.runQuorum'),

@@ -29,7 +29,7 @@ const SCREENS = {
       <Stack.Screen name="Tabs" component={Tabs} layout={bare} />
       <Stack.Screen name="DebtForm" component={Lazy.DebtForm} />
       <Stack.Screen name="DebtDetail" component={Lazy.DebtDetail} />
-      <Stack.Screen name="DebtHistory" component={Lazy.DebtHistory} />
+      <Stack.Screen name="Timeline" component={Lazy.Timeline} />
       <Stack.Screen name="EvidenceForm" component={Lazy.EvidenceForm} />
       <Stack.Screen name="Quorum" component={Lazy.Quorum} />
       <Stack.Screen name="Decision" component={Lazy.Decision} />

@@ -18,8 +18,8 @@ export const DebtForm = lazyScreen(
 export const DebtDetail = lazyScreen(
   () => import('@/screens/debts/detail/DebtDetailScreen'),
 );
-export const DebtHistory = lazyScreen(
-  () => import('@/screens/history/DebtHistoryScreen'),
+export const Timeline = lazyScreen(
+  () => import('@/screens/history/TimelineScreen'),
 );
 export const EvidenceForm = lazyScreen(
   () => import('@/screens/evidence/EvidenceFormScreen'),

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { EntryTable, ReviewField } from '@/domain/records';
+import type { Format } from '@/domain/export/formats';
+import type { HistoryList } from '@/screens/components/entryView';
 
 export type TabRoutes = {
   Home: undefined;
@@ -20,10 +22,8 @@ export type StackRoutes = {
     debtId: string;
     resume?: { table: EntryTable; entryId?: string };
   };
-  DebtHistory: {
-    debtId: string;
-    list: 'contacts' | 'evidence' | 'decisions' | 'payments';
-  };
+  /** With no `list` it shows every kind of entry. */
+  Timeline: { debtId: string; list?: HistoryList };
   EvidenceForm: {
     debtId: string;
     evidenceId?: string;
@@ -34,7 +34,7 @@ export type StackRoutes = {
   OnCall: { debtId?: string; resume?: boolean };
   /** `edit` opens the form, and `add` the sheet that a draft belongs to. */
   Plan: { edit?: boolean; add?: 'income' | 'cost' } | undefined;
-  Export: { debtId?: string } | undefined;
+  Export: { debtId?: string; format?: Format } | undefined;
   Import: undefined;
   Backup: undefined;
   Restore: undefined;

@@ -31,6 +31,3 @@ export const pauseDebt = (debtId: string): Thunk<Day> =>
 
 export const resumeDebt = (debtId: string): Thunk =>
   queued(job => change(job, debtId, { pausedUntil: null }));
-
-export const clearRespondBy = (debtId: string): Thunk =>
-  queued(job => change(job, debtId, { respondBy: null }));

@@ -8,7 +8,7 @@ const CITED = 'Evidence: E4 January statement';
 
 test('a contact adds its evidence without losing what was typed', async () => {
   const phone = await launchWith({ debts: [aDebt()] });
-  await open('Add contact', 'Letter', 'Calm', '1');
+  await open('Add contact', 'Channel: Call', 'Letter', 'Calm', '1');
   await pickDate('Date and time', '2027-02-20T09:00');
   await type('Person', 'Desk 4');
   for (const name of ['Attach evidence', 'Add photo', 'Save evidence']) {

@@ -53,6 +53,7 @@ test('a changed balance asks for its day, shows the result, and says what is une
   sees('The balance will be $562.00.');
   await press('Save debt');
   sees('Balance on Mar 7');
+  await press(/Payments and charges$/);
   expect(
     screen.getByLabelText(/At first: \$600.00. Highest: \$612.00. Now: \$562/),
   ).toBeVisible();
@@ -140,6 +141,7 @@ describe('a collector’s figure is held against the balance of its day', () => 
   test('on screen', async () => {
     await launchWith(records);
     await openDebt();
+    await press(/Contact log$/);
     excesses.forEach(sees);
     expect(screen.getAllByText(/above the balance/)).toHaveLength(2);
   });

@@ -81,7 +81,8 @@ test('a tap opens its debt, from a cold start and while running', async () => {
 test('having replied clears the respond-by date and its reminder', async () => {
   const phone = await withReminders([aDebt({ respondBy: '2027-03-25' })]);
   await press(/Alder Energy/);
-  await press(/I have replied/);
+  await press('I have replied');
+  await press('Save contact');
   expect(await phone.read('debts')).toMatchObject([{ respondBy: null }]);
   expect(await times(phone)).toEqual([]);
 });

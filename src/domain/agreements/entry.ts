@@ -9,6 +9,7 @@ export const agreementKind: EntryKind<Agreement> = {
   at: ({ createdAt }) => createdAt,
   searched: ['note'],
   hasFiles: false,
+  isDeliberation: ({ standing }) => standing === 'offered',
   exportLine(agreement, { debt, ticks, wording }) {
     const { t, format } = wording;
     const { amount, frequency, note, createdAt } = agreement;

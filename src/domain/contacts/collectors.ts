@@ -1,7 +1,12 @@
 // A debt can change hands many times. Each change keeps the collector that it replaced.
 import { compare } from '@/helper/order';
-import { inOneLine } from '@/helper/text';
-import type { Debt, EarlierCollector } from '../records';
+import { fold, inOneLine } from '@/helper/text';
+import {
+  insert,
+  type Change,
+  type Debt,
+  type EarlierCollector,
+} from '../records';
 import type { EntryKind } from '../records/entryKind';
 import { atHour, type Day } from '../time/days';
 import type { Wording } from '../wording';
@@ -36,6 +41,50 @@ export function collectorsOf(
 
 export const collectorText = ({ name, reference, phone }: Collector): string =>
   inOneLine([name, reference, phone]);
+
+/** Empty when neither day is known. */
+export function periodText(
+  { since, until }: Collector,
+  { t, format }: Wording,
+): string {
+  const days = {
+    from: since && format.day(since),
+    to: until && format.day(until),
+  };
+  if (until) {
+    return t(`collector.period.${since ? 'between' : 'until'}`, days);
+  }
+  return since ? t('collector.period.since', days) : '';
+}
+
+type Naming = Pick<Debt, 'collector' | 'reference'>;
+
+/** As it is compared: "HA 7741" is "ha-7741". */
+export const bare = (text: string): string =>
+  fold(text).replace(/[^\p{L}\p{N}]/gu, '');
+
+/** Whether the name or the reference would be lost. Filling one in or making it longer loses nothing. */
+export function replacesCollector(debt: Debt, typed: Partial<Naming>): boolean {
+  const { collector, reference } = { ...debt, ...typed };
+  return (
+    !bare(collector).includes(bare(debt.collector)) ||
+    !bare(reference).includes(bare(debt.reference))
+  );
+}
+
+/** Keeps the present collector as an earlier one, if `typed` replaces it. */
+export function keepingCollector(
+  debt: Debt,
+  earlier: readonly EarlierCollector[],
+  typed: Partial<Naming>,
+  { id, until }: Pick<EarlierCollector, 'id' | 'until'>,
+): Change[] {
+  const [present] = collectorsOf(debt, earlier).reverse();
+  const since = present.since && present.since <= until ? present.since : null;
+  return replacesCollector(debt, typed)
+    ? [insert('collectors', { ...present, id, debtId: debt.id, since, until })]
+    : [];
+}
 
 /** What changed on an earlier collector's last day. */
 export function changeText(

@@ -1,7 +1,7 @@
 import { aContact, aDebt, NOW, TODAY } from '../../../test/support/records';
 import {
   aboveBalance,
-  lastResponse,
+  latestQuotes,
   newestContactsFirst,
   recentPressure,
 } from './contacts';
@@ -18,11 +18,21 @@ test('within one minute, the contact entered last comes first', () => {
   ]);
 });
 
-test('the last response is the latest by time that has any words', () => {
+test('each side’s latest words go by time, and version 1’s are nobody’s', () => {
+  const said = (...contacts) =>
+    latestQuotes(contacts).map(({ speaker, words }) => `${speaker}: ${words}`);
   const latest = aContact(debt, { at: NOW - 1e6, confirmedResponse: 'No' });
-  const older = aContact(debt, { at: NOW - 2e6, confirmedResponse: 'Maybe' });
-  expect(lastResponse([latest, older, aContact(debt)])).toBe(latest);
-  expect(lastResponse([aContact(debt)])).toBeUndefined();
+  const older = aContact(debt, {
+    at: NOW - 2e6,
+    theirWords: 'Pay',
+    confirmedResponse: 'Maybe',
+  });
+  expect(said(latest, older, aContact(debt))).toEqual([
+    'they: Pay',
+    'user: No',
+  ]);
+  expect(said({ ...latest, direction: null })).toEqual(['unknown: No']);
+  expect(said(aContact(debt))).toEqual([]);
 });
 
 test.each([

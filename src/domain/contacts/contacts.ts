@@ -1,8 +1,8 @@
 import { atHour, plusDays, type Day, type Instant } from '../time/days';
 import { asShown, trustedBalance } from '../records/debtState';
-import type { Contact, Debt, Minor } from '../records';
+import type { Channel, Contact, Debt, Minor } from '../records';
 
-export type ContactDetails = Omit<Contact, 'id' | 'debtId'>;
+export type ContactDetails = Omit<Contact, 'id' | 'debtId' | 'waitDismissed'>;
 
 const MINUTE_MS = 60_000;
 const WEEKS = 8;
@@ -15,13 +15,48 @@ export function newestContactsFirst(contacts: readonly Contact[]): Contact[] {
   return [...contacts].sort((a, b) => minuteOf(a) - minuteOf(b)).reverse();
 }
 
-/** The latest contact at which the user noted what they answered. */
-export function lastResponse(
-  contacts: readonly Contact[],
-): Contact | undefined {
-  return newestContactsFirst(
-    contacts.filter(({ confirmedResponse }) => confirmedResponse !== ''),
-  )[0];
+/** `missed` holds only a time, and `written` only the user's side. */
+export type Nature = 'missed' | 'written' | 'exchange';
+
+export function natureOf({
+  direction,
+  channel,
+  missed,
+}: Pick<Contact, 'direction' | 'channel' | 'missed'>): Nature {
+  if (direction === 'sent') {
+    return isInWriting(channel) ? 'written' : 'exchange';
+  }
+  return channel === 'call' && missed ? 'missed' : 'exchange';
+}
+
+export const isInWriting = (channel: Channel): boolean =>
+  channel === 'letter' || channel === 'message';
+
+/** `unknown` is for a contact from version 1, whose one field may hold either side's words. */
+type Speaker = 'they' | 'user' | 'unknown';
+
+export interface Quote {
+  speaker: Speaker;
+  words: string;
+  at: Instant;
+}
+
+export function quotesOf(contact: Contact): Quote[] {
+  const { at, direction, theirWords, confirmedResponse } = contact;
+  const quotes: Quote[] = [
+    { at, speaker: 'they', words: theirWords },
+    { at, speaker: direction ? 'user' : 'unknown', words: confirmedResponse },
+  ];
+  return quotes.filter(({ words }) => words !== '');
+}
+
+/** What each side said last. */
+export function latestQuotes(contacts: readonly Contact[]): Quote[] {
+  const quotes = newestContactsFirst(contacts).flatMap(quotesOf);
+  return [
+    quotes.find(({ speaker }) => speaker === 'they'),
+    quotes.find(({ speaker }) => speaker !== 'they'),
+  ].filter(quote => !!quote);
 }
 
 /** How far an amount is above today's confirmed balance; 0 if it is not, or either is unknown. */
@@ -36,11 +71,11 @@ export const PRESSURE_BANDS = ['low', 'medium', 'high'] as const;
 export type PressureBand = (typeof PRESSURE_BANDS)[number];
 
 /** 0–1, 2–3 and 4–5. */
-export function bandOf(pressure: number | null): PressureBand {
-  return PRESSURE_BANDS[Math.floor((pressure ?? 0) / 2)];
+export function bandOf(pressure: number): PressureBand {
+  return PRESSURE_BANDS[Math.floor(pressure / 2)];
 }
 
-/** How many contacts there were, from a day on. */
+/** How many contacts with a pressure level there were, from a day on. */
 export interface PressureCounts extends Record<PressureBand | 'total', number> {
   from: Day;
 }
@@ -60,7 +95,7 @@ export function recentPressure(
   const whole = { ...weeks[0] };
   const starts = weeks.map(({ from }) => atHour(from, 0));
   for (const { at, pressure } of contacts) {
-    if (at >= starts[0]) {
+    if (at >= starts[0] && pressure !== null) {
       const week = weeks[starts.filter(start => start <= at).length - 1];
       for (const tally of [week, whole]) {
         tally[bandOf(pressure)] += 1;

@@ -1,3 +1,4 @@
+import { keepingCollector } from '../contacts/collectors';
 import type { Recorder } from '../ledger/items';
 import { ledgerOf } from '../ledger/replay';
 import { saving, statedItems, type Stated } from '../ledger/stating';
@@ -9,16 +10,17 @@ import {
   type History,
 } from '../records';
 import { scheduleAfterEdit } from '../schedule/retyping';
-import { dayOf } from '../time/days';
+import { dayOf, type Day } from '../time/days';
 
 /** The fields that the user changed in the Debt form. */
-export type DebtEdit = Partial<DebtDetails> & Stated;
+export type DebtEdit = Partial<DebtDetails> &
+  Stated & { changedOn?: Day | null };
 
 /** The balance and the disputed portion become entries. The rest goes on the debt's row. */
 export function editing(
   debt: Debt,
   history: History,
-  { confirmedBalance, disputedAmount, asOf, ...others }: DebtEdit,
+  { confirmedBalance, disputedAmount, asOf, changedOn, ...others }: DebtEdit,
   recorder: Recorder,
 ): Change[] {
   const { reviewFlags } = others;
@@ -31,6 +33,12 @@ export function editing(
   });
   return [
     ...items.map(saving),
+    ...(changedOn
+      ? keepingCollector(debt, history.collectors.records, others, {
+          id: recorder.newId(),
+          until: changedOn,
+        })
+      : []),
     ...(Object.keys(others).length > 0 ? [row] : []),
   ];
 }

@@ -25,6 +25,8 @@ import type { Day } from '../time/days';
 export interface DebtAnswers extends DebtDetails {
   /** The day of a changed balance. */
   asOf: Day;
+  /** The day on which a new collector took over. Null when the old one is only corrected. */
+  changedOn: Day | null;
 }
 
 /** A debt as it is typed: amounts and dates are text, and blank when absent. */
@@ -71,6 +73,10 @@ export function debtFormSchema(
 ): ObjectSchema<DebtAnswers> {
   return debtSchema(context).shape({
     asOf: pastDay(context).required(context.t('fields.dayRequired')),
+    changedOn: pastDay(context).test({
+      message: context.t('fields.dayRequired'),
+      test: (_day, { originalValue }) => originalValue !== '',
+    }),
   });
 }
 
@@ -86,6 +92,7 @@ export function debtValues(
     : debt.disputedAmount - (stored?.disputedCharges ?? 0);
   return {
     asOf: today,
+    changedOn: today,
     creditor: debt.creditor,
     receivedDate: debt.receivedDate ?? '',
     // An agreement's date is not typed here, so it must not be checked here either.

@@ -1,5 +1,5 @@
 import { isPdf, type Evidence } from '../records';
-import { partsOf } from '../time/days';
+import { partsOf, type Day } from '../time/days';
 import type { Wording } from '../wording';
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
@@ -10,13 +10,17 @@ export const codeOf = ({ number }: Evidence): string => `E${number}`;
 export const labelOf = (evidence: Evidence): string =>
   `${codeOf(evidence)} ${evidence.title}`;
 
+/** In the app's language, as it is written inside a sentence. */
+export const monthName = (day: Day, { t }: Wording): string =>
+  t(`evidence.month.${MONTHS[partsOf(day)[1]]}`);
+
 /** The title of an item whose own is left blank. */
 export function suggestedTitle(
   { type, datedOn }: Pick<Evidence, 'type' | 'datedOn'>,
-  { t }: Wording,
+  wording: Wording,
 ): string {
-  const month = t(`evidence.month.${MONTHS[partsOf(datedOn)[1]]}`);
-  return t(`evidence.suggested.${type}`, { month });
+  const month = monthName(datedOn, wording);
+  return wording.t(`evidence.suggested.${type}`, { month });
 }
 
 /** Empty with no files. A PDF may hold any number of pages, so it is never counted as one. */

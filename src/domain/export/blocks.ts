@@ -35,7 +35,7 @@ type Voice = 'title' | 'heading' | 'notice' | 'remark';
 export type Block =
   | { kind: Voice; text: string }
   | { kind: 'passage'; title: string; text: string }
-  | { kind: 'details'; facts: Fact[] }
+  | { kind: 'details'; title?: string; facts: Fact[] }
   | { kind: 'facts'; groups: FactGroup[] }
   | RowBlock;
 

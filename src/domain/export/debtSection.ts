@@ -39,14 +39,22 @@ export function statusText(
     : wording.t(`terms.status.${status}`);
 }
 
-function details(entry: DebtSummary, wording: Wording): Fact[] {
+function details(
+  entry: DebtSummary,
+  wording: Wording,
+  toSend: boolean,
+): Fact[] {
   const { t, format } = wording;
   const { debt } = entry;
   const { contacts, evidence, payments, charges, credits } = entry.history;
   const total = (amount: Minor) => amount > 0 && format.money(amount);
   const count = ({ length }: unknown[]) => length > 0 && format.count(length);
   return known([
-    [t('export.status'), statusText(entry, wording)],
+    // To the other side, no status but Settled means anything.
+    [
+      t('export.status'),
+      (!toSend || debt.settled) && statusText(entry, wording),
+    ],
     [
       t('export.balance'),
       !debt.settled &&
@@ -56,6 +64,7 @@ function details(entry: DebtSummary, wording: Wording): Fact[] {
     [t('terms.field.priority'), debt.priority && t('export.yes')],
     [t('terms.field.collector'), debt.collector],
     [t('terms.field.reference'), debt.reference],
+    [t('collector.phone'), debt.phone],
     [t('terms.field.respondBy'), debt.respondBy && format.day(debt.respondBy)],
     [
       t('terms.field.repeat'),
@@ -76,7 +85,7 @@ function details(entry: DebtSummary, wording: Wording): Fact[] {
   ]);
 }
 
-function figures(debt: Debt, wording: Wording): Block {
+function figures(debt: Debt, wording: Wording, toSend: boolean): Block {
   const { t } = wording;
   const factsIf = (flagged: boolean): Fact[] =>
     REVIEW_FIELDS.filter(
@@ -92,20 +101,28 @@ function figures(debt: Debt, wording: Wording): Block {
   return {
     kind: 'facts',
     groups: [
-      { title: t('terms.confirmed'), facts: factsIf(false) },
+      // A creditor could read "Confirmed" as agreeing that it is owed.
+      {
+        title: t(toSend ? 'export.report.recorded' : 'terms.confirmed'),
+        facts: factsIf(false),
+      },
       { title: t('terms.needsReview'), facts: factsIf(true), doubtful: true },
     ],
   };
 }
 
 /** Everything about a debt that comes before its history. */
-export function debtSection(entry: DebtSummary, wording: Wording): Section {
+export function debtSection(
+  entry: DebtSummary,
+  wording: Wording,
+  { toSend } = { toSend: false },
+): Section {
   const { t, format } = wording;
   const { debt, pausedUntil } = entry;
   const section: Section = [
     () => ({ kind: 'heading', text: debt.creditor }),
-    () => ({ kind: 'details', facts: details(entry, wording) }),
-    () => figures(debt, wording),
+    () => ({ kind: 'details', facts: details(entry, wording, toSend) }),
+    () => figures(debt, wording, toSend),
   ];
   if (pausedUntil) {
     section.push(() => ({

@@ -161,7 +161,7 @@ test('the report lists each debt’s own entries by date', () => {
     'Jan 31, 2027 Payment',
     'Mar 1, 2027 Balance stated',
     'Mar 5, 2027 Evidence E1',
-    'Mar 6, 2027, 12:00 Call',
+    'Mar 6, 2027, 12:00 Call from them',
     'Mar 8, 2027 Decision',
     'Mar 8, 2027 Payment',
   ]);

@@ -1,7 +1,13 @@
 // A debt's entries as dated rows, oldest first.
+import { missedCallsLine } from '../contacts/entry';
 import { citation } from '../evidence/links';
 import { ENTRY_KINDS } from '../history/kinds';
-import { dated, timelineOf, type DatedEntry } from '../history/timeline';
+import {
+  dated,
+  joinMissedCalls,
+  timelineOf,
+  type DatedEntry,
+} from '../history/timeline';
 import type { EntryTable } from '../records';
 import type { ExportContext, ExportLine, Ticks } from '../records/entryKind';
 import type { Wording } from '../wording';
@@ -9,10 +15,12 @@ import type { Piece, TableHead } from './blocks';
 import type { DebtSummary } from './summary';
 
 function lineOf<T extends EntryTable>(
-  { table, entry }: DatedEntry<T>,
+  { table, entry, missedCalls }: DatedEntry<T>,
   context: ExportContext,
 ): ExportLine {
-  const line = ENTRY_KINDS[table].exportLine(entry, context);
+  const line = missedCalls
+    ? missedCallsLine(missedCalls, context.wording)
+    : ENTRY_KINDS[table].exportLine(entry, context);
   const cited = citation(entry, context.history, context.wording);
   return { ...line, details: [...line.details, cited] };
 }
@@ -26,12 +34,14 @@ function rowsOf(
   let head: TableHead | undefined;
   return entries.map(entry => () => {
     const { date, kind, details } = lineOf(entry, context);
-    const [first, ...more] = details.filter((line): line is string => !!line);
+    const [first = '', ...more] = details.filter(
+      (line): line is string => !!line,
+    );
     head ??= {
       caption: caption(),
       columns: [
         { heading: t('export.history.date'), width: 21 },
-        { heading: t('export.history.entry'), width: 15 },
+        { heading: t('export.history.entry'), width: 19 },
         { heading: t('export.details') },
       ],
     };
@@ -43,11 +53,12 @@ export function wholeHistory(
   { debt, history }: DebtSummary,
   ticks: Ticks,
   wording: Wording,
+  tables?: readonly EntryTable[],
 ): Piece[] {
   return rowsOf(
     // It names the debt again on each page that the table runs onto.
     () => wording.t('export.history.caption', { creditor: debt.creditor }),
-    timelineOf(history),
+    joinMissedCalls(timelineOf(history, tables)),
     { debt, history, ticks, wording },
   );
 }

@@ -63,7 +63,10 @@ function blockHtml(block: Block, index: number, blocks: Block[]): string {
     case 'heading':
       return element('h2', block.text);
     case 'details':
-      return factList(block.facts, ' class="details"');
+      return (
+        (block.title ? element('h3', block.title, ' class="passage"') : '') +
+        factList(block.facts, ' class="details"')
+      );
     case 'passage':
       return (
         element('h3', block.title, ' class="passage"') +

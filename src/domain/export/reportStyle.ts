@@ -14,7 +14,7 @@ section:last-of-type { margin-bottom: 0 }
 p, td, dd { white-space: pre-line }
 .notice { font-weight: bold; margin: 6pt 0; padding: 2pt 7pt; border-left: 3pt solid }
 .remark { color: #333; font-size: 9pt; margin: 4pt 0; page-break-before: avoid }
-.passage { margin-top: 8pt }
+.passage { margin: 8pt 0 2pt }
 .details { display: flex; flex-wrap: wrap }
 .details div { max-width: 100%; margin: 0 16pt 3pt 0 }
 .details dt { color: #333; font-size: 8pt }

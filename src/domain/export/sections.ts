@@ -1,65 +1,42 @@
 // What the text and the report say, in order.
+import { ENTRY_TABLES } from '../records';
 import { isFlagged } from '../records/debtState';
 import { inOneLine } from '@/helper/text';
 import { valueText, type Wording } from '../wording';
-import { saying, type FactGroup, type Section, type TableHead } from './blocks';
+import { saying, type Section, type TableHead } from './blocks';
+import { callCounts, collectorsTable } from './contactSection';
 import { cellText, debtSection, statusText } from './debtSection';
 import { shortHistory, wholeHistory } from './history';
+import { forTheOtherSide } from './otherSide';
 import { planSection } from './planSection';
 import { statement } from './statement';
 import type { DebtSummary, Summary } from './summary';
+import { totalsSection } from './totalsSection';
 
-function opening(summary: Summary, { t, format }: Wording): Section {
+function opening(
+  summary: Summary,
+  { t, format }: Wording,
+  { toSend } = { toSend: false },
+): Section {
   const { unreadable } = summary;
   return [
     saying('notice', t('export.notice')),
-    saying('title', t('export.title')),
+    saying('title', t(toSend ? 'export.report.title' : 'export.title')),
     saying(
       'remark',
       inOneLine([
         t('export.preparedOn', { date: format.day(summary.preparedOn) }),
-        t('terms.reviewingSince', { date: format.day(summary.startDate) }),
+        !toSend &&
+          t('terms.reviewingSince', { date: format.day(summary.startDate) }),
         t('export.amountsIn', { currency: summary.unit.currency }),
       ]),
     ),
-    saying('remark', t('export.key')),
+    saying('remark', t(toSend ? 'export.report.key' : 'export.key')),
     ...(['debts', 'entries'] as const)
       .filter(what => unreadable[what] > 0)
       .map(what => t(`common.unreadable.${what}`, { count: unreadable[what] }))
       .map(text => saying('notice', text)),
   ];
-}
-
-function totalsSection(summary: Summary, { t, format }: Wording): Section {
-  const { totals, paid, oneDebt } = summary;
-  const { money } = format;
-  const disputed = t('terms.field.disputedAmount');
-  const groups: FactGroup[] = [
-    {
-      title: t('terms.confirmed'),
-      facts: [
-        [t('export.balance'), money(totals.confirmed)],
-        [disputed, money(totals.disputed - totals.disputedUnconfirmed)],
-        [t('export.undisputed'), money(totals.undisputed)],
-      ],
-    },
-    {
-      title: t('terms.needsReview'),
-      doubtful: true,
-      facts: [
-        [t('export.balance'), money(totals.unconfirmed)],
-        [disputed, money(totals.disputedUnconfirmed)],
-        [t('export.debtsToReview'), format.count(totals.reviewCount)],
-      ],
-    },
-  ];
-  return oneDebt
-    ? []
-    : [
-        saying('heading', t('export.totals')),
-        () => ({ kind: 'facts', groups }),
-        saying('remark', t('export.aboutTotals', { paid: money(paid) })),
-      ];
 }
 
 function overviewCells(entry: DebtSummary, wording: Wording): string[] {
@@ -78,7 +55,7 @@ function overviewCells(entry: DebtSummary, wording: Wording): string[] {
   ];
 }
 
-function overview({ debts, oneDebt }: Summary, wording: Wording): Section {
+function overview({ debts }: Summary, wording: Wording): Section {
   const { t } = wording;
   const head: TableHead = {
     caption: t('common.debtCount', { count: debts.length }),
@@ -99,13 +76,11 @@ function overview({ debts, oneDebt }: Summary, wording: Wording): Section {
       { heading: t('terms.field.dueDate'), width: 16, holds: 'day' },
     ],
   };
-  return oneDebt
-    ? []
-    : debts.map(entry => () => ({
-        kind: 'row',
-        head,
-        cells: overviewCells(entry, wording),
-      }));
+  return debts.map(entry => () => ({
+    kind: 'row',
+    head,
+    cells: overviewCells(entry, wording),
+  }));
 }
 
 function sections(
@@ -121,7 +96,10 @@ function sections(
     planSection(summary, wording),
     ...summary.debts.map(entry => [
       ...debtSection(entry, wording),
-      ...(whole ? statement(entry, wording) : []),
+      ...collectorsTable(entry, wording),
+      ...(whole
+        ? [...callCounts(entry, wording), ...statement(entry, wording)]
+        : []),
       ...history(entry, summary.ticks, wording),
     ]),
   ].filter(section => section.length > 0);
@@ -130,5 +108,28 @@ function sections(
 export const textSections = (summary: Summary, wording: Wording): Section[] =>
   sections(summary, wording, false);
 
-export const reportSections = (summary: Summary, wording: Wording): Section[] =>
-  sections(summary, wording, true);
+/** The report on one debt, which may go to the other side. */
+function chronology(summary: Summary, wording: Wording): Section[] {
+  const entry = forTheOtherSide(summary);
+  // The day on which a dispute was typed in would pass for the day on which it was raised.
+  const events = ENTRY_TABLES.filter(table => table !== 'statedDisputes');
+  return [
+    opening(summary, wording, { toSend: true }),
+    [
+      ...debtSection(entry, wording, { toSend: true }),
+      ...collectorsTable(entry, wording),
+      ...callCounts(entry, wording),
+      ...wholeHistory(entry, summary.ticks, wording, events),
+      ...statement(entry, wording),
+    ],
+    planSection(summary, wording),
+  ].filter(section => section.length > 0);
+}
+
+export const reportSections = (
+  summary: Summary,
+  wording: Wording,
+): Section[] =>
+  summary.oneDebt
+    ? chronology(summary, wording)
+    : sections(summary, wording, true);

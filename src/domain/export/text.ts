@@ -36,7 +36,9 @@ function rowLines({ head, cells, more = [] }: RowBlock): Line[] {
 export function linesOf(block: Block, previous: Block | undefined): Line[] {
   switch (block.kind) {
     case 'details':
-      return block.facts.map(factText).map(at(0));
+      return block.title
+        ? [at(0)(block.title), ...block.facts.map(factText).map(at(1))]
+        : block.facts.map(factText).map(at(0));
     case 'facts':
       return block.groups
         .filter(isFilled)

@@ -28,6 +28,7 @@ export const decisionKind: EntryKind<Decision> = {
   at: entry => entry.createdAt,
   searched: [],
   hasFiles: false,
+  isDeliberation: () => true,
   exportLine(entry, { ticks, wording }) {
     const { t, format } = wording;
     return {

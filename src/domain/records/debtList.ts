@@ -18,8 +18,15 @@ function foldedOnce(textOf: (debt: Debt) => string): (debt: Debt) => string {
   };
 }
 
-const wordsOf = foldedOnce(({ creditor, collector, reference, notes }) =>
-  [creditor, collector, reference, notes].join('\n'),
+const wordsOf = foldedOnce(debt =>
+  [
+    debt.creditor,
+    debt.collector,
+    debt.reference,
+    debt.phone,
+    debt.earlierCollectors,
+    debt.notes,
+  ].join('\n'),
 );
 
 // A missing date or balance sorts last.

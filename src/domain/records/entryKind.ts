@@ -9,6 +9,8 @@ export interface Ticks {
   budget: boolean;
   /** The text of each item of evidence. */
   evidence: boolean;
+  /** Only the report on one debt ever leaves them out. */
+  decisions: boolean;
 }
 
 export interface ExportContext {
@@ -35,4 +37,6 @@ export interface EntryKind<Entry> {
   exportLine: (entry: Entry, context: ExportContext) => ExportLine;
   /** Whether it can have rows in `attachments`. */
   hasFiles: boolean;
+  /** Whether it is something that the user only weighed up. The report on one debt then leaves it out. */
+  isDeliberation?: (entry: Entry) => boolean;
 }

@@ -8,10 +8,12 @@ import { Text } from './Text';
 interface Props {
   title: string;
   action?: ButtonAction;
+  /** Muted words in place of an action. */
+  note?: string;
   children?: ReactNode;
 }
 
-export function Section({ title, action, children }: Props): ReactNode {
+export function Section({ title, action, note, children }: Props): ReactNode {
   return (
     <View style={styles.section}>
       <Spread style={action && styles.withAction}>
@@ -19,6 +21,11 @@ export function Section({ title, action, children }: Props): ReactNode {
           {title}
         </Text>
         {action && <Button kind="link" {...action} />}
+        {!!note && (
+          <Text size="caption" ink="neutral">
+            {note}
+          </Text>
+        )}
       </Spread>
       {children}
     </View>

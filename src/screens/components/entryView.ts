@@ -1,19 +1,15 @@
 import type { ComponentType } from 'react';
 import type { Debt, History } from '@/domain/records';
 
-/** The sections of Debt detail, in order. */
-export const HISTORY_LISTS = [
-  'contacts',
-  'evidence',
-  'decisions',
-  'payments',
-] as const;
-export type HistoryList = (typeof HISTORY_LISTS)[number];
+/** The sections of Debt detail, which are also the Timeline's filters. */
+export type HistoryList = 'contacts' | 'evidence' | 'decisions' | 'payments';
 
 export interface EntryRowProps<Entry> {
   entry: Entry;
   debt: Debt;
   history: History;
+  /** It stands among rows of other kinds, so its title must line up with theirs. */
+  mixed?: boolean;
   /** Opens the entry's editor. */
   onPress: () => void;
 }

@@ -1,67 +1,66 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Mail from 'lucide-react-native/icons/mail';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import Phone from 'lucide-react-native/icons/phone';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { bandOf } from '@/domain/contacts/contacts';
+import { bandOf, quotesOf } from '@/domain/contacts/contacts';
+import { contactTitle, followUpText, isWaiting } from '@/domain/contacts/words';
+import type { Contact } from '@/domain/records';
 import { dayOf } from '@/domain/time/days';
-import type { Channel, Contact } from '@/domain/records';
 import { inOneLine } from '@/helper/text';
 import { useToday } from '@/hooks/store';
-import { useWording } from '@/hooks/useWording';
+import { useBriefWording } from '@/hooks/useBriefWording';
 import { Chip } from '../components/Chip';
-import type { Glyph } from '../components/Icon';
+import type { EntryRowProps } from '../components/entryView';
 import { Row } from '../components/Row';
 import { Text } from '../components/Text';
 import { AboveBalance } from './AboveBalance';
-import { BAND_TONES } from './bandTones';
-import type { EntryRowProps } from '../components/entryView';
-
-const ICONS: Record<Channel, Glyph> = {
-  call: Phone,
-  message: MessageSquare,
-  inPerson: Users,
-  letter: Mail,
-  other: Ellipsis,
-};
+import { BAND_TONES, lookOf } from './looks';
 
 export function ContactRow({
   debt,
+  history,
   entry: contact,
   onPress,
 }: EntryRowProps<Contact>): ReactNode {
-  const { t, format } = useWording();
-  const { at, channel, tone, pressure, amountMentioned } = contact;
-  const moment = `${format.shortDay(dayOf(at), useToday())}, ${format.time(at)}`;
+  const wording = useBriefWording();
+  const { t, format } = wording;
+  const today = useToday();
+  const { at, channel, pressure, amountMentioned, checkOn } = contact;
+  const day = format.day(dayOf(at));
+  const waiting = !!checkOn && isWaiting(contact, debt);
+  // Most contacts press little, and their rows stay quiet.
+  const band = bandOf(pressure ?? 0);
   return (
     <Row
       wordy
-      icon={ICONS[channel]}
-      title={inOneLine([
-        t(`terms.channel.${channel}`),
-        !!tone && t(`terms.tone.${tone}`),
+      {...lookOf(contact)}
+      title={contactTitle(contact, wording)}
+      detail={inOneLine([
+        channel === 'letter' ? day : `${day}, ${format.time(at)}`,
+        contact.person,
+        amountMentioned !== null &&
+          t('contact.mentioned', { amount: format.money(amountMentioned) }),
+        followUpText(contact, history.contacts.records, wording),
+        waiting &&
+          t(checkOn > today ? 'wait.checkOnDay' : 'wait.noAnswerYet', {
+            date: format.day(checkOn),
+          }),
       ])}
-      detail={inOneLine([moment, contact.person])}
       aside={
-        <Chip
-          label={t('terms.pressure', { level: pressure })}
-          tone={BAND_TONES[bandOf(pressure)]}
-        />
+        band !== 'low' && (
+          <Chip
+            label={t('terms.pressure', { level: pressure })}
+            tone={BAND_TONES[band]}
+          />
+        )
       }
       onPress={onPress}
     >
       {amountMentioned !== null && (
-        <Text size="caption" ink="neutral">
-          {t('contact.mentioned', { amount: format.money(amountMentioned) })}
-        </Text>
+        <AboveBalance debt={debt} amount={amountMentioned} at={at} />
       )}
-      <AboveBalance debt={debt} amount={amountMentioned} at={at} />
-      {contact.confirmedResponse !== '' && (
-        <Text size="caption" numberOfLines={3}>
-          {t('contact.quoted', { words: contact.confirmedResponse })}
+      {quotesOf(contact).map(({ speaker, words }) => (
+        <Text key={speaker} size="caption" numberOfLines={2}>
+          {t(`contact.quote.${speaker}`, { words })}
         </Text>
-      )}
+      ))}
     </Row>
   );
 }

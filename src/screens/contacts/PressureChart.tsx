@@ -13,7 +13,7 @@ import { useWording } from '@/hooks/useWording';
 import { FILL, SPACE, useTheme } from '@/theme';
 import { Spread } from '../components/layout/Spread';
 import { Text } from '../components/Text';
-import { BAND_TONES } from './bandTones';
+import { BAND_TONES } from './looks';
 
 const HEIGHT = 48;
 const THINNEST = 3;
@@ -91,10 +91,7 @@ export const PressureChart = memo(({ contacts }: Props): ReactNode => {
   return (
     <View style={styles.chart}>
       <Text bold size="caption">
-        {t('contact.chart.total', {
-          count: whole.total,
-          total: format.count(whole.total),
-        })}
+        {t('contact.chart.title')}
       </Text>
       <View
         accessible

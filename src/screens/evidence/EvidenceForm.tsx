@@ -7,9 +7,11 @@ import { useAppDispatch, useDebt } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { deleteEvidence } from '@/store/evidence/evidence';
+import { moveEvidence } from '@/store/moves';
 import { useTheme } from '@/theme';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { MoveButton } from '../components/debt/MoveButton';
 import { FormScreen } from '../components/form/FormScreen';
 import { DetailFields } from './form/DetailFields';
 import { PageFields } from './form/PageFields';
@@ -25,12 +27,16 @@ export function EvidenceForm(options: EvidenceOptions): ReactNode {
   const toast = useToast();
   const debt = useDebt(debtId);
 
-  function leaveWith(message: string): void {
-    toast(message);
+  function leave(): void {
     // The user may have gone back during a slow save.
     if (navigation.isFocused()) {
       navigation.goBack();
     }
+  }
+
+  function leaveWith(message: string): void {
+    toast(message);
+    leave();
   }
 
   const { form, pages } = useEvidenceForm(options, () =>
@@ -73,6 +79,19 @@ export function EvidenceForm(options: EvidenceOptions): ReactNode {
               items={() => [{ evidence, files: pages.names }]}
             />
           )}
+          <MoveButton
+            from={debtId}
+            form={form}
+            moveTo={({ id, lastEvidenceNumber }) => ({
+              effects: [
+                t('move.evidence', {
+                  code: codeOf({ ...evidence, number: lastEvidenceNumber + 1 }),
+                }),
+              ],
+              thunk: moveEvidence(evidence, id),
+            })}
+            onMoved={leave}
+          />
           <Button
             kind="danger"
             icon={Trash}

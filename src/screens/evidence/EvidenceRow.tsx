@@ -17,26 +17,27 @@ const ROOMY = 300;
 export function EvidenceRow({
   entry,
   history,
+  mixed,
   onPress,
 }: EntryRowProps<Evidence>): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const { cardRoom, scale } = useTheme();
+  const { cardRoom, scale, stacked } = useTheme();
   const today = useToday();
   const files = filesOf(history.attachments.records, entry.id);
-  const shown = files.slice(0, cardRoom / scale >= ROOMY ? 3 : 1);
+  const shown = files.slice(0, !mixed && cardRoom / scale >= ROOMY ? 3 : 1);
+  const pages = shown.length > 0 && (
+    <View style={styles.pages}>
+      {shown.map(name => (
+        <Thumbnail key={name} name={name} width={SIZE.tile} />
+      ))}
+    </View>
+  );
   return (
     <Row
       icon={TYPE_ICONS[entry.type]}
-      picture={
-        shown.length > 0 && (
-          <View style={styles.pages}>
-            {shown.map(name => (
-              <Thumbnail key={name} name={name} width={SIZE.tile} />
-            ))}
-          </View>
-        )
-      }
+      picture={!mixed && pages}
+      aside={mixed && !stacked && pages}
       title={labelOf(entry)}
       detail={inOneLine([
         format.shortDay(entry.datedOn, today),

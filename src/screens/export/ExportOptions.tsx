@@ -24,6 +24,7 @@ export function ExportOptions({
   onTicks,
 }: Props): ReactNode {
   const { t } = useWording();
+  const mayBeSent = oneDebt && format === 'pdf';
   return (
     <Card>
       <Segments
@@ -36,9 +37,18 @@ export function ExportOptions({
         onChange={onFormat}
       />
       <Text size="caption" ink="neutral">
-        {t(`export.screen.about.${format}`)}
+        {t(`export.screen.about.${mayBeSent ? 'report' : format}`)}
       </Text>
       <View>
+        {mayBeSent && (
+          <Toggle
+            kind="checkbox"
+            label={t('export.screen.decisions')}
+            hint={t('export.screen.decisionsHint')}
+            value={ticks.decisions}
+            onChange={decisions => onTicks({ ...ticks, decisions })}
+          />
+        )}
         <Toggle
           kind="checkbox"
           label={t('export.screen.notes')}

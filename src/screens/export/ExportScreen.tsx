@@ -67,11 +67,12 @@ export default function ExportScreen({
   const today = useToday();
   const debt = useDebt(debtId);
   const addDebt = useAddDebt();
-  const [format, setFormat] = useState<Format>('text');
+  const [format, setFormat] = useState<Format>(route.params?.format ?? 'text');
   const [ticks, setTicks] = useState<Ticks>({
     notes: false,
     budget: false,
     evidence: false,
+    decisions: false,
   });
   const { value: source, ...reading } = useRead(
     useCallback(() => readSummarySource(debtId), [debtId]),

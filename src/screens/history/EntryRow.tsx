@@ -7,12 +7,14 @@ import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import type { EntryView } from '../components/entryView';
 import { RowFootnote, RowWarning } from '../components/Row';
+import { MissedCallsRow } from '../contacts/MissedCallsRow';
 import { ENTRY_VIEWS } from './views';
 
 interface Props<T extends EntryTable> {
   item: DatedEntry<T>;
   debt: Debt;
   history: History;
+  mixed?: boolean;
 }
 
 /** Give it the entry's id as its key: each kind's editor has hooks of its own. */
@@ -29,11 +31,15 @@ export function EntryRow<T extends EntryTable>({
   return (
     <RowFootnote value={citation(entry, shared.history, wording)}>
       <RowWarning value={ahead ? wording.t('common.datedAhead') : ''}>
-        <Row
-          {...shared}
-          entry={entry}
-          onPress={() => open(entry.debtId, entry.id)}
-        />
+        {item.missedCalls ? (
+          <MissedCallsRow calls={item.missedCalls} open={open} />
+        ) : (
+          <Row
+            {...shared}
+            entry={entry}
+            onPress={() => open(entry.debtId, entry.id)}
+          />
+        )}
       </RowWarning>
     </RowFootnote>
   );

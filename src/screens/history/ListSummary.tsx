@@ -1,42 +1,42 @@
 import type { ReactNode } from 'react';
-import { useWording } from '@/hooks/useWording';
-import { Card } from '../components/Card';
-import { Text } from '../components/Text';
+import type { Contact } from '@/domain/records';
+import { Card, RowCard } from '../components/Card';
+import { CallCounts, useCallCounts } from '../contacts/CallCounts';
 import { PressureChart } from '../contacts/PressureChart';
+import { hasFilesToShare, ShareAllFiles } from '../evidence/ShareFiles';
 import { LedgerSummary } from '../ledger/LedgerSummary';
-import { UnreadableEntries } from './UnreadableEntries';
-import { tablesOf, type ListProps } from './views';
+import type { ListProps } from './views';
 
-interface Props extends ListProps {
-  /** How many rows follow. */
-  count: number;
+function ContactSummary({ contacts }: { contacts: Contact[] }): ReactNode {
+  const counts = useCallCounts(contacts);
+  return (
+    contacts.length > 0 && (
+      <Card>
+        <PressureChart contacts={contacts} />
+        {counts && <CallCounts counts={counts} />}
+      </Card>
+    )
+  );
 }
 
-/** What stands above a list's rows: its chart, its empty state, and what can't be read. */
-export function ListSummary({ debt, history, list, count }: Props): ReactNode {
-  const { t } = useWording();
-  const lost = tablesOf(list).filter(table => history[table].unreadable > 0);
+/** What a filter adds above the Timeline's rows. */
+export function ListSummary({ debt, history, list }: ListProps): ReactNode {
+  if (list === 'contacts') {
+    return <ContactSummary contacts={history.contacts.records} />;
+  }
+  if (list === 'payments') {
+    return (
+      <RowCard>
+        <LedgerSummary debt={debt} history={history} />
+      </RowCard>
+    );
+  }
   return (
-    <>
-      {list !== 'payments' && count + lost.length === 0 && (
-        <Card>
-          <Text ink="neutral">{t(`detail.empty.${list}`)}</Text>
-        </Card>
-      )}
-      {list === 'contacts' && count > 0 && (
-        <Card>
-          <PressureChart contacts={history.contacts.records} />
-        </Card>
-      )}
-      {list === 'payments' && <LedgerSummary debt={debt} history={history} />}
-      {lost.map(table => (
-        <UnreadableEntries
-          key={table}
-          debt={debt}
-          history={history}
-          table={table}
-        />
-      ))}
-    </>
+    list === 'evidence' &&
+    hasFilesToShare(history) && (
+      <RowCard>
+        <ShareAllFiles history={history} />
+      </RowCard>
+    )
   );
 }

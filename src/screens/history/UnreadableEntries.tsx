@@ -17,7 +17,7 @@ interface Props extends Account {
 }
 
 /** Counts a debt's unreadable entries of one kind, and removes them one at a time. */
-export function UnreadableEntries({ table, ...account }: Props): ReactNode {
+function UnreadableKind({ table, ...account }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const dispatch = useAppDispatch();
@@ -54,4 +54,13 @@ export function UnreadableEntries({ table, ...account }: Props): ReactNode {
       ]}
     />
   );
+}
+
+export function UnreadableEntries({
+  tables,
+  ...account
+}: Account & { tables: readonly EntryTable[] }): ReactNode {
+  return tables
+    .filter(table => account.history[table].unreadable > 0)
+    .map(table => <UnreadableKind key={table} {...account} table={table} />);
 }

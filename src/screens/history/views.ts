@@ -1,4 +1,3 @@
-import { timelineOf, type DatedEntry } from '@/domain/history/timeline';
 import {
   ENTRY_TABLES,
   type Debt,
@@ -31,8 +30,3 @@ export interface ListProps {
 
 export const tablesOf = (list: HistoryList): EntryTable[] =>
   ENTRY_TABLES.filter(table => ENTRY_VIEWS[table].list === list);
-
-/** The entries of one of a debt's lists, newest first. */
-export function entriesOf({ history, list }: ListProps): DatedEntry[] {
-  return timelineOf(history, tablesOf(list)).reverse();
-}

@@ -24,6 +24,7 @@ import { useCallerPicker } from '../contacts/onCall/useCallerPicker';
 import { Agenda } from './Agenda';
 import { BackupNudge } from './BackupNudge';
 import { TotalsCard } from './TotalsCard';
+import { Unanswered } from './Unanswered';
 import { UnfinishedEntries } from './UnfinishedEntries';
 import { useOpenDebtsInTotal } from './useOpenDebtsInTotal';
 
@@ -139,6 +140,7 @@ export function HomeScreen(): ReactNode {
         </>
       ) : (
         <Later>
+          <Unanswered />
           <Agenda />
           <NextSteps since={since} />
         </Later>

@@ -1,17 +1,15 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hasUnreadable } from '@/domain/ledger/figures';
 import { ledgerOf } from '@/domain/ledger/replay';
 import { inOneLine } from '@/helper/text';
 import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
 import { Button } from '../components/Button';
-import { Card } from '../components/Card';
 import { Spread } from '../components/layout/Spread';
 import { Text } from '../components/Text';
-import { BalanceChart } from './BalanceChart';
 import { PaidBar } from './PaidBar';
 import type { Account } from './Result';
 import { useLedgerSheet } from './useLedgerSheet';
@@ -21,7 +19,7 @@ const OTHERS = [
   { table: 'credits', icon: CircleMinus },
 ] as const;
 
-/** What stands above a ledger's rows: the chart, the totals, and the entries that are not payments. */
+/** A ledger's totals, and the way to add the entries that are not payments. It goes on a `RowCard`. */
 export function LedgerSummary({ debt, history }: Account): ReactNode {
   const { t, format } = useWording();
   const open = useLedgerSheet();
@@ -35,16 +33,8 @@ export function LedgerSummary({ debt, history }: Account): ReactNode {
   );
 
   return (
-    <Card>
-      <BalanceChart debt={debt} history={history} />
-      {debt.paid > 0 ? (
-        <PaidBar debt={debt} />
-      ) : (
-        !sums &&
-        !hasUnreadable(history) && (
-          <Text ink="neutral">{t('detail.empty.payments')}</Text>
-        )
-      )}
+    <View style={styles.summary}>
+      {debt.paid > 0 && <PaidBar debt={debt} />}
       {!!sums && (
         <Text size="caption" ink="neutral">
           {sums}
@@ -66,11 +56,12 @@ export function LedgerSummary({ debt, history }: Account): ReactNode {
           />
         ))}
       </Spread>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  summary: { gap: SPACE.sm, paddingVertical: SPACE.sm },
   // The links' touch targets are taller than their words, and may reach into the gaps.
   actions: { marginVertical: -SPACE.sm },
 });

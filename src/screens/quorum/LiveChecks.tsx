@@ -27,7 +27,7 @@ function useRemedies(
       onPress: () => navigate('DebtForm', { debtId, focus }),
     });
     const seeContacts = () =>
-      navigate('DebtHistory', { debtId, list: 'contacts' });
+      navigate('Timeline', { debtId, list: 'contacts' });
     return {
       proposedAmount: type('proposedAmount'),
       availableFunds: type('availableFunds'),

@@ -10,6 +10,7 @@ import {
 } from '@/domain/records';
 import { newDebt } from '@/domain/records/debtState';
 import { applyChanges } from '../applyChanges';
+import { withContactFacts } from '../contacts/writeContacts';
 import { requireRoomForDebts } from '../debtState';
 import { currentDebt, queued, type Thunk } from '../job';
 import { writeToDebt } from '../ledger/writeToDebt';
@@ -31,13 +32,18 @@ export const addDebt = (details: DebtDetails): Thunk<string> =>
 export const editDebt = (debtId: string, typed: DebtEdit): Thunk =>
   queued(async job => {
     const history = await historyOf(job, debtId);
-    await writeToDebt(job, debtId, [
-      ...editing(currentDebt(job, debtId), history, typed, {
-        now: job.now,
-        newId: uuid,
-      }),
-      dropDraft({ form: 'debt', debtId }),
-    ]);
+    const changes = await withContactFacts(
+      job,
+      [debtId],
+      [
+        ...editing(currentDebt(job, debtId), history, typed, {
+          now: job.now,
+          newId: uuid,
+        }),
+        dropDraft({ form: 'debt', debtId }),
+      ],
+    );
+    await writeToDebt(job, debtId, changes);
   });
 
 export const deleteDebt = (debtId: string): Thunk =>

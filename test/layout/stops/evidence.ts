@@ -5,8 +5,8 @@ export const pages = {
   ...WITH_PAGES,
   stops: [
     [
-      'DebtHistory: evidence',
-      open('DebtHistory', { debtId: 'long', list: 'evidence' }),
+      'Timeline: evidence',
+      open('Timeline', { debtId: 'long', list: 'evidence' }),
     ],
     ['EvidenceForm: full', press('E3 Final notice'), see('evidence.save')],
     ['EvidenceForm: arranging', press('evidence.arrange')],

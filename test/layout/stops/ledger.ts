@@ -3,8 +3,8 @@ import { open, press, see, type } from '../steps';
 export const payment = {
   stops: [
     [
-      'DebtHistory: payments',
-      open('DebtHistory', { debtId: 'long', list: 'payments' }),
+      'Timeline: payments',
+      open('Timeline', { debtId: 'long', list: 'payments' }),
     ],
     [
       'LedgerSheet: errors',

@@ -5,7 +5,7 @@ export const decisions = {
   stops: [
     [
       'Decision: full',
-      open('DebtHistory', { debtId: 'long', list: 'decisions' }),
+      open('Timeline', { debtId: 'long', list: 'decisions' }),
       press('terms.outcome.consider'),
       see('quorum.decision.snapshot'),
     ],

@@ -24,7 +24,7 @@ interface Props<Values extends FieldValues, Output>
   optional?: boolean;
   /** The picker stops at today. */
   past?: boolean;
-  /** Leaves out this year, for a narrow field. */
+  /** For a narrow field: leaves out this year, and with a time the icon too. */
   brief?: boolean;
 }
 
@@ -53,12 +53,12 @@ export function DateField<Values extends FieldValues, Output>({
     if (!isDay(day)) {
       return value;
     }
+    const date = brief ? format.shortDay(day, today) : format.day(day);
     if (!withTime) {
-      return brief ? format.shortDay(day, today) : format.day(day);
+      return date;
     }
-    return day === today
-      ? t('fields.todayAt', { time: format.time(instantOf(value)) })
-      : format.moment(instantOf(value));
+    const time = format.time(instantOf(value));
+    return day === today ? t('fields.todayAt', { time }) : `${date}, ${time}`;
   }
 
   const shown = (
@@ -67,7 +67,7 @@ export function DateField<Values extends FieldValues, Output>({
       <PickedValue
         text={inWords()}
         placeholder={t('fields.noDate')}
-        icon={clearable ? undefined : Calendar}
+        icon={clearable || (brief && withTime) ? undefined : Calendar}
       />
     </View>
   );

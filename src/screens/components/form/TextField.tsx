@@ -15,6 +15,8 @@ export interface TextFieldProps<Values extends FieldValues, Output>
   review?: (typed: string) => { text: string; problem?: string };
   /** The field's width. Its text shrinks to stay wholly in sight. */
   room?: number;
+  /** Runs on entering the field and on leaving it. */
+  onTyping?: (typing: boolean) => void;
   /** A button at the end of the box. */
   children?: ReactNode;
 }
@@ -30,6 +32,7 @@ export function TextField<Values extends FieldValues, Output>({
   hint,
   review,
   room,
+  onTyping,
   children,
   selectTextOnFocus,
   ...input
@@ -49,6 +52,7 @@ export function TextField<Values extends FieldValues, Output>({
 
   function changeFocus(inField: boolean): void {
     setFocused(inField);
+    onTyping?.(inField);
     if (typingIn && (inField || typingIn.current === frame.current)) {
       typingIn.current = inField ? frame.current : null;
     }

@@ -18,7 +18,7 @@ export interface HeaderProps {
 }
 
 /** How far the band reaches under the first card. */
-const OVERLAP = 110;
+export const OVERLAP = 110;
 
 /** Such words, a creditor's full name for one, would hold too much of the screen. */
 export const isLong = (words = '', lines = 1): boolean =>

@@ -13,6 +13,8 @@ interface Props<T> extends FrameProps {
   /** A usual row's height at normal text size. */
   rowHeight: number;
   extraData?: unknown;
+  /** No gap between the items. */
+  joined?: boolean;
 }
 
 const HEADER_AND_CARD = 260;
@@ -24,6 +26,7 @@ export function ListScreen<T>({
   renderItem,
   rowHeight,
   extraData,
+  joined,
   ...frame
 }: Props<T>): ReactNode {
   const { scale } = useTheme();
@@ -36,7 +39,7 @@ export function ListScreen<T>({
           extraData={extraData}
           keyExtractor={keyOf}
           renderItem={({ item }) => (
-            <Content style={styles.item}>{renderItem(item)}</Content>
+            <Content style={!joined && styles.item}>{renderItem(item)}</Content>
           )}
           estimatedItemSize={rowHeight * scale + SPACE.sm}
           estimatedHeaderSize={HEADER_AND_CARD * scale}

@@ -1,12 +1,14 @@
 import Building from 'lucide-react-native/icons/building';
 import Hash from 'lucide-react-native/icons/hash';
+import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { lastResponse } from '@/domain/contacts/contacts';
+import { latestQuotes } from '@/domain/contacts/contacts';
 import { dayOf } from '@/domain/time/days';
 import type { Debt, Rule } from '@/domain/records';
+import { inOneLine } from '@/helper/text';
 import { useAppSelector, useToday } from '@/hooks/store';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
@@ -42,25 +44,24 @@ export function CallNotes({ debt }: { debt: Debt | undefined }): ReactNode {
   const { history, failed, retry } = useHistory(debt?.id);
   const rules = useAppSelector(selectRules).filter(rule => rule.enabled);
   const lostRules = useAppSelector(state => state.records.rules.unreadable);
-  const last = lastResponse(history?.contacts.records ?? []);
+  const contacts = history?.contacts.records;
+  const quotes = useMemo(() => latestQuotes(contacts ?? []), [contacts]);
 
   const notes = [
     { icon: Hash, title: t('terms.field.reference'), detail: debt?.reference },
     {
       icon: Building,
       title: t('terms.field.collector'),
-      detail: debt?.collector,
+      detail: debt?.collector && inOneLine([debt.collector, debt.phone]),
     },
-    {
-      icon: RotateCcwClock,
-      title: t('call.lastResponse'),
-      detail:
-        last &&
-        [
-          t('contact.quoted', { words: last.confirmedResponse }),
-          format.shortDay(dayOf(last.at), today),
-        ].join(' · '),
-    },
+    ...quotes.map(({ speaker, words, at }) => ({
+      icon: speaker === 'they' ? MessageSquareQuote : RotateCcwClock,
+      title: t(`call.last.${speaker}`),
+      detail: inOneLine([
+        t('contact.quote.unknown', { words }),
+        format.shortDay(dayOf(at), today),
+      ]),
+    })),
   ].filter(({ detail }) => detail);
 
   return (

@@ -1,19 +1,20 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { callSchema } from '@/domain/contacts/callForm';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { blankCall, callSchema } from '@/domain/contacts/callForm';
 import { useDebt } from '@/hooks/store';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
-import { Button } from '../../components/Button';
+import { useTheme } from '@/theme';
+import { CallAgreement } from '../../agreements/CallAgreement';
 import { useEntryForm } from '../../components/form/useEntryForm';
 import { Screen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';
 import type { ScreenProps } from '../../components/screenProps';
 import { useContactSheet } from '../useContactSheet';
-import { AmountCard } from './AmountCard';
+import { CallActions } from './CallActions';
 import { CallFigures } from './CallFigures';
 import { CallNotes } from './CallNotes';
-import { ScriptCard } from './ScriptCard';
+import { SaidCard } from './SaidCard';
+import { ScriptCard, ScriptStrip } from './Script';
 import { useLogCall } from './useLogCall';
 
 export default function OnCallScreen({
@@ -23,13 +24,14 @@ export default function OnCallScreen({
   const { debtId, resume } = route.params;
   const { t } = useWording();
   const debt = useDebt(debtId);
-  const attempt = useAttempt();
+  const { stacked, cramped } = useTheme();
+  const [typing, setTyping] = useState(false);
   const logCall = useLogCall();
   const openSheet = useContactSheet();
   const { clock } = useServices();
   const form = useEntryForm({
     schema: callSchema,
-    initial: { startedAt: clock.now(), amountMentioned: '' },
+    initial: blankCall(clock.now()),
     draft: { form: 'call', debtId, alsoKeep: ['startedAt'] },
     leaveQuestion: { title: t('call.leave.title'), text: t('call.leave.text') },
   });
@@ -48,24 +50,29 @@ export default function OnCallScreen({
     }
   }, [resume]);
 
-  const log = (): Promise<void> => logCall(debt?.id, form).then(showLogged);
+  const log = (missed: boolean): Promise<void> =>
+    logCall(debt?.id, form, missed).then(showLogged);
 
   return (
     <Screen
-      title={
-        debt
-          ? t('call.title', { creditor: debt.creditor })
-          : t('actions.onACall')
+      title={t('actions.onACall')}
+      // With large text a long name would push the script out of view, so it follows the script.
+      subtitle={stacked ? undefined : debt?.creditor}
+      footer={
+        <>
+          {typing && !cramped && <ScriptStrip />}
+          <CallActions key={debt?.id} debtId={debt?.id} onLog={log} />
+        </>
       }
-      footer={<Button label={t('call.log')} onPress={() => attempt(log)} />}
     >
-      <ScriptCard debtId={debt?.id} onCaller={navigation.setParams} />
+      <ScriptCard debt={debt} onCaller={navigation.setParams} />
       {debt ? (
         <CallFigures debt={debt} />
       ) : (
         <Notice text={t('call.unknownCaller')} />
       )}
-      <AmountCard debt={debt} form={form} />
+      {debt && <CallAgreement debt={debt} />}
+      <SaidCard debt={debt} form={form} onTyping={setTyping} />
       <CallNotes debt={debt} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useAppStore } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectDebts } from '@/store/selectors';
 import { usePicker } from '../../components/overlay/usePicker';
-import { debtOptions } from '../../components/debt/debtOptions';
+import { callerOptions } from '../callerOptions';
 
 const SOMEONE_ELSE = '';
 
@@ -23,7 +23,7 @@ export function useCallerPicker(): () => Promise<
           icon: Phone,
           label: wording.t('actions.someoneElse'),
         },
-        ...debtOptions(selectDebts(store.getState()), wording),
+        ...callerOptions(selectDebts(store.getState()), wording),
       ],
     });
     return picked === undefined ? undefined : { debtId: picked || undefined };

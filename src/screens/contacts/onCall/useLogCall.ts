@@ -8,12 +8,13 @@ import { keepDraft } from '@/store/drafts';
 import { acceptDraft } from '../../components/form/useDraftOffer';
 import { useDialog } from '../../components/overlay/useDialog';
 import { useContactSheet } from '../useContactSheet';
-import type { CallForm } from './AmountCard';
+import type { CallForm } from './SaidCard';
 
 /** Opens the contact sheet for this call. Resolves with the debt's id if it was logged. */
 export function useLogCall(): (
   debtId: string | undefined,
   form: CallForm,
+  missed: boolean,
 ) => Promise<string | undefined> {
   const wording = useWording();
   const { t, format } = wording;
@@ -49,7 +50,7 @@ export function useLogCall(): (
     return answer === 'discard';
   }
 
-  return async (debtId, form) => {
+  return async (debtId, form, missed) => {
     if (!debtId && selectIsFull(store.getState())) {
       await dialog.tell({
         title: t('call.log'),
@@ -57,7 +58,11 @@ export function useLogCall(): (
       });
       return undefined;
     }
-    const { startedAt, amountMentioned: typedAmount } = form.getValues();
+    const {
+      startedAt,
+      amountMentioned: typedAmount,
+      ...words
+    } = form.getValues();
     // A call that came back from a draft may be days old.
     const at = form.discardDraft && startedAt;
     const parsed = format.amounts.parse(typedAmount);
@@ -65,8 +70,10 @@ export function useLogCall(): (
     const amountMentioned = parsed.ok
       ? amountText(format, parsed.amount)
       : typedAmount;
+    const start = { ...words, amountMentioned, missed };
+    const begun = form.hasUnsavedChanges();
     return (await isClearOfDrafts(debtId))
-      ? form.handOver(() => openSheet({ debtId, amountMentioned, at }))
+      ? form.handOver(() => openSheet({ debtId, start, begun, at }))
       : undefined;
   };
 }

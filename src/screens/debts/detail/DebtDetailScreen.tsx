@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Later } from '../../components/layout/Later';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../components/screenProps';
+import { WaitNotices } from '../../contacts/WaitNotices';
 import { ReceiptOffer } from '../../ledger/ReceiptOffer';
 import { ReminderOffer } from '../../schedule/ReminderOffer';
 import { ClosingActions } from './ClosingActions';
@@ -47,6 +48,7 @@ export default function DebtDetailScreen({
     >
       <FiguresCard debt={debt} />
       <Later>
+        <WaitNotices debt={debt} />
         <DueCard debt={debt} />
         <ClosingStep debt={debt} />
         <ReceiptOffer debtId={debtId} />

@@ -1,28 +1,46 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import {
+  collectorText,
+  oldestFirst,
+  periodText,
+} from '@/domain/contacts/collectors';
 import type { Debt } from '@/domain/records';
-import { useAppDispatch } from '@/hooks/store';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import { clearRespondBy } from '@/store/debtState';
+import { selectHistory } from '@/store/selectors';
 import { SPACE, themedStyles } from '@/theme';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useContactSheet } from '../../contacts/useContactSheet';
 import { useReminderFacts } from './useReminderFacts';
 
 /** The debt's optional details, two to a line where they fit. Draws nothing when it has none. */
 export function FactsCard({ debt }: { debt: Debt }): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const styles = useStyles();
-  const dispatch = useAppDispatch();
-  const attempt = useAttempt();
+  const openContact = useContactSheet();
+  const earlier = useAppSelector(
+    state => selectHistory(state, debt.id)?.collectors.records,
+  );
   const { respondBy, repeat, collector, reference, notes } = debt;
   const facts = [
     [t('terms.field.respondBy'), respondBy && format.day(respondBy)],
-    [t('terms.field.repeat'), repeat !== 'none' && t(`terms.repeat.${repeat}`)],
+    [
+      t('terms.field.repeat'),
+      !debt.agreed && repeat !== 'none' && t(`terms.repeat.${repeat}`),
+    ],
     [t('terms.field.collector'), collector],
     [t('terms.field.reference'), reference],
+    [t('collector.phone'), debt.phone],
+    ...oldestFirst(earlier ?? [])
+      .reverse()
+      .map(one => [
+        t('collector.earlier'),
+        `${collectorText(one)}\n${periodText(one, wording)}`,
+      ]),
     ...useReminderFacts(debt),
     [t('terms.field.notes'), notes],
   ] as const;
@@ -32,8 +50,8 @@ export function FactsCard({ debt }: { debt: Debt }): ReactNode {
     known.length > 0 && (
       <Card>
         <View style={styles.facts}>
-          {known.map(([label, text]) => (
-            <View accessible key={label} style={styles.fact}>
+          {known.map(([label, text], index) => (
+            <View accessible key={index} style={styles.fact}>
               <Text size="caption" ink="neutral">
                 {label}
               </Text>
@@ -44,8 +62,13 @@ export function FactsCard({ debt }: { debt: Debt }): ReactNode {
         {respondBy !== null && (
           <Button
             kind="link"
-            label={t('detail.replied')}
-            onPress={() => attempt(() => dispatch(clearRespondBy(debt.id)))}
+            label={t('contact.replied')}
+            onPress={() =>
+              openContact({
+                debtId: debt.id,
+                start: { direction: 'sent', channel: 'letter', respondBy },
+              })
+            }
           />
         )}
       </Card>

@@ -1,60 +1,122 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { joinMissedCalls, timelineOf } from '@/domain/history/timeline';
 import type { Debt } from '@/domain/records';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
-import { Button } from '../../components/Button';
+import type { ButtonAction } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { Loading } from '../../components/Loading';
 import { Section } from '../../components/Section';
-import { HISTORY_LISTS } from '../../components/entryView';
+import { CallCounts, useCallCounts } from '../../contacts/CallCounts';
 import { hasFilesToShare, ShareAllFiles } from '../../evidence/ShareFiles';
 import { EntryRow } from '../../history/EntryRow';
-import { entriesOf, type ListProps } from '../../history/views';
-import { ListSummary } from '../../history/ListSummary';
-import { useAddEntry } from '../../history/useAddEntry';
+import { UnreadableEntries } from '../../history/UnreadableEntries';
+import { tablesOf, type ListProps } from '../../history/views';
+import { LedgerSummary } from '../../ledger/LedgerSummary';
+import type { Account } from '../../ledger/Result';
+import { useLedgerSheet } from '../../ledger/useLedgerSheet';
+import { AddActions } from './AddActions';
 
-const SHOWN = 3;
+const SHOWN = 2;
 
-function HistorySection(props: ListProps): ReactNode {
-  const { debt, history, list } = props;
+interface Props extends ListProps {
+  /** Ends the card. */
+  foot?: ReactNode;
+  /** In place of "None yet". */
+  whenEmpty?: ButtonAction;
+}
+
+function HistorySection({
+  list,
+  foot,
+  whenEmpty,
+  ...account
+}: Props): ReactNode {
+  const { debt, history } = account;
   const { t, format } = useWording();
   const navigation = useNavigation();
-  const add = useAddEntry(debt.id, list);
-  const entries = entriesOf(props);
+  const tables = tablesOf(list);
+  const all = useMemo(
+    () => timelineOf(history, tablesOf(list)),
+    [history, list],
+  );
+  const rows = useMemo(() => joinMissedCalls(all), [all]);
   const title = t(`detail.list.${list}`);
-  const seeAll = t('common.seeAll', { total: format.count(entries.length) });
+
+  if (
+    rows.length === 0 &&
+    tables.every(table => history[table].unreadable === 0)
+  ) {
+    return (
+      <Section
+        title={title}
+        action={whenEmpty}
+        note={whenEmpty ? undefined : t('timeline.noneYet')}
+      />
+    );
+  }
+
+  // With nothing more of its own to show, a section leads to every kind of entry.
+  const hasMore = rows.length > SHOWN;
+  const label = hasMore
+    ? t('common.seeAll', { total: format.count(all.length) })
+    : t('timeline.title');
+  const openTimeline = (): void =>
+    navigation.navigate('Timeline', {
+      debtId: debt.id,
+      list: hasMore ? list : undefined,
+    });
 
   return (
-    // "Run quorum" is in the footer already.
-    <Section title={title} action={list === 'decisions' ? undefined : add}>
-      <ListSummary {...props} count={entries.length} />
-      {entries.length > 0 && (
+    <Section
+      title={title}
+      action={{ label, name: `${label}: ${title}`, onPress: openTimeline }}
+    >
+      <UnreadableEntries {...account} tables={tables} />
+      {(rows.length > 0 || !!foot) && (
         <RowCard>
-          {entries.slice(0, SHOWN).map(item => (
-            <EntryRow
-              key={item.entry.id}
-              item={item}
-              debt={debt}
-              history={history}
-            />
-          ))}
-          {entries.length > SHOWN && (
-            <Button
-              kind="link"
-              label={seeAll}
-              name={`${seeAll}: ${title}`}
-              onPress={() =>
-                navigation.navigate('DebtHistory', { debtId: debt.id, list })
-              }
-            />
-          )}
-          {list === 'evidence' && hasFilesToShare(history) && (
-            <ShareAllFiles history={history} />
-          )}
+          {rows
+            .slice(-SHOWN)
+            .reverse()
+            .map(item => (
+              <EntryRow key={item.entry.id} item={item} {...account} />
+            ))}
+          {foot}
         </RowCard>
       )}
     </Section>
+  );
+}
+
+function Sections(account: Account): ReactNode {
+  const { debt, history } = account;
+  const { t } = useWording();
+  const openLedger = useLedgerSheet();
+  const counts = useCallCounts(history.contacts.records);
+  return (
+    <>
+      <HistorySection
+        {...account}
+        list="contacts"
+        foot={counts && <CallCounts counts={counts} />}
+      />
+      <HistorySection
+        {...account}
+        list="evidence"
+        foot={hasFilesToShare(history) && <ShareAllFiles history={history} />}
+      />
+      <HistorySection {...account} list="decisions" />
+      <HistorySection
+        {...account}
+        list="payments"
+        foot={<LedgerSummary {...account} />}
+        whenEmpty={{
+          label: t('ledger.charges.add'),
+          onPress: () => openLedger({ form: 'charges', debtId: debt.id }),
+        }}
+      />
+    </>
   );
 }
 
@@ -62,9 +124,10 @@ function HistorySection(props: ListProps): ReactNode {
 export function HistorySections({ debt }: { debt: Debt }): ReactNode {
   const { history, ...loading } = useHistory(debt.id);
   return history ? (
-    HISTORY_LISTS.map(list => (
-      <HistorySection key={list} debt={debt} history={history} list={list} />
-    ))
+    <>
+      <AddActions debtId={debt.id} />
+      <Sections debt={debt} history={history} />
+    </>
   ) : (
     <Loading {...loading} />
   );

@@ -15,6 +15,7 @@ import { Later } from '../../components/layout/Later';
 import type { ScreenProps } from '../../components/screenProps';
 import { DueFields } from './DueFields';
 import { FigureFields } from './FigureFields';
+import { HandOver } from './HandOver';
 import { ReviewedField } from './ReviewedField';
 import { STAKE_FIELDS, StakeFields } from './StakeFields';
 
@@ -31,10 +32,14 @@ export default function DebtFormScreen({
   const form = useEntryForm({
     schema: debtFormSchema,
     initial: debtValues(debt, useToday(), format),
-    draft: { form: 'debt', debtId, alsoKeep: debtId ? ['asOf'] : [] },
-    save: async ({ asOf, ...details }, changed) =>
+    draft: {
+      form: 'debt',
+      debtId,
+      alsoKeep: debtId ? ['asOf', 'changedOn'] : [],
+    },
+    save: async ({ asOf, changedOn, ...details }, changed) =>
       debtId
-        ? dispatch(editDebt(debtId, { ...changed, asOf }))
+        ? dispatch(editDebt(debtId, { ...changed, asOf, changedOn }))
         : dispatch(addDebt(details)),
     onSaved(newId) {
       toast(t('debtForm.saved'));
@@ -53,6 +58,14 @@ export default function DebtFormScreen({
     }
   }, [focus, setFocus]);
 
+  function leaveDebt(): void {
+    // Any screen below but the plan is about this debt.
+    const { routes } = navigation.getState();
+    navigation.popTo(
+      routes.some(({ name }) => name === 'Plan') ? 'Plan' : 'Tabs',
+    );
+  }
+
   function askToDelete({ id, creditor }: Debt): Promise<void> {
     return form.confirmDelete(
       {
@@ -62,11 +75,7 @@ export default function DebtFormScreen({
       () => dispatch(deleteDebt(id)),
       () => {
         toast(t('debtForm.delete.done'));
-        // Any screen below but the plan is about this debt.
-        const { routes } = navigation.getState();
-        navigation.popTo(
-          routes.some(({ name }) => name === 'Plan') ? 'Plan' : 'Tabs',
-        );
+        leaveDebt();
       },
     );
   }
@@ -112,8 +121,19 @@ export default function DebtFormScreen({
         </Card>
         <StakeFields
           control={control}
+          debt={debt}
           startOpen={form.getValues(STAKE_FIELDS).some(Boolean)}
         />
+        {debt && (
+          <HandOver
+            debt={debt}
+            form={form}
+            onMoved={({ id }) => {
+              leaveDebt();
+              navigation.navigate('DebtDetail', { debtId: id });
+            }}
+          />
+        )}
         {debt && (
           <Button
             kind="danger"

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
 import { Card, RowCard } from '../../components/Card';
 import { CheckField } from '../../components/form/ChoiceField';
@@ -6,22 +7,25 @@ import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { CollectorChange } from './CollectorChange';
 import type { DebtControl } from './ReviewedField';
 
 export const STAKE_FIELDS = [
   'collector',
   'reference',
+  'phone',
   'priority',
   'respondBy',
 ] as const;
 
 interface Props {
   control: DebtControl;
+  debt: Debt | undefined;
   startOpen: boolean;
 }
 
 /** Optional fields, folded away until they are wanted. They never fold back over an error. */
-export function StakeFields({ control, startOpen }: Props): ReactNode {
+export function StakeFields({ control, debt, startOpen }: Props): ReactNode {
   const { t } = useWording();
   const [open, setOpen] = useState(startOpen);
   if (!open) {
@@ -54,6 +58,13 @@ export function StakeFields({ control, startOpen }: Props): ReactNode {
         autoCorrect={false}
         label={t('terms.field.reference')}
       />
+      <TextField
+        control={control}
+        name="phone"
+        inputMode="tel"
+        label={t('collector.phone')}
+      />
+      {debt && <CollectorChange control={control} debt={debt} />}
       <DateField
         optional
         control={control}

@@ -29,7 +29,7 @@ export const debts = {
       see('detail.reopen'),
     ],
     ['DebtDetail: full', back, openDebt(LONG_NAME)],
-    ['DebtHistory: full', press('common.seeAll'), see('contact.chart.today')],
+    ['Timeline: full', press('common.seeAll'), see('contact.chart.today')],
     ['DebtForm: full', back, press('common.edit'), see('debtForm.edit')],
     [
       'Dialog: delete a debt',
@@ -57,7 +57,7 @@ export const calls = {
       'OnCall: usual',
       press('Alder Energy'),
       type('contact.amountMentioned', '1450'),
-      see('call.lastResponse'),
+      see('call.last.user'),
     ],
     ['ContactSheet: new', press('call.log'), see('contact.save')],
     [

@@ -74,7 +74,7 @@ export const emptyRecord = {
       type('terms.field.confirmedBalance', ''),
       type('terms.field.creditor', 'Kestrel Water'),
       press('debtForm.save'),
-      see('detail.empty.contacts'),
+      see('timeline.noneYet'),
     ],
     [
       'Quorum: empty',

@@ -5,7 +5,7 @@ export const ledger = {
   ...FULL,
   stops: [
     [
-      'DebtHistory: payments and charges',
+      'Timeline: payments and charges',
       openDebt('Orbit Card'),
       press('common.seeAll'),
       see('ledger.unexplained.more'),

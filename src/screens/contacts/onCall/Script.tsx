@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Debt } from '@/domain/records';
 import { useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectDebts } from '@/store/selectors';
@@ -7,22 +8,29 @@ import { SIZE, SPACE, useTheme } from '@/theme';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Spread } from '../../components/layout/Spread';
+import { useDialog } from '../../components/overlay/useDialog';
 import { Text } from '../../components/Text';
 import { useCallerPicker } from './useCallerPicker';
 
 const SENTENCES = ['noAgreement', 'inWriting', 'whoIsIt'] as const;
 
+/** Sentences that buy time and admit nothing. */
+function useScript(): string[] {
+  const { t } = useWording();
+  return SENTENCES.map(sentence => t(`call.script.${sentence}`));
+}
+
 interface Props {
-  debtId: string | undefined;
+  debt: Debt | undefined;
   onCaller: (caller: { debtId: string | undefined }) => void;
 }
 
-function OtherCaller({ debtId, onCaller }: Props): ReactNode {
+function OtherCaller({ debt, onCaller }: Props): ReactNode {
   const { t } = useWording();
   const pickCaller = useCallerPicker();
   const debts = useAppSelector(state => selectDebts(state).length);
   // Beside the only debt there is one other answer, so it needs no picker.
-  const onlyDebt = debts === 1 && !!debtId;
+  const onlyDebt = debts === 1 && !!debt;
 
   async function change(): Promise<void> {
     const caller = onlyDebt ? { debtId: undefined } : await pickCaller();
@@ -35,7 +43,6 @@ function OtherCaller({ debtId, onCaller }: Props): ReactNode {
   return debts > 0 && <Button kind="link" label={label} onPress={change} />;
 }
 
-/** Sentences that buy time and admit nothing. */
 export function ScriptCard(props: Props): ReactNode {
   const { t } = useWording();
   const { stacked } = useTheme();
@@ -48,13 +55,39 @@ export function ScriptCard(props: Props): ReactNode {
         </Text>
         {!stacked && otherCaller}
       </Spread>
-      {SENTENCES.map(sentence => (
+      {useScript().map(sentence => (
         <Text key={sentence} bold size="large">
-          {t(`call.script.${sentence}`)}
+          {sentence}
         </Text>
       ))}
+      {stacked && props.debt && (
+        <Text ink="neutral">{props.debt.creditor}</Text>
+      )}
       {stacked && otherCaller}
     </Card>
+  );
+}
+
+/** Stays above the keyboard, which has pushed the card out of view. */
+export function ScriptStrip(): ReactNode {
+  return (
+    <Text bold size="caption" ink="brand">
+      {useScript().join('\n')}
+    </Text>
+  );
+}
+
+/** For a screen with no room for the strip. */
+export function ScriptLink(): ReactNode {
+  const { t } = useWording();
+  const dialog = useDialog();
+  const text = useScript().join('\n\n');
+  return (
+    <Button
+      kind="link"
+      label={t('call.showScript')}
+      onPress={() => dialog.tell({ title: t('call.youCanSay'), text })}
+    />
   );
 }
 
