@@ -63,7 +63,7 @@ test.each([
     await leave();
     await restart(phone);
     await wait(12 * DAY);
-    await press(/^Alder Energy/);
+    await press(/^\$500\.00 Alder Energy/);
     await press('Add contact');
     await press(answer);
     await press('Hostile');
@@ -125,7 +125,10 @@ test('deleting a debt from the plan returns to the plan', async () => {
 });
 
 test('a weekly date that turns monthly keeps the day it has reached', async () => {
-  await openDebt({ dueDate: '2027-02-28', repeat: 'weekly' });
+  await openDebt(
+    { dueDate: '2027-02-28', repeat: 'weekly' },
+    { now: Date.parse('2027-02-28T12:00Z') },
+  );
   await pay('10');
   await press('Edit');
   await press('Monthly');

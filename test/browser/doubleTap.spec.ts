@@ -20,11 +20,11 @@ test.describe('a double tap acts once', () => {
     await page.setViewportSize({ width: 1200, height: 1000 });
     await openApp(page, FULL);
     const { press, control } = userOf(page, 'en', tapTwice);
-    await press('actions.monthlyPlan');
-    await control('plan.cost.remove').waitFor();
+    await press('actions.monthlyPlan', 'common.edit');
+    await control('plan.remove').waitFor();
     const costs = page.getByRole('button', { name: /^Remove / });
     const before = await costs.count();
-    await press('plan.cost.remove');
+    await press('plan.remove');
     await expect(costs).toHaveCount(before - 1);
   });
 

@@ -87,18 +87,20 @@ export function DueCard({ debt }: { debt: Debt }): ReactNode {
       />
     );
 
+  const isFrozen =
+    history &&
+    isScheduleFrozen(history) &&
+    (!!debt.dueDate || history.agreements.records.length > 0);
   return (
-    !!(overdue || next) && (
-      <>
+    <>
+      {(overdue || next) && (
         <RowCard>
           {row('overdue', overdue)}
           {row('next', next)}
           {repeats(debt) && <SkipButton debt={debt} />}
         </RowCard>
-        {history && isScheduleFrozen(history) && (
-          <Notice tone="caution" text={t('schedule.frozen')} />
-        )}
-      </>
-    )
+      )}
+      {isFrozen && <Notice tone="caution" text={t('schedule.frozen')} />}
+    </>
   );
 }

@@ -72,7 +72,11 @@ export async function openApp(
   await replaceStored(page, record, photos);
   await page.evaluate(() => localStorage.clear());
   await choose(page, choices);
+  await reopenAt(page, now);
+}
 
+/** Starts the preview on what it has stored, with the clock at `now`. */
+export async function reopenAt(page, now) {
   // Playwright's own clock also replaces timers and `performance`, which would skew a benchmark.
   await page.addInitScript(offset => {
     Date.now = () => new Date().getTime() + offset;

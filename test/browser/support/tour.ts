@@ -2,6 +2,7 @@
 // A stop is `['Place: state', ...steps]`, where the place is a route or a component.
 import { test } from '@playwright/test';
 import { openApp } from './openApp';
+import { agreements } from './tour/agreements';
 import { calls, debts, decisions } from './tour/everyday';
 import { evidence } from './tour/evidence';
 import { emptyRecord, faults } from './tour/firstAndWorst';
@@ -19,6 +20,7 @@ export const TOUR = {
   evidence,
   decisions,
   'the ledger': ledger,
+  agreements,
   'rules and settings': settings,
   'the plan and export': files,
   importing,

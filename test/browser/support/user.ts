@@ -1,5 +1,6 @@
 import { patternsOf } from './words';
 
+const AMOUNT = '[\\d.,\\s]*(US)?\\$[\\d.,\\s]*';
 const PRESSABLE = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
 /** Runs in the page. Playwright would wait for the shield too, but scrolls about while it does. */
@@ -27,10 +28,12 @@ export function userOf(page, language = 'en', tap = tapOnce) {
   const app = page.locator('#app');
   const pattern = patternsOf(language);
 
-  /** A row's name goes on after its title. */
+  /** A row's name goes on after its title, and may start with an amount due. */
   const control = name =>
     PRESSABLE.map(role =>
-      app.getByRole(role, { name: new RegExp(`^${pattern(name)}($|[ :])`) }),
+      app.getByRole(role, {
+        name: new RegExp(`^(${AMOUNT} )?${pattern(name)}($|[ :])`),
+      }),
     )
       .reduce((all, one) => all.or(one))
       .first();

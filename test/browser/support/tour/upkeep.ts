@@ -89,22 +89,16 @@ export const settings = {
 export const files = {
   ...FULL,
   stops: [
+    ['Plan: full', press('actions.monthlyPlan'), see('plan.part.agreed')],
+    ['Plan: form', press('common.edit'), type('plan.part.income', HUGE)],
     [
-      'Plan: full',
-      press('actions.monthlyPlan'),
-      type('plan.income', HUGE),
-      see('plan.group.shared'),
+      'LineSheet: errors',
+      press('plan.lines.cost.add', 'plan.addToList'),
+      see('plan.nameRequired'),
     ],
-    [
-      'CostSheet: errors',
-      press('plan.save'),
-      see('plan.saved'),
-      press('plan.cost.add', 'plan.cost.confirm'),
-      see('plan.cost.nameRequired'),
-    ],
+    ['Plan: huge', close, press('plan.save'), see('plan.left')],
     [
       'Export: text',
-      close,
       back,
       press('tabs.Settings', 'actions.exportSummary'),
       see('export.screen.share'),
