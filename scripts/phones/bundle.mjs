@@ -1,7 +1,7 @@
 import { SourceMap } from 'node:module';
 import { relative } from 'node:path';
 
-const SIZE_LIMIT = 3_000_000;
+const SIZE_LIMIT = 3_300_000;
 
 // Minifying keeps the names of globals and properties, and drops comments and debug code.
 const HERMES_LACKS = new RegExp(

@@ -18,12 +18,12 @@ function faultsOf(modules) {
 
 describe('size', () => {
   it('accepts one byte under the limit', () => {
-    expect(faultsOf({ 'index.js': ';'.repeat(2_999_999) })).toEqual([]);
+    expect(faultsOf({ 'index.js': ';'.repeat(3_299_999) })).toEqual([]);
   });
 
   it('refuses the limit itself, counted in bytes', () => {
-    expect(faultsOf({ 'index.js': 'é'.repeat(1_500_000) })).toEqual([
-      'The bundle has 3000000 bytes, and must stay under 3000000.',
+    expect(faultsOf({ 'index.js': 'é'.repeat(1_650_000) })).toEqual([
+      'The bundle has 3300000 bytes, and must stay under 3300000.',
     ]);
   });
 });

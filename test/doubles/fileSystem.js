@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -7,9 +6,11 @@ import { documentDialogsDouble } from './documentDialogs';
 import { nativeError } from './platform';
 
 const sandboxes = [];
-afterEach(() => {
+export function removeSandboxes() {
   sandboxes.splice(0).forEach(root => fs.rmSync(root, { recursive: true }));
-});
+}
+// The benchmark uses this double too, outside Jest.
+globalThis.afterEach?.(removeSandboxes);
 
 const FOLDERS = {
   android: {

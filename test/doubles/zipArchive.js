@@ -40,13 +40,13 @@ const bytesOf = path =>
  * The native side of react-native-zip-archive. It reads and writes real zip files.
  * It notices all altered data, where iOS may notice only what fails to inflate.
  */
-export function zipArchiveDouble(os, disk) {
+export function zipArchiveDouble(os, disk, send = emit) {
   const android = os === 'android';
   const fault = name => nativeError(...ERRORS[os][name]);
   let cancelled = false;
 
   async function report(progress) {
-    emit('zipArchiveProgressEvent', { progress, filePath: '' });
+    send('zipArchiveProgressEvent', { progress, filePath: '' });
     await settle();
   }
 
