@@ -102,6 +102,13 @@ describe('"Someone else"', () => {
     expect(screen.root).toHaveTextContent(/Contact pressure.{0,3}Fail/);
   });
 
+  test('comes back from a draft whose debt has gone, and is saved', async () => {
+    const fields = { creditor: 'Kestrel', about: 'gone', missed: true };
+    const phone = await launchWith({ drafts: [{ id: 'contacts::', debtId: null, fields }] });
+    await pressEach('Continue', 'Save contact');
+    expect(await phone.read('debts')).toMatchObject([{ creditor: 'Kestrel' }]);
+  });
+
   test('can still be a new debt under the same name', async () => {
     const phone = await hostileCallFrom('Alder Energy');
     await pressEach('A new debt', 'Save contact');

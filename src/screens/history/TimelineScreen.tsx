@@ -10,6 +10,7 @@ import { ENTRY_TABLES } from '@/domain/records';
 import { useDebt } from '@/hooks/store';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/theme';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { MissingDebtScreen } from '../components/debt/MissingDebtScreen';
@@ -38,6 +39,8 @@ const FILTERS = [
 type Filter = (typeof FILTERS)[number];
 
 const ROW_HEIGHT = 70;
+/** Below this width the title needs the room of the button's icon. */
+const NARROW = 340;
 
 function AddButton({
   debtId,
@@ -55,6 +58,7 @@ export default function TimelineScreen({
 }: ScreenProps<'Timeline'>): ReactNode {
   const { debtId } = route.params;
   const { t } = useWording();
+  const { width, scale } = useTheme();
   const debt = useDebt(debtId);
   const { history, ...loading } = useHistory(debt?.id);
   const [filter, setFilter] = useState<Filter>(route.params.list ?? 'all');
@@ -79,7 +83,7 @@ export default function TimelineScreen({
       title={t('timeline.title')}
       subtitle={debt.creditor}
       action={{
-        icon: Share,
+        icon: width / scale < NARROW ? undefined : Share,
         label: t('timeline.export'),
         onPress: () => navigation.navigate('Export', { debtId, format: 'pdf' }),
       }}
