@@ -104,7 +104,9 @@ describe('"Someone else"', () => {
 
   test('comes back from a draft whose debt has gone, and is saved', async () => {
     const fields = { creditor: 'Kestrel', about: 'gone', missed: true };
-    const phone = await launchWith({ drafts: [{ id: 'contacts::', debtId: null, fields }] });
+    const phone = await launchWith({
+      drafts: [{ id: 'contacts::', debtId: null, fields }],
+    });
     await pressEach('Continue', 'Save contact');
     expect(await phone.read('debts')).toMatchObject([{ creditor: 'Kestrel' }]);
   });

@@ -179,7 +179,9 @@ export function newCallerSchema(
     about: string()
       .defined()
       // A draft may name a debt that has been deleted since.
-      .transform((about: string) => about === NEW_DEBT || debts.some(({ id }) => id === about) ? about : '')
+      .transform((about: string) =>
+        about === NEW_DEBT || debts.some(({ id }) => id === about) ? about : '',
+      )
       .test({
         message: t('caller.choiceRequired'),
         test: (about, { parent }) =>

@@ -2,6 +2,7 @@
 // A stop is `['Place: state', ...steps]`, where the place is a route or a component.
 import { test } from '@playwright/test';
 import { openApp } from './openApp';
+import { changingHands, dispute } from './tour/contacts';
 import { agreements } from './tour/agreements';
 import { calls, debts, decisions } from './tour/everyday';
 import { evidence } from './tour/evidence';
@@ -17,6 +18,8 @@ export const TOUR = {
   'Setup and an empty record': emptyRecord,
   debts,
   calls,
+  'a dispute': dispute,
+  'changing hands': changingHands,
   evidence,
   decisions,
   'the ledger': ledger,
