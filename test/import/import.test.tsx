@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { openDates } from '@/domain/schedule/due';
 import { launchWith, press, pressTwice, restart } from '../support/app';
 import { atEveryStep } from '../support/faults';
 import { sample } from '../support/import';
 import { expectLogged } from '../support/log';
-import { aDebt, someSettings } from '../support/records';
+import { aDebt, anAgreement, aPayment, someSettings } from '../support/records';
 import { exported } from '../support/summary';
 
 const importButton = () => screen.getByRole('button', { name: 'Import' });
@@ -148,14 +149,58 @@ test('every row with a name can be ticked, and the total follows', async () => {
   ]);
 });
 
-const exportOf = debts =>
-  exported('csv', { debts }, { settings: { currency: 'EUR' }, notes: true });
+const exportOf = (debts, history) =>
+  exported(
+    'csv',
+    { debts, ...history },
+    { settings: { currency: 'EUR' }, notes: true },
+  );
 
-test('a monthly due date that February shortened keeps its day through an export', async () => {
-  const due = { dueDate: '2027-02-28', repeat: 'monthly', dueDayOfMonth: 31 };
-  const phone = await openWith(exportOf([{ ...aDebt(due), ...due }]));
+/** The debt after an export and an import, with the next dates that are due. */
+async function carriedOver(debt, history) {
+  const phone = await openWith(exportOf([debt], history));
   await press('Import');
-  expect(await phone.read('debts')).toMatchObject([due]);
+  const [imported] = await phone.read('debts');
+  return { ...imported, dates: openDates(imported, '2027-01-01', 3) };
+}
+
+const paymentFor = (debt, fields) =>
+  aPayment(debt, { paidOn: '2027-01-31', ...fields });
+
+test('a monthly due date that February shortened returns to the 31st', async () => {
+  const due = { dueDate: '2027-02-28', repeat: 'monthly', dueDayOfMonth: 31 };
+  const { dates } = await carriedOver(aDebt(due));
+  expect(dates).toEqual(['2027-02-28', '2027-03-31', '2027-04-30']);
+});
+
+test('an agreement goes on from where it was', async () => {
+  const debt = aDebt();
+  const terms = {
+    frequency: 'monthly',
+    firstDate: '2027-01-31',
+    amount: 3300,
+    count: 3,
+    total: 10000,
+    settles: true,
+  };
+  expect(
+    await carriedOver(debt, {
+      agreements: [anAgreement(debt, { ...terms, enteredOn: '2027-01-20' })],
+      payments: [paymentFor(debt, { amount: 3300 })],
+    }),
+  ).toMatchObject({
+    confirmedBalance: 50000,
+    agreed: { standing: 'inWriting', count: 2, settles: true },
+    agreedAmount: 3300,
+    agreedLeft: 6700,
+    dates: ['2027-02-28', '2027-03-31'],
+  });
+});
+
+test('a single due date that was paid does not come back overdue', async () => {
+  const debt = aDebt({ dueDate: '2027-01-31', desiredMinPayment: 2500 });
+  const payments = [paymentFor(debt, { amount: 2500, scheduleNumber: 1 })];
+  expect((await carriedOver(debt, { payments })).dates).toEqual([]);
 });
 
 test('our own export imports past the size limit of other files', async () => {

@@ -79,6 +79,7 @@ function sheetOf(summary: Summary, { t }: Wording): Sheet {
       priority: t(debt.priority ? 'export.yes' : 'export.no'),
       collector: debt.collector,
       reference: debt.reference,
+      phone: debt.phone,
       totalPaid: decimal(entry.paid),
       payments: entry.history.payments.records.length,
       contacts: entry.history.contacts.records.length,
@@ -99,8 +100,11 @@ function sheetOf(summary: Summary, { t }: Wording): Sheet {
         decisionCurrency: decision.currency,
       }),
     };
+    // Without its payment beside it, a single due date that was paid would read as overdue.
+    const isPaid =
+      !debt.agreed && debt.repeat === 'none' && debt.datesCovered > 0;
     for (const field of REVIEW_FIELDS) {
-      const value = debt[field];
+      const value = field === 'dueDate' && isPaid ? null : debt[field];
       const text = typeof value === 'number' ? decimal(value) : value;
       if (isFlagged(debt, field)) {
         cells[reviewColumn(field)] = text ?? EMPTY_FLAGGED;

@@ -55,6 +55,7 @@ export const CSV_HEADINGS = {
   agreedCount: 'agreement.column.count',
   agreedLeft: 'agreement.column.total',
   agreedSettles: 'agreement.column.settles',
+  phone: 'collector.phone',
 } as const satisfies Record<string, ParseKeys>;
 
 export type CsvColumn = keyof typeof CSV_HEADINGS;

@@ -94,6 +94,7 @@ test.each([
   'Total owed,Paid so far,Remaining',
   'Amount owed,Amount paid,Balance',
   'Owed,Paid,Outstanding',
+  'Original amount,Amount paid,Amount owed',
   'Debt,Paid,Still owe',
   'Monto adeudado,Abonado,Saldo',
   'Starting balance,Paid to date,APR',

@@ -93,7 +93,10 @@ export function readingsOf(
 
   const [best, ...others] = owed;
   const without = withBalance({});
-  const subtracts = hasTotalAndPaid(without) && !best?.isLeft;
+  const subtracts =
+    hasTotalAndPaid(without) &&
+    (!best ||
+      (!best.isLeft && owed.some(({ at }) => at === without.originalAmount)));
   const isVague = !/balance|owed/.test(best?.key);
   const equals = placesOf(
     others.filter(one => isVague || one.rank === best.rank),

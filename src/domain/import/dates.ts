@@ -1,4 +1,10 @@
-import { isDay, isWithinDayLimits, plusDays, type Day } from '../time/days';
+import {
+  dayInMonth,
+  isDay,
+  isWithinDayLimits,
+  plusDays,
+  type Day,
+} from '../time/days';
 import { plainCharacters } from '../money/characters';
 import { fold } from '@/helper/text';
 import type { ReadCells } from './amounts';
@@ -80,11 +86,8 @@ export function dayOfMonthIn(cell: string): number | null {
 
 /** Today or the next day with that date. A month that is too short gives its last day. */
 export function nextDayOfMonth(date: number, today: Day): Day {
-  const dateOf = (day: Day): number => Number(day.slice(8));
-  const inMonth =
-    date < dateOf(today) ? plusDays(today, 32 - dateOf(today)) : today;
-  const day = plusDays(inMonth, date - dateOf(inMonth));
-  return dateOf(day) === date ? day : plusDays(day, -dateOf(day));
+  const thisMonth = dayInMonth(today, 0, date);
+  return thisMonth >= today ? thisMonth : dayInMonth(today, 1, date);
 }
 
 /** One date such as 25/03/2027 settles the order for them all. */

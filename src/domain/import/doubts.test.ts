@@ -95,6 +95,7 @@ test.each([
 
 test.each([
   ['newest first', 'Date\nA,5,2027-02-01\nB,7,2027-02-01\na,9,2027-01-01'],
+  ['months, newest first', 'Month\nA,5,Feb 2027\nB,7,2027-02\nA,9,Jan 2027'],
   ['months by name', 'Month\nA,9,January\nA,5,February\nB,7,February'],
   [
     'a month not filled in',

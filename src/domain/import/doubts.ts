@@ -75,10 +75,16 @@ export function markOthers(
   const addsUp = !!totalsAmong(filled, amounts, true).get(
     filled[filled.length - 1],
   );
-  const sums = totalsAmong(filled, amounts, addsUp).keys();
-  for (const row of [...sums, ...rows.filter(isCalledTotal)]) {
+  const totals = totalsAmong(filled, amounts, addsUp);
+  const [last] = [...totals].filter(([, isSum]) => isSum).at(-1) ?? [];
+  const below = rows.slice(last ? rows.indexOf(last) + 1 : rows.length);
+  // Under the last total, a label with one figure is part of the workings.
+  const isShort = (row: ImportRow) =>
+    filledCount(row) < Math.min(3, filledCount(filled[0]));
+  for (const row of [...totals.keys(), ...rows.filter(isCalledTotal)]) {
     row.doubt ??= { kind: 'total' };
   }
+  below.filter(isShort).forEach(row => (row.doubt ??= { kind: 'aside' }));
 }
 
 /** Pairs each earlier row of a debt with its latest. There are none unless a name repeats with another date. */

@@ -1,4 +1,5 @@
 // What the preview says about each row of a file.
+import type { AgreementDetails } from '../agreements/agreement';
 import { REVIEW_FIELDS, type Debt, type DebtDetails } from '../records';
 import type { Day } from '../time/days';
 import type { Field } from './fields';
@@ -7,7 +8,7 @@ import type { SheetRow } from './sheet';
 /** `asOf` is the day of the balance, if the file gives one. */
 export type ImportedDebt = DebtDetails &
   Pick<Debt, 'settled' | 'pausedUntil'> &
-  Partial<Debt> & { asOf?: Day };
+  Partial<Debt> & { asOf?: Day; agreement?: AgreementDetails };
 
 type BadAmount = 'rounded' | 'tooLarge' | 'otherCurrency' | 'otherSign';
 type BadText = 'unread' | 'afterToday' | 'cutDigits' | 'tooLong';

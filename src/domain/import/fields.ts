@@ -12,13 +12,23 @@ export const FIELD_TYPES = {
   respondBy: 'date',
   pausedUntil: 'date',
   settledOn: 'date',
+  agreedAmount: 'amount',
+  agreedLeft: 'amount',
   collector: 'text',
   reference: 'text',
+  phone: 'text',
   notes: 'text',
   currency: 'text',
 } as const;
 export type Field = keyof typeof FIELD_TYPES;
 export const FIELDS = Object.keys(FIELD_TYPES) as Field[];
+
+export const ONLY_IN_OWN_EXPORT: readonly Field[] = [
+  'pausedUntil',
+  'settledOn',
+  'agreedAmount',
+  'agreedLeft',
+];
 
 /** The column, counted from 0, that each field is read from. */
 export type Columns = Partial<Record<Field, number>>;

@@ -113,8 +113,10 @@ export function headerScore(row: Row): number {
   const named = new Set(fieldsNamedIn(row));
   const kinds = row.cells.map(kindOf).filter(kind => kind !== 'text');
   const isDated = kinds.length > 1 && kinds.every(kind => kind === 'date');
-  return isDated && named.has('creditor')
-    ? named.size + 1
+  return isDated &&
+    (named.has('creditor') ||
+      (!row.cells[0] && filledCount(row) === kinds.length))
+    ? Math.max(2, named.size)
     : named.size - (holdsValues(row) ? 1 : 0);
 }
 

@@ -59,6 +59,7 @@ const debt = fc
     repeat: fc.constantFrom(...REPEATS),
     collector: text,
     reference: text,
+    phone: fc.constantFrom('', '+44 20 7946 0000'),
     priority: fc.boolean(),
     respondBy: day(-100, 100),
     settled: fc.boolean(),

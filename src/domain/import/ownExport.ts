@@ -1,13 +1,43 @@
 import type { TFunction } from 'i18next';
 import { STATUSES } from '../records/debtState';
-import { REPEATS, REVIEW_FIELDS } from '../records';
+import type { AgreementDetails } from '../agreements/agreement';
+import { FREQUENCIES, REPEATS, REVIEW_FIELDS, type Minor } from '../records';
+import type { Day } from '../time/days';
 import * as csv from '../export/csvColumns';
 import { cleanText, fold } from '@/helper/text';
 import { cellAt, excerpt, type Row } from './cells';
 import { dayOfMonthIn } from './dates';
-import type { Remark } from './entries';
+import type { ImportedDebt, Remark } from './entries';
 import { FIELDS, type Field } from './fields';
 import type { Sheet, SheetRow } from './sheet';
+
+type Terms = Pick<
+  AgreementDetails,
+  'standing' | 'frequency' | 'count' | 'settles'
+>;
+
+/** What our own export says beyond the fields of any other file. */
+export interface OwnFacts {
+  state: Partial<ImportedDebt>;
+  terms?: Terms;
+  /** Cells that were edited into something that the export never writes. */
+  remarks: Remark[];
+}
+
+/** What is left of an agreement, as one that starts on its next date. */
+export function agreementLeft(
+  terms: Terms,
+  firstDate: Day,
+  each: Minor,
+  total: Minor | null,
+): AgreementDetails {
+  // After a part payment, what is left can take one payment fewer.
+  const count =
+    total && Math.min(terms.count ?? Infinity, Math.ceil(total / each));
+  const amount = total && count === 1 ? total : each;
+  const nothingElse = { evidenceId: null, note: '' };
+  return { ...terms, ...nothingElse, firstDate, amount, count, total };
+}
 
 /** Someone may have added a title above the header. */
 const TOP_ROWS = 5;
@@ -53,6 +83,10 @@ export function ownSheet(
   const answers = words([true, false], yes =>
     t(`export.${yes ? 'yes' : 'no'}`),
   );
+  const standings = words(['byPhone', 'inWriting'] as const, one =>
+    t(`agreement.standing.${one}`),
+  );
+  const frequencies = words(FREQUENCIES, one => t(`schedule.every.${one}`));
   const isVersion1 = !order.includes('dueDayOfMonth');
   const unguard = isVersion1 ? csv.unguardVersion1 : csv.unguard;
 
@@ -78,13 +112,23 @@ export function ownSheet(
       priority: !!word('priority', answers),
       dueDayOfMonth: dayOfMonthIn(cell('dueDayOfMonth')),
     };
+    const standing = word('agreement', standings);
+    const frequency = word('agreedFrequency', frequencies);
+    const count = Math.max(0, parseInt(cell('agreedCount'), 10)) || null;
+    const settles = !!word('agreedSettles', answers);
+    const terms = standing &&
+      frequency && { standing, frequency, count, settles };
     const remarks = [...edited, ...flags.filter(cell)].map((one): Remark => {
       const heading = t(csv.CSV_HEADINGS[one]);
       return { field: 'notes', problem: 'clash', heading, cell: cell(one) };
     });
     // A row that someone added below ours, such as a total, is read as in any other file.
     const isAdded = order.includes('status') && !cell('status') && !flags[0];
-    return { ...row, cells, own: isAdded ? undefined : { state, remarks } };
+    return {
+      ...row,
+      cells,
+      own: isAdded ? undefined : { state, terms, remarks },
+    };
   }
 
   return {

@@ -10,6 +10,7 @@ import {
   type Columns,
   type Field,
 } from './fields';
+import { agreementLeft } from './ownExport';
 import type { SheetRow } from './sheet';
 import type { SheetValues, Value } from './values';
 
@@ -65,7 +66,7 @@ export function readRow(
       remark(field, problem, isForeign ? cellAt(row, columns.currency) : '');
     }
   }
-  const { totalPaid = 0, ...debt } = read;
+  const { totalPaid = 0, agreedAmount, agreedLeft, ...debt } = read;
   const { originalAmount: total, dueDate, receivedDate } = debt;
   const flags: Field[] = [...debt.reviewFlags];
 
@@ -83,6 +84,12 @@ export function readRow(
     if (doubts.length > 0 || totalPaid > (total ?? 0)) {
       flags.push('confirmedBalance');
     }
+  }
+  if (own?.terms && agreedAmount && dueDate) {
+    const left = agreedLeft || null;
+    debt.agreement = agreementLeft(own.terms, dueDate, agreedAmount, left);
+  } else if (agreedAmount) {
+    remark('agreedAmount', 'clash');
   }
   // The Debt form would refuse these pairs, so the one that matters less gives way.
   if (!own && dueDate && receivedDate && dueDate < receivedDate) {

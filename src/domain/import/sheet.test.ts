@@ -150,10 +150,15 @@ test.each([
 
 test('the schedule under a snowball list starts unticked', async () => {
   const { balances, doubts } = await preview(
-    'Debt snowball\nMonthly payment,400\n\n#,Creditor,Balance,Rate,Payment\n1,Visa,900,19%,30\n2,Van,4000,6%,150\n3,,,,\n,Total,4900,,180\n\nMonth,Payment,Balance\nMarch,400,4500',
+    'Debt snowball\nMonthly payment,400\n\n#,Creditor,Balance,Rate,Payment\n1,Visa,900,19%,30\n2,Van,4000,6%,150\n3,,,,\n,Total,4900,,180\n,Spare each month,220\n\n,In order,Original balance,Interest\n,Visa,900,80\n\nMonth,Payment,Balance\nMarch,400,4500',
   );
   expect(balances).toEqual([90000, 400000]);
-  expect(doubts).toEqual({ 8: 'total', 11: 'otherTable' });
+  expect(doubts).toEqual({
+    8: 'total',
+    9: 'aside',
+    12: 'otherTable',
+    15: 'otherTable',
+  });
 });
 
 test('a column for each debt is read like a row for each', async () => {
@@ -165,6 +170,26 @@ test('a column for each debt is read like a row for each', async () => {
     { creditor: 'Van loan', confirmedBalance: 400000 },
   ]);
 });
+
+test.each([
+  ['Date', '2027-01-01', '2027-02-01'],
+  ['Month', 'January', 'February'],
+])(
+  'with a column for each debt and a row for each %s, the balance is asked for',
+  async (heading, first, second) => {
+    const { asked } = await preview(
+      `${heading},Visa,Van,Total\n${first},900,4000,4900\n${second},800,3900,4700`,
+    );
+    expect(asked[1]).toBe(`${second}: 2 debts · €4,700.00`);
+  },
+);
+
+test.each(['Credit card,,Outstanding', 'Loan,Balance unknown,'])(
+  '%s is a debt, not another header',
+  async row => {
+    expect((await amongOthers(row)).balances).toEqual([100, null, 200, 800]);
+  },
+);
 
 test('a debt with "balance" in its name does not turn the sheet', async () => {
   const { debts } = await preview(

@@ -1,16 +1,22 @@
 // Finds the table among a sheet's rows. Its amounts and dates stay text.
 import type { AmountRules } from '../money/parse';
-import { cellAt, filledCount, tidy, type Row } from './cells';
+import { cellAt, filledCount, kindOf, tidy, type Row } from './cells';
 import { readingsOf } from './columns';
-import type { ImportedDebt, Remark } from './entries';
 import { FIELD_TYPES, fieldAt, type Columns } from './fields';
-import { fieldsNamedIn, findHeader, holdsValues, meaningsOf } from './headings';
+import {
+  fieldsNamedIn,
+  findHeader,
+  holdsValues,
+  matchesOf,
+  meaningsOf,
+  SECOND_BEST,
+} from './headings';
 import type { FileProblem } from './limits';
+import type { OwnFacts } from './ownExport';
 import { ABOUT_DEBTS } from './vocabulary';
 
 export interface SheetRow extends Row {
-  /** What our own export says beyond the fields of any other file, and cells that it never writes. */
-  own?: { state: Partial<ImportedDebt>; remarks: Remark[] };
+  own?: OwnFacts;
   /** A `title` is any row of headings. The cells of a `misfit` do not stand under their own. */
   role?: 'title' | 'otherTable' | 'misfit';
 }
@@ -54,24 +60,48 @@ function misfitsAmong(body: Row[], header: Row, columns: Columns): Row[] {
   return isRagged ? body.filter(isMisfit) : [];
 }
 
-/** Snowball sheets often have the names along the top, and "Balance" down the side. */
+const isAmount = (cell = ''): boolean => /figure|small/.test(kindOf(cell));
+
+/** Snowball sheets often have the names along the top, and "Balance" or the months down the side. */
 function turned(rows: readonly Row[]): Row[] | undefined {
-  const block = rows.filter(row => filledCount(row) > 2).slice(0, 12);
-  const columns = (block[0]?.cells ?? [])
+  const [top, ...below] = rows.filter(row => filledCount(row) > 2);
+  const says = (cells: string[], meaning: RegExp): boolean =>
+    cells.some(cell => meaning.test(meaningsOf(cell).join()));
+  if (!below[0] || holdsValues(top) || says(top.cells, /balance|owed|amount/)) {
+    return undefined;
+  }
+  const side = top.cells.findIndex((cell, at) => cell || below[0].cells[at]);
+  const isByDate =
+    says([top.cells[side]], /^(date|month)$/) &&
+    below[0].cells.slice(side + 1).every(cell => !cell || isAmount(cell));
+  // The latest month may be at either end.
+  const block = [top, ...new Set([...below.slice(0, 6), ...below.slice(-6)])];
+  const [labels, ...debts] = top.cells
     .map((_, at) => block.map(row => cellAt(row, at)))
     .map((cells, at) => ({ line: at + 1, cells, width: block.length }))
-    .filter(filledCount);
-  const isBalance = (cell: string): boolean =>
-    /^((current|original),)?balance(,(current|original|owed))?$/.test(
-      meaningsOf(cell).join(),
-    );
-  const isTurned =
-    columns[0]?.cells.slice(1).some(isBalance) &&
-    !holdsValues(block[0]) &&
-    !block[0].cells.some(cell =>
-      /balance|owed|amount/.test(meaningsOf(cell).join()),
-    );
-  return isTurned ? columns : undefined;
+    .slice(side);
+  labels.cells[0] = '';
+  const balance = /^((current|original),)?balance(,(current|original|owed))?$/;
+  return isByDate || says(labels.cells, balance)
+    ? [labels, ...debts]
+    : undefined;
+}
+
+/** Whether the row heads another table: it has only words, and one names the amount below it. */
+function startsTable(row: Row, at: number, all: readonly Row[]): boolean {
+  if (filledCount(row) < 2 || holdsValues(row)) {
+    return false;
+  }
+  const isApart = row.line > all[at - 1]?.line + 1;
+  const headsAmounts = row.cells.some(
+    (cell, column) =>
+      isAmount(all[at + 1]?.cells[column]) &&
+      matchesOf(cell).some(
+        ({ field, rank }) =>
+          FIELD_TYPES[field] === 'amount' && (isApart || rank < SECOND_BEST),
+      ),
+  );
+  return headsAmounts && (isApart || fieldsNamedIn(row).includes('creditor'));
 }
 
 /** A sheet from another program. */
@@ -88,13 +118,9 @@ export function otherSheet(written: readonly Row[], rules: AmountRules): Sheet {
   const headings = Array.from({ length }, (_, at) => header?.cells[at] ?? '');
 
   const isMain = (row: Row) => row.cells.join() === header?.cells.join();
-  const headers = all.map((row, at) => {
-    const isWords = header && filledCount(row) > 1 && !holdsValues(row);
-    const named = isWords ? fieldsNamedIn(row) : [];
-    const isApart = at > start && row.line > all[at - 1].line + 1;
-    const startsTable = isApart || named.includes('creditor');
-    return isMain(row) || (startsTable && named.includes('confirmedBalance'));
-  });
+  const headers = all.map(
+    (row, at) => isMain(row) || (!!header && startsTable(row, at, all)),
+  );
   const body = all.slice(start, [...headers, true].indexOf(true, start + 1));
   const readings = readingsOf(headings, body, rules);
   const [main] = readings;

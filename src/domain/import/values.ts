@@ -32,6 +32,10 @@ export interface SheetValues {
   doubts: Record<'marks' | 'order', ReadCells<unknown>['doubt']>;
 }
 
+/** A balance for "2027-01" or "Jan 2027" is as of the first of that month. */
+const monthAsDay = (cell: string): string =>
+  cell.replace(/^\d{4}-\d\d$/, '$&-01').replace(/^\D+\d{4}$/, '1 $&');
+
 export function sheetValues(
   sheet: Sheet,
   columns: Columns,
@@ -59,7 +63,10 @@ export function sheetValues(
   const marks = hasDinars ? 'decimals' : answers.marks;
   const figures = cellsAt(placesOf('amount'));
   const amounts = readAmounts(figures.map(coded), rules, marks);
-  const dates = readDates(cellsAt(placesOf('date')), answers.order);
+  const dates = readDates(
+    [...cellsAt(placesOf('date')), ...cellsAt([columns.asOf]).map(monthAsDay)],
+    answers.order,
+  );
   const hasDueDates = cellsAt([columns.dueDate]).some(one =>
     dates.values.has(one),
   );
@@ -112,7 +119,9 @@ export function sheetValues(
     dayIn(row, field) {
       const cell = cellAt(row, columns[field]);
       const dayOfMonth = field === 'dueDate' && dayOfMonthIn(cell);
-      const value = dates.values.get(cell);
+      const value = dates.values.get(
+        field === 'asOf' ? monthAsDay(cell) : cell,
+      );
       if (dayOfMonth && !hasDueDates) {
         return { value: nextDayOfMonth(dayOfMonth, today), dayOfMonth };
       }

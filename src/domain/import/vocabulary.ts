@@ -55,12 +55,13 @@ export const WORDS: Record<string, string> = {
     'note comment comments remarks remark memo nota notas comentario comentarios observacion observaciones observacao observacoes obs anotacoes',
   description:
     'desc details detail descripcion concepto detalle detalles descricao detalhe detalhes',
+  phone: 'telephone tel telefono telefone',
   currency: 'ccy moneda divisa moeda',
   // A heading with one of these is about something else, whatever its other words.
   unrelated:
-    'apr apy interest rate percent percentage pct ratio fee fees charge charges penalty previous prior prev past overdue arrears this year ytd priority order rank score promo promotional transfer available savings income extra average avg projected target goal after end change days months years term type category status phone email address website ' +
-    'interes intereses tasa tae tin porcentaje comision anterior vencido disponible dias meses cuotas pagos corte prioridad tipo estado telefono direccion ' +
-    'juro juros taxa taeg cet multa pagas fechamento prioridade atraso disponivel parcelas prestacoes situacao telefone endereco',
+    'apr apy interest rate percent percentage pct ratio fee fees charge charges penalty previous prior prev past overdue arrears this year ytd priority order rank score promo promotional transfer available savings income extra average avg projected target goal after end change days months years term type category status email address website ' +
+    'interes intereses tasa tae tin porcentaje comision anterior vencido disponible dias meses cuotas pagos corte prioridad tipo estado direccion ' +
+    'juro juros taxa taeg cet multa pagas fechamento prioridade atraso disponivel parcelas prestacoes situacao endereco',
 };
 
 /** Of the words for "owed", these mean what is left after payments. */
@@ -84,7 +85,7 @@ export const PAID_OFF =
 
 /** Words that add nothing to a heading. */
 export const FILLERS =
-  'the of my i is still in on to for per or and as at how s desired portion credit financial code so far already sub grand overall all ' +
+  'the of my i is still in on to for per or and as at how s desired portion credit financial code line so far already sub grand overall all ' +
   'de del la el a al en mi mis le y o deseado parte credito financiera da do em ao e meu minha minhas desejado financeira gran general geral ya ja';
 
 /**
@@ -114,5 +115,6 @@ export const HEADINGS: Partial<Record<Field, string>> = {
   reference:
     'reference, reference number, account reference, account reference number, reference id, account number, account id, invoice number, account',
   notes: 'notes, description, debt description',
+  phone: 'phone, phone number',
   currency: 'currency',
 };

@@ -20,7 +20,6 @@ export const LIMITS = {
   pressure: 5,
   planLines: 30,
   agreedPayments: 2_000,
-  importBytes: 5_000_000,
   recordEntries: 50_000,
   recordTextBytes: 25_000_000,
   /** With the text, this keeps a backup under the 4 GiB that a memory card allows one file. */

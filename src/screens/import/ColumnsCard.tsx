@@ -4,6 +4,7 @@ import { excerpt } from '@/domain/import/cells';
 import {
   fieldAt,
   FIELDS,
+  ONLY_IN_OWN_EXPORT,
   withColumn,
   type Columns,
 } from '@/domain/import/fields';
@@ -25,10 +26,9 @@ interface Props {
   onChange: (columns: Columns) => void;
 }
 
-// Only our own export pauses or settles a debt.
 const CHOICES = [
   'unused',
-  ...FIELDS.filter(field => field !== 'pausedUntil' && field !== 'settledOn'),
+  ...FIELDS.filter(field => !ONLY_IN_OWN_EXPORT.includes(field)),
 ] as const;
 
 /** The file's columns, each with the field that it fills. Unused ones share a row until it is tapped. */

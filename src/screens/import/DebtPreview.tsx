@@ -54,7 +54,9 @@ export const DebtPreview = memo(
     const { t } = wording;
     const today = useToday();
     const styles = useStyles();
-    const { debt, doubt, remarks } = row;
+    const { doubt, remarks } = row;
+    const { amount, total } = row.debt.agreement ?? {};
+    const debt = { ...row.debt, agreedAmount: amount, agreedLeft: total };
     const marked: Field[] = debt.reviewFlags;
 
     function labelOf(field: Fact): string {

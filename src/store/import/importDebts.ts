@@ -1,7 +1,6 @@
 import { v4 as uuid } from 'uuid';
-import { newDebt } from '@/domain/records/debtState';
 import type { ImportedDebt } from '@/domain/import/entries';
-import { addingDebts } from '@/domain/ledger/stating';
+import { addingImported } from '@/domain/import/saving';
 import { queued, type Thunk } from '../job';
 import { requireRoomForDebts } from '../debtState';
 
@@ -9,10 +8,5 @@ import { requireRoomForDebts } from '../debtState';
 export const importDebts = (debts: readonly ImportedDebt[]): Thunk =>
   queued(async job => {
     requireRoomForDebts(job, debts.length);
-    const added = debts.map(({ asOf, ...details }) => {
-      const debt = newDebt(uuid(), details, job.now);
-      const dueDayOfMonth = details.dueDayOfMonth ?? debt.dueDayOfMonth;
-      return { debt: { ...debt, dueDayOfMonth }, asOf };
-    });
-    await job.write(addingDebts(added, uuid));
+    await job.write(addingImported(debts, { now: job.now, newId: uuid }));
   });
