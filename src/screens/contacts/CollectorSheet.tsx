@@ -17,6 +17,7 @@ import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { useStoredEntry } from '../components/form/useStoredEntry';
 import { Sheet } from '../components/overlay/Sheet';
+import { ReferenceFields } from './form/ReferenceFields';
 
 interface Props {
   draft: DraftKey;
@@ -67,19 +68,7 @@ function CollectorForm({
         autoCapitalize="words"
         label={t('collector.name')}
       />
-      <TextField
-        control={control}
-        name="reference"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        label={t('terms.field.reference')}
-      />
-      <TextField
-        control={control}
-        name="phone"
-        inputMode="tel"
-        label={t('collector.phone')}
-      />
+      <ReferenceFields control={control} />
       <DateField
         optional
         past

@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { CollectorChange } from './CollectorChange';
 import type { DebtControl } from './ReviewedField';
+import { ReferenceFields } from '../../contacts/form/ReferenceFields';
 
 export const STAKE_FIELDS = [
   'collector',
@@ -51,19 +52,7 @@ export function StakeFields({ control, debt, startOpen }: Props): ReactNode {
         autoCapitalize="words"
         label={t('terms.field.collector')}
       />
-      <TextField
-        control={control}
-        name="reference"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        label={t('terms.field.reference')}
-      />
-      <TextField
-        control={control}
-        name="phone"
-        inputMode="tel"
-        label={t('collector.phone')}
-      />
+      <ReferenceFields control={control} />
       {debt && <CollectorChange control={control} debt={debt} />}
       <DateField
         optional
