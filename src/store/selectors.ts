@@ -10,12 +10,14 @@ import {
   type DeviceState,
   type Draft,
   type History,
+  type Language,
   type MoneyUnit,
   type Settings,
 } from '@/domain/records';
 import type { Region } from '@/domain/wording/region';
 import { withBuiltInRules } from '@/domain/quorum/rules';
 import { totalsOf } from '@/domain/debts/totals';
+import { languageFor } from '@/i18n';
 import type { State } from './reducers';
 
 /** Setup starts on this when the phone names no currency. */
@@ -75,6 +77,12 @@ export const selectAgenda = createSelector(
   agendaOf,
 );
 
+export const selectLanguage = (state: State): Language =>
+  languageFor(
+    selectKnownSettings(state)?.language ?? 'system',
+    selectRegion(state),
+  );
+
 const selectUnit = (state: State): MoneyUnit =>
   selectKnownSettings(state) ?? FALLBACK_UNIT;
 
@@ -83,9 +91,10 @@ export const selectFormatter = createSelector(
     selectRegion,
     (state: State) => selectUnit(state).currency,
     (state: State) => selectUnit(state).exponent,
+    selectLanguage,
   ],
-  (region, currency, exponent) =>
-    createFormatter(region, { currency, exponent }),
+  (region, currency, exponent, language) =>
+    createFormatter(region, { currency, exponent }, language),
 );
 
 /** How many more debts fit under the limit. */

@@ -1,10 +1,10 @@
 import { dayOf } from '@/domain/time/days';
 import { changedFields } from '@/domain/records';
-import { languageFor, switchLanguage } from '@/i18n';
+import { switchLanguage } from '@/i18n';
 import type { Services } from '@/services';
 import type { Thunk } from './job';
 import { surroundingsChanged, type Surroundings } from './reducers/app';
-import { selectKnownSettings, selectRegion } from './selectors';
+import { selectLanguage } from './selectors';
 import { reconcileReminders } from './schedule/reminders';
 
 export function readSurroundings({ shell, clock }: Services): Surroundings {
@@ -13,10 +13,8 @@ export function readSurroundings({ shell, clock }: Services): Surroundings {
 
 export const applyLanguage =
   (): Thunk =>
-  (_dispatch, getState, { i18n }) => {
-    const choice = selectKnownSettings(getState())?.language ?? 'system';
-    return switchLanguage(i18n, languageFor(choice, selectRegion(getState())));
-  };
+  (_dispatch, getState, { i18n }) =>
+    switchLanguage(i18n, selectLanguage(getState()));
 
 /** Follows midnight, a new time zone and a change to the phone's language or formats. */
 export const refreshSurroundings =

@@ -67,15 +67,15 @@ test('a choice outlasts a restart and the phone’s language, until it is undone
 });
 
 test.each([
-  ['Português', {}, '$1,240.50', /^Mar 25\b/],
+  ['Português', {}, '$1,240.50', /^mar\. 25\b/],
   [
     'Español',
     { locale: 'de-DE', decimalMark: ',', groupingMark: '.' },
     '1.240,50 $',
-    /^25\. März/,
+    /^25 mar\b/,
   ],
 ])(
-  '%s keeps the phone’s numbers and dates',
+  '%s names the months, and keeps the phone’s numbers and order',
   async (name, region, amount, date) => {
     await launchWith(RECORDS, { region });
     await choose(name);

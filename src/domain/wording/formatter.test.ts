@@ -1,8 +1,24 @@
 import { regionOf } from '../../../test/support/money';
 import { createFormatter } from './formatter';
 
-const formatterIn = (locale, fields = {}) =>
-  createFormatter(regionOf(locale, fields), { currency: 'USD', exponent: 2 });
+const USD = { currency: 'USD', exponent: 2 };
+const formatterIn = (locale, fields = {}, language = locale.slice(0, 2)) =>
+  createFormatter(regionOf(locale, fields), USD, language);
+
+test.each([
+  ['es', 'en-US', 'dic 13, 2026', 'dic 13'],
+  ['pt', 'en-GB', '13 dez. 2026', '13 dez.'],
+  ['pt', 'pt-BR', '13 de dez. de 2026', '13 de dez.'],
+  ['en', 'pt-BR', '13 Dec 2026', '13 Dec'],
+  ['en', 'ru-RU', '13 Dec 2026', '13 Dec'],
+  ['en', 'ja-JP', '2026 Dec 13', 'Dec 13'],
+  ['en', 'th-TH', '13 Dec 2569 BE', '13 Dec'],
+])('%s on a %s phone writes %s', (language, locale, long, short) => {
+  const { day, shortDay, money } = formatterIn(locale, {}, language);
+  expect(day('2026-12-13')).toBe(long);
+  expect(shortDay('2026-12-13', '2026-12-01')).toBe(short);
+  expect(money(123456)).toBe(formatterIn(locale).money(123456));
+});
 
 test('money is in the chosen currency unless it keeps its own', () => {
   const { money, amounts } = formatterIn('en-US');

@@ -2,10 +2,11 @@ import { dayOf, utcMidnight, type Day, type Instant } from '../time/days';
 import { createMoneyFormat, type MoneyFormat } from '../money/format';
 import { once } from '@/helper/once';
 import type { Minor, MoneyUnit } from '../records';
+import { dateWriter, dayWriters } from './dates';
 import type { Region } from './region';
 import { unbroken } from '@/helper/text';
 
-/** Writes figures and dates the way the phone's region does. */
+/** Writes figures and dates the way the phone's region does, with months named in the app's language. */
 export interface Formatter {
   /** Reads and writes amounts in the chosen currency. */
   amounts: MoneyFormat;
@@ -19,23 +20,13 @@ export interface Formatter {
   moment(instant: Instant): string;
 }
 
-export function createFormatter(region: Region, chosen: MoneyUnit): Formatter {
-  // All in UTC: a formatter keeps the zone it was made in, and the phone may travel.
-  const dates = (options: Intl.DateTimeFormatOptions) => {
-    const intl = once(
-      () =>
-        new Intl.DateTimeFormat(region.locale, { ...options, timeZone: 'UTC' }),
-    );
-    // Montserrat has no narrow no-break space.
-    return (utc: number): string =>
-      intl()
-        .format(utc)
-        .replace(/\u202f/g, '\u00a0');
-  };
-  const short = dates({ month: 'short', day: 'numeric' });
-  const long = dates({ year: 'numeric', month: 'short', day: 'numeric' });
-  const year = dates({ year: 'numeric' });
-  const clock = dates({
+export function createFormatter(
+  region: Region,
+  chosen: MoneyUnit,
+  language: string = region.languages[0],
+): Formatter {
+  const days = once(() => dayWriters(region.locale, language));
+  const clock = dateWriter(region.locale, {
     hour: region.uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: region.uses24HourClock ? 'h23' : 'h12',
@@ -52,8 +43,8 @@ export function createFormatter(region: Region, chosen: MoneyUnit): Formatter {
   // The region's calendar may not start its year in January.
   const years: Record<Day, string> = {};
   const yearOf = (value: Day): string =>
-    (years[value] ??= year(utcMidnight(value)));
-  const day = (value: Day): string => long(utcMidnight(value));
+    (years[value] ??= days().year(utcMidnight(value)));
+  const day = (value: Day): string => days().long(utcMidnight(value));
   const time = (instant: Instant): string => {
     const local = new Date(instant);
     return unbroken(
@@ -67,7 +58,9 @@ export function createFormatter(region: Region, chosen: MoneyUnit): Formatter {
     count: value => unbroken(numbers().format(value)),
     day,
     shortDay: (value, today) =>
-      yearOf(value) === yearOf(today) ? short(utcMidnight(value)) : day(value),
+      yearOf(value) === yearOf(today)
+        ? days().short(utcMidnight(value))
+        : day(value),
     time,
     moment: instant => `${day(dayOf(instant))}, ${time(instant)}`,
   };
