@@ -33,7 +33,7 @@ export function plainPunctuation(text: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-');
 }
 
-/** Text as search compares it: without case, accents or typographic punctuation. */
+/** Text for comparing: without case, accents or typographic punctuation. */
 export function fold(text: string): string {
   return plainPunctuation(text)
     .normalize('NFKD')

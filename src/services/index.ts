@@ -60,6 +60,7 @@ export type PreferenceKey =
   | 'cameraOpenFor'
   | 'wrongTries'
   | 'remindersOffered'
+  | 'debtSort'
   | 'log';
 
 /** Small values that are read synchronously. The database wins where they disagree. */

@@ -50,8 +50,8 @@ export interface Repository {
   /** The sum of payments dated `day` or later, and how many payments it could not count. */
   paidSince(day: Day): Promise<{ total: Minor; unreadable: number }>;
 
-  /** Ids of debts with a contact or evidence whose folded text contains `folded`. */
-  searchHistory(folded: string): Promise<string[]>;
+  /** Ids of debts with an entry whose text holds `word`, which comes from `searchWords`. */
+  searchHistory(word: string): Promise<string[]>;
 
   /** The name in every attachment, whether or not the rest of its row can be read. */
   fileNames(): Promise<string[]>;

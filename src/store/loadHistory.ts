@@ -38,5 +38,14 @@ export async function historyOf(job: Job, debtId: string): Promise<History> {
 export const loadHistory = (debtId: string): Thunk<History> =>
   queued(job => historyOf(job, debtId));
 
-export const searchHistory = (folded: string): Thunk<string[]> =>
-  queued(({ services }) => services.repository.searchHistory(folded));
+/** For each word, the debts whose history holds it. */
+export const searchHistory = (
+  words: readonly string[],
+): Thunk<Map<string, Set<string>>> =>
+  queued(async ({ services }) => {
+    const found = new Map<string, Set<string>>();
+    for (const word of words) {
+      found.set(word, new Set(await services.repository.searchHistory(word)));
+    }
+    return found;
+  });

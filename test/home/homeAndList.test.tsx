@@ -101,7 +101,7 @@ describe('the debt list', () => {
     const found = [];
     for (const query of [
       'credit MULLER',
-      '_',
+      'x_9',
       '100%',
       "o'dell",
       'jose',

@@ -3,7 +3,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { USER_TABLES } from '@/domain/records';
-import { fold } from '@/helper/text';
+import { searchable } from '@/helper/search';
 import { restoreBackup } from '@/store/safety/backup/restore';
 import { checkCode } from '@/store/safety/lock/code';
 import { CODE } from '../../dev/sample/secrets';
@@ -36,7 +36,7 @@ describe.each([['1', factsOf1]])('version %s', (version, factsOf) => {
     const { debtId, body } = expected.evidence.find(
       ({ id }) => id === expected.attachments[0].entryId,
     );
-    expect(await repository.searchHistory(fold(body))).toEqual([debtId]);
+    expect(await repository.searchHistory(searchable(body))).toEqual([debtId]);
   }
 
   test('its database opens whole, and still knows the recovery code', async () => {

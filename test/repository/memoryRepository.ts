@@ -2,7 +2,7 @@
 import { ENTRY_KINDS } from '@/domain/history/kinds';
 import { ENTRY_TABLES, SHAPES, TABLES, USER_TABLES } from '@/domain/records';
 import { textBytesIn, textFields } from '@/domain/records/size';
-import { fold } from '@/helper/text';
+import { searchable } from '@/helper/search';
 import type { Repository } from '@/services/repository';
 
 const copy = value => JSON.parse(JSON.stringify(value));
@@ -118,7 +118,7 @@ export function createMemoryRepository(): Repository {
       const found = ENTRY_TABLES.flatMap(table =>
         rowsOf(table).filter(row =>
           ENTRY_KINDS[table].searched.some(name =>
-            contains(fold(row[name]), folded),
+            contains(searchable(row[name]), folded),
           ),
         ),
       );

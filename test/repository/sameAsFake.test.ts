@@ -9,7 +9,7 @@ import {
   TABLES,
   update,
 } from '@/domain/records';
-import { fold } from '@/helper/text';
+import { searchable } from '@/helper/search';
 import { createSqlRepository } from '@/services/database';
 import { createMemoryDisk } from '../../dev/standIns/disk';
 import { aDebt } from '../support/records';
@@ -88,7 +88,7 @@ async function observe(repository, steps, day, text) {
     }
     seen.push(
       await repository.paidSince(day),
-      (await repository.searchHistory(fold(text.slice(0, 1)))).sort(),
+      (await repository.searchHistory(searchable(text.slice(0, 1)))).sort(),
       (await repository.fileNames()).sort(),
     );
   }

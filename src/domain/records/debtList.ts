@@ -1,5 +1,7 @@
-import { compare } from '@/helper/order';
+import { compare, naturalKey } from '@/helper/order';
 import type { Debt } from '.';
+import { asShown } from './debtState';
+import { searchable, withoutSpaces } from '@/helper/search';
 import { fold } from '@/helper/text';
 
 export const SORTS = ['dueDate', 'balance', 'name'] as const;
@@ -11,7 +13,7 @@ function foldedOnce(textOf: (debt: Debt) => string): (debt: Debt) => string {
   return debt => {
     let folded = known.get(debt);
     if (folded === undefined) {
-      folded = fold(textOf(debt));
+      folded = textOf(debt);
       known.set(debt, folded);
     }
     return folded;
@@ -19,21 +21,23 @@ function foldedOnce(textOf: (debt: Debt) => string): (debt: Debt) => string {
 }
 
 const wordsOf = foldedOnce(debt =>
-  [
-    debt.creditor,
-    debt.collector,
-    debt.reference,
-    debt.phone,
-    debt.earlierCollectors,
-    debt.notes,
-  ].join('\n'),
+  searchable(
+    [
+      debt.creditor,
+      debt.collector,
+      withoutSpaces(debt.reference),
+      debt.phone,
+      withoutSpaces(debt.earlierCollectors),
+      debt.notes,
+    ].join('\n'),
+  ),
 );
 
 // A missing date or balance sorts last.
 const SORT_KEYS: Record<Sort, (debt: Debt) => string | number> = {
   dueDate: debt => debt.dueDate ?? 'none',
-  balance: debt => -(debt.confirmedBalance ?? -1),
-  name: foldedOnce(debt => debt.creditor),
+  balance: debt => -(asShown(debt).confirmedBalance ?? -1),
+  name: foldedOnce(debt => naturalKey(fold(debt.creditor))),
 };
 
 /** Earliest, largest or A first, with settled debts after the rest. */
@@ -45,6 +49,7 @@ export function sortDebts(debts: readonly Debt[], sort: Sort): Debt[] {
   );
 }
 
-export function mentions(debt: Debt, folded: string): boolean {
-  return wordsOf(debt).includes(folded);
+/** Whether the debt's own fields hold `word`, which comes from `searchWords`. */
+export function mentions(debt: Debt, word: string): boolean {
+  return wordsOf(debt).includes(word);
 }

@@ -1,15 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import type { Day } from '@/domain/time/days';
-import {
-  isFlagged,
-  pauseEnd,
-  statusOf,
-  trustedBalance,
-} from '@/domain/records/debtState';
+import { isFlagged, pauseEnd, statusOf } from '@/domain/records/debtState';
 import type { Debt } from '@/domain/records';
+import { inOneLine } from '@/helper/text';
 import { useWording } from '@/hooks/useWording';
-import { SPACE } from '@/theme';
+import { SPACE, themedStyles } from '@/theme';
 import { settledText } from '@/domain/ledger/words';
 import { oldestDue } from '@/domain/schedule/due';
 import { Card } from '../components/Card';
@@ -24,11 +20,34 @@ interface Props {
   onOpen: (debtId: string) => void;
 }
 
+/** A figure that is not confirmed shows too, since the list may be sorted by it. */
+function Balance({ debt }: { debt: Debt }): ReactNode {
+  const { t, format } = useWording();
+  const styles = useStyles();
+  const balance = debt.confirmedBalance;
+  const doubtful = isFlagged(debt, 'confirmedBalance');
+  return (
+    <View style={styles.balance}>
+      {balance !== null && (
+        <Text bold ink={doubtful ? 'caution' : 'text'}>
+          {format.money(balance)}
+        </Text>
+      )}
+      {(doubtful || balance === null) && (
+        <Text size="caption" ink={doubtful ? 'caution' : 'neutral'}>
+          {t('terms.notConfirmed')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
   const wording = useWording();
   const { t, format } = wording;
+  const styles = useStyles();
   const pausedUntil = pauseEnd(debt, today);
-  const balance = trustedBalance(debt);
+  const whose = inOneLine([debt.collector, debt.reference]);
   const overdue = (oldestDue(debt) ?? today) < today;
   const due = debt.dueDate
     ? t(isFlagged(debt, 'dueDate') ? 'debts.dueDoubtful' : 'debts.due', {
@@ -40,22 +59,22 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
   return (
     <Touchable onPress={() => onOpen(debt.id)}>
       <Card style={styles.card}>
-        <Spread>
-          <Text bold>{debt.creditor}</Text>
-          {!debt.settled &&
-            (balance === null ? (
+        <Spread style={styles.top}>
+          <View style={styles.words}>
+            <Text bold>{debt.creditor}</Text>
+            {!!whose && (
               <Text size="caption" ink="neutral">
-                {t('terms.notConfirmed')}
+                {whose}
               </Text>
-            ) : (
-              <Text bold>{format.money(balance)}</Text>
-            ))}
+            )}
+          </View>
+          {!debt.settled && <Balance debt={debt} />}
         </Spread>
         <Spread>
           <Text
             size="caption"
             ink={overdue ? 'caution' : 'neutral'}
-            style={styles.due}
+            style={styles.words}
           >
             {debt.priority ? `${when} · ${t('debts.priority')}` : when}
           </Text>
@@ -73,7 +92,12 @@ export const DebtCard = memo(({ debt, today, onOpen }: Props): ReactNode => {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ stacked }) => ({
   card: { gap: SPACE.xs },
-  due: atLeast('55%'),
-});
+  top: { alignItems: 'flex-start' },
+  words: atLeast(stacked ? '100%' : '55%'),
+  balance: {
+    maxWidth: '100%',
+    alignItems: stacked ? 'flex-start' : 'flex-end',
+  },
+}));

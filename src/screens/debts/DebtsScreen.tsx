@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sortDebts, SORTS, type Sort } from '@/domain/records/debtList';
+import { sortDebts } from '@/domain/records/debtList';
 import { STATUSES, statusOf, type Status } from '@/domain/records/debtState';
 import type { Debt } from '@/domain/records';
 import { useAppSelector, useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { SPACE, useTheme } from '@/theme';
-import { Button, IconButton } from '../components/Button';
+import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { ListScreen } from '../components/layout/ListScreen';
+import { atLeast, Spread } from '../components/layout/Spread';
 import { ErrorNotice, UnreadableNotice } from '../components/Notice';
-import { usePicker } from '../components/overlay/usePicker';
 import { SearchBox } from '../components/SearchBox';
 import { Segments } from '../components/Segments';
 import { DebtCard } from './DebtCard';
 import { useAddDebt } from '../components/debt/useAddDebt';
 import { useDebtSearch } from './useDebtSearch';
+import { useSort } from './useSort';
 
 const idOf = ({ id }: Debt): string => id;
 
@@ -27,13 +27,12 @@ export default function DebtsScreen(): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
   const today = useToday();
-  const { column } = useTheme();
+  const { column, stacked } = useTheme();
   const addDebt = useAddDebt();
-  const pick = usePicker();
   const { records, unreadable } = useAppSelector(state => state.records.debts);
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<Status | null>(null);
-  const [sort, setSort] = useState<Sort>('dueDate');
+  const [sort, changeSort] = useSort();
 
   const listed = useMemo(
     () =>
@@ -49,15 +48,6 @@ export default function DebtsScreen(): ReactNode {
     (debtId: string) => navigation.navigate('DebtDetail', { debtId }),
     [navigation],
   );
-
-  async function pickSort(): Promise<void> {
-    const picked = await pick({
-      title: t('debts.sortBy'),
-      options: SORTS.map(value => ({ value, label: t(`debts.sort.${value}`) })),
-      chosen: sort,
-    });
-    setSort(picked ?? sort);
-  }
 
   return (
     <ListScreen
@@ -84,16 +74,14 @@ export default function DebtsScreen(): ReactNode {
         </EmptyState>
       ) : (
         <Card style={styles.controls}>
-          <View style={styles.line}>
-            <View style={styles.search}>
+          <Spread style={styles.line}>
+            <View style={atLeast(stacked ? '100%' : '45%')}>
               <SearchBox value={query} onChange={setQuery} />
             </View>
-            <IconButton
-              icon={ArrowUpDown}
-              label={`${t('debts.sortBy')}: ${t(`debts.sort.${sort}`)}`}
-              onPress={pickSort}
-            />
-          </View>
+            <View style={styles.sort}>
+              <Button kind="link" {...changeSort} />
+            </View>
+          </Spread>
           <Segments
             label={t('debts.filter')}
             value={status}
@@ -120,6 +108,6 @@ export default function DebtsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { padding: SPACE.xs, gap: SPACE.xs },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  search: { flex: 1 },
+  line: { columnGap: 0 },
+  sort: { paddingHorizontal: SPACE.sm },
 });

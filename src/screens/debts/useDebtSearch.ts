@@ -2,58 +2,71 @@ import { useEffect, useMemo, useState } from 'react';
 import { mentions } from '@/domain/records/debtList';
 import type { Debt } from '@/domain/records';
 import { logFailure } from '@/helper/log';
-import { fold } from '@/helper/text';
+import { searchWords } from '@/helper/search';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { searchHistory } from '@/store/loadHistory';
 
 interface Search {
   matches: readonly Debt[];
-  /** Contacts and evidence have not been searched yet. */
+  /** The histories have not been searched yet. */
   pending: boolean;
   failed: boolean;
 }
 
-const NO_ANSWER = { wanted: '', ids: new Set<string>(), failed: false };
+interface Answer {
+  words: readonly string[];
+  /** For each word, the debts whose history holds it. */
+  found: Map<string, Set<string>>;
+  failed: boolean;
+}
 
-/** A debt's own fields match at once; the database then adds matches in contacts and evidence. */
+const NO_ANSWER: Answer = { words: [], found: new Map(), failed: false };
+
+/** Until a word has been looked up, the one that it was typed from stands in, so that rows do not blink. */
+function foundFor(word: string, { found }: Answer): Set<string> | undefined {
+  return (
+    found.get(word) ??
+    [...found].find(([old]) => word.includes(old) || old.includes(word))?.[1]
+  );
+}
+
+/** Each word may be in a debt's own fields, which match at once, or in its history, which the database searches. */
 export function useDebtSearch(debts: readonly Debt[], query: string): Search {
   const dispatch = useAppDispatch();
-  const wanted = fold(query.trim());
+  const words = useMemo(() => searchWords(query), [query]);
+  const searching = words.length > 0;
   const [answer, setAnswer] = useState(NO_ANSWER);
-  // Changes whenever a contact or evidence may have been saved.
-  const histories = useAppSelector(state => wanted && state.histories);
+  // Changes whenever an entry may have been saved.
+  const histories = useAppSelector(state => searching && state.histories);
 
   useEffect(() => {
     let current = true;
-    const finish = (ids: string[], failed = false) =>
-      current && setAnswer({ wanted, ids: new Set(ids), failed });
-    if (wanted) {
-      dispatch(searchHistory(wanted)).then(finish, error => {
+    const finish = (found: Answer['found'], failed = false) =>
+      current && setAnswer({ words, found, failed });
+    if (words.length > 0) {
+      dispatch(searchHistory(words)).then(finish, error => {
         logFailure('search')(error);
-        finish([], true);
+        finish(new Map(), true);
       });
     }
     return () => {
       current = false;
     };
-  }, [dispatch, wanted, histories]);
+  }, [dispatch, words, histories]);
 
-  const matches = useMemo(() => {
-    // The last answer stands in while the next one loads, so that rows do not blink.
-    const related =
-      wanted.includes(answer.wanted) || answer.wanted.includes(wanted);
-    return wanted
-      ? debts.filter(
-          debt =>
-            (related && answer.ids.has(debt.id)) || mentions(debt, wanted),
-        )
-      : debts;
-  }, [debts, wanted, answer]);
+  const matches = useMemo(
+    () =>
+      words.reduce((left, word) => {
+        const ids = foundFor(word, answer);
+        return left.filter(debt => ids?.has(debt.id) || mentions(debt, word));
+      }, debts),
+    [debts, words, answer],
+  );
 
-  const answered = answer.wanted === wanted;
+  const answered = answer.words === words;
   return {
     matches,
-    pending: wanted !== '' && !answered,
+    pending: searching && !answered,
     failed: answered && answer.failed,
   };
 }

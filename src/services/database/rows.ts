@@ -8,7 +8,7 @@ import {
   type Table,
   type Tables,
 } from '@/domain/records';
-import { fold } from '@/helper/text';
+import { searchable } from '@/helper/search';
 import type { SqlRow, SqlValue } from './driver';
 import { fromStoredText, toStoredText } from './storedText';
 
@@ -27,7 +27,8 @@ const MOST_TEXT_IN_ROW = 600_000;
 
 export const foldedColumn = (name: string): string => `${name}Folded`;
 
-export const foldedText = (text: string): string => toStoredText(fold(text));
+export const foldedText = (text: string): string =>
+  toStoredText(searchable(text));
 
 export const fieldNames = (table: Table): string[] =>
   Object.keys(SHAPES[table]);

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/domain/records/limits';
 import { insert, put, update } from '@/domain/records';
-import { fold } from '@/helper/text';
+import { searchable } from '@/helper/search';
 import {
   aContact,
   aDebt,
@@ -19,7 +19,7 @@ export function queriesContract(openWith) {
       records.map(record => insert(table, record)),
     );
   const search = async (repository, text) =>
-    (await repository.searchHistory(fold(text))).sort();
+    (await repository.searchHistory(searchable(text))).sort();
 
   it('reads one row, or the rows of one debt in order', async () => {
     const contacts = [
@@ -70,7 +70,8 @@ export function queriesContract(openWith) {
     ['letter', ['a', 'b']],
     ['100%', ['a']],
     ['%', ['a']],
-    ['_', ['b']],
+    ['ref1009', ['b']],
+    ['odell', ['a']],
     ['"final"', ['a']],
     ['😀', ['b']],
     ['after', ['b']],

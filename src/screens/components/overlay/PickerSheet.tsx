@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { fold } from '@/helper/text';
+import { once } from '@/helper/once';
+import { searchable, searchWords, withoutSpaces } from '@/helper/search';
 import { useWording } from '@/hooks/useWording';
 import { SIZE, SPACE, themedStyles, useTheme, type Tone } from '@/theme';
 import type { Glyph } from '../Icon';
@@ -34,6 +35,10 @@ interface Props<T extends string> extends PickerProps<T> {
 /** More options than this get a search box and a full-height list. */
 const FEW = 8;
 
+/** A debt's reference is in its detail. */
+const textOf = ({ label, detail = '' }: PickerOption): string =>
+  searchable(`${label}\n${withoutSpaces(detail)}`);
+
 export function PickerSheet<T extends string>({
   title,
   options,
@@ -44,13 +49,14 @@ export function PickerSheet<T extends string>({
   const { scale } = useTheme();
   const styles = useStyles();
   const [query, setQuery] = useState('');
+  // Worked out at the first keystroke, so that the sheet opens without it.
+  const texts = useMemo(() => once(() => options.map(textOf)), [options]);
   const matches = useMemo(() => {
-    const wanted = fold(query.trim());
-    return options.filter(
-      ({ label, detail = '' }) =>
-        !wanted || fold(`${label}\n${detail}`).includes(wanted),
+    const words = searchWords(query);
+    return options.filter((_, at) =>
+      words.every(word => texts()[at].includes(word)),
     );
-  }, [options, query]);
+  }, [options, query, texts]);
 
   const row = ({ value, label, ...rest }: PickerOption<T>): ReactNode => (
     <View key={value} style={styles.option}>
