@@ -7,6 +7,7 @@ import {
 } from 'react';
 import {
   Animated,
+  Easing,
   Platform,
   Pressable,
   StyleSheet,
@@ -29,7 +30,27 @@ interface Props {
   children: ReactNode;
 }
 
-const RISE = 40;
+/** How far each rises. Both are whole and readable from their first frame. */
+const RISE = { dialog: 64, alertdialog: 16 };
+
+/** Runs from 0 to 1 as the sheet or dialog arrives. Null when the phone asks for reduced motion. */
+function useArrival(): Animated.Value | null {
+  const { reducedMotion } = useTheme();
+  const [arrival] = useState(() =>
+    reducedMotion ? null : new Animated.Value(0),
+  );
+  useEffect(() => {
+    if (arrival) {
+      Animated.timing(arrival, {
+        toValue: 1,
+        duration: 180,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: Platform.select({ native: true, default: false }),
+      }).start();
+    }
+  }, [arrival]);
+  return arrival;
+}
 
 /** What sheets and dialogs share: the scrim, the ways out, and a short rise into place. */
 export function Modal({
@@ -40,24 +61,17 @@ export function Modal({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { reducedMotion } = useTheme();
-  const [translateY] = useState(() => new Animated.Value(RISE));
+  const arrival = useArrival();
+  const [translateY] = useState(() =>
+    arrival?.interpolate({ inputRange: [0, 1], outputRange: [RISE[role], 0] }),
+  );
   const shield = useTapShield();
   useLayoutEffect(() => shield.renew(), [shield]);
   useBackButton(onClose);
 
-  useEffect(() => {
-    if (!reducedMotion) {
-      Animated.timing(translateY, {
-        toValue: 0,
-        duration: 160,
-        useNativeDriver: Platform.select({ native: true, default: false }),
-      }).start();
-    }
-  }, [reducedMotion, translateY]);
-
   return (
-    <View style={styles.scrim}>
+    <View style={styles.frame}>
+      <Animated.View style={[styles.scrim, { opacity: arrival ?? 1 }]} />
       <Pressable
         aria-hidden
         accessible={false}
@@ -70,7 +84,7 @@ export function Modal({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={() => onClose()}
-        style={[style, !reducedMotion && { transform: [{ translateY }] }]}
+        style={[style, translateY && { transform: [{ translateY }] }]}
       >
         {children}
       </Animated.View>
@@ -99,11 +113,11 @@ export function ModalTitle({
 }
 
 const useStyles = themedStyles(({ colors, insets }) => ({
-  scrim: {
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  frame: {
     flex: 1,
     alignItems: 'center',
     paddingTop: insets.top + SPACE.md,
-    backgroundColor: colors.scrim,
     overflow: 'hidden',
   },
 }));
