@@ -7,8 +7,8 @@ import { useWording } from '@/hooks/useWording';
 import { changeSettings } from '@/store/settings/settings';
 import { RowCard } from '../components/Card';
 import { Screen } from '../components/layout/Screen';
-import { Notice } from '../components/Notice';
 import { Row } from '../components/Row';
+import { Text } from '../components/Text';
 import { languageName } from './languageName';
 
 const CHOICES = ['system', ...LANGUAGES] as const;
@@ -34,7 +34,9 @@ export default function LanguageScreen(): ReactNode {
           ))}
         </RowCard>
       </View>
-      <Notice text={t('settings.languageNote')} />
+      <Text size="caption" ink="neutral" center>
+        {t('settings.languageNote')}
+      </Text>
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export function SettingField<Values extends FieldValues, Output>(
   const field = {
     ...binding,
     label: t(`terms.setting.${name}`),
-    hint: t(`settings.hint.${name}`),
+    hint: name === 'startDate' ? undefined : t(`settings.hint.${name}`),
   };
   switch (name) {
     case 'minBasicBalance':

@@ -17,11 +17,7 @@ export const panels = {
       press('common.back', 'tabs.Settings'),
       see('settings.review'),
     ],
-    [
-      'SettingSheet: date',
-      press('settings.row.startDate'),
-      see('settings.hint.startDate'),
-    ],
+    ['SettingSheet: date', press('settings.row.startDate'), see('common.save')],
     [
       'ResetSheet: errors',
       press('common.close', 'actions.reset', 'recovery.reset.confirm'),

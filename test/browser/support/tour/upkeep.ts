@@ -39,7 +39,7 @@ export const settings = {
     [
       'SettingSheet: date',
       press('common.save', 'settings.row.startDate'),
-      see('settings.hint.startDate'),
+      see('common.save'),
     ],
     [
       'SettingSheet: days',
