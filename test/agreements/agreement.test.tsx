@@ -235,7 +235,7 @@ test('the quorum starts with the agreed amount of whichever debt is chosen, and 
   expect(shown('Proposed payment')).toBe('$20.00');
   see('Your agreement in writing: $20.00 weekly');
   expect(screen.getByRole('checkbox')).not.toBeChecked();
-  await press(/^Debt: /);
+  await press('Change debt');
   await press(/Birch/);
   expect(shown('Proposed payment')).toBe('');
   await press('Back');

@@ -86,6 +86,13 @@ test('failures, warnings and reminders show even when data is missing', async ()
   expect(screen.getAllByText(/^No (promising|covering|new debt)/)).toHaveLength(
     3,
   );
+  for (const fact of [
+    'Failed: Confirmed balance, Contact pressure',
+    'Unknown: Basic expenses',
+    '3 rule warnings',
+  ]) {
+    expect(screen.getByText(fact)).toBeVisible();
+  }
   expect(screen.getByText('Sleep on it first')).toBeVisible();
   expect(screen.queryByText('Ask Sam')).toBeNull();
 });
@@ -155,11 +162,11 @@ test('among several debts none is preselected, and the tick does not pass betwee
   await propose();
   expect(outcome()).toBeNull();
 
-  await press('Debt: Choose');
+  await press('Choose a debt');
   await press(/Alder/);
   await press('Date agreed in writing');
   expect(results()).toBe('Pass Pass Pass Pass Unknown');
-  await press('Debt: Alder Energy');
+  await press('Change debt');
   await press(/Harbor/);
   expect(tick()).not.toBeChecked();
   expect(results()).toBe('Pass Pass Fail Pass Unknown');
@@ -209,6 +216,53 @@ test('Pause says what it is not, keeps the inputs and saves no decision', async 
   ]);
   await press('Resume');
   expect(await phone.read('debts')).toMatchObject([{ pausedUntil: null }]);
+});
+
+test('a pause is not shortened until the new day has been shown', async () => {
+  const phone = await openQuorum(soundDebt({ pausedUntil: '2027-04-30' }));
+  const lastDay = async () => (await phone.read('debts'))[0].pausedUntil;
+  await press('Pause');
+  expect(screen.getByText(/until Apr 30.*would end on Mar 22/)).toBeVisible();
+  await press('Cancel');
+  expect(await lastDay()).toBe('2027-04-30');
+  await press('Pause');
+  await press('Pause until Mar 22');
+  expect(await lastDay()).toBe('2027-03-22');
+});
+
+test('a pause outlasts settling and reopening the debt', async () => {
+  await launchWith({ debts: [soundDebt({ pausedUntil: '2027-03-20' })] });
+  await press('Debts');
+  await press(/Alder Energy/);
+  await press('Mark settled');
+  expect(screen.queryByText('Paused until Mar 20')).toBeNull();
+  await press('Reopen');
+  expect(screen.getByText('Paused until Mar 20')).toBeVisible();
+});
+
+test('a settled debt is said to be settled, beside the outcome', async () => {
+  const debt = soundDebt({ settled: true, priority: true });
+  const phone = await launchWith({
+    debts: [debt],
+    evidence: [someEvidence(debt)],
+  });
+  await press('Debts');
+  await press(/Alder Energy/);
+  await press('Run quorum');
+  await propose();
+  expect(screen.getByText('This debt is marked as settled.')).toBeVisible();
+  expect(phone.announced.at(-1)).toBe(
+    'Payment can be considered. This debt is marked as settled.',
+  );
+});
+
+test('of two debts to one creditor, the one being checked is named by its reference', async () => {
+  await launchWith({
+    debts: ['GAS-1', 'POWER-2'].map(reference => soundDebt({ reference })),
+  });
+  await press('Run quorum');
+  await press(/POWER-2/);
+  expect(screen.getByText('Alder Energy · POWER-2')).toBeVisible();
 });
 
 test('the checks and a pause follow midnight while the screen stays open', async () => {

@@ -25,7 +25,7 @@ const said = ({ result, reason }) =>
   `${result}: ${describeReason(reason, unit, wording)}`;
 
 test.each([
-  [21230, 51230, 'pass: Would leave $300.00, enough for the $300.00 minimum.'],
+  [21230, 51230, 'pass: Would leave $300.00 (minimum $300.00).'],
   [21231, 51230, 'fail: Would leave $299.99, below the $300.00 minimum.'],
   [
     100,
@@ -40,10 +40,7 @@ test.each([
 test.each([
   [{ confirmedBalance: 40000 }, 'pass: Within the $400.00 confirmed.'],
   [{ confirmedBalance: 0 }, 'fail: More than the $0.00 confirmed.'],
-  [
-    { disputedAmount: 10000 },
-    'pass: Within the $400.00 left after the $100.00 disputed.',
-  ],
+  [{ disputedAmount: 10000 }, 'pass: Within $400.00, after $100.00 disputed.'],
   [
     { disputedAmount: 60000 },
     'fail: More than the $0.00 left after the $600.00 disputed.',
@@ -85,7 +82,7 @@ test.each([
 });
 
 test.each([
-  [[], 0, 'pass: No contact logged in the 7 days before this check.'],
+  [[], 0, 'pass: No contact in the 7 days before this check.'],
   [
     [{ pressure: 3 }, { pressure: 5, at: NOW - 8 * DAY_MS }],
     0,
@@ -116,7 +113,7 @@ test('a reason keeps the currency that it was saved in', () => {
   const { reason } = checkBasicExpenses(500, 1000, 300);
   expect(
     describeReason(reason, { currency: 'JPY', exponent: 0 }, wording),
-  ).toBe('Would leave ¥500, enough for the ¥300 minimum.');
+  ).toBe('Would leave ¥500 (minimum ¥300).');
 });
 
 describe('what is at stake in a pause of 14 days', () => {

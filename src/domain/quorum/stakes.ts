@@ -3,13 +3,16 @@ import { deadlineFrom } from '../schedule/deadlines';
 import type { Debt } from '../records';
 import type { Wording } from '../wording';
 
-/** Why waiting may cost more for this debt, or '' if nothing says so. It never changes the outcome. */
+/** What to weigh beside the outcome, which it never changes: that the debt is settled, or why waiting may cost more. */
 export function describeStakes(
   debt: Debt,
   pauseDays: number,
   today: Day,
   { t, format }: Wording,
 ): string {
+  if (debt.settled) {
+    return t('quorum.stakes.settled');
+  }
   // A pause that is running may outlast a new one, if the period was shortened since.
   const insidePause = (day: Day): boolean =>
     day <= plusDays(today, pauseDays) || day <= (debt.pausedUntil ?? today);

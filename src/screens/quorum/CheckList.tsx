@@ -11,19 +11,21 @@ import type {
   MoneyUnit,
   Reason,
 } from '@/domain/records';
+import type { Wording } from '@/domain/wording';
 import { useWording } from '@/hooks/useWording';
-import { SPACE, type Tone } from '@/theme';
+import { SPACE, useTheme, type Tone } from '@/theme';
 import { Button, type ButtonAction } from '../components/Button';
 import { RowCard } from '../components/Card';
-import { Chip } from '../components/Chip';
-import type { Glyph } from '../components/Icon';
-import { Row } from '../components/Row';
+import { IconTile, type Glyph } from '../components/Icon';
+import { atLeast, Spread } from '../components/layout/Spread';
+import { Text } from '../components/Text';
 import { OUTCOME_LOOK } from './outcomeLook';
 
 const RESULT_LOOK: Record<CheckResult, { icon: Glyph; tone: Tone }> = {
   pass: { icon: Tick, tone: 'good' },
   fail: { icon: X, tone: 'danger' },
-  unknown: OUTCOME_LOOK.missing,
+  // Not blue, which in a row is kept for what can be pressed.
+  unknown: { ...OUTCOME_LOOK.missing, tone: 'neutral' },
 };
 
 /** For each thing that can leave a check unknown, the action that supplies it. */
@@ -43,22 +45,30 @@ const CheckRow = memo(
     const { t } = useWording();
     const title = t(`terms.check.${name}`);
     const label = t(`terms.result.${result}`);
-    const look = RESULT_LOOK[result];
+    const { icon, tone } = RESULT_LOOK[result];
+    const { stacked } = useTheme();
+    const words = atLeast(stacked ? '100%' : '50%');
     return (
-      <View role="group" aria-label={`${title}: ${label}`}>
-        <Row
-          wordy
-          {...look}
-          title={title}
-          detail={reason}
-          aside={<Chip label={label} tone={look.tone} />}
-        >
-          {remedy && (
-            <View style={styles.remedy}>
-              <Button kind="link" {...remedy} />
-            </View>
-          )}
-        </Row>
+      <View role="group" aria-label={`${title}: ${label}`} style={styles.row}>
+        {!stacked && <IconTile of={icon} tone={tone} />}
+        <View style={styles.body}>
+          <Spread>
+            <Text style={words}>{title}</Text>
+            <Text bold size="caption" ink={tone}>
+              {label}
+            </Text>
+          </Spread>
+          <Spread>
+            <Text size="caption" ink="neutral" style={words}>
+              {reason}
+            </Text>
+            {remedy && (
+              <View style={stacked ? words : styles.remedy}>
+                <Button kind="link" {...remedy} />
+              </View>
+            )}
+          </Spread>
+        </View>
       </View>
     );
   },
@@ -67,6 +77,8 @@ const CheckRow = memo(
 interface Props {
   checks: readonly (Check | WaitingCheck)[];
   unit: MoneyUnit;
+  /** A saved decision is read later, so its dates need their year. */
+  wording: Wording;
   remedies?: Remedies;
   /** The reason of the balance check would name an amount remaining. */
   settled?: boolean;
@@ -75,10 +87,10 @@ interface Props {
 export function CheckList({
   checks,
   unit,
+  wording,
   remedies,
   settled,
 }: Props): ReactNode {
-  const wording = useWording();
   const reasonOf = ({ key, reason }: Check): string =>
     settled && key === 'confirmedBalance'
       ? wording.t('call.settled')
@@ -106,6 +118,13 @@ export function CheckList({
 }
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: 6,
+  },
+  body: { flex: 1 },
   // The link's touch target is taller than its words, and may reach into the gaps.
-  remedy: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm },
+  remedy: { marginVertical: -SPACE.md },
 });

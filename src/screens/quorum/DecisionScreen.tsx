@@ -31,7 +31,6 @@ function Snapshot({ decision }: Props): ReactNode {
   const settings = useSettings();
   const { availableFunds: funds, currency } = decision;
   const inputs = [
-    [t('quorum.debt'), useDebt(decision.debtId)?.creditor],
     [t('quorum.decision.savedAt'), format.moment(decision.createdAt)],
     [
       t('quorum.proposedAmount'),
@@ -55,7 +54,7 @@ function Snapshot({ decision }: Props): ReactNode {
       {currency !== settings.currency && (
         <Notice text={t('quorum.decision.otherCurrency', { currency })} />
       )}
-      <CheckList checks={decision.checks} unit={decision} />
+      <CheckList checks={decision.checks} unit={decision} wording={wording} />
       <RuleWarnings hits={decision.ruleHits} />
       <Text size="caption" ink="neutral" center>
         {t('quorum.decision.snapshot')}
@@ -110,6 +109,7 @@ export default function DecisionScreen({
     <Screen
       onlyText
       title={t('quorum.decision.title')}
+      subtitle={useDebt(debtId)?.creditor}
       footer={
         decision && !paid?.length && <RecordPayment decision={decision} />
       }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import type { Debt, ReviewField } from '@/domain/records';
 import { useSettings, useToday } from '@/hooks/store';
+import { useBriefWording } from '@/hooks/useBriefWording';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
 import { Loading } from '../components/Loading';
@@ -67,6 +68,7 @@ interface Props {
 
 export function LiveChecks({ form, debt }: Props): ReactNode {
   const settings = useSettings();
+  const wording = useBriefWording();
   const { failed, retry } = useHistory(debt.id);
   const findings = useFindings(form.control, debt);
   const today = useToday();
@@ -83,6 +85,7 @@ export function LiveChecks({ form, debt }: Props): ReactNode {
       <CheckList
         checks={findings.checks}
         unit={settings}
+        wording={wording}
         remedies={remedies}
         settled={debt.settled}
       />

@@ -8,15 +8,23 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { OUTCOME_LOOK } from './outcomeLook';
 
+/** Names what stands in the way, since its row or warning may be out of view. */
 function summaryOf({ checks, ruleHits }: Verdict, { t }: Wording): string[] {
-  const counts = [
-    ['unknown', checks.filter(({ result }) => result === 'unknown').length],
-    ['fail', checks.filter(({ result }) => result === 'fail').length],
-    ['rules', ruleHits.length],
-  ] as const;
-  const facts = counts
-    .filter(([, count]) => count > 0)
-    .map(([kind, count]) => t(`quorum.summary.${kind}`, { count }));
+  const facts = (['fail', 'unknown'] as const).flatMap(wanted => {
+    const names = checks
+      .filter(({ result }) => result === wanted)
+      .map(({ key }) => t(`terms.check.${key}`));
+    return names.length > 0
+      ? t(`quorum.summary.${wanted}`, { checks: names.join(', ') })
+      : [];
+  });
+  if (ruleHits.length > 0) {
+    facts.push(
+      ruleHits.length === 1
+        ? t('quorum.summary.rule', { rule: t(`terms.rule.${ruleHits[0]}`) })
+        : t('quorum.summary.rules', { count: ruleHits.length }),
+    );
+  }
   return facts.length > 0 ? facts : [t('quorum.summary.clear')];
 }
 
@@ -33,23 +41,26 @@ export function OutcomeBanner({ verdict, note }: Props): ReactNode {
   return (
     <View style={[styles.banner, { backgroundColor: colors.tint[tone] }]}>
       <View style={styles.line}>
-        {!stacked && <Icon of={icon} ink={tone} size={28} />}
-        <View style={styles.words}>
-          <Text heading={2} size="body" ink={tone}>
-            {wording.t(`terms.outcome.${verdict.outcome}`)}
-          </Text>
-          <Text size="caption">
-            {summaryOf(verdict, wording).join(stacked ? '\n' : ' · ')}
-          </Text>
-        </View>
+        {!stacked && <Icon of={icon} ink={tone} size={22} />}
+        <Text heading={2} size="body" ink={tone}>
+          {wording.t(`terms.outcome.${verdict.outcome}`)}
+        </Text>
       </View>
-      {!!note && <Text size="caption">{note}</Text>}
+      {summaryOf(verdict, wording).map(fact => (
+        <Text key={fact} size="caption">
+          {fact}
+        </Text>
+      ))}
+      {!!note && (
+        <Text size="caption" ink={tone}>
+          {note}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: SPACE.sm, gap: SPACE.xs, borderRadius: RADIUS.card },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  words: { flex: 1 },
+  banner: { padding: SPACE.sm, gap: 2, borderRadius: RADIUS.card },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 7 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { plusDays } from '@/domain/time/days';
-import { statusOf } from '@/domain/records/debtState';
+import { pauseEnd, statusOf } from '@/domain/records/debtState';
 import type { Debt } from '@/domain/records';
 import { useAppDispatch, useSettings, useToday } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -8,6 +8,7 @@ import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { pauseDebt } from '@/store/debtState';
 import { Button } from '../components/Button';
+import { useDialog } from '../components/overlay/useDialog';
 import { Text } from '../components/Text';
 
 interface Props {
@@ -19,11 +20,30 @@ export function PauseButton({ debt }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const toast = useToast();
+  const dialog = useDialog();
   const today = useToday();
+  const newEnd = plusDays(today, useSettings().pauseDays);
+
+  /** The period may have been shortened since the running pause began. */
+  async function mayPause(): Promise<boolean> {
+    const oldEnd = pauseEnd(debt, today) ?? today;
+    const date = format.shortDay(newEnd, today);
+    const old = format.shortDay(oldEnd, today);
+    return (
+      oldEnd <= newEnd ||
+      dialog.confirm({
+        title: t('quorum.pause.shorten.title'),
+        text: t('quorum.pause.shorten.text', { old, date }),
+        yes: t('quorum.pause.shorten.yes', { date }),
+      })
+    );
+  }
 
   async function pause(): Promise<void> {
-    const lastDay = await dispatch(pauseDebt(debt.id));
-    toast(t('quorum.pause.done', { date: format.shortDay(lastDay, today) }));
+    if (await mayPause()) {
+      const lastDay = await dispatch(pauseDebt(debt.id));
+      toast(t('quorum.pause.done', { date: format.shortDay(lastDay, today) }));
+    }
   }
 
   return (

@@ -8,7 +8,6 @@ import { SPACE, useTheme } from '@/theme';
 import { Card } from '../components/Card';
 import { AmountField } from '../components/form/AmountField';
 import { CheckField, ChoiceField } from '../components/form/ChoiceField';
-import { PickField } from '../components/form/PickField';
 import { Columns } from '../components/layout/Columns';
 import type { QuorumControl } from './useFindings';
 
@@ -20,10 +19,9 @@ const LABEL_WIDTH = 140;
 interface Props {
   control: QuorumControl;
   debt: Debt | undefined;
-  onPickDebt: () => void;
 }
 
-export function ProposalCard({ control, debt, onPickDebt }: Props): ReactNode {
+export function ProposalCard({ control, debt }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const terms = debt && termsInForce(debt);
@@ -41,11 +39,6 @@ export function ProposalCard({ control, debt, onPickDebt }: Props): ReactNode {
   ));
   return (
     <Card style={styles.card}>
-      <PickField
-        label={t('quorum.debt')}
-        text={debt?.creditor ?? ''}
-        onPress={onPickDebt}
-      />
       {sideBySide ? <Columns>{amounts}</Columns> : amounts}
       <ChoiceField
         control={control}

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Debt } from '@/domain/records';
+import { inOneLine } from '@/helper/text';
 import { useAppSelector, useAppStore, useDebt } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectDraft, selectUnsettledDebts } from '@/store/selectors';
@@ -21,6 +23,7 @@ import { LiveChecks } from './LiveChecks';
 import { LiveOutcome } from './LiveOutcome';
 import { PauseButton, PauseHint } from './Pause';
 import { ProposalCard } from './ProposalCard';
+import { SavedDecision } from './SavedDecision';
 import { useQuorumForm } from './useQuorumForm';
 import { useSqueezed } from './useSqueezed';
 
@@ -35,6 +38,15 @@ function NoDebtToPay(): ReactNode {
       <UnreadableNotice what="debts" count={unreadable} />
     </Screen>
   );
+}
+
+/** The creditor, with what tells this debt from another to the same one. */
+function nameAmong(others: readonly Debt[], debt: Debt): string {
+  const shared = others.some(({ creditor }) => creditor === debt.creditor);
+  return inOneLine([
+    debt.creditor,
+    shared && (debt.reference || debt.collector),
+  ]);
 }
 
 export default function QuorumScreen({
@@ -81,14 +93,24 @@ export default function QuorumScreen({
   if (!debt && debts.length === 0) {
     return <NoDebtToPay />;
   }
+  const others = debts.filter(({ id }) => id !== debt?.id);
+  const change = {
+    label: t('quorum.change'),
+    name: t('quorum.changeDebt'),
+    onPress: pickDebt,
+  };
   return (
     <Screen
       title={t('quorum.title')}
-      subtitle={t('quorum.meaning')}
+      subtitle={debt && nameAmong(others, debt)}
+      action={debt && others.length > 0 ? change : undefined}
       footer={
         debt ? (
           <>
             {!squeezed && <LiveOutcome form={form} debt={debt} />}
+            {form.saved && (
+              <SavedDecision form={form} debt={debt} decision={form.saved} />
+            )}
             <ErrorNotice text={form.failure} />
             <Spread style={styles.actions}>
               {!debt.settled && <PauseButton debt={debt} />}
@@ -101,12 +123,12 @@ export default function QuorumScreen({
       }
     >
       <DraftNotice form={form} />
-      <ProposalCard control={form.control} debt={debt} onPickDebt={pickDebt} />
+      <ProposalCard control={form.control} debt={debt} />
       {debt ? (
         <>
           {squeezed && <LiveOutcome form={form} debt={debt} />}
-          <PausedNotice debt={debt} />
           <LiveChecks form={form} debt={debt} />
+          <PausedNotice debt={debt} />
           <CustomRules />
           <PauseHint debt={debt} />
         </>

@@ -9,6 +9,7 @@ import { evidence } from './tour/evidence';
 import { emptyRecord, faults } from './tour/firstAndWorst';
 import { importing } from './tour/import';
 import { ledger } from './tour/ledger';
+import { longPause } from './tour/pause';
 import { backups, lock, lostShortcut } from './tour/safety';
 import { files, settings } from './tour/upkeep';
 import { wrongClock } from './tour/wrongClock';
@@ -22,6 +23,7 @@ export const TOUR = {
   'changing hands': changingHands,
   evidence,
   decisions,
+  'a long pause': longPause,
   'the ledger': ledger,
   agreements,
   'rules and settings': settings,

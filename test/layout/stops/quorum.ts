@@ -21,6 +21,7 @@ export const decisions = {
       type('quorum.availableFunds', HUGE),
       see('terms.outcome.pause'),
     ],
+    ['Quorum: saved', press('quorum.save'), see('quorum.saved')],
   ],
 };
 

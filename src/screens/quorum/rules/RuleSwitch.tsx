@@ -11,19 +11,16 @@ export function RuleSwitch({ rule }: { rule: Rule }): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const words =
-    rule.kind === 'custom'
-      ? { label: rule.text }
-      : {
-          label: t(`terms.rule.${rule.kind}`),
-          hint: t(`rules.looksFor.${rule.kind}`, {
-            days: PRESSURE_DAYS,
-            level: HIGH_PRESSURE,
-          }),
-        };
+  const { kind } = rule;
+  const figures = { days: PRESSURE_DAYS, level: HIGH_PRESSURE };
   return (
     <Toggle
-      {...words}
+      label={kind === 'custom' ? rule.text : t(`terms.rule.${kind}`)}
+      hint={
+        kind === 'pressure' || kind === 'disputed'
+          ? t(`rules.looksFor.${kind}`, figures)
+          : undefined
+      }
       kind="switch"
       value={rule.enabled}
       onChange={enabled => attempt(() => dispatch(switchRule(rule, enabled)))}

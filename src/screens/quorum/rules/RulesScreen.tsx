@@ -7,7 +7,7 @@ import { useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectRules } from '@/store/selectors';
 import { SPACE } from '@/theme';
-import { Card, RowCard } from '../../components/Card';
+import { RowCard } from '../../components/Card';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { UnreadableNotice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -18,7 +18,12 @@ import { useRuleSheet } from './useRuleSheet';
 const idOf = ({ id }: Rule): string => id;
 const isCustom = ({ kind }: Rule): boolean => kind === 'custom';
 
-function GroupHeading({ group }: { group: 'builtIn' | 'custom' }): ReactNode {
+interface HeadingProps {
+  group: 'builtIn' | 'custom';
+  text: string;
+}
+
+function GroupHeading({ group, text }: HeadingProps): ReactNode {
   const { t } = useWording();
   return (
     <View style={[styles.heading, group === 'builtIn' && styles.inCard]}>
@@ -26,7 +31,7 @@ function GroupHeading({ group }: { group: 'builtIn' | 'custom' }): ReactNode {
         {t(`rules.${group}.title`)}
       </Text>
       <Text size="caption" ink="neutral">
-        {t(`rules.${group}.text`)}
+        {text}
       </Text>
     </View>
   );
@@ -60,7 +65,7 @@ export default function RulesScreen(): ReactNode {
       renderItem={rule => <CustomRuleCard rule={rule} />}
     >
       <RowCard>
-        <GroupHeading group="builtIn" />
+        <GroupHeading group="builtIn" text={t('rules.builtIn.text')} />
         {rules
           .filter(rule => !isCustom(rule))
           .map(rule => (
@@ -68,12 +73,10 @@ export default function RulesScreen(): ReactNode {
           ))}
       </RowCard>
       <UnreadableNotice what="rules" count={unreadable} />
-      <GroupHeading group="custom" />
-      {custom.length === 0 && (
-        <Card>
-          <Text ink="neutral">{t('rules.custom.empty')}</Text>
-        </Card>
-      )}
+      <GroupHeading
+        group="custom"
+        text={t(custom.length > 0 ? 'rules.custom.text' : 'rules.custom.empty')}
+      />
     </ListScreen>
   );
 }

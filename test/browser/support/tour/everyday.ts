@@ -128,12 +128,12 @@ export const decisions = {
     ['Quorum: paused', press('quorum.pause.action'), see('detail.resume')],
     [
       'Quorum: data missing',
-      press('quorum.debt', 'Northgate Recovery'),
+      press('quorum.changeDebt', 'Northgate Recovery'),
       see('terms.outcome.missing'),
     ],
     [
       'Quorum: full',
-      press('quorum.debt', LONG_NAME),
+      press('quorum.changeDebt', LONG_NAME),
       type('quorum.proposedAmount', HUGE),
       type('quorum.availableFunds', HUGE),
       press('quorum.save'),
