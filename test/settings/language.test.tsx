@@ -248,7 +248,7 @@ describe.each([
     const cell = '{{column}} {{reason}} $&';
     await openImport(`Creditor,Balance\nOlmo,10\nPino,20\nRoble,${cell}`);
     expect(screen.getByText(`“${cell}”`, { exact: false })).toHaveTextContent(
-      /“Balance”: /,
+      /” e[nm] “Balance” /,
     );
   });
 });
