@@ -40,7 +40,7 @@ test('saving lowers the balance once, however many taps', async () => {
   expect(screen.getByText('$379.50 remaining')).toBeVisible();
   await press('Back');
   await press('Home');
-  expect(screen.getByText(/\$120\.50/)).toBeVisible();
+  expect(screen.getByText('$120.50')).toBeVisible();
 });
 
 test.each([

@@ -30,7 +30,9 @@ function UnreadableKind({ table, ...account }: Props): ReactNode {
     // Which of them goes makes no difference to the figures.
     const changes = [removeUnreadable(table, debtId, 0)];
     const result =
-      table in LEDGER_SHAPES ? [forecastText(account, changes, wording)] : [];
+      table in LEDGER_SHAPES || table === 'agreements'
+        ? [forecastText(account, changes, wording)]
+        : [];
     const sure = await dialog.confirm({
       title: t('ledger.unreadable.title'),
       text: [...result, t('ledger.final')].join(' '),

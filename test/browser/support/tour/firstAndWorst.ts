@@ -88,7 +88,7 @@ export const emptyRecord = {
       'Plan: empty',
       back,
       press('actions.monthlyPlan'),
-      see('plan.needsIncome'),
+      see('plan.lines.income.add'),
     ],
   ],
 };
