@@ -21,6 +21,7 @@ const DAMAGE = {
   statedDisputes: ['amount = NULL'],
   charges: ["includedIn = '[7]'"],
   credits: ['givenUp = -1'],
+  agreements: ['amount = -1'],
   attachments: ['position = -1'],
   reminders: ["fireAt = x'00ff'"],
   drafts: ["fields = '{'"],

@@ -129,6 +129,8 @@ export const decisions = {
     [
       'Quorum: data missing',
       press('quorum.changeDebt', 'Northgate Recovery'),
+      see('quorum.noOutcome.proposal'),
+      type('quorum.proposedAmount', '50'),
       see('terms.outcome.missing'),
     ],
     [
