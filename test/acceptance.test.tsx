@@ -83,9 +83,7 @@ test('3. A due date that needs review moves column and puts the debt under revie
   await setUp();
   await addDebt({ due: '2027-03-25' });
   await press('Edit');
-  await press('Needs review', {
-    inside: screen.getByLabelText('Due date: confirmed or needs review'),
-  });
+  await press('Due date: Confirmed');
   await press('Save debt');
   see('Under review');
   const heading = /^(Confirmed|Needs review)$/;

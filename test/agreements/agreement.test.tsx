@@ -213,12 +213,10 @@ test('the Debt form’s due date leads to the agreement, and keeps its toggle', 
   const debts = [{ ...debt, receivedDate: TODAY }];
   const phone = await openDetail({ debts, ...running() });
   await press('Edit');
-  await press('Due date: Mar 5, 2027');
+  await press('Due date: Mar 5');
   see('Agreement with Alder Energy');
   await press('Close');
-  await press('Needs review', {
-    inside: screen.getByLabelText(/^Due date: confirmed/),
-  });
+  await press('Due date: Confirmed');
   await press('Save debt');
   expect(await phone.read('debts')).toMatchObject([
     { dueDate: '2027-03-05', reviewFlags: ['dueDate'], agreedAmount: 2000 },

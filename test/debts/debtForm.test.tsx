@@ -59,6 +59,42 @@ test('an error between two fields goes when either is changed', async () => {
   expect(screen.queryByText(/more than the original/)).toBeNull();
 });
 
+test('a dispute above the balance is pointed out, and can still be saved', async () => {
+  const phone = await openNewDebt();
+  const remark = () => screen.queryByText(/more than the balance/);
+  await type('Disputed portion', '300');
+  expect(remark()).toBeNull();
+  await type('Confirmed balance', '300');
+  expect(remark()).toBeNull();
+  await type('Confirmed balance', '299.99');
+  expect(remark()).toBeVisible();
+  await press('Save debt');
+  expect(await phone.read('debts')).toMatchObject([{ disputedAmount: 30000 }]);
+});
+
+test('a toggle goes both ways, on an empty field too', async () => {
+  const phone = await openNewDebt();
+  await press('Original amount: Confirmed');
+  await press('Due date: Confirmed');
+  await press('Due date: Needs review');
+  await press('Save debt');
+  expect(await phone.read('debts')).toMatchObject([
+    { reviewFlags: ['originalAmount'] },
+  ]);
+});
+
+test('"Repeats" appears once there is a due date', async () => {
+  const phone = await openNewDebt();
+  expect(screen.queryByText('Repeats')).toBeNull();
+  await pickDate('Due date', '2027-03-12');
+  await press('Weekly');
+  await press('Priority debt');
+  await press('Save debt');
+  expect(await phone.read('debts')).toMatchObject([
+    { repeat: 'weekly', priority: true },
+  ]);
+});
+
 test('two taps on Save write one row', async () => {
   const phone = await openNewDebt();
   await pressTwice('Save debt');

@@ -107,9 +107,7 @@ test('each unknown row leads to what is missing, and back to the same inputs', a
   expect(results()).toBe('Pass Unknown Unknown Pass Unknown');
 
   await press('Review balance');
-  await press('Confirmed', {
-    inside: screen.getByLabelText(/^Confirmed balance: confirmed or/),
-  });
+  await press('Confirmed balance: Needs review');
   await press('Save debt');
   await press('Add due date');
   await pickDate('Due date', '2027-03-09');

@@ -16,6 +16,8 @@ import { useTapShield } from '../TapShield';
 import { Outline, PickedValue, type FieldWords } from './Outline';
 import { useField, type FieldProps } from './useField';
 
+const BESIDE_CLEAR = SIZE.touch - SPACE.md;
+
 interface Props<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, FieldWords {
   /** The form then holds `YYYY-MM-DDTHH:mm` instead of a day. */
@@ -26,6 +28,9 @@ interface Props<Values extends FieldValues, Output>
   past?: boolean;
   /** For a narrow field: leaves out this year, and with a time the icon too. */
   brief?: boolean;
+  /** A button at the end of the box, and the width to keep free for it. */
+  children?: ReactNode;
+  childrenWidth?: number;
 }
 
 export function DateField<Values extends FieldValues, Output>({
@@ -35,6 +40,8 @@ export function DateField<Values extends FieldValues, Output>({
   optional,
   past,
   brief,
+  children,
+  childrenWidth = 0,
   ...binding
 }: Props<Values, Output>): ReactNode {
   const { t, format } = useWording();
@@ -61,13 +68,16 @@ export function DateField<Values extends FieldValues, Output>({
     return day === today ? t('fields.todayAt', { time }) : `${date}, ${time}`;
   }
 
+  const marginRight = childrenWidth + (clearable ? BESIDE_CLEAR : 0);
   const shown = (
     // The picker's own button knows nothing of the shield, and a second tap would fold it away.
-    <View onTouchEnd={shield.admit} style={clearable && styles.besideClear}>
+    <View onTouchEnd={shield.admit} style={{ marginRight }}>
       <PickedValue
         text={inWords()}
         placeholder={t('fields.noDate')}
-        icon={clearable || (brief && withTime) ? undefined : Calendar}
+        icon={
+          clearable || children || (brief && withTime) ? undefined : Calendar
+        }
       />
     </View>
   );
@@ -97,13 +107,16 @@ export function DateField<Values extends FieldValues, Output>({
           </DatePicker>
         )}
       </View>
-      {clearable && (
-        <View style={styles.clear}>
-          <IconButton
-            icon={X}
-            label={t('fields.clearDate', { date: inWords() })}
-            onPress={() => field.onChange('')}
-          />
+      {(clearable || !!children) && (
+        <View style={styles.end}>
+          {clearable && (
+            <IconButton
+              icon={X}
+              label={t('fields.clearDate', { date: inWords() })}
+              onPress={() => field.onChange('')}
+            />
+          )}
+          {children}
         </View>
       )}
     </Outline>
@@ -113,6 +126,5 @@ export function DateField<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   picker: { flex: 1 },
   // On iOS the picker opens under the value, and needs the box's whole width.
-  clear: { position: 'absolute', top: 3, right: 0 },
-  besideClear: { marginRight: SIZE.touch - SPACE.md },
+  end: { position: 'absolute', top: 3, right: 0, flexDirection: 'row' },
 });

@@ -10,10 +10,17 @@ interface Props extends FieldWords {
   text: string;
   error?: string;
   onPress: () => void;
+  /** A button at the end of the box. */
+  children?: ReactNode;
 }
 
 /** An outlined field that opens a picker. */
-export function PickField({ text, onPress, ...outline }: Props): ReactNode {
+export function PickField({
+  text,
+  onPress,
+  children,
+  ...outline
+}: Props): ReactNode {
   const { t } = useWording();
   const placeholder = t('fields.choose');
   return (
@@ -25,6 +32,7 @@ export function PickField({ text, onPress, ...outline }: Props): ReactNode {
       >
         <PickedValue text={text} placeholder={placeholder} icon={ChevronDown} />
       </Touchable>
+      {children}
     </Outline>
   );
 }

@@ -8,16 +8,17 @@ import { useWording } from '@/hooks/useWording';
 import { addDebt, deleteDebt, editDebt } from '@/store/debts/debts';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CheckField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useEntryForm } from '../../components/form/useEntryForm';
 import { Later } from '../../components/layout/Later';
 import type { ScreenProps } from '../../components/screenProps';
-import { DueFields } from './DueFields';
+import { DueFields, MinimumField } from './DueFields';
 import { FigureFields } from './FigureFields';
 import { HandOver } from './HandOver';
 import { ReviewedField } from './ReviewedField';
-import { STAKE_FIELDS, StakeFields } from './StakeFields';
+import { MORE_FIELDS, MoreFields } from './MoreFields';
 
 export default function DebtFormScreen({
   navigation,
@@ -84,6 +85,7 @@ export default function DebtFormScreen({
     <FormScreen
       form={form}
       title={debtId ? t('debtForm.edit') : t('actions.addDebt')}
+      subtitle={debtId ? undefined : t('debtForm.onlyName')}
       saveLabel={t('debtForm.save')}
     >
       <Card>
@@ -92,16 +94,19 @@ export default function DebtFormScreen({
           name="creditor"
           autoCapitalize="words"
           label={t('terms.field.creditor')}
-          hint={t('debtForm.creditorHint')}
         />
         <FigureFields control={control} debt={debt} />
+        <DueFields control={control} debt={debt} />
+        <CheckField
+          control={control}
+          name="priority"
+          label={t('terms.field.priority')}
+          hint={t('debtForm.priorityHint')}
+        />
       </Card>
       <Later now={!!focus}>
         <Card>
-          <DueFields control={control} debt={debt} />
-          <ReviewedField control={control} name="desiredMinPayment" />
-        </Card>
-        <Card>
+          <MinimumField control={control} debt={debt} />
           <ReviewedField
             control={control}
             name="originalAmount"
@@ -119,10 +124,10 @@ export default function DebtFormScreen({
             label={t('terms.field.notes')}
           />
         </Card>
-        <StakeFields
+        <MoreFields
           control={control}
           debt={debt}
-          startOpen={form.getValues(STAKE_FIELDS).some(Boolean)}
+          startOpen={form.getValues(MORE_FIELDS).some(Boolean)}
         />
         {debt && (
           <HandOver

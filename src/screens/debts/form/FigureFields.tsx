@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { editing } from '@/domain/debts/edit';
 import { debtFormSchema } from '@/domain/debts/form';
 import { settledText } from '@/domain/ledger/words';
@@ -45,10 +46,39 @@ function NewBalance({ control, debt }: Required<Props>): ReactNode {
   );
 }
 
+/** A dispute above the balance is allowed, but is more often a slip, so it is pointed out. */
+function DisputedField({ control, debt }: Props): ReactNode {
+  const { t, format } = useWording();
+  const [balance, portion] = useWatch({
+    control,
+    name: ['confirmedBalance', 'disputedAmount'],
+  }).map(text => {
+    const parsed = format.amounts.parse(text);
+    return parsed.ok ? parsed.amount : null;
+  });
+  const charges = debt?.disputedCharges ?? 0;
+  return (
+    <>
+      <ReviewedField
+        control={control}
+        name="disputedAmount"
+        hint={
+          charges > 0
+            ? t('ledger.plusCharges', { amount: format.money(charges) })
+            : undefined
+        }
+      />
+      {!!portion && portion + charges > (balance ?? Infinity) && (
+        <Notice tone="caution" text={t('debtForm.disputeAbove')} />
+      )}
+    </>
+  );
+}
+
 /** The balance and the disputed portion. A settled debt has neither until it is reopened. */
 export function FigureFields({ control, debt }: Props): ReactNode {
   const wording = useWording();
-  const { t, format } = wording;
+  const { t } = wording;
   if (debt?.settled) {
     return <Notice tone="good" text={settledText(debt, wording)} />;
   }
@@ -60,17 +90,7 @@ export function FigureFields({ control, debt }: Props): ReactNode {
         hint={t('debtForm.balanceHint')}
       />
       {debt && <NewBalance control={control} debt={debt} />}
-      <ReviewedField
-        control={control}
-        name="disputedAmount"
-        hint={
-          debt?.disputedCharges
-            ? t('ledger.plusCharges', {
-                amount: format.money(debt.disputedCharges),
-              })
-            : t('terms.disputedMeaning')
-        }
-      />
+      <DisputedField control={control} debt={debt} />
     </>
   );
 }

@@ -1,40 +1,43 @@
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
 import type { DebtAnswers, DebtValues } from '@/domain/debts/form';
 import { REVIEW_FIELDS, type ReviewField } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
-import { SPACE } from '@/theme';
+import { useTheme } from '@/theme';
 import { AmountField } from '../../components/form/AmountField';
 import { DateField } from '../../components/form/DateField';
-import { Segments } from '../../components/Segments';
+import { PickField } from '../../components/form/PickField';
+import { ReviewToggle, useToggleWidth } from './ReviewToggle';
 
 export type DebtControl = Control<DebtValues, unknown, DebtAnswers>;
+
+/** With less room than this for the value, the toggle moves below its field. */
+const VALUE_ROOM = 140;
 
 interface Props {
   control: DebtControl;
   name: ReviewField;
   hint?: string;
   affects?: ReviewField;
-  /** Stands in for the field where its value is set elsewhere. */
-  children?: ReactNode;
+  /** For a value that is set elsewhere: how it reads, and the way there. */
+  setElsewhere?: { text: string; onPress: () => void };
 }
 
-function ReviewToggle({ control, name }: Props): ReactNode {
+function FieldToggle({ control, name, setElsewhere }: Props): ReactNode {
   const { t } = useWording();
   const { field } = useController({ control, name: 'reviewFlags' });
+  const value = useWatch({ control, name });
+  const flagged = field.value.includes(name);
   return (
-    <Segments
-      label={t('debtForm.certainty', { field: t(`terms.field.${name}`) })}
-      options={[
-        { value: false, label: t('terms.confirmed'), tone: 'good' },
-        { value: true, label: t('terms.needsReview'), tone: 'caution' },
-      ]}
-      value={field.value.includes(name)}
-      onChange={flagged =>
+    <ReviewToggle
+      field={t(`terms.field.${name}`)}
+      flagged={flagged}
+      empty={value === '' && !setElsewhere}
+      onPress={() =>
         field.onChange(
           REVIEW_FIELDS.filter(other =>
-            other === name ? flagged : field.value.includes(other),
+            other === name ? !flagged : field.value.includes(other),
           ),
         )
       }
@@ -43,23 +46,26 @@ function ReviewToggle({ control, name }: Props): ReactNode {
 }
 
 /** An amount or a date, with its "Confirmed / Needs review" toggle. */
-export function ReviewedField({ children, ...props }: Props): ReactNode {
+export function ReviewedField({ setElsewhere, ...props }: Props): ReactNode {
   const { t } = useWording();
-  const { name } = props;
-  const label = t(`terms.field.${name}`);
+  const { cardRoom, scale } = useTheme();
+  const toggleWidth = useToggleWidth();
+  const { name, hint } = props;
+  const toggle = <FieldToggle {...props} setElsewhere={setElsewhere} />;
+  const inside = cardRoom - toggleWidth >= VALUE_ROOM * scale;
+  const taken = inside ? toggleWidth : 0;
+  const box = { label: t(`terms.field.${name}`), children: inside && toggle };
+
   return (
-    <View style={styles.field}>
-      {children ??
-        (name === 'dueDate' || name === 'receivedDate' ? (
-          <DateField {...props} label={label} optional />
-        ) : (
-          <AmountField {...props} label={label} />
-        ))}
-      <ReviewToggle {...props} />
+    <View>
+      {setElsewhere ? (
+        <PickField {...box} {...setElsewhere} hint={hint} />
+      ) : name === 'dueDate' || name === 'receivedDate' ? (
+        <DateField {...props} {...box} optional brief childrenWidth={taken} />
+      ) : (
+        <AmountField {...props} {...box} room={cardRoom - taken} />
+      )}
+      {!inside && toggle}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: SPACE.xs, marginBottom: SPACE.xs },
-});

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
 import { Card, RowCard } from '../../components/Card';
-import { CheckField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { Row } from '../../components/Row';
@@ -11,11 +10,10 @@ import { CollectorChange } from './CollectorChange';
 import type { DebtControl } from './ReviewedField';
 import { ReferenceFields } from '../../contacts/form/ReferenceFields';
 
-export const STAKE_FIELDS = [
+export const MORE_FIELDS = [
   'collector',
   'reference',
   'phone',
-  'priority',
   'respondBy',
 ] as const;
 
@@ -26,7 +24,7 @@ interface Props {
 }
 
 /** Optional fields, folded away until they are wanted. They never fold back over an error. */
-export function StakeFields({ control, debt, startOpen }: Props): ReactNode {
+export function MoreFields({ control, debt, startOpen }: Props): ReactNode {
   const { t } = useWording();
   const [open, setOpen] = useState(startOpen);
   if (!open) {
@@ -60,12 +58,6 @@ export function StakeFields({ control, debt, startOpen }: Props): ReactNode {
         name="respondBy"
         label={t('terms.field.respondBy')}
         hint={t('debtForm.respondByHint')}
-      />
-      <CheckField
-        control={control}
-        name="priority"
-        label={t('terms.field.priority')}
-        hint={t('debtForm.priorityHint')}
       />
     </Card>
   );
