@@ -212,6 +212,7 @@ const fieldsByTable = ({ id = fc.uuid(), debtId = fc.uuid() }) => ({
     overpaid: count,
     disputedCharges: money,
     paid: count,
+    owedAgainOn: optional(anyDay),
     lastEvidenceNumber: count,
     createdAt: instant,
     updatedAt: instant,

@@ -10,6 +10,7 @@ import {
 } from '../records';
 import { LIMITS } from '../records/limits';
 import { withSchedule } from '../schedule/copy';
+import { owedAgainOn } from './lines';
 import { ledgerOf, type Ledger } from './replay';
 
 function flagsWith(
@@ -21,13 +22,15 @@ function flagsWith(
   );
 }
 
-export function figuresOf({ balance, dispute, totals }: Ledger): DebtFigures {
+export function figuresOf(ledger: Ledger): DebtFigures {
+  const { balance, dispute, totals, lines } = ledger;
   return {
     confirmedBalance: balance === null ? null : Math.max(0, balance),
     overpaid: Math.max(0, -(balance ?? 0)),
     disputedAmount: dispute.portion + dispute.charges,
     disputedCharges: dispute.charges,
     paid: totals.payments,
+    owedAgainOn: owedAgainOn(lines),
   };
 }
 

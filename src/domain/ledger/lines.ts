@@ -76,3 +76,18 @@ export function unexplained({ item, before, balance }: Line): number {
     ? balance - before
     : 0;
 }
+
+/** The last day on which the balance rose from 0. A 0 that was put right on its own day was only a slip. */
+export function owedAgainOn(lines: readonly Line[]): Day | null {
+  let clearedOn: Day | null = null;
+  let owedAgain: Day | null = null;
+  for (const { day, balance } of lines) {
+    if (balance !== null && balance <= 0) {
+      clearedOn ??= day;
+    } else if (clearedOn) {
+      owedAgain = day > clearedOn ? day : owedAgain;
+      clearedOn = null;
+    }
+  }
+  return owedAgain;
+}

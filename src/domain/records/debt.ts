@@ -47,6 +47,8 @@ export interface DebtFigures extends Pick<
   /** The part of the disputed portion that comes from charges. */
   disputedCharges: Minor;
   paid: Minor;
+  /** The last day on which the balance came back after it had stood at 0. */
+  owedAgainOn: Day | null;
 }
 
 /** The due date as the user last typed it, from which a repeating one runs. */
@@ -135,6 +137,7 @@ export const debtShape: Shape<Debt> = {
   overpaid: total,
   disputedCharges: is.money,
   paid: total,
+  owedAgainOn: is.optional(is.day),
   lastEvidenceNumber: is.count,
   createdAt: is.instant,
   updatedAt: is.instant,

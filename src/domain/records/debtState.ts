@@ -119,6 +119,7 @@ export function newDebt(
     overpaid: 0,
     disputedCharges: 0,
     paid: 0,
+    owedAgainOn: null,
     lastEvidenceNumber: 0,
     waits: [],
     earlierCollectors: '',

@@ -1,7 +1,7 @@
 // Which dates the payments cover. docs/guide.md has the rules.
 import { compare } from '@/helper/order';
 import type { Debt, Payment } from '../records';
-import { daysBetween, plusDays, type Day } from '../time/days';
+import { daysBetween, LAST_DAY, plusDays, type Day } from '../time/days';
 import { dateAt, dateCount, datesUpTo } from './calendar';
 import { schedulesOf, type Schedule, type ScheduleRows } from './schedules';
 
@@ -42,7 +42,26 @@ const neededFor = ({ each, total, count }: Schedule, dates: number): number =>
 const coveredBy = ({ each, total, count }: Schedule, credit: number): number =>
   credit >= total ? count : Math.min(Math.floor(credit / each), count - 1);
 
-function cover(schedule: Schedule, payments: readonly Payment[]): Cover {
+/** A schedule that a balance of 0 ended starts again with no arrears. This is the credit that it then starts with. */
+function creditOnRestart(
+  schedule: Schedule,
+  { owedAgainOn }: Debt,
+  day: Day,
+): number {
+  const endsAtZero = !schedule.agreement || schedule.total === Infinity;
+  return endsAtZero &&
+    owedAgainOn &&
+    schedule.enteredOn < owedAgainOn &&
+    owedAgainOn <= day
+    ? neededFor(schedule, datesUpTo(schedule, owedAgainOn))
+    : 0;
+}
+
+function cover(
+  debt: Debt,
+  schedule: Schedule,
+  payments: readonly Payment[],
+): Cover {
   const { each, enteredOn, firstDate } = schedule;
   const last = Math.min(schedule.count, dateCount(schedule));
   const early = plusDays(firstDate, -DAYS_EARLY);
@@ -50,6 +69,7 @@ function cover(schedule: Schedule, payments: readonly Payment[]): Cover {
   let credit = 0;
   let paid = 0;
   for (const { id, amount, paidOn, countsUntil } of payments) {
+    credit = Math.max(credit, creditOnRestart(schedule, debt, paidOn));
     const worth = schedule.worth(amount);
     const before = coveredBy(schedule, credit);
     const fallen = Math.max(before, datesUpTo(schedule, paidOn));
@@ -69,6 +89,7 @@ function cover(schedule: Schedule, payments: readonly Payment[]): Cover {
     credit += Math.min(useful, room);
     paid += counts || paidOn >= enteredOn || paidOn >= early ? worth : 0;
   }
+  credit = Math.max(credit, creditOnRestart(schedule, debt, LAST_DAY));
   const datesCovered = coveredBy(schedule, credit);
   const part = credit - neededFor(schedule, datesCovered);
   return { schedule, datesCovered, part, paid, shares };
@@ -104,7 +125,7 @@ export function coverOf(debt: Debt, rows: ScheduleRows): Cover | undefined {
           !isSpent(payment, covers, firstDate))
       );
     });
-    covers.push(cover(schedule, own));
+    covers.push(cover(debt, schedule, own));
   }
   return covers.at(-1);
 }

@@ -1,0 +1,63 @@
+// What is due when the ledger, a typed due date and an agreement meet.
+import { openSchedule } from './schedule';
+
+const MONTHLY = { dueDate: '03-10', repeat: 'monthly', desiredMinPayment: 25 };
+const standing = it => [it.overdue(), it.next()];
+
+describe('a debt that was paid off and is owed again', () => {
+  test('has no arrears for the months in which nothing was owed', async () => {
+    const it = await openSchedule(MONTHLY);
+    await it.paid(500, '03-10');
+    it.on('08-01');
+    const balance = await it.retype({ confirmedBalance: 300 });
+    expect(standing(it)).toEqual([null, [25, '08-10']]);
+    const payment = await it.paid(25, '08-09');
+    expect(standing(it)).toEqual([null, [25, '09-10']]);
+    await it.remove(payment);
+    await it.remove(balance);
+    expect(standing(it)).toEqual([null, null]);
+  });
+
+  test('takes its agreement up at the next date', async () => {
+    const it = await openSchedule({ confirmedBalance: 20 });
+    await it.agree({ amount: 20, firstDate: '03-05' });
+    await it.paid(20, '03-05');
+    it.on('04-01');
+    await it.charge(12, '04-01');
+    expect(standing(it)).toEqual([null, [12, '04-02']]);
+  });
+
+  test('is not overdue since a single date that was paid', async () => {
+    const it = await openSchedule({ dueDate: '03-10' });
+    const payment = await it.paid(500, '03-09');
+    it.on('05-01');
+    await it.charge(12, '05-01');
+    expect(standing(it)).toEqual([null, null]);
+    await it.remove(payment);
+    expect(it.overdue()).toEqual([512, '03-10']);
+  });
+
+  test('keeps a date that was paid ahead', async () => {
+    const it = await openSchedule(MONTHLY);
+    await it.paid(500, '03-05');
+    it.on('03-08');
+    await it.charge(60, '03-08');
+    expect(standing(it)).toEqual([null, [25, '04-10']]);
+  });
+
+  test('keeps its arrears when the 0 was a slip, put right that day', async () => {
+    const it = await openSchedule(MONTHLY);
+    it.on('04-20');
+    await it.retype({ confirmedBalance: 0 });
+    await it.retype({ confirmedBalance: 500 });
+    expect(it.overdue()).toEqual([50, '03-10']);
+  });
+
+  test('keeps a past date that is typed with the new balance', async () => {
+    const it = await openSchedule(MONTHLY);
+    await it.paid(500, '03-10');
+    it.on('08-01');
+    await it.retype({ confirmedBalance: 300, dueDate: '07-10' });
+    expect(it.overdue()).toEqual([25, '07-10']);
+  });
+});
