@@ -2,6 +2,7 @@
 import { openSchedule } from './schedule';
 
 const MONTHLY = { dueDate: '03-10', repeat: 'monthly', desiredMinPayment: 25 };
+const SINGLE = { dueDate: '03-10', desiredMinPayment: 25 };
 const standing = it => [it.overdue(), it.next()];
 
 describe('a debt that was paid off and is owed again', () => {
@@ -61,3 +62,16 @@ describe('a debt that was paid off and is owed again', () => {
     expect(it.overdue()).toEqual([25, '07-10']);
   });
 });
+
+test.each([50, null])(
+  'a single date that was paid stays paid when the minimum becomes %s',
+  async desiredMinPayment => {
+    const it = await openSchedule(SINGLE);
+    await it.paid(25, '03-10');
+    it.on('06-01');
+    await it.retype({ desiredMinPayment });
+    expect([it.all(), it.debt().dueDate]).toEqual([[], '2027-03-10']);
+    await it.retype({ dueDate: '06-10' });
+    expect(it.all()).toEqual([[desiredMinPayment ?? 475, '06-10']]);
+  },
+);

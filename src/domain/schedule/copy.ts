@@ -34,7 +34,7 @@ function copyOf(debt: Debt, cover: Cover | undefined): ScheduleCopy {
     return { ...NOTHING_COVERED, dueDate, datesCovered };
   }
   const isPaid =
-    datesCovered > 0 ||
+    next === null ||
     (part > 0 && debt.confirmedBalance !== null && undisputed(debt) === 0);
   return {
     ...NOTHING_COVERED,

@@ -2,6 +2,7 @@ import type { Debt, DebtDetails } from '../records';
 import { startingOn } from '../records/debtState';
 import { partsOf, type Day } from '../time/days';
 import { withSchedule } from './copy';
+import { oldestDue } from './due';
 import { lastScheduleNumber, type ScheduleRows } from './schedules';
 
 /** What to write, beside `typed` itself, when the Debt form is saved. */
@@ -33,9 +34,17 @@ export function scheduleAfterEdit(
     return { skippedDates: [], dueDayOfMonth: partsOf(debt.dueDate)[2] };
   }
   const { desiredMinPayment = debt.desiredMinPayment } = typed;
-  const moves =
+  const movesWhatIsDue =
     desiredMinPayment !== debt.desiredMinPayment &&
-    withSchedule({ ...debt, desiredMinPayment }, rows).dueDate !== debt.dueDate;
+    oldestDue(withSchedule({ ...debt, desiredMinPayment }, rows)) !==
+      oldestDue(debt);
+  if (!movesWhatIsDue) {
+    return {};
+  }
+  if (debt.repeat === 'none') {
+    // A single date has no next one to start from, so it is passed over.
+    return debt.datesCovered > 0 ? { skippedDates: [debt.dueDate] } : {};
+  }
   const { dueDayOfMonth, skippedDates } = debt;
-  return moves ? { ...restart(debt.dueDate), dueDayOfMonth, skippedDates } : {};
+  return { ...restart(debt.dueDate), dueDayOfMonth, skippedDates };
 }
