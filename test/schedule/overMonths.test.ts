@@ -75,3 +75,48 @@ test.each([50, null])(
     expect(it.all()).toEqual([[desiredMinPayment ?? 475, '06-10']]);
   },
 );
+
+describe('a payment in the week before an agreement’s first date', () => {
+  const terms = { amount: 40, frequency: 'monthly', firstDate: '05-20' };
+
+  test('counts toward one entered late, though older dates were missed', async () => {
+    const it = await openSchedule(MONTHLY);
+    await it.paid(40, '05-18');
+    it.on('05-25');
+    await it.agree(terms);
+    expect(standing(it)).toEqual([null, [40, '06-20']]);
+  });
+
+  test('counts too when it is recorded afterwards', async () => {
+    const it = await openSchedule(MONTHLY);
+    it.on('05-25');
+    await it.agree(terms);
+    await it.pay(40, '05-18', { paidFor: '05-20' });
+    expect(standing(it)).toEqual([null, [40, '06-20']]);
+  });
+
+  test('stays with the earlier terms when it was made for one of their dates', async () => {
+    const it = await openSchedule();
+    await it.agree({ amount: 20, firstDate: '03-05' });
+    await it.paid(20, '03-05');
+    it.on('03-13');
+    await it.agree({ amount: 30, firstDate: '03-12' });
+    expect(it.overdue()).toEqual([30, '03-12']);
+  });
+
+  test('stays with them too when it was made on time but went to older arrears', async () => {
+    const it = await openSchedule();
+    await it.agree({ amount: 20, firstDate: '03-05' });
+    await it.paid(20, '03-26');
+    it.on('04-03');
+    await it.agree({ amount: 30, firstDate: '04-02' });
+    expect(it.overdue()).toEqual([30, '04-02']);
+  });
+
+  test('stays with the single date that it paid', async () => {
+    const it = await openSchedule(SINGLE);
+    await it.paid(25, '03-10');
+    await it.agree({ amount: 20, firstDate: '03-15' });
+    expect(it.next()).toEqual([20, '03-15']);
+  });
+});

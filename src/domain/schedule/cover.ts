@@ -95,13 +95,50 @@ function cover(
   return { schedule, datesCovered, part, paid, shares };
 }
 
-/** Whether it paid a date of an earlier schedule that came before `day`. */
-const isSpent = ({ id }: Payment, earlier: Cover[], day: Day): boolean =>
-  earlier.some(({ schedule, shares }) => {
-    const share = shares.get(id);
-    const repeats = !!schedule.agreement || schedule.frequency !== 'once';
-    return repeats && !!share?.counts && dateAt(schedule, share.before) < day;
+/**
+ * Whether a payment from before an agreement's first date was made for an earlier schedule. It was
+ * if that schedule repeats and was still the one to follow. Otherwise the nearer date decides.
+ */
+function wasMadeFor(
+  { schedule, shares }: Cover,
+  { id, paidOn }: Payment,
+  { firstDate, enteredOn }: Schedule,
+): boolean {
+  const share = shares.get(id);
+  if (!share?.counts || dateAt(schedule, share.before) >= firstDate) {
+    return false;
+  }
+  const repeats = !!schedule.agreement || schedule.frequency !== 'once';
+  if (repeats && enteredOn <= firstDate) {
+    return true;
+  }
+  const datesBefore = datesUpTo(schedule, plusDays(firstDate, -1));
+  const lastDate = dateAt(schedule, datesBefore - 1);
+  return daysBetween(lastDate, paidOn) <= daysBetween(paidOn, firstDate);
+}
+
+/** The payments that count toward a schedule, given how the earlier schedules stand. */
+function paymentsToward(
+  schedule: Schedule,
+  payments: readonly Payment[],
+  earlier: readonly Cover[],
+): Payment[] {
+  const { agreement, firstDate, enteredOn } = schedule;
+  const early = plusDays(firstDate, -DAYS_EARLY);
+  return payments.filter(payment => {
+    const { paidOn, scheduleNumber } = payment;
+    const recordedSince = scheduleNumber >= schedule.scheduleNumber;
+    if (!agreement) {
+      return recordedSince;
+    }
+    return (
+      paidOn >= firstDate ||
+      (recordedSince && paidOn >= enteredOn) ||
+      ((recordedSince || paidOn >= early) &&
+        !earlier.some(other => wasMadeFor(other, payment, schedule)))
+    );
   });
+}
 
 /** How the schedule that applies stands. Absent if the debt has none. */
 export function coverOf(debt: Debt, rows: ScheduleRows): Cover | undefined {
@@ -110,22 +147,9 @@ export function coverOf(debt: Debt, rows: ScheduleRows): Cover | undefined {
   );
   const covers: Cover[] = [];
   for (const schedule of schedulesOf(debt, rows)) {
-    const { agreement, firstDate, enteredOn } = schedule;
-    const early = plusDays(firstDate, -DAYS_EARLY);
-    const own = payments.filter(payment => {
-      const { paidOn, scheduleNumber } = payment;
-      const recordedSince = scheduleNumber >= schedule.scheduleNumber;
-      if (!agreement) {
-        return recordedSince;
-      }
-      return (
-        paidOn >= firstDate ||
-        (recordedSince && paidOn >= enteredOn) ||
-        ((recordedSince || paidOn >= early) &&
-          !isSpent(payment, covers, firstDate))
-      );
-    });
-    covers.push(cover(debt, schedule, own));
+    covers.push(
+      cover(debt, schedule, paymentsToward(schedule, payments, covers)),
+    );
   }
   return covers.at(-1);
 }
