@@ -6,6 +6,7 @@ import type { Change } from '@/domain/records';
 import { logFailure } from '@/helper/log';
 import type { FileEntry, Files } from '@/services/files';
 import type { Job } from './job';
+import { asideFolder } from './safety/folders';
 
 type Context = Pick<Job, 'services' | 'getState'>;
 
@@ -71,31 +72,58 @@ async function namesInUse({
   return new Set([...drafted, ...(await services.repository.fileNames())]);
 }
 
+async function unusedOf(
+  context: Context,
+  names: readonly string[],
+): Promise<string[]> {
+  const used = names.length > 0 ? await namesInUse(context) : new Set();
+  return names.filter(name => !used.has(name));
+}
+
 /** Removes those of `names` that nothing uses. A read that fails stops it before anything goes. */
 export async function removeUnused(
   context: Context,
   names: readonly string[],
 ): Promise<void> {
-  if (names.length > 0) {
-    const { files } = context.services;
-    const used = await namesInUse(context);
-    for (const name of names.filter(one => !used.has(one))) {
-      await files.remove(keptPath(files, name));
-      await files.remove(thumbnailPath(files, name));
-    }
+  const { files } = context.services;
+  for (const name of await unusedOf(context, names)) {
+    await files.remove(keptPath(files, name));
+    await files.remove(thumbnailPath(files, name));
   }
 }
 
-/** Removes every file that nothing names, such as one left by a change that was cut short. */
-export async function sweepFiles(context: Context): Promise<void> {
-  const { files } = context.services;
+/** A version 1 item named its photo in its own row, so an upgraded one that is unreadable may have no attachment. */
+const NAMING_TABLES = ['attachments', 'drafts', 'evidence'] as const;
+
+async function isEveryNameReadable({ services }: Context): Promise<boolean> {
+  const tables = await Promise.all(
+    NAMING_TABLES.map(table => services.repository.read(table)),
+  );
+  return tables.every(({ unreadable }) => unreadable === 0);
+}
+
+/**
+ * Removes every file that nothing names, such as one left by a change that was cut short.
+ * If an unreadable row may have named it, it is set aside instead, since it may be the only copy.
+ */
+export async function sweepFiles(job: Job): Promise<void> {
+  const { files } = job.services;
   const present = await files.list(keptPath(files));
   const thumbnails = await files.list(thumbnailPath(files));
-  const names = new Set([
-    ...present.map(({ name }) => name),
-    ...thumbnails.map(({ name }) => name.replace(/\.jpg$/, '')),
-  ]);
-  await removeUnused(context, [...names]);
+  const strays = await unusedOf(
+    job,
+    present.map(({ name }) => name),
+  );
+  if (strays.length > 0 && !(await isEveryNameReadable(job))) {
+    for (const name of strays) {
+      await files.move(keptPath(files, name), `${asideFolder(job)}/${name}`);
+    }
+  }
+  const there = new Set(present.map(({ name }) => name));
+  const gone = thumbnails
+    .map(({ name }) => name.replace(/\.jpg$/, ''))
+    .filter(name => !there.has(name));
+  await removeUnused(job, [...strays, ...gone]);
 }
 
 /** The files that may be unused once `changes` are written. Ask before writing them. */
