@@ -97,6 +97,9 @@ export function planSection(
   ];
   if (plan) {
     sums.push([t('plan.left'), format.money(plan.left)]);
+  }
+  // The plan of one debt holds no debts, so all that is left would read as spare.
+  if (plan && !oneDebt) {
     for (const { name, amount } of partsOfPlan(plan).slice(1)) {
       sums.push([t(`plan.part.${name}`), format.money(amount)]);
     }
