@@ -1,8 +1,10 @@
 // An export must claim nothing that the record does not say.
 import { FORMATS } from '@/domain/export/formats';
 import { summarize } from '@/domain/export/summary';
+import { setSettled } from '@/store/debtState';
 import { readSummarySource } from '@/store/export/summary';
 import { savePlan } from '@/store/plan/plan';
+import { saveDecision } from '@/store/quorum/decisions';
 import { openSchedule } from '../schedule/schedule';
 import { wording } from '../support/summary';
 
@@ -27,4 +29,29 @@ test('the budget of one debt does not call what other debts need spare', async (
   const report = await reportOn(it, { budget: true });
   expect(report).toContain('Left for debts each month $300.00');
   expect(report).not.toContain('Not shared out');
+});
+
+test('a settled debt has no next due date, and no later decision names what was left', async () => {
+  const it = await openSchedule({
+    confirmedBalance: 3200,
+    dueDate: '03-10',
+    repeat: 'monthly',
+  });
+  const decide = () =>
+    it.run(
+      saveDecision(it.debt().id, {
+        proposedAmount: 400000,
+        availableFunds: null,
+        source: 'general',
+        agreedInWriting: false,
+      }),
+    );
+  await decide();
+  await it.paid(1280, '03-10');
+  await it.run(setSettled(it.debt().id, true));
+  it.on('04-01');
+  await decide();
+  const report = await reportOn(it, { decisions: true });
+  expect(report).toContain('More than the $3,200.00 confirmed');
+  expect(report).not.toMatch(/1,920|Apr 10|Monthly/);
 });

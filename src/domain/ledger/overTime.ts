@@ -1,5 +1,6 @@
 // The balance on earlier days: for a collector's figure, and for the chart.
 import type { Debt, History, Minor } from '../records';
+import { isSettledBy } from '../records/debtState';
 import { dayOf, type Day, type Instant } from '../time/days';
 import { hasUnreadable } from './figures';
 import { changeBy, dateOf, isMovement } from './items';
@@ -51,8 +52,7 @@ export function aboveBalanceAt(
   at: Instant,
 ): Excess | null {
   const day = dayOf(at);
-  const settled = debt.settled && day >= (debt.settledOn ?? '');
-  if (settled || hasUnreadable(history)) {
+  if (isSettledBy(debt, day) || hasUnreadable(history)) {
     return null;
   }
   const ledger = ledgerOf(history);

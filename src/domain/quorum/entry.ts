@@ -1,25 +1,32 @@
 import { inOneLine } from '@/helper/text';
-import type { Decision } from '../records';
-import type { EntryKind, Ticks } from '../records/entryKind';
+import type { CheckKey, Decision } from '../records';
+import { isSettledBy } from '../records/debtState';
+import type { EntryKind, ExportContext } from '../records/entryKind';
 import { dayOf } from '../time/days';
-import type { Wording } from '../wording';
 import { describeReason } from './reasons';
 
-function checkLines(entry: Decision, ticks: Ticks, wording: Wording): string[] {
+function checkLines(
+  entry: Decision,
+  { debt, ticks, wording }: ExportContext,
+): string[] {
   const { t } = wording;
   const open = entry.checks.filter(({ result }) => result !== 'pass');
   if (open.length === 0) {
     return [t('export.history.allPassed')];
   }
+  const withheld: Partial<Record<CheckKey, boolean>> = {
+    // This reason tells how much money the user had, which belongs with the budget.
+    basicExpenses: !ticks.budget,
+    // This one would name an amount remaining.
+    confirmedBalance: isSettledBy(debt, dayOf(entry.createdAt)),
+  };
   return open.map(({ key, result, reason }) =>
     inOneLine([
       t('export.history.check', {
         check: t(`terms.check.${key}`),
         result: t(`terms.result.${result}`),
       }),
-      // This reason tells how much money the user had, which belongs with the budget.
-      (key !== 'basicExpenses' || ticks.budget) &&
-        describeReason(reason, entry, wording),
+      !withheld[key] && describeReason(reason, entry, wording),
     ]),
   );
 }
@@ -29,8 +36,8 @@ export const decisionKind: EntryKind<Decision> = {
   searched: [],
   hasFiles: false,
   isDeliberation: () => true,
-  exportLine(entry, { ticks, wording }) {
-    const { t, format } = wording;
+  exportLine(entry, context) {
+    const { t, format } = context.wording;
     return {
       date: format.day(dayOf(entry.createdAt)),
       kind: t('export.history.decision'),
@@ -40,7 +47,7 @@ export const decisionKind: EntryKind<Decision> = {
           amount: format.money(entry.proposedAmount, entry),
           source: t(`terms.source.${entry.source}`),
         }),
-        ...checkLines(entry, ticks, wording),
+        ...checkLines(entry, context),
         ...entry.ruleHits.map(kind =>
           t('export.history.rule', { rule: t(`terms.rule.${kind}`) }),
         ),

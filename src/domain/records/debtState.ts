@@ -61,19 +61,27 @@ export function undisputed(debt: DebtDetails): Minor {
   return Math.max(0, (debt.confirmedBalance ?? 0) - debt.disputedAmount);
 }
 
-/** A settled debt shows no amount remaining, since that would read as an admission. */
+/** Whether it had been marked settled by that day. One with no such day always had. */
+export const isSettledBy = (debt: Debt, day: Day): boolean =>
+  debt.settled && day >= (debt.settledOn ?? '');
+
+/** A settled debt shows no amount remaining and no next date, since either would read as an admission. */
 export function asShown(debt: Debt): Debt {
   if (!debt.settled) {
     return debt;
   }
+  const hadSchedule = !!debt.agreed || debt.repeat !== 'none';
   return {
     ...debt,
     confirmedBalance: null,
     disputedAmount: 0,
     disputedCharges: 0,
-    dueDate: debt.agreed ? null : debt.dueDate,
-    reviewFlags: debt.reviewFlags.filter(
-      name => name !== 'confirmedBalance' && name !== 'disputedAmount',
+    dueDate: hadSchedule ? null : debt.dueDate,
+    repeat: 'none',
+    reviewFlags: debt.reviewFlags.filter(name =>
+      name === 'dueDate'
+        ? !hadSchedule
+        : name !== 'confirmedBalance' && name !== 'disputedAmount',
     ),
   };
 }

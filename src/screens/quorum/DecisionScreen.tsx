@@ -1,6 +1,8 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import type { Decision } from '@/domain/records';
+import { isSettledBy } from '@/domain/records/debtState';
+import { dayOf } from '@/domain/time/days';
 import { valueText } from '@/domain/wording';
 import { useDebt, useSettings } from '@/hooks/store';
 import { useHistory } from '@/hooks/useHistory';
@@ -29,6 +31,7 @@ function Snapshot({ decision }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const settings = useSettings();
+  const debt = useDebt(decision.debtId);
   const { availableFunds: funds, currency } = decision;
   const inputs = [
     [t('quorum.decision.savedAt'), format.moment(decision.createdAt)],
@@ -54,7 +57,12 @@ function Snapshot({ decision }: Props): ReactNode {
       {currency !== settings.currency && (
         <Notice text={t('quorum.decision.otherCurrency', { currency })} />
       )}
-      <CheckList checks={decision.checks} unit={decision} wording={wording} />
+      <CheckList
+        checks={decision.checks}
+        unit={decision}
+        wording={wording}
+        settled={debt && isSettledBy(debt, dayOf(decision.createdAt))}
+      />
       <RuleWarnings hits={decision.ruleHits} />
       <Text size="caption" ink="neutral" center>
         {t('quorum.decision.snapshot')}
