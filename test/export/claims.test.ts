@@ -55,3 +55,20 @@ test('a settled debt has no next due date, and no later decision names what was 
   expect(report).toContain('More than the $3,200.00 confirmed');
   expect(report).not.toMatch(/1,920|Apr 10|Monthly/);
 });
+
+test('an agreement is dated no later than its first payment, and no earlier than it was agreed', async () => {
+  const it = await openSchedule();
+  const offer = await it.agree({
+    standing: 'offered',
+    amount: 30,
+    firstDate: '06-01',
+  });
+  it.on('04-20');
+  await it.agree({ amount: 20, firstDate: '03-05' });
+  await it.pay(20, '03-05');
+  it.on('05-20');
+  await it.correct(offer, { standing: 'inWriting' });
+  expect(await reportOn(it)).toMatch(
+    /Mar 5, 2027 Agreement \$20.*Mar 5, 2027 Payment \$20.00 May 20, 2027 Agreement \$30/,
+  );
+});

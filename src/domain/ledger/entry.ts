@@ -1,21 +1,16 @@
 import { inOneLine } from '@/helper/text';
 import type { LedgerEntries, LedgerTable } from '../records';
 import type { EntryKind } from '../records/entryKind';
-import { atHour, dayOf, type Instant } from '../time/days';
+import type { Instant } from '../time/days';
+import { momentOn } from '../time/moments';
 import { valueText } from '../wording';
 import { dateOf, type Item } from './items';
 import { remarksOn } from './words';
 
-const DAY_MS = 86_400_000;
-
-/** One that was recorded on another day has no time, so it opens the day that it is dated. */
 function momentOf(item: Item): Instant {
   const { createdAt } = item.entry;
   const day = dateOf(item);
-  const start = day ? atHour(day, 0) : createdAt;
-  const sameDay =
-    Math.abs(createdAt - start) < 2 * DAY_MS && dayOf(createdAt) === day;
-  return sameDay ? createdAt : start;
+  return day ? momentOn(day, createdAt) : createdAt;
 }
 
 function kindOf<T extends LedgerTable>(table: T): EntryKind<LedgerEntries[T]> {
