@@ -1,10 +1,13 @@
 // An export must claim nothing that the record does not say.
 import { FORMATS } from '@/domain/export/formats';
 import { summarize } from '@/domain/export/summary';
+import { BLANK_CONTACT } from '@/domain/records';
+import { addContact, dismissWait } from '@/store/contacts/contacts';
 import { setSettled } from '@/store/debtState';
 import { readSummarySource } from '@/store/export/summary';
 import { savePlan } from '@/store/plan/plan';
 import { saveDecision } from '@/store/quorum/decisions';
+import { noonOf } from '../ledger/account';
 import { openSchedule } from '../schedule/schedule';
 import { wording } from '../support/summary';
 
@@ -71,4 +74,28 @@ test('an agreement is dated no later than its first payment, and no earlier than
   expect(await reportOn(it)).toMatch(
     /Mar 5, 2027 Agreement \$20.*Mar 5, 2027 Payment \$20.00 May 20, 2027 Agreement \$30/,
   );
+});
+
+test('a letter has had no answer until one is logged, though its notice was dismissed', async () => {
+  const it = await openSchedule();
+  const debtId = it.debt().id;
+  const log = details =>
+    it.run(
+      addContact(
+        debtId,
+        {
+          ...BLANK_CONTACT,
+          channel: 'letter',
+          at: noonOf('03-01'),
+          ...details,
+        },
+        { form: 'contacts', debtId },
+      ),
+    );
+  await log({ direction: 'sent', checkOn: '2027-03-31' });
+  const [{ id }] = it.debt().waits;
+  await it.run(dismissWait(debtId, id));
+  expect(await reportOn(it)).toContain('Letter from me No answer recorded');
+  await log({ answerTo: [id] });
+  expect(await reportOn(it)).not.toContain('No answer');
 });

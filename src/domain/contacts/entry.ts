@@ -10,7 +10,7 @@ import type {
 import { dayOf } from '../time/days';
 import type { Wording } from '../wording';
 import { isInWriting, minuteOf, quotesOf } from './contacts';
-import { followUpText, isWaiting } from './words';
+import { followUpText, isUnanswered } from './words';
 
 function mentionText(
   { amountMentioned, at }: Contact,
@@ -37,7 +37,7 @@ function kindText({ channel, direction }: Contact, { t }: Wording): string {
 }
 
 function exchangeLine(entry: Contact, context: ExportContext): ExportLine {
-  const { debt, history, wording } = context;
+  const { history, wording } = context;
   const { t, format } = wording;
   const { at, channel, person, tone, pressure } = entry;
   const manner = isInWriting(channel) ? 'wrote' : 'said';
@@ -62,7 +62,8 @@ function exchangeLine(entry: Contact, context: ExportContext): ExportLine {
       ),
       inOneLine([
         followUpText(entry, history.contacts.records, wording),
-        isWaiting(entry, debt) && t('contact.exported.noAnswer'),
+        isUnanswered(entry, history.contacts.records) &&
+          t('contact.exported.noAnswer'),
       ]),
     ],
   };

@@ -52,6 +52,12 @@ export const noAnswerText = (
 export const isWaiting = ({ id }: Contact, debt: Debt): boolean =>
   debt.waits.some(wait => wait.id === id);
 
+/** Dismissing the wait ends the notices, but is no answer. */
+export const isUnanswered = (
+  { id, checkOn }: Contact,
+  contacts: readonly Contact[],
+): boolean => checkOn !== null && !answeredOn(id, contacts);
+
 /** The respond-by date that a sent contact replied to, and the answer that it got. */
 export function followUpText(
   { id, direction, respondBy }: Contact,
