@@ -1,4 +1,6 @@
 // What is due when the ledger, a typed due date and an agreement meet.
+import { isReplaced } from '@/domain/agreements/agreement';
+import { setAgreementEnded } from '@/store/agreements/agreements';
 import { openSchedule } from './schedule';
 
 const MONTHLY = { dueDate: '03-10', repeat: 'monthly', desiredMinPayment: 25 };
@@ -119,4 +121,15 @@ describe('a payment in the week before an agreement’s first date', () => {
     await it.agree({ amount: 20, firstDate: '03-15' });
     expect(it.next()).toEqual([20, '03-15']);
   });
+});
+
+test('an ended agreement can be taken up again only until a date is typed', async () => {
+  const it = await openSchedule(MONTHLY);
+  const agreement = await it.agree({ amount: 20, firstDate: '03-05' });
+  const replaced = () =>
+    isReplaced(agreement, { debt: it.debt(), history: it.history() });
+  await it.run(setAgreementEnded(agreement, true));
+  expect(replaced()).toBe(false);
+  await it.retype({ dueDate: '04-01' });
+  expect(replaced()).toBe(true);
 });

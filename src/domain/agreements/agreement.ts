@@ -4,7 +4,11 @@ import { skipsThatFit } from '../schedule/calendar';
 import { withSchedule } from '../schedule/copy';
 import { coverOf } from '../schedule/cover';
 import { nextDueFrom, termsInForce } from '../schedule/due';
-import { lastScheduleNumber, type ScheduleRows } from '../schedule/schedules';
+import {
+  lastScheduleNumber,
+  schedulesOf,
+  type ScheduleRows,
+} from '../schedule/schedules';
 import { dayInMonth, dayOf, partsOf, type Day } from '../time/days';
 
 /** What the user says of an agreement. */
@@ -41,6 +45,17 @@ export function stageOf(agreement: Agreement, debt: Debt): Stage {
     return 'paid';
   }
   return termsInForce(debt)?.id === agreement.id ? 'inForce' : 'earlier';
+}
+
+/** Whether a later agreement or a typed due date has taken its place, so that it cannot be taken up again. */
+export function isReplaced(
+  { id, standing }: Agreement,
+  { debt, history }: Subject,
+): boolean {
+  return (
+    standing !== 'offered' &&
+    schedulesOf(debt, history).at(-1)?.agreement?.id !== id
+  );
 }
 
 /** The newest offer that is still open, and that no agreement has overtaken. */

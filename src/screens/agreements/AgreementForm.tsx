@@ -126,7 +126,7 @@ export function AgreementForm({ onClose, ...props }: Props): ReactNode {
         <EndOrDelete
           form={form}
           agreement={stored}
-          stage={stageOf(stored, debt)}
+          subject={subject}
           onDone={onClose}
         />
       )}

@@ -1,6 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import type { Stage } from '@/domain/agreements/agreement';
+import {
+  isReplaced,
+  stageOf,
+  type Subject,
+} from '@/domain/agreements/agreement';
 import type { Agreement } from '@/domain/records';
 import { useAppDispatch } from '@/hooks/store';
 import { useInlineAttempt } from '@/hooks/useAttempt';
@@ -18,14 +22,14 @@ import { useDialog } from '../components/overlay/useDialog';
 interface Props {
   form: FormControls;
   agreement: Agreement;
-  stage: Stage;
+  subject: Subject;
   onDone: () => void;
 }
 
 export function EndOrDelete({
   form,
   agreement,
-  stage,
+  subject,
   onDone,
 }: Props): ReactNode {
   const { t } = useWording();
@@ -33,6 +37,7 @@ export function EndOrDelete({
   const dialog = useDialog();
   const toast = useToast();
   const { attempt, failure } = useInlineAttempt();
+  const stage = stageOf(agreement, subject.debt);
 
   async function setEnded(ended: boolean): Promise<void> {
     const sure =
@@ -65,13 +70,15 @@ export function EndOrDelete({
   return (
     <>
       <ErrorNotice text={failure} />
-      {stage !== 'paid' && stage !== 'earlier' && (
-        <Button
-          kind="secondary"
-          label={t(`agreement.end.${stage}`)}
-          onPress={() => attempt(() => setEnded(stage !== 'ended'))}
-        />
-      )}
+      {stage !== 'paid' &&
+        stage !== 'earlier' &&
+        !isReplaced(agreement, subject) && (
+          <Button
+            kind="secondary"
+            label={t(`agreement.end.${stage}`)}
+            onPress={() => attempt(() => setEnded(stage !== 'ended'))}
+          />
+        )}
       <Button
         kind="danger"
         icon={Trash}
