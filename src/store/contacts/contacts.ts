@@ -106,13 +106,19 @@ export const addCaller = (
   });
 
 export const editContact = (
-  { id, debtId, respondBy }: Contact,
+  { id, debtId, respondBy, missed }: Contact,
   changed: Partial<ContactDetails>,
 ): Thunk =>
   queued(job => {
-    // A new day to check starts the wait again.
-    const fields =
-      'checkOn' in changed ? { ...changed, waitDismissed: false } : changed;
+    const fields: Partial<Contact> = { ...changed };
+    if ('checkOn' in changed) {
+      // A new day to check starts the wait again.
+      fields.waitDismissed = false;
+    }
+    if (missed && changed.missed !== false) {
+      // The form of a missed call has no field for the name that "Someone else" gave it.
+      delete fields.person;
+    }
     const after = { respondBy, ...changed }.respondBy;
     return writeContacts(
       job,
