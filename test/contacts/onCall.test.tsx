@@ -224,10 +224,17 @@ describe('someone else', () => {
       expect(await phone.read('drafts')).toHaveLength(1 - length);
     }));
 
-  test('is refused at the limit before anything is filled in', async () => {
-    await takeCall({ debts: Array.from({ length: 2000 }, () => aDebt()) });
+  test('makes no new debt at the limit, but can still be about one of them', async () => {
+    const rest = Array.from({ length: 1999 }, () => aDebt());
+    const phone = await takeCall({ debts: [...rest, other] });
     await press('Someone else');
-    await press('Log this call');
+    await startLogging();
+    await type('Creditor', 'O’Dell');
+    await press('Save contact');
     expect(screen.getByText(/up to 2,000 debts/)).toBeVisible();
+    await type('Creditor', 'Harbor');
+    await press(/^Harbor Dental/);
+    await press('Save contact');
+    expect(await phone.read('contacts')).toMatchObject([{ debtId: other.id }]);
   });
 });

@@ -1,9 +1,8 @@
 import type { DraftKey } from '@/domain/forms/drafts';
 import { amountText } from '@/domain/forms/fields';
-import { debtLimitText } from '@/domain/wording';
 import { useAppStore } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import { selectDraft, selectIsFull } from '@/store/selectors';
+import { selectDraft } from '@/store/selectors';
 import { keepDraft } from '@/store/drafts';
 import { acceptDraft } from '../../components/form/useDraftOffer';
 import { useDialog } from '../../components/overlay/useDialog';
@@ -16,8 +15,7 @@ export function useLogCall(): (
   form: CallForm,
   missed: boolean,
 ) => Promise<string | undefined> {
-  const wording = useWording();
-  const { t, format } = wording;
+  const { t, format } = useWording();
   const store = useAppStore();
   const dialog = useDialog();
   const openSheet = useContactSheet();
@@ -51,13 +49,6 @@ export function useLogCall(): (
   }
 
   return async (debtId, form, missed) => {
-    if (!debtId && selectIsFull(store.getState())) {
-      await dialog.tell({
-        title: t('call.log'),
-        text: debtLimitText(wording),
-      });
-      return undefined;
-    }
     const {
       startedAt,
       amountMentioned: typedAmount,
