@@ -67,7 +67,7 @@ test('the eight weeks follow the local calendar across a clock change', () => {
   });
 });
 
-test('a contact that the clock has since been set back past counts as this week', () => {
+test('a contact that a wrong clock dated ahead is in none of the weeks', () => {
   const ahead = aContact(debt, { at: NOW + 2e8 });
-  expect(recentPressure([ahead], TODAY).weeks[7].total).toBe(1);
+  expect(recentPressure([ahead], TODAY).whole.total).toBe(0);
 });

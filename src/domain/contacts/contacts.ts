@@ -94,8 +94,9 @@ export function recentPressure(
   }));
   const whole = { ...weeks[0] };
   const starts = weeks.map(({ from }) => atHour(from, 0));
+  const end = atHour(plusDays(today, 1), 0);
   for (const { at, pressure } of contacts) {
-    if (at >= starts[0] && pressure !== null) {
+    if (at >= starts[0] && at < end && pressure !== null) {
       const week = weeks[starts.filter(start => start <= at).length - 1];
       for (const tally of [week, whole]) {
         tally[bandOf(pressure)] += 1;
