@@ -30,7 +30,11 @@ interface Props {
 function Consequence({ replaces }: Pick<CheckedBackup, 'replaces'>): ReactNode {
   const { t } = useWording();
   if (typeof replaces === 'string') {
-    return <Notice text={t(`restore.replaces.${replaces}`)} />;
+    return (
+      replaces === 'unreadable' && (
+        <Notice text={t('restore.replaces.unreadable')} />
+      )
+    );
   }
   const count = replaces.leftOut;
   return (
@@ -126,7 +130,9 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
             />
           )}
         </Columns>
-        <Text ink="neutral">{t('restore.alsoHolds')}</Text>
+        <Text size="caption" ink="neutral">
+          {t('restore.alsoHolds')}
+        </Text>
       </Card>
     </Screen>
   );
