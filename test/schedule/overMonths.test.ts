@@ -115,6 +115,16 @@ describe('a payment in the week before an agreement’s first date', () => {
     expect(it.overdue()).toEqual([30, '04-02']);
   });
 
+  test('follows changed terms, whatever was missed before the agreement', async () => {
+    const it = await openSchedule(MONTHLY);
+    it.on('05-01');
+    await it.agree(terms);
+    await it.paid(15, '05-18');
+    it.on('05-19');
+    await it.changeTerms({ amount: 30 });
+    expect(it.next()).toEqual([15, '05-20']);
+  });
+
   test('stays with the single date that it paid', async () => {
     const it = await openSchedule(SINGLE);
     await it.paid(25, '03-10');

@@ -99,13 +99,19 @@ function cover(
  * Whether a payment from before an agreement's first date was made for an earlier schedule. It was
  * if that schedule repeats and was still the one to follow. Otherwise the nearer date decides.
  */
-function wasMadeFor(
-  { schedule, shares }: Cover,
+function wasMadeForEarlier(
+  earlier: readonly Cover[],
   { id, paidOn }: Payment,
   { firstDate, enteredOn }: Schedule,
 ): boolean {
-  const share = shares.get(id);
-  if (!share?.counts || dateAt(schedule, share.before) >= firstDate) {
+  // Each schedule takes a payment over from those before it, so the last that holds it has it.
+  const holder = earlier.filter(({ shares }) => shares.has(id)).at(-1);
+  const share = holder?.shares.get(id);
+  if (!holder || !share?.counts) {
+    return false;
+  }
+  const { schedule } = holder;
+  if (dateAt(schedule, share.before) >= firstDate) {
     return false;
   }
   const repeats = !!schedule.agreement || schedule.frequency !== 'once';
@@ -135,7 +141,7 @@ function paymentsToward(
       paidOn >= firstDate ||
       (recordedSince && paidOn >= enteredOn) ||
       ((recordedSince || paidOn >= early) &&
-        !earlier.some(other => wasMadeFor(other, payment, schedule)))
+        !wasMadeForEarlier(earlier, payment, schedule))
     );
   });
 }
