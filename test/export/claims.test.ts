@@ -99,3 +99,15 @@ test('a letter has had no answer until one is logged, though its notice was dism
   await log({ answerTo: [id] });
   expect(await reportOn(it)).not.toContain('No answer');
 });
+
+test('a statement of what a settlement left gives no amount until the debt is reopened', async () => {
+  const it = await openSchedule({ confirmedBalance: 3200 });
+  await it.paid(1280, '03-10');
+  await it.retype({ confirmedBalance: 1920 });
+  await it.run(setSettled(it.debt().id, true));
+  const report = await reportOn(it);
+  expect(report).toContain('Balance stated $3,200.00');
+  expect(report).not.toContain('1,920');
+  await it.run(setSettled(it.debt().id, false));
+  expect(await reportOn(it)).toContain('Balance stated $1,920.00');
+});

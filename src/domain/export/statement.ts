@@ -1,11 +1,11 @@
 // A debt's money in the order in which it counts, with a running balance.
 import { inOneLine } from '@/helper/text';
 import { hasUnreadable } from '../ledger/figures';
-import { dateOf, isMovement } from '../ledger/items';
+import { dateOf } from '../ledger/items';
 import type { Line } from '../ledger/lines';
 import { ledgerOf } from '../ledger/replay';
 import { remarksOn, signedText } from '../ledger/words';
-import { valueText, type Wording } from '../wording';
+import type { Wording } from '../wording';
 import type { Column, Piece, TableHead } from './blocks';
 import type { DebtSummary } from './summary';
 
@@ -56,9 +56,7 @@ export function statement(
         t(`ledger.${item.table}.name`),
         ...remarksOn(item, history, wording),
       ]),
-      isMovement(item)
-        ? signedText(item, wording)
-        : valueText(item.entry.amount, wording),
+      signedText(item, debt, history, wording),
       ...(running ? [balanceCell(line, wording)] : []),
     ];
     return { kind: 'row', head, cells };

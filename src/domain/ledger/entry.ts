@@ -3,9 +3,8 @@ import type { LedgerEntries, LedgerTable } from '../records';
 import type { EntryKind } from '../records/entryKind';
 import type { Instant } from '../time/days';
 import { momentOn } from '../time/moments';
-import { valueText } from '../wording';
 import { dateOf, type Item } from './items';
-import { remarksOn } from './words';
+import { entryAmountText, remarksOn } from './words';
 
 function momentOf(item: Item): Instant {
   const { createdAt } = item.entry;
@@ -18,17 +17,17 @@ function kindOf<T extends LedgerTable>(table: T): EntryKind<LedgerEntries[T]> {
     at: entry => momentOf({ table, entry } as Item),
     searched: ['note'],
     hasFiles: false,
-    exportLine(entry, { history, ticks, wording }) {
+    exportLine(entry, { debt, history, ticks, wording }) {
       const { t, format } = wording;
       const item = { table, entry } as Item;
       const day = dateOf(item);
-      const { amount, note } = entry;
+      const { note } = entry;
       return {
         date: day ? format.day(day) : t('fields.noDate'),
         kind: t(`ledger.${table}.name`),
         details: [
           inOneLine([
-            valueText(amount, wording),
+            entryAmountText(item, debt, history, wording),
             ...remarksOn(item, history, wording),
           ]),
           ticks.notes && note && t('export.history.note', { text: note }),

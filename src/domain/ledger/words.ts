@@ -1,19 +1,38 @@
 // What screens and exports both say about a ledger.
-import type { Debt, History, MovementTable } from '../records';
+import type { Debt, History } from '../records';
 import { isFlagged } from '../records/debtState';
 import { oldestDue } from '../schedule/due';
-import type { Wording } from '../wording';
+import { valueText, type Wording } from '../wording';
 import { hasUnreadable } from './figures';
 import { changeBy, dateOf, isMovement, type Item } from './items';
 import { unexplained } from './lines';
 import type { Excess } from './overTime';
 import { ledgerOf } from './replay';
 
-export function signedText(
-  item: Item<MovementTable>,
-  { format }: Wording,
+/** An entry's amount. A stated balance that a settlement left unpaid gives none, since it would read as still owed. */
+export function entryAmountText(
+  item: Item,
+  debt: Debt,
+  history: History,
+  wording: Wording,
 ): string {
-  return (changeBy(item) > 0 ? '+' : '−') + format.money(item.entry.amount);
+  const { stated, balance } = ledgerOf(history);
+  const { entry } = item;
+  const isRemainder = entry === stated && !!balance && entry.amount === balance;
+  return debt.settled && debt.paid > 0 && isRemainder
+    ? wording.t('terms.status.settled')
+    : valueText(entry.amount, wording);
+}
+
+/** The same, with the sign of a payment, charge or credit. */
+export function signedText(
+  item: Item,
+  debt: Debt,
+  history: History,
+  wording: Wording,
+): string {
+  const amount = entryAmountText(item, debt, history, wording);
+  return isMovement(item) ? (changeBy(item) > 0 ? '+' : '−') + amount : amount;
 }
 
 /** What an entry's amount and date leave unsaid. */

@@ -6,7 +6,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { dateOf, isMovement, type Item } from '@/domain/ledger/items';
 import { remarksOn, signedText } from '@/domain/ledger/words';
-import type { History, LedgerTable } from '@/domain/records';
+import type { Debt, History, LedgerTable } from '@/domain/records';
 import { inOneLine } from '@/helper/text';
 import { useBriefWording } from '@/hooks/useBriefWording';
 import type { Tone } from '@/theme';
@@ -27,11 +27,12 @@ const SHORT_NOTE = /^.{1,40}$/;
 
 interface Props {
   item: Item;
+  debt: Debt;
   history: History;
   onPress: () => void;
 }
 
-export function LedgerRow({ item, history, onPress }: Props): ReactNode {
+export function LedgerRow({ item, debt, history, onPress }: Props): ReactNode {
   const wording = useBriefWording();
   const { t, format } = wording;
   const { table, entry } = item;
@@ -41,20 +42,23 @@ export function LedgerRow({ item, history, onPress }: Props): ReactNode {
   const date = dateOf(item);
   const remarks = remarksOn(item, history, wording);
   const doubtful = !isMovement(item) && remarks.some(Boolean);
-  const stated = amount === null ? undefined : format.money(amount);
 
   return (
     <Row
       icon={LOOKS[table].icon}
       tone={doubtful ? 'caution' : LOOKS[table].tone}
       title={
-        named ? note : t(stated ? `ledger.${table}.name` : 'ledger.leftBlank')
+        named
+          ? note
+          : t(amount === null ? 'ledger.leftBlank' : `ledger.${table}.name`)
       }
       detail={inOneLine([
         date ? format.day(date) : t('fields.noDate'),
         ...remarks,
       ])}
-      figure={isMovement(item) ? signedText(item, wording) : stated}
+      figure={
+        amount === null ? undefined : signedText(item, debt, history, wording)
+      }
       onPress={onPress}
     >
       {!!note && !named && (

@@ -7,9 +7,10 @@ import { useLedgerSheet } from './useLedgerSheet';
 function viewOf<T extends LedgerTable>(table: T): EntryView<LedgerEntries[T]> {
   return {
     list: 'payments',
-    Row: ({ entry, history, onPress }) => (
+    Row: ({ entry, debt, history, onPress }) => (
       <LedgerRow
         item={{ table, entry } as Item}
+        debt={debt}
         history={history}
         onPress={onPress}
       />

@@ -95,29 +95,33 @@ export default function DecisionScreen({
 }: ScreenProps<'Decision'>): ReactNode {
   const { debtId, decisionId } = route.params;
   const { t } = useWording();
+  const debt = useDebt(debtId);
   const { history, failed, retry } = useHistory(debtId);
   const decision = history?.decisions.records.find(
     ({ id }) => id === decisionId,
   );
   const openPayment = useLedgerSheet();
-  const paid = history?.payments.records
-    .filter(payment => payment.decisionId === decisionId)
-    .map(entry => (
-      <RowCard key={entry.id}>
-        <LedgerRow
-          item={{ table: 'payments', entry }}
-          history={history}
-          onPress={() =>
-            openPayment({ form: 'payments', debtId, entryId: entry.id })
-          }
-        />
-      </RowCard>
-    ));
+  const paid =
+    debt &&
+    history?.payments.records
+      .filter(payment => payment.decisionId === decisionId)
+      .map(entry => (
+        <RowCard key={entry.id}>
+          <LedgerRow
+            item={{ table: 'payments', entry }}
+            debt={debt}
+            history={history}
+            onPress={() =>
+              openPayment({ form: 'payments', debtId, entryId: entry.id })
+            }
+          />
+        </RowCard>
+      ));
   return (
     <Screen
       onlyText
       title={t('quorum.decision.title')}
-      subtitle={useDebt(debtId)?.creditor}
+      subtitle={debt?.creditor}
       footer={
         decision && !paid?.length && <RecordPayment decision={decision} />
       }
