@@ -1,4 +1,5 @@
 import { removeUnreadable, type EntryTable } from '@/domain/records';
+import { withContactFacts } from '../contacts/writeContacts';
 import { removing } from '../entries';
 import { queued, type Thunk } from '../job';
 import { writeToDebt } from '../ledger/writeToDebt';
@@ -12,9 +13,14 @@ export const removeUnreadableEntry = (
     const [row] = await job.services.repository.unreadableRows(table, debtId);
     if (row) {
       const { place, id } = row;
-      await writeToDebt(job, debtId, [
-        removeUnreadable(table, debtId, place),
-        ...(id ? await removing(job, table, { id, debtId }) : []),
-      ]);
+      const changes = await withContactFacts(
+        job,
+        [debtId],
+        [
+          removeUnreadable(table, debtId, place),
+          ...(id ? await removing(job, table, { id, debtId }) : []),
+        ],
+      );
+      await writeToDebt(job, debtId, changes);
     }
   });
