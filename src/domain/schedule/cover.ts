@@ -22,6 +22,7 @@ export interface Share {
   allowed: number;
   /** How far its amount could go. */
   furthest: number;
+  /** Whether any of it goes toward a date. */
   counts: boolean;
 }
 
@@ -36,14 +37,19 @@ export interface Cover {
   shares: Map<string, Share>;
 }
 
+/** What it takes to cover that many dates. */
 const neededFor = ({ each, total, count }: Schedule, dates: number): number =>
   dates >= count ? total : dates * each;
 
-const coveredBy = ({ each, total, count }: Schedule, credit: number): number =>
-  credit >= total ? count : Math.min(Math.floor(credit / each), count - 1);
+/** How many dates that much covers. */
+const coveredBy = (
+  { each, total, count }: Schedule,
+  counted: number,
+): number =>
+  counted >= total ? count : Math.min(Math.floor(counted / each), count - 1);
 
-/** A schedule that a balance of 0 ended starts again with no arrears. This is the credit that it then starts with. */
-function creditOnRestart(
+/** A schedule that a balance of 0 ended starts again with no arrears. By `day`, this much then counts as paid. */
+function countedOnRestart(
   schedule: Schedule,
   { owedAgainOn }: Debt,
   day: Day,
@@ -66,12 +72,13 @@ function cover(
   const last = Math.min(schedule.count, dateCount(schedule));
   const early = plusDays(firstDate, -DAYS_EARLY);
   const shares = new Map<string, Share>();
-  let credit = 0;
+  // Toward dates. It is less than `paid` where a payment was more than its dates needed.
+  let counted = 0;
   let paid = 0;
   for (const { id, amount, paidOn, countsUntil } of payments) {
-    credit = Math.max(credit, creditOnRestart(schedule, debt, paidOn));
+    counted = Math.max(counted, countedOnRestart(schedule, debt, paidOn));
     const worth = schedule.worth(amount);
-    const before = coveredBy(schedule, credit);
+    const before = coveredBy(schedule, counted);
     const fallen = Math.max(before, datesUpTo(schedule, paidOn));
     const reachesNext =
       fallen < last &&
@@ -82,16 +89,16 @@ function cover(
       ? Math.max(fallen, datesUpTo(schedule, countsUntil))
       : usual;
     const useful = Math.max(0, Math.min(worth, schedule.total - paid));
-    const furthest = Math.min(last, Math.ceil((credit + useful) / each));
-    const room = Math.max(0, neededFor(schedule, allowed) - credit);
+    const furthest = Math.min(last, Math.ceil((counted + useful) / each));
+    const room = Math.max(0, neededFor(schedule, allowed) - counted);
     const counts = room > 0 && useful > 0;
     shares.set(id, { before, fallen, usual, allowed, furthest, counts });
-    credit += Math.min(useful, room);
+    counted += Math.min(useful, room);
     paid += counts || paidOn >= enteredOn || paidOn >= early ? worth : 0;
   }
-  credit = Math.max(credit, creditOnRestart(schedule, debt, LAST_DAY));
-  const datesCovered = coveredBy(schedule, credit);
-  const part = credit - neededFor(schedule, datesCovered);
+  counted = Math.max(counted, countedOnRestart(schedule, debt, LAST_DAY));
+  const datesCovered = coveredBy(schedule, counted);
+  const part = counted - neededFor(schedule, datesCovered);
   return { schedule, datesCovered, part, paid, shares };
 }
 

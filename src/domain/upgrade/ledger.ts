@@ -1,4 +1,5 @@
 // Version 1 patched a debt's figures as things happened. This finds entries that replay to the same ones.
+import { groupedBy } from '@/helper/order';
 import { NOT_ASKED, faultIn, type Shape } from '../records';
 import * as is from '../records/shape';
 import {
@@ -49,15 +50,8 @@ function readableByDebt<T extends { debtId: string }>(
   shape: Shape<T>,
   rows: LooseRow[],
 ): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const row of rows) {
-    if (fits(shape, row)) {
-      const group = groups.get(row.debtId) ?? [];
-      groups.set(row.debtId, group);
-      group.push(row);
-    }
-  }
-  return groups;
+  const readable = rows.flatMap((row): T[] => (fits(shape, row) ? [row] : []));
+  return groupedBy(readable, ({ debtId }) => debtId);
 }
 
 /** The payment of an unreadable debt still counts toward Home's total paid. */
