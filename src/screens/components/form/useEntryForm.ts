@@ -189,20 +189,16 @@ export function useEntryForm<
     );
   }
 
-  const submitAndShowErrors = form.handleSubmit(saveValid, errors =>
+  const saveOrShowErrors = form.handleSubmit(saveValid, errors =>
     screenReader.announce(
       [t('fields.notSaved'), ...messagesIn(errors)].join(' '),
     ),
   );
 
-  // The library redraws every field as it submits, which a valid form can do without.
   function submit(): Promise<void> {
     setFailure(null);
-    const values = validOutput();
     // A bug in a rule, or in what follows the save, ends up here.
-    return (values ? saveValid(values) : submitAndShowErrors()).catch(
-      logFailure('form.submit'),
-    );
+    return saveOrShowErrors().catch(logFailure('form.submit'));
   }
 
   // Leaving a field after the save rewrites its amount, which changes nothing.
