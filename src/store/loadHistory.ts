@@ -38,14 +38,6 @@ export async function historyOf(job: Job, debtId: string): Promise<History> {
 export const loadHistory = (debtId: string): Thunk<History> =>
   queued(job => historyOf(job, debtId));
 
-/** For each word, the debts whose history holds it. */
-export const searchHistory = (
-  words: readonly string[],
-): Thunk<Map<string, Set<string>>> =>
-  queued(async ({ services }) => {
-    const found = new Map<string, Set<string>>();
-    for (const word of words) {
-      found.set(word, new Set(await services.repository.searchHistory(word)));
-    }
-    return found;
-  });
+/** The debts whose history holds the word. */
+export const searchHistory = (word: string): Thunk<string[]> =>
+  queued(({ services }) => services.repository.searchHistory(word));

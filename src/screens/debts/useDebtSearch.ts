@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { mentions } from '@/domain/records/debtList';
 import type { Debt } from '@/domain/records';
 import { logFailure } from '@/helper/log';
+import { createQueue } from '@/helper/queue';
 import { searchWords } from '@/helper/search';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { searchHistory } from '@/store/loadHistory';
@@ -36,15 +37,29 @@ export function useDebtSearch(debts: readonly Debt[], query: string): Search {
   const words = useMemo(() => searchWords(query), [query]);
   const searching = words.length > 0;
   const [answer, setAnswer] = useState(NO_ANSWER);
-  // Changes whenever an entry may have been saved.
-  const histories = useAppSelector(state => searching && state.histories);
+  const revision = useAppSelector(state => searching && state.device.revision);
+  // A word is looked up once, until the record changes.
+  const known = useMemo(
+    () => ({ revision, ids: new Map<string, string[]>() }),
+    [revision],
+  );
+  // One scan at a time, so a save waits only for the one under way, and a replaced word is never scanned.
+  const [inTurn] = useState(createQueue);
 
   useEffect(() => {
     let current = true;
+    async function lookUp(): Promise<Answer['found']> {
+      for (const word of words) {
+        if (current && !known.ids.has(word)) {
+          known.ids.set(word, await dispatch(searchHistory(word)));
+        }
+      }
+      return new Map(words.map(word => [word, new Set(known.ids.get(word))]));
+    }
     const finish = (found: Answer['found'], failed = false) =>
       current && setAnswer({ words, found, failed });
     if (words.length > 0) {
-      dispatch(searchHistory(words)).then(finish, error => {
+      inTurn(lookUp).then(finish, error => {
         logFailure('search')(error);
         finish(new Map(), true);
       });
@@ -52,7 +67,7 @@ export function useDebtSearch(debts: readonly Debt[], query: string): Search {
     return () => {
       current = false;
     };
-  }, [dispatch, words, histories]);
+  }, [dispatch, inTurn, words, known]);
 
   const matches = useMemo(
     () =>
