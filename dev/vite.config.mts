@@ -46,6 +46,27 @@ const PREBUNDLED = [
   'yup',
 ];
 
+/** A build, like Metro, runs a module when `require` asks for it. The dev server knows only imports. */
+const requireAsImport: Plugin = {
+  name: 'require-as-import',
+  apply: 'serve',
+  enforce: 'pre',
+  transform: {
+    filter: { id: `${fromProject('src')}/**`, code: "require('" },
+    handler(source) {
+      const names: string[] = [];
+      const code = source.replace(
+        /\brequire\(('.+?')\)/g,
+        (_call, name) => `required${names.push(name) - 1}`,
+      );
+      const imports = names.map(
+        (name, at) => `import * as required${at} from ${name};`,
+      );
+      return { code: code + imports.join('\n'), map: null };
+    },
+  },
+};
+
 /** Starts the app's download beside the entry's, not after the entry has run. */
 const preloadApp: Plugin = {
   name: 'preload-app',
@@ -78,7 +99,7 @@ export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   // One page with no routes: any other address is a 404.
   appType: 'mpa',
-  plugins: [react(), preloadApp, cacheAssets],
+  plugins: [react(), requireAsImport, preloadApp, cacheAssets],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     ...resolve,

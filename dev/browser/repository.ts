@@ -12,7 +12,7 @@ export function createRepository(driver: SqlDriver): Repository {
   const repository = createSqlRepository(driver);
   return {
     ...repository,
-    async write(changes) {
+    async write(changes, progress) {
       if (
         choices.failNextWrite.get() &&
         changes.some(({ table }) => !HOUSEKEEPING.includes(table))
@@ -20,7 +20,7 @@ export function createRepository(driver: SqlDriver): Repository {
         choices.failNextWrite.set(false);
         throw new Error('The panel failed this write');
       }
-      await repository.write(changes);
+      await repository.write(changes, progress);
     },
   };
 }

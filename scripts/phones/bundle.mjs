@@ -27,6 +27,7 @@ const HERMES_LACKS = new RegExp(
 const GUARDED = {
   '@exodus/bytes': { TextDecoder: 'Used only where the engine has one.' },
   buffer: { Buffer: 'It defines its own.' },
+  'src/services/device/files.ts': { TextDecoder: 'It imports its own.' },
   'ensure-string': { TextDecoder: 'The import supplies it first.' },
   fflate: { TextDecoder: 'Used only where there is one.' },
   i18next: {

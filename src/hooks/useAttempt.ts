@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Cancelled } from '@/helper/progress';
 import { failureText } from '@/store/refusal';
 import { useToast } from './useToast';
 import { useWording } from './useWording';
@@ -20,7 +21,9 @@ export function useAttempt(showFailure?: (message: string) => void): Attempt {
     try {
       await action();
     } catch (error) {
-      show(failureText(error, wording));
+      if (!(error instanceof Cancelled)) {
+        show(failureText(error, wording));
+      }
     } finally {
       running.current = false;
     }

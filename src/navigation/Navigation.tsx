@@ -10,7 +10,8 @@ import { OverlayHost } from '@/screens/components/overlay/OverlayHost';
 import type { State } from '@/store/reducers';
 import { selectIsSetUp } from '@/store/selectors';
 import { useTheme } from '@/theme';
-import * as Lazy from './lazyScreens';
+import { Upgrading } from '@/screens/safety/recovery/Upgrading';
+import * as get from './screens';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { whileFocused } from './WhileFocused';
@@ -22,25 +23,25 @@ const bare = ({ children }: { children: ReactElement }): ReactElement =>
   children;
 
 const SCREENS = {
-  recovery: <Stack.Screen name="Recovery" component={Lazy.Recovery} />,
-  setup: <Stack.Screen name="Setup" component={Lazy.Setup} />,
+  recovery: <Stack.Screen name="Recovery" getComponent={get.Recovery} />,
+  setup: <Stack.Screen name="Setup" getComponent={get.Setup} />,
   main: (
     <>
       <Stack.Screen name="Tabs" component={Tabs} layout={bare} />
-      <Stack.Screen name="DebtForm" component={Lazy.DebtForm} />
-      <Stack.Screen name="DebtDetail" component={Lazy.DebtDetail} />
-      <Stack.Screen name="Timeline" component={Lazy.Timeline} />
-      <Stack.Screen name="EvidenceForm" component={Lazy.EvidenceForm} />
-      <Stack.Screen name="Quorum" component={Lazy.Quorum} />
-      <Stack.Screen name="Decision" component={Lazy.Decision} />
-      <Stack.Screen name="OnCall" component={Lazy.OnCall} />
-      <Stack.Screen name="Plan" component={Lazy.Plan} />
-      <Stack.Screen name="Export" component={Lazy.Export} />
-      <Stack.Screen name="Import" component={Lazy.Import} />
-      <Stack.Screen name="Backup" component={Lazy.Backup} />
-      <Stack.Screen name="AppLock" component={Lazy.AppLock} />
-      <Stack.Screen name="Language" component={Lazy.Language} />
-      <Stack.Screen name="Privacy" component={Lazy.Privacy} />
+      <Stack.Screen name="DebtForm" getComponent={get.DebtForm} />
+      <Stack.Screen name="DebtDetail" getComponent={get.DebtDetail} />
+      <Stack.Screen name="Timeline" getComponent={get.Timeline} />
+      <Stack.Screen name="EvidenceForm" getComponent={get.EvidenceForm} />
+      <Stack.Screen name="Quorum" getComponent={get.Quorum} />
+      <Stack.Screen name="Decision" getComponent={get.Decision} />
+      <Stack.Screen name="OnCall" getComponent={get.OnCall} />
+      <Stack.Screen name="Plan" getComponent={get.Plan} />
+      <Stack.Screen name="Export" getComponent={get.Export} />
+      <Stack.Screen name="Import" getComponent={get.Import} />
+      <Stack.Screen name="Backup" getComponent={get.Backup} />
+      <Stack.Screen name="AppLock" getComponent={get.AppLock} />
+      <Stack.Screen name="Language" getComponent={get.Language} />
+      <Stack.Screen name="Privacy" getComponent={get.Privacy} />
     </>
   ),
 };
@@ -61,27 +62,28 @@ export function Navigation(): ReactNode {
     return { ...base, colors: { ...base.colors, background: colors.page } };
   }, [dark, colors]);
 
+  if (!stage) {
+    return <Upgrading />;
+  }
   // The key drops every open screen and sheet when the stage changes.
   return (
-    stage && (
-      <NavigationContainer
-        key={stage}
-        theme={theme}
-        documentTitle={{ enabled: false }}
-      >
-        <OverlayHost>
-          <Stack.Navigator
-            screenLayout={whileFocused}
-            screenOptions={{
-              headerShown: false,
-              animation: reducedMotion ? 'none' : 'default',
-            }}
-          >
-            {SCREENS[stage]}
-            <Stack.Screen name="Restore" component={Lazy.Restore} />
-          </Stack.Navigator>
-        </OverlayHost>
-      </NavigationContainer>
-    )
+    <NavigationContainer
+      key={stage}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <OverlayHost>
+        <Stack.Navigator
+          screenLayout={whileFocused}
+          screenOptions={{
+            headerShown: false,
+            animation: reducedMotion ? 'none' : 'default',
+          }}
+        >
+          {SCREENS[stage]}
+          <Stack.Screen name="Restore" getComponent={get.Restore} />
+        </Stack.Navigator>
+      </OverlayHost>
+    </NavigationContainer>
   );
 }

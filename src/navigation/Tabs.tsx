@@ -6,7 +6,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode } from 'react';
 import { Layer } from '@/screens/components/overlay/Layer';
 import { HomeScreen } from '@/screens/home/HomeScreen';
-import { Debts, Rules, Settings } from './lazyScreens';
+import { Debts, Rules, Settings } from './screens';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { usePreload } from './usePreload';
@@ -40,9 +40,9 @@ export function Tabs(): ReactNode {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={Home} />
-      <Tab.Screen name="Debts" component={Debts} />
-      <Tab.Screen name="Rules" component={Rules} />
-      <Tab.Screen name="Settings" component={Settings} />
+      <Tab.Screen name="Debts" getComponent={Debts} />
+      <Tab.Screen name="Rules" getComponent={Rules} />
+      <Tab.Screen name="Settings" getComponent={Settings} />
     </Tab.Navigator>
   );
 }

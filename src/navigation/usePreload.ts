@@ -1,18 +1,10 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { logFailure } from '@/helper/log';
 import { useAppStore } from '@/hooks/store';
 import { loadPicker } from '@/screens/components/overlay/usePicker';
 import { selectDebts } from '@/store/selectors';
-import {
-  DebtDetail,
-  DebtForm,
-  Debts,
-  OnCall,
-  Plan,
-  Quorum,
-} from './lazyScreens';
+import { DebtDetail, DebtForm, Debts, OnCall, Plan, Quorum } from './screens';
 import type { TabRoutes } from './routes';
 
 const EVERYDAY_SCREENS = [DebtDetail, OnCall, DebtForm, Quorum, Plan];
@@ -27,18 +19,13 @@ export function usePreload(): void {
   useEffect(() => {
     const longList = selectDebts(store.getState()).length >= SCREENFUL;
     const steps = [
-      () =>
-        Debts.preload().then(
-          () => longList && tabs.isFocused() && tabs.preload('Debts'),
-        ),
+      Debts,
+      () => longList && tabs.isFocused() && tabs.preload('Debts'),
       loadPicker,
-      ...EVERYDAY_SCREENS.map(({ preload }) => preload),
+      ...EVERYDAY_SCREENS,
     ];
     const timers = steps.map((step, index) =>
-      setTimeout(
-        () => step().catch(logFailure('screen.preload')),
-        (index + 3) * GAP_MS,
-      ),
+      setTimeout(step, (index + 2) * GAP_MS),
     );
     return () => timers.forEach(timer => clearTimeout(timer));
   }, [store, tabs]);

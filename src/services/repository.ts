@@ -9,6 +9,7 @@ import type {
   Table,
   Tables,
 } from '@/domain/records';
+import type { Progress } from '@/helper/progress';
 
 /** The database would not open. Its file is as it was found. */
 export class DatabaseOpenError extends Error {
@@ -36,16 +37,23 @@ export interface UnreadableRow {
 
 export interface Repository {
   /** Opens or creates the database and migrates it. Rejects with a DatabaseOpenError, and may be called again. */
-  open(): Promise<void>;
+  open(upgrading?: Progress): Promise<void>;
 
-  /** Rows in the order they were inserted. One that fits no shape, or lies on a damaged page, is counted and stays. */
-  read<T extends Table>(table: T, filter?: RowFilter): Promise<Rows<Tables[T]>>;
+  /**
+   * Rows in the order they were inserted. One that fits no shape, or lies on a damaged page, is counted and stays.
+   * Given a `progress`, it reads a few at a time and can be cancelled.
+   */
+  read<T extends Table>(
+    table: T,
+    filter?: RowFilter,
+    progress?: Progress,
+  ): Promise<Rows<Tables[T]>>;
 
   /** A debt's rows that `read` only counts. Rejects with a DamagedFileError if one lies on a damaged page. */
   unreadableRows(table: EntryTable, debtId: string): Promise<UnreadableRow[]>;
 
   /** Applies every change in order, or none. Rejects with a DamagedFileError if it meets damage. */
-  write(changes: readonly Change[]): Promise<void>;
+  write(changes: readonly Change[], progress?: Progress): Promise<void>;
 
   /** The sum of payments dated `day` or later, and how many payments it could not count. */
   paidSince(day: Day): Promise<{ total: Minor; unreadable: number }>;

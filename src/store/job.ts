@@ -13,6 +13,7 @@ import {
 import type { Services } from '@/services';
 import type { Repository, RowFilter } from '@/services/repository';
 import { logFailure } from '@/helper/log';
+import type { Progress } from '@/helper/progress';
 import { written } from './actions';
 import { touches } from './applyChanges';
 import type { State } from './reducers';
@@ -41,7 +42,7 @@ export interface Job {
   now: Instant;
   today: Day;
   /** Writes all of the changes or none, and only then updates the store and removes unused files. */
-  write: (changes: readonly Change[]) => Promise<void>;
+  write: (changes: readonly Change[], progress?: Progress) => Promise<void>;
 }
 
 /** The first change since the last backup is dated, for Home's reminder to make one. */
@@ -56,6 +57,7 @@ const isFirstSinceBackup = (
 async function writeAll(
   job: Omit<Job, 'write'>,
   changes: readonly Change[],
+  progress?: Progress,
 ): Promise<void> {
   const { services, dispatch, getState, now } = job;
   const mark = isFirstSinceBackup(changes, getState()) && { changedSince: now };
@@ -69,7 +71,7 @@ async function writeAll(
   // A file that a failure here leaves behind is swept at the next start.
   const failed = logFailure('files.remove');
   const files = await filesAtStake(job, all).catch(failed);
-  await services.repository.write(all);
+  await services.repository.write(all, progress);
   dispatch(written(all));
   if (mark && !storable) {
     dispatch(heldInMemory(mark));
@@ -83,10 +85,10 @@ export function queued<R>(run: (job: Job) => Promise<R>): Thunk<R> {
     databaseQueue(() => {
       const now = services.clock.now();
       const job = { services, dispatch, getState, now, today: dayOf(now) };
-      const write: Job['write'] = async changes => {
+      const write: Job['write'] = async (changes, progress) => {
         if (changes.length > 0) {
           await room.require(changes);
-          await writeAll(job, changes);
+          await writeAll(job, changes, progress);
         }
       };
       return run({ ...job, write });
@@ -110,5 +112,20 @@ export async function readTables<T extends Table>(
   const entries = await Promise.all(
     tables.map(async table => [table, await repository.read(table, filter)]),
   );
+  return Object.fromEntries(entries);
+}
+
+/** Like `readTables`, for what may be a whole record. Taps get through meanwhile. */
+export async function readGradually<T extends Table>(
+  repository: Repository,
+  tables: readonly T[],
+  progress: Progress,
+  filter?: RowFilter,
+): Promise<RowsByTable<T>> {
+  const entries = [];
+  for (const table of tables) {
+    progress.onProgress?.(entries.length / tables.length);
+    entries.push([table, await repository.read(table, filter, progress)]);
+  }
   return Object.fromEntries(entries);
 }

@@ -4,6 +4,7 @@ import { BACKUP_TABLES_1 } from '@/domain/upgrade/version1';
 import type { LooseRow } from '@/domain/upgrade/step';
 import { logFailure } from '@/helper/log';
 import type { Preferences } from '@/services';
+import { atOnce } from '@/helper/progress';
 
 export function rememberSettings(
   preferences: Preferences,
@@ -19,7 +20,8 @@ export function rememberSettings(
 /** An earlier version's copy goes through the same steps as its database. */
 function upgraded(copy: LooseRow, version: number): LooseRow {
   const empty = Object.fromEntries(BACKUP_TABLES_1.map(table => [table, []]));
-  return upgradeRows({ ...empty, settings: [copy] }, version).settings[0];
+  return atOnce(upgradeRows({ ...empty, settings: [copy] }, version))
+    .settings[0];
 }
 
 export function recallSettings(preferences: Preferences): Settings | null {

@@ -1,4 +1,5 @@
 import { FORMATS } from '@/domain/export/formats';
+import { atOnce } from '@/helper/progress';
 import { withFacts } from '../contacts/support';
 import {
   aContact,
@@ -59,8 +60,12 @@ const RECORDS = withFacts({
 });
 
 const ofOneDebt = (format, ticks) =>
-  FORMATS[format]
-    .content({ ...summaryOf(RECORDS, ticks), oneDebt: true }, wording)
+  atOnce(
+    FORMATS[format].content(
+      { ...summaryOf(RECORDS, ticks), oneDebt: true },
+      wording,
+    ),
+  )
     .replace(/<style>[^]*<\/style>/, '')
     .replace(/(<[^>]*>|\s)+/g, ' ');
 

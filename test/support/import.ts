@@ -6,6 +6,7 @@ import { createFormatter } from '@/domain/wording/formatter';
 import { unitOf } from '@/domain/money/currencies';
 import { createI18n } from '@/i18n';
 import { CURRENCY_NAMES } from '@/i18n/currencyNames';
+import { atOnce } from '@/helper/progress';
 import { regionOf } from './money';
 import { TODAY } from './records';
 
@@ -39,7 +40,7 @@ export async function preview(
     .map(names => names[currency])
     .join(' ');
   const context = { t, format, saved, currencyNames, today };
-  const shown = previewOf(sheet, { answers }, context);
+  const shown = atOnce(previewOf(sheet, { answers }, context));
   const { rows } = shown;
   const ticked = rows.filter(startsTicked);
   const byLine = what =>

@@ -3,6 +3,8 @@ import { HISTORY_TABLES } from '@/domain/records';
 import { FORMATS } from '@/domain/export/formats';
 import { summarize } from '@/domain/export/summary';
 import { createI18n } from '@/i18n';
+import { rememberWords } from '@/domain/wording/rememberWords';
+import { atOnce } from '@/helper/progress';
 import {
   aPlanLine,
   aRegion,
@@ -11,10 +13,10 @@ import {
   withOpenings,
 } from './records';
 
-export const wording = {
+export const wording = rememberWords({
   t: createI18n().t,
   format: createFormatter(aRegion(), someSettings()),
-};
+});
 
 export const PLAN_LINES = [
   aPlanLine('income', 213700, { id: 'pay', position: 0 }),
@@ -38,4 +40,4 @@ export function summaryOf(
 
 /** The content of an export of all debts; for 'pdf', its HTML. */
 export const exported = (format, records, options) =>
-  FORMATS[format].content(summaryOf(records, options), wording);
+  atOnce(FORMATS[format].content(summaryOf(records, options), wording));

@@ -1,4 +1,5 @@
 // What an export says, in plain text, before a format lays it out.
+import { eachInTurn, mapping, type Work } from '@/helper/progress';
 
 export type Fact = [label: string, value: string];
 
@@ -43,6 +44,21 @@ export type Block =
 export type Piece = () => Block;
 
 export type Section = Piece[];
+
+/** A section that is put together only when it is called. */
+export type Chapter = () => Section;
+
+/** Words each chapter that has anything in it, and has `layOut` make text of its blocks. */
+export function* layingOut(
+  chapters: readonly Chapter[],
+  layOut: (blocks: Block[]) => string,
+): Work<string[]> {
+  const texts = yield* eachInTurn(chapters, function* (chapter) {
+    const blocks = yield* mapping(chapter(), piece => piece());
+    return blocks.length > 0 ? layOut(blocks) : '';
+  });
+  return texts.filter(Boolean);
+}
 
 export function saying(kind: Voice, text: string): Piece {
   return () => ({ kind, text });

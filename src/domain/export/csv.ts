@@ -1,4 +1,5 @@
 import { unparse } from 'papaparse';
+import { mapping, type Work } from '@/helper/progress';
 import { dayOf, FIRST_DAY, LAST_DAY } from '../time/days';
 import { isFlagged } from '../records/debtState';
 import { toDecimal } from '../money/decimal';
@@ -7,7 +8,7 @@ import { hasPayment } from '../plan/plan';
 import { REVIEW_FIELDS, type Debt, type Minor } from '../records';
 import { dueBetween, termsInForce } from '../schedule/due';
 import type { Wording } from '../wording';
-import { known, type Section } from './blocks';
+import { known, saying, type Chapter } from './blocks';
 import {
   CSV_COLUMNS,
   CSV_HEADINGS,
@@ -16,7 +17,7 @@ import {
   reviewColumn,
   type CsvColumn,
 } from './csvColumns';
-import type { DebtSummary, Summary } from './summary';
+import type { DebtSummary, Overall, Summary } from './summary';
 import type { Ticks } from '../records/entryKind';
 
 type Cells = Partial<Record<CsvColumn, string | number | null>>;
@@ -118,19 +119,28 @@ function sheetOf(summary: Summary, { t }: Wording): Sheet {
   return { headings: columns.map(column => t(CSV_HEADINGS[column])), row };
 }
 
-export function toCsv(summary: Summary, wording: Wording): string {
+const lineOf = (cells: string[]): string =>
+  `${unparse([cells.map(guard)])}\r\n`;
+
+export function* toCsv(summary: Summary, wording: Wording): Work<string> {
   const { headings, row } = sheetOf(summary, wording);
-  const rows = [headings, ...summary.debts.map(row)];
-  return `\ufeff${unparse(rows.map(cells => cells.map(guard)))}\r\n`;
+  const lines = yield* mapping(summary.debts, (entry, index) =>
+    lineOf(row(entry, index)),
+  );
+  return `\ufeff${lineOf(headings)}${lines.join('')}`;
 }
 
+export const csvOpening = (_overall: Overall, { t }: Wording): Chapter[] => [
+  () => [saying('notice', t(CSV_HEADINGS.notice))],
+];
+
 /** The filled cells of each row under their headings, which a phone's width can show. */
-export function csvSections(summary: Summary, wording: Wording): Section[] {
+export function csvChapters(summary: Summary, wording: Wording): Chapter[] {
   const { headings, row } = sheetOf(summary, wording);
-  const [notice, ...labels] = headings;
+  const labels = headings.slice(1);
   return [
-    [() => ({ kind: 'notice', text: notice })],
-    ...summary.debts.map((entry, index): Section => [
+    ...csvOpening(summary, wording),
+    ...summary.debts.map((entry, index): Chapter => () => [
       () => {
         const [number, ...cells] = row(entry, index);
         const title = wording.t('export.csv.row', { number });

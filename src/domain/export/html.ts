@@ -1,17 +1,18 @@
 import type { Wording } from '../wording';
 import {
   isFilled,
+  layingOut,
   sameTable,
   type Block,
   type Column,
   type Fact,
   type RowBlock,
-  type Section,
   type TableHead,
 } from './blocks';
 import { REPORT_STYLE } from './reportStyle';
-import { reportSections } from './sections';
+import { reportChapters } from './sections';
 import type { Summary } from './summary';
+import type { Work } from '@/helper/progress';
 
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 
@@ -93,21 +94,24 @@ function blockHtml(block: Block, index: number, blocks: Block[]): string {
 }
 
 /** A heading stays on the same page as the figures and notes under it. */
-function sectionHtml(section: Section): string {
-  const blocks = section.map(piece => piece());
+function sectionHtml(blocks: Block[]): string {
   const parts = blocks.map(blockHtml);
   const firstRow = blocks.findIndex(({ kind }) => kind === 'row');
   const lead = parts.splice(0, firstRow < 0 ? parts.length : firstRow);
   return `<section><div class="together">${lead.join('')}</div>${parts.join('')}</section>`;
 }
 
-export function toHtml(summary: Summary, wording: Wording): string {
+export function* toHtml(summary: Summary, wording: Wording): Work<string> {
+  const sections = yield* layingOut(
+    reportChapters(summary, wording),
+    sectionHtml,
+  );
   return [
     '<!DOCTYPE html><html><head><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${POLICY}">`,
     element('title', wording.t('export.title')),
     `<style>${REPORT_STYLE}</style></head><body>`,
-    ...reportSections(summary, wording).map(sectionHtml),
+    ...sections,
     '</body></html>',
   ].join('\n');
 }

@@ -3,18 +3,18 @@ import { ENTRY_TABLES } from '../records';
 import { isFlagged } from '../records/debtState';
 import { inOneLine } from '@/helper/text';
 import { valueText, type Wording } from '../wording';
-import { saying, type Section, type TableHead } from './blocks';
+import { saying, type Chapter, type Section, type TableHead } from './blocks';
 import { callCounts, collectorsTable } from './contactSection';
 import { cellText, debtSection, statusText } from './debtSection';
 import { shortHistory, wholeHistory } from './history';
 import { forTheOtherSide } from './otherSide';
 import { planSection } from './planSection';
 import { statement } from './statement';
-import type { DebtSummary, Summary } from './summary';
+import type { DebtSummary, Overall, Summary } from './summary';
 import { totalsSection } from './totalsSection';
 
 function opening(
-  summary: Summary,
+  summary: Overall,
   { t, format }: Wording,
   { toSend } = { toSend: false },
 ): Section {
@@ -83,18 +83,26 @@ function overview({ debts }: Summary, wording: Wording): Section {
   }));
 }
 
-function sections(
+/** How the text and the report on all debts begin. */
+export const openingChapters = (
+  overall: Overall,
+  wording: Wording,
+): Chapter[] => [
+  () => opening(overall, wording),
+  () => totalsSection(overall, wording),
+];
+
+function chapters(
   summary: Summary,
   wording: Wording,
   whole: boolean,
-): Section[] {
+): Chapter[] {
   const history = whole ? wholeHistory : shortHistory;
   return [
-    opening(summary, wording),
-    totalsSection(summary, wording),
-    whole ? overview(summary, wording) : [],
-    planSection(summary, wording),
-    ...summary.debts.map(entry => [
+    ...openingChapters(summary, wording),
+    () => (whole ? overview(summary, wording) : []),
+    () => planSection(summary, wording),
+    ...summary.debts.map(entry => () => [
       ...debtSection(entry, wording),
       ...collectorsTable(entry, wording),
       ...(whole
@@ -102,11 +110,11 @@ function sections(
         : []),
       ...history(entry, summary.ticks, wording),
     ]),
-  ].filter(section => section.length > 0);
+  ];
 }
 
-export const textSections = (summary: Summary, wording: Wording): Section[] =>
-  sections(summary, wording, false);
+export const textChapters = (summary: Summary, wording: Wording): Chapter[] =>
+  chapters(summary, wording, false);
 
 /** The report on one debt, which may go to the other side. */
 function chronology(summary: Summary, wording: Wording): Section[] {
@@ -123,13 +131,13 @@ function chronology(summary: Summary, wording: Wording): Section[] {
       ...statement(entry, wording),
     ],
     planSection(summary, wording),
-  ].filter(section => section.length > 0);
+  ];
 }
 
-export const reportSections = (
+export const reportChapters = (
   summary: Summary,
   wording: Wording,
-): Section[] =>
+): Chapter[] =>
   summary.oneDebt
-    ? chronology(summary, wording)
-    : sections(summary, wording, true);
+    ? chronology(summary, wording).map(section => () => section)
+    : chapters(summary, wording, true);

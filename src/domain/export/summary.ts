@@ -41,19 +41,48 @@ export interface DebtSummary {
   latestDecision: Decision | undefined;
 }
 
-export interface Summary {
+/** What an export says of the record as a whole. */
+export interface Overall {
   preparedOn: Day;
   startDate: Day;
   unit: MoneyUnit;
   oneDebt: boolean;
-  ticks: Ticks;
+  /** The debts as they are shown. */
+  rows: Debt[];
   totals: Totals;
   paid: Minor;
+  unreadable: { debts: number; entries: number };
+}
+
+export interface Summary extends Overall {
+  ticks: Ticks;
   /** By name, with settled debts last. */
   debts: DebtSummary[];
   budget: Budget | null;
   plan: Plan | null;
-  unreadable: { debts: number; entries: number };
+}
+
+/** Needs no history, so that a preview can begin before a large one has been read. */
+export function overallOf(
+  {
+    settings,
+    oneDebt,
+    debts,
+  }: Pick<SummarySource, 'settings' | 'oneDebt' | 'debts'>,
+  entries: { paid: Minor; unreadable: number },
+  today: Day,
+  rows = debts.records.map(asShown),
+): Overall {
+  return {
+    preparedOn: today,
+    startDate: settings.startDate,
+    unit: { currency: settings.currency, exponent: settings.exponent },
+    oneDebt,
+    rows,
+    totals: totalsOf(rows),
+    paid: entries.paid,
+    unreadable: { debts: debts.unreadable, entries: entries.unreadable },
+  };
 }
 
 /** Each debt's own rows. Unreadable ones are counted once, for the whole summary. */
@@ -104,29 +133,24 @@ export function summarize(
   ticks: Ticks,
   today: Day,
 ): Summary {
-  const { settings, oneDebt, planLines } = source;
+  const { oneDebt, planLines } = source;
   const debts = summarizeDebts(source, ticks, today);
   const rows = debts.map(({ debt }) => debt);
   const budget = ticks.budget ? budgetOf(planLines.records) : null;
   // One debt's share would give away the size of the others, so it gets none.
   const planned = oneDebt ? [] : rows;
-  return {
-    preparedOn: today,
-    startDate: settings.startDate,
-    unit: { currency: settings.currency, exponent: settings.exponent },
-    oneDebt,
-    ticks,
-    totals: totalsOf(rows),
+  const entries = {
     paid: debts.reduce((sum, { paid }) => sum + paid, 0),
+    unreadable: HISTORY_TABLES.reduce(
+      (sum, table) => sum + source[table].unreadable,
+      budget ? planLines.unreadable : 0,
+    ),
+  };
+  return {
+    ...overallOf(source, entries, today, rows),
+    ticks,
     debts,
     budget,
     plan: budget && planOf(budget, groupDebts(planned)),
-    unreadable: {
-      debts: source.debts.unreadable,
-      entries: HISTORY_TABLES.reduce(
-        (sum, table) => sum + source[table].unreadable,
-        budget ? planLines.unreadable : 0,
-      ),
-    },
   };
 }

@@ -1,13 +1,15 @@
 import { inOneLine } from '@/helper/text';
+import type { Work } from '@/helper/progress';
 import type { Wording } from '../wording';
 import {
   isFilled,
+  layingOut,
   sameTable,
   type Block,
   type Fact,
   type RowBlock,
 } from './blocks';
-import { textSections } from './sections';
+import { textChapters } from './sections';
 import type { Summary } from './summary';
 
 const INDENT = '  ';
@@ -57,13 +59,22 @@ export function linesOf(block: Block, previous: Block | undefined): Line[] {
   }
 }
 
-export function toText(summary: Summary, wording: Wording): string {
-  const sections = textSections(summary, wording).map(section =>
-    section
-      .map(piece => piece())
-      .flatMap((block, index, blocks) => linesOf(block, blocks[index - 1]))
-      .map(({ text, depth }) => text.replace(/^(?=.)/gm, INDENT.repeat(depth)))
-      .join('\n'),
+const LINE_START = /^(?=.)/gm;
+
+function sectionText(blocks: Block[]): string {
+  const lines: string[] = [];
+  blocks.forEach((block, index) => {
+    for (const { text, depth } of linesOf(block, blocks[index - 1])) {
+      lines.push(depth ? text.replace(LINE_START, INDENT.repeat(depth)) : text);
+    }
+  });
+  return lines.join('\n');
+}
+
+export function* toText(summary: Summary, wording: Wording): Work<string> {
+  const sections = yield* layingOut(
+    textChapters(summary, wording),
+    sectionText,
   );
   return `${sections.join('\n\n')}\n`;
 }

@@ -3,7 +3,7 @@ import type { Debt, Minor } from '../records';
 import { isFlagged, trustedBalance } from '../records/debtState';
 import type { Wording } from '../wording';
 import { known, saying, type FactGroup, type Section } from './blocks';
-import type { Summary } from './summary';
+import type { Overall } from './summary';
 
 type Disputes = Record<
   'confirmed' | 'flagged' | 'ofDoubtful' | 'beyond',
@@ -24,17 +24,14 @@ function disputesOf(debts: readonly Debt[]): Disputes {
 }
 
 export function totalsSection(
-  summary: Summary,
+  { rows, totals, paid, oneDebt }: Overall,
   { t, format }: Wording,
 ): Section {
-  const { totals, paid, oneDebt } = summary;
   if (oneDebt) {
     return [];
   }
   const { money } = format;
-  const { confirmed, flagged, ofDoubtful, beyond } = disputesOf(
-    summary.debts.map(({ debt }) => debt),
-  );
+  const { confirmed, flagged, ofDoubtful, beyond } = disputesOf(rows);
   const disputed = t('terms.field.disputedAmount');
   const groups: FactGroup[] = [
     {

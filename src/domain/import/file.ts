@@ -2,6 +2,12 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { ensureString } from 'ensure-string';
 import type { TFunction } from 'i18next';
+import {
+  inSlices,
+  partOfProgress,
+  type Progress,
+  type Work,
+} from '@/helper/progress';
 import type { AmountRules } from '../money/parse';
 import { excerpt, type Row } from './cells';
 import { csvRows } from './csv';
@@ -27,8 +33,15 @@ export interface ImportFile {
 const OTHER_FORMAT =
   /^\s*(%PDF|\{\\rtf|<[?!]|<html|<table|[[{]\s*["{[])|^[^]{0,15}\0/i;
 
-function csvTables(text: string): [string, Row[]][] | FileProblem {
-  return OTHER_FORMAT.test(text) ? 'otherFormat' : [['', csvRows(text)]];
+function* csvTables(bytes: Uint8Array): Work<[string, Row[]][] | FileProblem> {
+  const text = ensureString(bytes);
+  yield 0.3;
+  if (OTHER_FORMAT.test(text)) {
+    return 'otherFormat';
+  }
+  const rows = csvRows(text);
+  yield 1;
+  return [['', rows]];
 }
 
 /** `languages` are those in which our own export may be written. Rejects if a workbook is damaged. */
@@ -36,10 +49,12 @@ export async function readFile(
   bytes: Uint8Array,
   rules: AmountRules,
   languages: readonly TFunction[],
+  progress: Progress = {},
 ): Promise<ImportFile | FileProblem> {
+  const splitting = partOfProgress(progress, 0, 0.8);
   const tables = ZIP.every((byte, at) => bytes[at] === byte)
-    ? await (await import('./workbook')).workbookTables(bytes)
-    : csvTables(ensureString(bytes));
+    ? await (await import('./workbook')).workbookTables(bytes, splitting)
+    : await inSlices(csvTables(bytes), splitting);
   if (typeof tables === 'string') {
     return tables;
   }

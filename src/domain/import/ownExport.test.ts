@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { cleanText } from '@/helper/text';
 import { createI18n, loadEveryLanguage } from '@/i18n';
+import { atOnce } from '@/helper/progress';
 import { preview, sample } from '../../../test/support/import';
 import { aDebt, TODAY } from '../../../test/support/records';
 import { summaryOf, wording } from '../../../test/support/summary';
@@ -91,7 +92,7 @@ test('an export in any language imports back to the same debts', async () => {
           { debts },
           { settings: unitOf(currency), notes: true },
         );
-        const csv = toCsv(summary, { ...wording, t });
+        const csv = atOnce(toCsv(summary, { ...wording, t }));
         const { debts: imported } = await preview(csv, {
           currency,
           locale,
@@ -111,7 +112,7 @@ describe('an export of two debts', () => {
     aDebt({ dueDate: '2027-03-25' }),
     aDebt({ creditor: 'Pine', settled: true, confirmedBalance: null }),
   ];
-  const csv = toCsv(summaryOf({ debts }), wording);
+  const csv = atOnce(toCsv(summaryOf({ debts }), wording));
 
   test('is refused in another currency', async () => {
     expect((await preview(csv, { currency: 'CAD' })).refusal).toMatch(

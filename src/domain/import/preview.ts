@@ -10,6 +10,7 @@ import { FILE_LIMITS, fileProblemText } from './limits';
 import { readRow } from './readRow';
 import type { Sheet } from './sheet';
 import { sheetValues } from './values';
+import { eachInTurn, mapping, partOfWork, type Work } from '@/helper/progress';
 
 type Topic = 'balance' | 'marks' | 'order' | 'repeats' | 'sign';
 type Reading = 'separate' | 'latest' | 'positive' | 'negative';
@@ -31,7 +32,7 @@ export interface PreviewContext extends Wording {
   saved: readonly DebtDetails[];
 }
 
-interface Preview {
+export interface Preview {
   columns: Columns;
   /** One for each column. */
   names: string[];
@@ -46,11 +47,11 @@ interface Preview {
 }
 
 /** What importing the sheet would do. `byHand` is given once the user has matched a column. */
-export function previewOf(
+export function* previewOf(
   sheet: Sheet,
   { answers, byHand }: { answers: Answers; byHand?: Columns },
   context: PreviewContext,
-): Preview {
+): Work<Preview> {
   const { t, format } = context;
   const readings = byHand ? [byHand] : sheet.readings;
   const columns = readings[Number(answers.balance)] ?? readings.at(-1);
@@ -65,33 +66,45 @@ export function previewOf(
     return { ...none, refusal: fileProblemText(context, problem) };
   }
 
-  function read(matched: Columns, change: Answers = {}, saved = context.saved) {
+  function* read(
+    matched: Columns,
+    change: Answers = {},
+    saved = context.saved,
+  ) {
     const said = { ...answers, ...change };
     const values = sheetValues(sheet, matched, said, context);
-    const rows = sheet.rows.map(row => readRow(row, matched, names, values));
+    yield 0.3;
+    const rows = yield* partOfWork(
+      mapping(sheet.rows, row => readRow(row, matched, names, values)),
+      0.3,
+      0.7,
+    );
     // A debt in our own export is a debt, whatever its name.
     const others = rows.filter(({ own, role }) => !own && role !== 'title');
     markOthers(others, row => values.signed(row));
+    yield 0.8;
     const earlier = earlierRows(others, matched);
     for (const [row, { line }] of said.repeats === 'latest' ? earlier : []) {
       row.doubt = { kind: 'earlier', line };
     }
     markPaid(others, names, matched);
+    yield 0.9;
     markDuplicates(rows, saved);
     return { ...values, rows, hasRepeats: earlier.length > 0 };
   }
-  function outcome(matched: Columns, change?: Answers): string {
-    const ticked = read(matched, change, []).rows.filter(startsTicked);
+  function* outcome(matched: Columns, change?: Answers): Work<string> {
+    // How many outcomes will be needed is not known beforehand, so the bar stands still.
+    const { rows } = yield* partOfWork(read(matched, change, []), 0.9, 0.9);
+    const ticked = rows.filter(startsTicked);
     const debts = t('common.debtCount', { count: ticked.length });
     return inOneLine([debts, format.money(totalOf(ticked))]);
   }
 
   const outcomes = (about: Topic, values: readonly Reading[]) =>
-    values.map(value => ({
-      value,
-      label: t(`import.question.${value}`),
-      detail: outcome(columns, { [about]: value }),
-    }));
+    eachInTurn(values, function* (value) {
+      const detail = yield* outcome(columns, { [about]: value });
+      return { value, label: t(`import.question.${value}`), detail };
+    });
   function ask(question: Question): void {
     const given = question.options.find(
       one => one.value === answers[question.about],
@@ -99,13 +112,17 @@ export function previewOf(
     questions.push({ answer: given?.value, ...question });
   }
 
-  const { rows, foreign, doubts, ...found } = read(columns);
+  const { rows, foreign, doubts, ...found } = yield* partOfWork(
+    read(columns),
+    0,
+    0.9,
+  );
   if (foreign) {
     const both = { found: foreign, currency: format.amounts.unit.currency };
     return { ...none, refusal: t('import.refused.otherCurrency', both) };
   }
   if (readings.length > 1) {
-    const options = readings.map((one, at) => {
+    const options = yield* eachInTurn(readings, function* (one) {
       const [total, paid] = [
         names[one.originalAmount ?? -1],
         names[one.totalPaid ?? -1],
@@ -113,7 +130,11 @@ export function previewOf(
       const label =
         names[one.confirmedBalance ?? -1] ??
         t(`import.question.${paid ? 'less' : 'none'}`, { total, paid });
-      return { value: String(at), label, detail: outcome(one) };
+      return {
+        value: String(readings.indexOf(one)),
+        label,
+        detail: yield* outcome(one),
+      };
     });
     ask({ about: 'balance', options });
   }
@@ -130,11 +151,11 @@ export function previewOf(
   if (found.hasRepeats) {
     ask({
       about: 'repeats',
-      options: outcomes('repeats', ['separate', 'latest']),
+      options: yield* outcomes('repeats', ['separate', 'latest']),
     });
   }
   if (found.hasBothSigns) {
-    const options = outcomes('sign', ['positive', 'negative']);
+    const options = yield* outcomes('sign', ['positive', 'negative']);
     ask({
       about: 'sign',
       options,

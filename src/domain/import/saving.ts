@@ -5,16 +5,17 @@ import { insert, type Change } from '../records';
 import { newDebt } from '../records/debtState';
 import { withSchedule } from '../schedule/copy';
 import type { ImportedDebt } from './entries';
+import { mapping, type Work } from '@/helper/progress';
 
 const NO_HISTORY = { agreements: { records: [] }, payments: { records: [] } };
 
 /** The changes that add the debts, each with its first figures and any agreement. */
-export function addingImported(
+export function* addingImported(
   debts: readonly ImportedDebt[],
   recorder: Recorder,
-): Change[] {
+): Work<Change[]> {
   const agreements: Change[] = [];
-  const added = debts.map(({ asOf, agreement, ...details }) => {
+  const added = yield* mapping(debts, ({ asOf, agreement, ...details }) => {
     const debt = newDebt(recorder.newId(), details, recorder.now);
     if (!agreement) {
       return { debt, asOf };

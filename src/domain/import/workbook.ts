@@ -1,5 +1,13 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
+import {
+  eachInTurn,
+  inSlices,
+  mapping,
+  partOfProgress,
+  type Progress,
+  type Work,
+} from '@/helper/progress';
 import { FILE_LIMITS, MEGABYTE, type FileProblem } from './limits';
 import { rowOf, type Row } from './cells';
 
@@ -43,10 +51,10 @@ function textOf(cell: unknown): string {
     : String(cell ?? '');
 }
 
-/** The sheets of an .xlsx file, with each cell as text. Rejects if the file is damaged. */
-export async function workbookTables(
+/** The workbook as the library can safely read it. */
+function* repacked(
   bytes: Uint8Array,
-): Promise<[string, Row[]][] | FileProblem> {
+): Work<Uint8Array<ArrayBuffer> | FileProblem> {
   let size = 0;
   const parts = unzipSync(bytes, {
     filter: ({ name, originalSize }) =>
@@ -57,25 +65,53 @@ export async function workbookTables(
   }
   let spanned = 0;
   for (const name of Object.keys(parts).filter(one => /sheet/i.test(one))) {
+    yield 0.3;
     const xml = withErrorsAsText(withoutBlanks(strFromU8(parts[name])));
+    yield 0.5;
     spanned += cellsSpanned(xml);
     parts[name] = strToU8(xml);
   }
   if (spanned > FILE_LIMITS.workbookCells) {
     return 'workbookCells';
   }
-
+  yield 0.8;
   // To inflate a large part the library would start a Worker, which phones lack.
-  const sheets = await readWorkbook(zipSync(parts, { level: 0 }));
+  const stored = zipSync(parts, { level: 0 });
+  yield 1;
+  return stored;
+}
+
+function* tablesOf(
+  sheets: Awaited<ReturnType<typeof readWorkbook>>,
+): Work<[string, Row[]][] | FileProblem> {
   let characters = 0;
-  const tables = sheets.map(({ sheet, data }): [string, Row[]] => {
-    const rows = data.flatMap((values, at) => {
+  const tables = yield* eachInTurn(sheets, function* ({ sheet, data }): Work<
+    [string, Row[]]
+  > {
+    const rows = yield* mapping(data, (values, at) => {
       const cells = values.map(textOf);
       characters += cells.reduce((sum, cell) => sum + cell.length, 0);
       return rowOf(cells, at + 1) ?? [];
     });
-    return [sheet, rows];
+    return [sheet, rows.flat()];
   });
   // A workbook stores a text once, however many cells hold it.
   return characters > MOST_BYTES ? 'unpackedSize' : tables;
+}
+
+/** The sheets of an .xlsx file, with each cell as text. Rejects if the file is damaged. */
+export async function workbookTables(
+  bytes: Uint8Array,
+  progress: Progress,
+): Promise<[string, Row[]][] | FileProblem> {
+  const safe = await inSlices(
+    repacked(bytes),
+    partOfProgress(progress, 0, 0.4),
+  );
+  return typeof safe === 'string'
+    ? safe
+    : inSlices(
+        tablesOf(await readWorkbook(safe)),
+        partOfProgress(progress, 0.8, 1),
+      );
 }

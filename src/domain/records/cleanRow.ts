@@ -8,7 +8,9 @@ const NO_NAME = '?';
 /** For a row that did not come through today's forms: one from an earlier version, or from a backup. */
 export function withCleanText<Row extends object>(table: Table, row: Row): Row {
   const clean = { ...row } as Record<string, unknown>;
-  for (const [name, field] of Object.entries(SHAPES[table])) {
+  const shape: is.Shape<typeof clean> = SHAPES[table];
+  for (const name in shape) {
+    const field = shape[name];
     const value = clean[name];
     if (
       (field === is.text || field === is.filledText) &&

@@ -15,11 +15,13 @@ export const plusSize = (a: RecordSize, b: RecordSize): RecordSize => ({
   textBytes: a.textBytes + b.textBytes,
 });
 
-export function textFields(table: Table): string[] {
+const TEXT_FIELDS: Partial<Record<Table, readonly string[]>> = {};
+
+export function textFields(table: Table): readonly string[] {
   const shape: Shape<Record<string, unknown>> = SHAPES[table];
-  return Object.keys(shape).filter(name =>
+  return (TEXT_FIELDS[table] ??= Object.keys(shape).filter(name =>
     ['text', 'json'].includes(shape[name].storage),
-  );
+  ));
 }
 
 /** The bytes of text in the named fields of a row. */

@@ -9,6 +9,7 @@ import {
   type Tables,
   type UserTable,
 } from '../records';
+import { eachInTurn, mapping, type Work } from '@/helper/progress';
 
 const moneyFields = (table: UserTable): string[] =>
   Object.entries(SHAPES[table])
@@ -32,29 +33,32 @@ export interface Obstacle {
 }
 
 /** The writes that keep every face value when the number of decimals changes. */
-export function rescaleAll(
+export function* rescaleAll(
   tables: RowsByTable<UserTable>,
   fromExponent: number,
   toExponent: number,
-): Change[] | Obstacle {
+): Work<Change[] | Obstacle> {
   const changes: Change[] = [];
-  for (const table of MONEY_TABLES) {
+  let obstacle: Obstacle | undefined;
+  yield* eachInTurn(MONEY_TABLES, table => {
     const names = moneyFields(table);
-    for (const record of tables[table].records) {
+    return mapping(tables[table].records, (record: Tables[UserTable]) => {
       const fields: Record<string, Minor> = {};
-      for (const [name, amount] of Object.entries(record)) {
-        if (amount && names.includes(name)) {
+      for (const name of names) {
+        const amount: Minor | null = Reflect.get(record, name);
+        if (amount) {
           const result = rescale(amount, fromExponent, toExponent);
-          if (!result.ok) {
-            return { problem: result.problem, table, record, amount };
+          if (result.ok) {
+            fields[name] = result.amount;
+          } else {
+            obstacle ??= { problem: result.problem, table, record, amount };
           }
-          fields[name] = result.amount;
         }
       }
       if (Object.keys(fields).length > 0) {
         changes.push(update(table, record.id, fields));
       }
-    }
-  }
-  return changes;
+    });
+  });
+  return obstacle ?? changes;
 }

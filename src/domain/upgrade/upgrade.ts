@@ -1,4 +1,5 @@
 // Turns the rows of an earlier version into today's. The database and a backup both come through here.
+import type { Work } from '@/helper/progress';
 import { withDirections } from './contacts';
 import { withAttachments, withEvidenceNumbers } from './evidence';
 import { withDraftsInAnyCurrency, withDraftsNamedByTable } from './drafts';
@@ -29,15 +30,16 @@ const UPGRADES: Step[][] = [
 /** Of both the database and the backup. */
 export const VERSION = UPGRADES.length + 1;
 
-export function upgradeRows(tables: LooseTables, from: number): LooseTables {
+export function* upgradeRows(
+  tables: LooseTables,
+  from: number,
+): Work<LooseTables> {
   // A backup has none of these three.
-  const start: LooseTables = {
-    device: [],
-    reminders: [],
-    drafts: [],
-    ...tables,
-  };
-  return UPGRADES.slice(from - 1)
-    .flat()
-    .reduce((rows, step) => ({ ...rows, ...step(rows) }), start);
+  let rows: LooseTables = { device: [], reminders: [], drafts: [], ...tables };
+  const steps = UPGRADES.slice(from - 1).flat();
+  for (const [index, step] of steps.entries()) {
+    yield index / steps.length;
+    rows = { ...rows, ...step(rows) };
+  }
+  return rows;
 }

@@ -40,16 +40,20 @@ export function createFormatter(
       exponent,
     }));
 
-  // The region's calendar may not start its year in January.
+  // Intl is slow, and the same days and minutes come up again and again.
   const years: Record<Day, string> = {};
+  const longDays: Record<Day, string> = {};
+  const times: Record<number, string> = {};
+
+  // The region's calendar may not start its year in January.
   const yearOf = (value: Day): string =>
     (years[value] ??= days().year(utcMidnight(value)));
-  const day = (value: Day): string => days().long(utcMidnight(value));
+  const day = (value: Day): string =>
+    (longDays[value] ??= days().long(utcMidnight(value)));
   const time = (instant: Instant): string => {
     const local = new Date(instant);
-    return unbroken(
-      clock(Date.UTC(1970, 0, 1, local.getHours(), local.getMinutes())),
-    );
+    const minute = local.getHours() * 60 + local.getMinutes();
+    return (times[minute] ??= unbroken(clock(minute * 60_000)));
   };
 
   return {

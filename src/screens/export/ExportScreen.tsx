@@ -6,15 +6,22 @@ import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
 import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useRead } from '@/hooks/useRead';
 import { useWording } from '@/hooks/useWording';
-import { readSummarySource, shareSummary } from '@/store/export/summary';
+import {
+  readOverall,
+  readSummarySource,
+  shareSummary,
+  writeSummary,
+} from '@/store/export/summary';
 import { useTheme } from '@/theme';
 import type { Ticks } from '@/domain/records/entryKind';
+import type { Progress } from '@/helper/progress';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { ListScreen } from '../components/layout/ListScreen';
 import { Screen } from '../components/layout/Screen';
 import { Loading } from '../components/Loading';
 import { ErrorNotice, UnreadableNotice } from '../components/Notice';
+import { useProgress } from '../components/overlay/useProgress';
 import type { ScreenProps } from '../components/screenProps';
 import { Section } from '../components/Section';
 import { Text } from '../components/Text';
@@ -22,7 +29,8 @@ import { useAddDebt } from '../components/debt/useAddDebt';
 import { ExportOptions } from './ExportOptions';
 import { excerptsOf, PreviewCard } from './PreviewCard';
 
-const FRAME_MS = 17;
+/** The preview grows by this many chapters each time that the user nears its end. */
+const CHAPTERS_AT_A_TIME = 30;
 
 interface ShareProps {
   summary: Summary;
@@ -34,14 +42,16 @@ function ShareButton({ summary, format }: ShareProps): ReactNode {
   const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
   const { attempt, failure } = useInlineAttempt();
+  const withProgress = useProgress();
+  const preparing = wording.t('export.screen.preparing');
 
   async function share(): Promise<void> {
     setBusy(true);
-    // Wording a large record holds up drawing, so the busy label goes first.
-    await new Promise<void>(resolve => setTimeout(resolve, FRAME_MS));
-    await dispatch(shareSummary(summary, format, wording)).finally(() =>
-      setBusy(false),
-    );
+    await withProgress({ title: preparing, onlyIfSlow: true }, progress =>
+      dispatch(writeSummary(summary, format, wording, progress)),
+    )
+      .then(file => dispatch(shareSummary(file)))
+      .finally(() => setBusy(false));
   }
 
   return (
@@ -49,7 +59,7 @@ function ShareButton({ summary, format }: ShareProps): ReactNode {
       <ErrorNotice text={failure} />
       <Button
         icon={Share}
-        label={wording.t(`export.screen.${busy ? 'preparing' : 'share'}`)}
+        label={busy ? preparing : wording.t('export.screen.share')}
         disabled={busy}
         onPress={() => attempt(share)}
       />
@@ -74,20 +84,33 @@ export default function ExportScreen({
     evidence: false,
     decisions: false,
   });
+  const [shown, setShown] = useState(CHAPTERS_AT_A_TIME);
+  // Asked for first, so that the preview's top shows while a long history is still being read.
+  const { value: overall } = useRead(readOverall);
   const { value: source, ...reading } = useRead(
-    useCallback(() => readSummarySource(debtId), [debtId]),
+    useCallback(
+      (progress: Progress) => readSummarySource(debtId, progress),
+      [debtId],
+    ),
   );
   const summary = useMemo(
     () => source && summarize(source, ticks, today),
     [source, ticks, today],
   );
+  const top = !debtId && !reading.failed && overall;
+  const chapters = useMemo(() => {
+    if (summary) {
+      return FORMATS[format].chapters(summary, wording);
+    }
+    return top ? FORMATS[format].opening(top, wording) : [];
+  }, [summary, top, format, wording]);
   const excerpts = useMemo(
-    () => excerptsOf(summary ? FORMATS[format].sections(summary, wording) : []),
-    [summary, format, wording],
+    () => excerptsOf(chapters.slice(0, shown).map(chapter => chapter())),
+    [chapters, shown],
   );
   const title = t('actions.exportSummary');
 
-  if (summary?.debts.length === 0) {
+  if (overall?.rows.length === 0) {
     return (
       <Screen title={title}>
         <EmptyState
@@ -96,7 +119,7 @@ export default function ExportScreen({
         >
           <Button {...addDebt} />
         </EmptyState>
-        <UnreadableNotice what="debts" count={summary.unreadable.debts} />
+        <UnreadableNotice what="debts" count={overall.unreadable.debts} />
       </Screen>
     );
   }
@@ -111,6 +134,9 @@ export default function ExportScreen({
       keyOf={({ key }) => key}
       renderItem={excerpt => <PreviewCard excerpt={excerpt} />}
       rowHeight={260}
+      onEndReached={() =>
+        shown < chapters.length && setShown(shown + CHAPTERS_AT_A_TIME)
+      }
     >
       <ExportOptions
         oneDebt={!!debtId}

@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   byAttention,
   startsTicked,
@@ -7,12 +14,10 @@ import {
 } from '@/domain/import/entries';
 import type { Columns } from '@/domain/import/fields';
 import type { ImportFile } from '@/domain/import/file';
-import { previewOf, type Answers } from '@/domain/import/preview';
-import type { Debt } from '@/domain/records';
-import { useToday } from '@/hooks/store';
+import type { Preview } from '@/domain/import/preview';
 import { useWording } from '@/hooks/useWording';
-import { CURRENCY_NAMES } from '@/i18n/currencyNames';
 import { useTheme } from '@/theme';
+import { useAttempt } from '@/hooks/useAttempt';
 import { Card } from '../components/Card';
 import { ListScreen } from '../components/layout/ListScreen';
 import { ErrorNotice, Notice } from '../components/Notice';
@@ -25,10 +30,12 @@ import { LeftOutRow } from './LeftOutRow';
 import { RowCounts } from './RowCounts';
 import { SheetChoice } from './SheetChoice';
 import { useMatchGuard } from './useMatchGuard';
+import { useProgress } from '../components/overlay/useProgress';
+import { usePreviewing, type Guidance } from './usePreviewing';
 
-/** With the debts as they were when it was chosen, so that saving does not mark its own rows. */
 export interface ChosenFile extends ImportFile {
-  saved: readonly Debt[];
+  /** Of the likeliest sheet. */
+  firstPreview: Preview;
   room: number;
 }
 
@@ -37,59 +44,79 @@ interface Props extends ChosenFile {
 }
 
 /** What the user has decided about one sheet. */
-interface Choices {
-  answers: Answers;
-  byHand?: Columns;
+interface Choices extends Guidance {
   /** By line. */
   ticks: Record<number, boolean | undefined>;
 }
 
 const NO_CHOICES: Choices = { answers: {}, ticks: {} };
 
+const changed = (
+  all: Choices[],
+  sheet: number,
+  change: Partial<Choices>,
+): Choices[] =>
+  all.map((one, at) => (at === sheet ? { ...one, ...change } : one));
+
 export function FilePreview({
   sheets,
   likeliest,
-  saved,
+  firstPreview,
   room,
   onChooseAnother,
 }: Props): ReactNode {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const { cramped } = useTheme();
-  const today = useToday();
+  const previewOf = usePreviewing();
+  const withProgress = useProgress();
+  const attempt = useAttempt();
   const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
-  const [chosen, setChosen] = useState(likeliest);
+  const [{ chosen, preview }, setShown] = useState({
+    chosen: likeliest,
+    preview: firstPreview,
+  });
   const [choices, setChoices] = useState(() => sheets.map(() => NO_CHOICES));
   const [confirmed, setConfirmed] = useState(false);
   const guard = useMatchGuard(choices.some(one => one.byHand));
   const sheet = sheets[chosen];
-  const { answers, byHand, ticks } = choices[chosen];
+  const { answers, ticks } = choices[chosen];
+  const { columns, names, refusal, questions, remark, rows } = preview;
 
-  const decide = useCallback(
-    (change: (earlier: Choices) => Partial<Choices>) =>
+  const tick = useCallback(
+    (line: number, value: boolean) =>
       setChoices(all =>
-        all.map((one, at) =>
-          at === chosen ? { ...one, ...change(one) } : one,
-        ),
+        changed(all, chosen, {
+          ticks: { ...all[chosen].ticks, [line]: value },
+        }),
       ),
     [chosen],
   );
-  const tick = useCallback(
-    (line: number, value: boolean) =>
-      decide(earlier => ({ ticks: { ...earlier.ticks, [line]: value } })),
-    [decide],
-  );
+
+  /** A choice shows together with its preview, or after a cancel not at all. */
+  const readAgain = (
+    at: number,
+    change: Partial<Guidance> = {},
+  ): Promise<void> =>
+    attempt(async () => {
+      const next = await withProgress(
+        { title: t('progress.readFile'), onlyIfSlow: true },
+        progress =>
+          previewOf(sheets[at], { ...choices[at], ...change }, progress),
+      );
+      setChoices(all => changed(all, at, change));
+      setShown({ chosen: at, preview: next });
+    });
+
+  // Stable, so that a tick does not redraw every column.
+  const latest = useRef(readAgain);
+  useEffect(() => {
+    latest.current = readAgain;
+  });
   const match = useCallback(
-    (matched: Columns) => decide(() => ({ byHand: matched })),
-    [decide],
+    (byHand: Columns) => latest.current(chosen, { byHand }),
+    [chosen],
   );
 
-  const { columns, names, refusal, questions, remark, rows } = useMemo(() => {
-    const currencyNames = Object.values(CURRENCY_NAMES)
-      .map(inLanguage => inLanguage[format.amounts.unit.currency])
-      .join(' ');
-    const context = { t, format, today, saved, currencyNames };
-    return previewOf(sheet, { answers, byHand }, context);
-  }, [sheet, answers, byHand, t, format, today, saved]);
   const listed = useMemo(() => byAttention(rows), [rows]);
   const extraData = useMemo(() => ({ ticks, confirmed }), [ticks, confirmed]);
 
@@ -141,7 +168,11 @@ export function FilePreview({
       }
     >
       {sheets.length > 1 && (
-        <SheetChoice sheets={sheets} chosen={chosen} onChange={setChosen} />
+        <SheetChoice
+          sheets={sheets}
+          chosen={chosen}
+          onChange={at => readAgain(at)}
+        />
       )}
       <ErrorNotice text={refusal} actions={[another]} />
       {questions.map(({ about, cell, options, answer }) => (
@@ -152,7 +183,7 @@ export function FilePreview({
           options={options}
           value={answer}
           onChange={value =>
-            decide(() => ({ answers: { ...answers, [about]: value } }))
+            readAgain(chosen, { answers: { ...answers, [about]: value } })
           }
         />
       ))}

@@ -3,7 +3,7 @@ import { debtOf, totalOf, type ImportRow } from '@/domain/import/entries';
 import { LIMITS } from '@/domain/records/limits';
 import { useAppDispatch } from '@/hooks/store';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useInlineAttempt } from '@/hooks/useAttempt';
 import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { importDebts } from '@/store/import/importDebts';
@@ -11,6 +11,7 @@ import { Button } from '../components/Button';
 import { Spread } from '../components/layout/Spread';
 import { ErrorNotice } from '../components/Notice';
 import { Text } from '../components/Text';
+import { useProgress } from '../components/overlay/useProgress';
 
 interface Props {
   ticked: readonly ImportRow[];
@@ -32,13 +33,10 @@ export function ImportAction({
   const { t, format } = useWording();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const [failure, setFailure] = useState<string | null>(null);
   // It stays set after a save, since the button can still be tapped as the screen slides away.
   const [saving, setSaving] = useState(false);
-  const attempt = useAttempt(message => {
-    setSaving(false);
-    setFailure(message);
-  });
+  const { attempt, failure } = useInlineAttempt();
+  const withProgress = useProgress();
 
   const counted = (count: number) => ({ count, total: format.count(count) });
   const noRoom =
@@ -53,9 +51,15 @@ export function ImportAction({
 
   const save = (): Promise<void> =>
     attempt(async () => {
-      setFailure(null);
       setSaving(true);
-      await dispatch(importDebts(ticked.map(one => debtOf(one, confirmed))));
+      const debts = ticked.map(one => debtOf(one, confirmed));
+      await withProgress(
+        { title: t('progress.import'), onlyIfSlow: true },
+        progress => dispatch(importDebts(debts, progress)),
+      ).catch(error => {
+        setSaving(false);
+        throw error;
+      });
       toast(t('import.done', counted(ticked.length)));
       onImported();
     });

@@ -7,12 +7,9 @@ import { debtLimitText } from '@/domain/wording';
 import { useAppSelector, useAppStore } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
-import {
-  selectDebts,
-  selectIsFull,
-  selectRoomForDebts,
-} from '@/store/selectors';
+import { selectIsFull, selectRoomForDebts } from '@/store/selectors';
 import { chooseFile } from '@/store/import/chooseFile';
+import { partOfProgress, type Progress } from '@/helper/progress';
 import { Button } from '../components/Button';
 import { RowCard } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
@@ -21,6 +18,8 @@ import { Loading } from '../components/Loading';
 import { ErrorNotice } from '../components/Notice';
 import { Row } from '../components/Row';
 import { FilePreview, type ChosenFile } from './FilePreview';
+import { useProgress } from '../components/overlay/useProgress';
+import { usePreviewing } from './usePreviewing';
 
 const TIPS = [
   ['needs', List],
@@ -32,6 +31,8 @@ export default function ImportScreen(): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const store = useAppStore();
+  const withProgress = useProgress();
+  const previewOf = usePreviewing();
   const full = useAppSelector(selectIsFull);
   const [file, setFile] = useState<ChosenFile | null>(null);
   const [filesChosen, setFilesChosen] = useState(0);
@@ -42,22 +43,30 @@ export default function ImportScreen(): ReactNode {
     setFailure(message);
   });
 
+  async function chooseAndRead(progress: Progress): Promise<void> {
+    const chosen = await store.dispatch(
+      chooseFile(partOfProgress(progress, 0, 0.6)),
+    );
+    if (chosen) {
+      const firstPreview = await previewOf(
+        chosen.sheets[chosen.likeliest],
+        { answers: {} },
+        partOfProgress(progress, 0.6, 1),
+      );
+      const room = selectRoomForDebts(store.getState());
+      setFile({ ...chosen, firstPreview, room });
+      setFilesChosen(count => count + 1);
+    }
+  }
+
   const choose = (): Promise<void> =>
-    attempt(async () => {
+    attempt(() => {
       setFailure(null);
       setReading(true);
-      const chosen = await store
-        .dispatch(chooseFile())
-        .finally(() => setReading(false));
-      if (chosen) {
-        const state = store.getState();
-        setFile({
-          ...chosen,
-          saved: selectDebts(state),
-          room: selectRoomForDebts(state),
-        });
-        setFilesChosen(count => count + 1);
-      }
+      return withProgress(
+        { title: t('progress.readFile'), onlyIfSlow: true },
+        chooseAndRead,
+      ).finally(() => setReading(false));
     });
 
   if (file) {

@@ -7,6 +7,7 @@ import { useWording } from '@/hooks/useWording';
 import { changeCurrency, Obstructed } from '@/store/settings/settings';
 import { useDialog } from '../components/overlay/useDialog';
 import { useCurrencyPicker } from './useCurrencyPicker';
+import { useProgress } from '../components/overlay/useProgress';
 
 /** Picks a currency, says what changing it means, and changes it. */
 export function useCurrencyChange(): () => Promise<void> {
@@ -16,6 +17,7 @@ export function useCurrencyChange(): () => Promise<void> {
   const dispatch = useAppDispatch();
   const settings = useSettings();
   const dialog = useDialog();
+  const withProgress = useProgress();
   const { pick } = useCurrencyPicker();
   const attempt = useAttempt(text =>
     dialog.tell({ title: t('settings.currency.failed'), text }),
@@ -65,7 +67,10 @@ export function useCurrencyChange(): () => Promise<void> {
         yes: t('settings.currency.yes'),
       });
       if (sure) {
-        await dispatch(changeCurrency(unit)).catch(offerWayTo);
+        await withProgress(
+          { title: t('progress.currency'), onlyIfSlow: true },
+          progress => dispatch(changeCurrency(unit, progress)),
+        ).catch(offerWayTo);
       }
     });
 }

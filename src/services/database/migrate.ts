@@ -5,13 +5,21 @@ import {
   type LooseTables,
 } from '@/domain/upgrade/upgrade';
 import { logFailure } from '@/helper/log';
+import {
+  eachInTurn,
+  inSlices,
+  mapping,
+  partOfWork,
+  type Progress,
+  type Work,
+} from '@/helper/progress';
 import { DatabaseOpenError } from '../repository';
 import type { SqlDriver, Statement } from './driver';
 import { VERSION_1 } from './migrations';
 import { discardTable, readOldRows, toColumnsUnchecked } from './oldRows';
 import { ifDamaged } from './salvage';
 import { schemaStatements } from './schema';
-import { insertRows } from './writes';
+import { Statements } from './writes';
 
 /** "Fern" in ASCII. It marks the file as ours. */
 const APPLICATION_ID = 0x4665726e;
@@ -52,8 +60,24 @@ function creation(): Statement[] {
   ].map(plain);
 }
 
+function* insertsFor(old: LooseTables, from: number): Work<Statement[]> {
+  const rows = yield* partOfWork(upgradeRows(old, from), 0.3, 0.5);
+  const inserts = new Statements();
+  const inserting = eachInTurn(TABLES, table =>
+    mapping(rows[table] ?? [], row =>
+      inserts.insert(table, toColumnsUnchecked(table, row)),
+    ),
+  );
+  yield* partOfWork(inserting, 0.5, 0.9);
+  return inserts.all;
+}
+
 /** Rebuilds every table, since SQLite 3.9 can neither drop nor rename a column. */
-async function upgrade(driver: SqlDriver, from: number): Promise<void> {
+async function upgrade(
+  driver: SqlDriver,
+  from: number,
+  progress: Progress,
+): Promise<void> {
   const names = VERSION_1.flatMap(
     sql => sql.match(/^CREATE TABLE (\w+)/)?.[1] ?? [],
   );
@@ -61,13 +85,7 @@ async function upgrade(driver: SqlDriver, from: number): Promise<void> {
   for (const name of names) {
     old[name] = await readOldRows(driver, name);
   }
-  const rows = upgradeRows(old, from);
-  const inserts = TABLES.flatMap(table =>
-    insertRows(
-      table,
-      (rows[table] ?? []).map(row => toColumnsUnchecked(table, row)),
-    ),
-  );
+  const inserts = await inSlices(insertsFor(old, from), progress);
   const replace = (clearWay: (name: string) => string): Promise<void> =>
     driver.transact([
       ...names.map(clearWay).map(plain),
@@ -91,7 +109,10 @@ async function upgrade(driver: SqlDriver, from: number): Promise<void> {
 }
 
 /** Brings the open database to today's version in one transaction, or leaves it as it is. */
-export async function migrate(driver: SqlDriver): Promise<void> {
+export async function migrate(
+  driver: SqlDriver,
+  progress: Progress = {},
+): Promise<void> {
   const version = await versionOf(driver);
   if (version > VERSION) {
     throw new DatabaseOpenError('newer');
@@ -99,6 +120,6 @@ export async function migrate(driver: SqlDriver): Promise<void> {
   if (version === 0) {
     await driver.transact(creation());
   } else if (version < VERSION) {
-    await upgrade(driver, version);
+    await upgrade(driver, version, progress);
   }
 }

@@ -31,6 +31,22 @@ export function selectRows(
   return { ...rows, sql: `${rows.sql} ORDER BY rowid` };
 }
 
+export const ROWS_AT_ONCE = 1_000;
+
+/** The rows that follow the one at `place`. */
+export function selectRowsAfter(
+  place: number,
+  table: Table,
+  filter?: RowFilter,
+): Statement {
+  const columns = [...fieldNames(table), 'rowid AS rowPlace'].join(', ');
+  const { sql, params } = select(columns, table, filter);
+  return {
+    sql: `${sql} ${filter ? 'AND' : 'WHERE'} rowid > ${place} ORDER BY rowid LIMIT ${ROWS_AT_ONCE}`,
+    params,
+  };
+}
+
 /** An index answers this, so it works while the table's own pages are damaged. */
 export function selectPlaces(table: Table, filter?: RowFilter): Statement {
   const places = select('rowid AS place', table, filter);

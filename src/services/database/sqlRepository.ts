@@ -1,17 +1,33 @@
 import { logFailure } from '@/helper/log';
 import { createQueue } from '@/helper/queue';
-import { debtShape, fileName, USER_TABLES } from '@/domain/records';
+import {
+  debtShape,
+  fileName,
+  USER_TABLES,
+  type Rows,
+  type Table,
+  type Tables,
+} from '@/domain/records';
+import {
+  commitTo,
+  inSlices,
+  stopIfCancelled,
+  type Progress,
+} from '@/helper/progress';
 import {
   DamagedFileError,
   DatabaseOpenError,
   type Repository,
+  type RowFilter,
 } from '../repository';
 import type { SqlDriver, SqlRow, Statement } from './driver';
 import { migrate } from './migrate';
 import {
+  ROWS_AT_ONCE,
   selectDebtsMentioning,
   selectPaidSince,
   selectRows,
+  selectRowsAfter,
   selectSize,
 } from './queries';
 import { toRecords } from './rows';
@@ -47,11 +63,11 @@ export function createSqlRepository(driver: SqlDriver): Repository {
   const query = (statement: Statement): Promise<SqlRow[]> =>
     inTurn(() => driver.query(statement));
 
-  async function connect(): Promise<void> {
+  async function connect(upgrading?: Progress): Promise<void> {
     try {
       await driver.close();
       await driver.open(PRAGMAS);
-      await migrate(driver);
+      await migrate(driver, upgrading);
       await driver.query({ sql: JOURNAL_MODE });
     } catch (error) {
       // Closed, a refused file cannot be written to. The first error is the one to report.
@@ -60,14 +76,33 @@ export function createSqlRepository(driver: SqlDriver): Repository {
     }
   }
 
-  return {
-    open: () => inTurn(connect),
+  async function readGradually<T extends Table>(
+    table: T,
+    filter: RowFilter | undefined,
+    progress: Progress,
+  ): Promise<Rows<Tables[T]>> {
+    const all: Rows<Tables[T]> = { records: [], unreadable: 0 };
+    let rows: SqlRow[] = [];
+    do {
+      stopIfCancelled(progress);
+      const place = Number(rows.at(-1)?.rowPlace ?? 0);
+      rows = await query(selectRowsAfter(place, table, filter));
+      const { records, unreadable } = toRecords(table, rows);
+      all.records.push(...records);
+      all.unreadable += unreadable;
+    } while (rows.length === ROWS_AT_ONCE);
+    return all;
+  }
 
-    read: (table, filter) =>
-      query(selectRows(table, filter)).then(
-        rows => toRecords(table, rows),
-        ifDamaged(() => salvage(query, table, filter)),
-      ),
+  return {
+    open: upgrading => inTurn(() => connect(upgrading)),
+
+    read(table, filter, progress) {
+      const reading = progress
+        ? readGradually(table, filter, progress)
+        : query(selectRows(table, filter)).then(rows => toRecords(table, rows));
+      return reading.catch(ifDamaged(() => salvage(query, table, filter)));
+    },
 
     async unreadableRows(table, debtId) {
       const rows = await query(
@@ -81,14 +116,14 @@ export function createSqlRepository(driver: SqlDriver): Repository {
         }));
     },
 
-    async write(changes) {
-      const statements = statementsFor(changes);
-      if (statements.length > 0) {
-        await inTurn(() => driver.transact(statements)).catch(
-          ifDamaged(() => Promise.reject(new DamagedFileError())),
-        );
-      }
-    },
+    write: (changes, progress = {}) =>
+      inTurn(async () => {
+        const statements = await inSlices(statementsFor(changes), progress);
+        commitTo(progress);
+        if (statements.length > 0) {
+          await driver.transact(statements);
+        }
+      }).catch(ifDamaged(() => Promise.reject(new DamagedFileError()))),
 
     async paidSince(day) {
       const [row] = await query(selectPaidSince(day)).catch(

@@ -1,6 +1,7 @@
 // Every statement here starts with INSERT, UPDATE or DELETE: for any other,
 // Android binds numbers as text and null as "".
 import type { Change, Table } from '@/domain/records';
+import { mapping, type Work } from '@/helper/progress';
 import type { SqlValue, Statement } from './driver';
 import { toColumns } from './rows';
 
@@ -68,38 +69,38 @@ function changeRows(change: Exclude<Change, { type: 'insert' }>): Statement[] {
   }
 }
 
-/** Rows share a statement, because a phone compiles each one afresh. All must have the same columns. */
-export function insertRows(
-  table: Table,
-  rows: readonly Columns[],
-): Statement[] {
-  const width = Object.keys(rows[0] ?? {}).length;
-  const perStatement = Math.floor(MOST_PARAMS / width);
-  const statements: Statement[] = [];
-  for (let at = 0; at < rows.length; at += perStatement) {
-    const batch = rows.slice(at, at + perStatement);
-    const { sql } = insertRow('INSERT', table, batch[0]);
-    statements.push({
-      sql: sql + `,${slots(width)}`.repeat(batch.length - 1),
-      params: batch.flatMap(Object.values),
-    });
+/**
+ * Gathers statements. Inserts into one table that follow one another share a statement, because a
+ * phone compiles each one afresh. Their rows must all have the same columns.
+ */
+export class Statements {
+  readonly all: Statement[] = [];
+  private open?: { table: Table; insert: Required<Statement> };
+
+  insert(table: Table, columns: Columns): void {
+    const values = Object.values(columns);
+    const shared = this.open?.table === table && this.open.insert;
+    if (shared && shared.params.length + values.length <= MOST_PARAMS) {
+      shared.sql += `,${slots(values.length)}`;
+      shared.params.push(...values);
+    } else {
+      this.open = { table, insert: insertRow('INSERT', table, columns) };
+      this.all.push(this.open.insert);
+    }
   }
-  return statements;
+
+  add(change: Change): void {
+    if (change.type === 'insert') {
+      this.insert(change.table, toColumns(change.table, change.record));
+    } else {
+      this.open = undefined;
+      this.all.push(...changeRows(change));
+    }
+  }
 }
 
-export function statementsFor(changes: readonly Change[]): Statement[] {
-  let waiting: Columns[] = [];
-  return changes.flatMap((change, at) => {
-    if (change.type !== 'insert') {
-      return changeRows(change);
-    }
-    waiting.push(toColumns(change.table, change.record));
-    const next = changes[at + 1];
-    if (next?.type === 'insert' && next.table === change.table) {
-      return [];
-    }
-    const rows = waiting;
-    waiting = [];
-    return insertRows(change.table, rows);
-  });
+export function* statementsFor(changes: readonly Change[]): Work<Statement[]> {
+  const statements = new Statements();
+  yield* mapping(changes, change => statements.add(change));
+  return statements.all;
 }

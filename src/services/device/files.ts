@@ -13,7 +13,8 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { Platform } from 'react-native';
 import type { FileEntry, Files, Folder } from '@/services/files';
 import { documents } from './documents';
@@ -59,13 +60,31 @@ async function transfer(
   }
 }
 
+async function readPieces(
+  path: string,
+  size: number,
+  take: (piece: Uint8Array, at: number) => void,
+): Promise<void> {
+  for (let at = 0; at < size; at += PIECE_BYTES) {
+    const length = Math.min(PIECE_BYTES, size - at);
+    take(fromBase64(await read(path, length, at, 'base64')), at);
+  }
+}
+
 async function readStart(path: string, count: number): Promise<Uint8Array> {
   const bytes = new Uint8Array(Math.min(count, (await stat(path)).size));
-  for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
-    const length = Math.min(PIECE_BYTES, bytes.length - at);
-    bytes.set(fromBase64(await read(path, length, at, 'base64')), at);
-  }
+  await readPieces(path, bytes.length, (piece, at) => bytes.set(piece, at));
   return bytes;
+}
+
+/** Decodes each piece as it comes, so that taps get through in between. */
+async function readText(path: string): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
+  let text = '';
+  await readPieces(path, (await stat(path)).size, piece => {
+    text += decoder.decode(piece, { stream: true });
+  });
+  return text + decoder.decode();
 }
 
 const readBytes = (path: string): Promise<Uint8Array> =>
@@ -109,7 +128,7 @@ export const files: Files = {
   listFolders,
   writeText: (path, text) =>
     writeAnew(path, () => writeBytes(path, utf8fromStringLoose(text))),
-  readText: async path => utf8toStringLoose(await readBytes(path)),
+  readText,
   readBytes,
   readStart,
   hash: path => hash(path, 'sha256'),

@@ -4,10 +4,22 @@ import { logFailure } from '@/helper/log';
 import { HISTORY_TABLES } from '@/domain/records';
 import type { Region } from '@/domain/wording/region';
 import { FORMATS, type Format } from '@/domain/export/formats';
-import type { Summary, SummarySource } from '@/domain/export/summary';
+import {
+  overallOf,
+  type Overall,
+  type Summary,
+  type SummarySource,
+} from '@/domain/export/summary';
 import type { Wording } from '@/domain/wording';
-import type { Paper } from '@/services';
-import { currentDebt, queued, readTables, type Thunk } from '../job';
+import type { Paper, SharedFile } from '@/services';
+import { FIRST_DAY } from '@/domain/time/days';
+import {
+  inSlices,
+  partOfProgress,
+  stopIfCancelled,
+  type Progress,
+} from '@/helper/progress';
+import { currentDebt, queued, readGradually, type Thunk } from '../job';
 import { Refusal } from '../refusal';
 import { selectRegion, selectSettings } from '../selectors';
 import { shareFile } from '../share';
@@ -17,8 +29,24 @@ const LETTER_COUNTRIES = /-(BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)\b/;
 const paperFor = ({ locale }: Region): Paper =>
   LETTER_COUNTRIES.test(locale) ? 'letter' : 'a4';
 
+/** The totals of all debts, with which the preview opens. */
+export const readOverall = (): Thunk<Overall> =>
+  queued(async ({ services, getState, today }) => {
+    const { total, unreadable } =
+      await services.repository.paidSince(FIRST_DAY);
+    const source = {
+      settings: selectSettings(getState()),
+      oneDebt: false,
+      debts: getState().records.debts,
+    };
+    return overallOf(source, { paid: total, unreadable }, today);
+  });
+
 /** One job, so that balances and payments are of the same moment. */
-export const readSummarySource = (debtId?: string): Thunk<SummarySource> =>
+export const readSummarySource = (
+  debtId: string | undefined,
+  progress: Progress,
+): Thunk<SummarySource> =>
   queued(async job => {
     const { repository } = job.services;
     const filter = debtId ? { debtId } : undefined;
@@ -29,13 +57,18 @@ export const readSummarySource = (debtId?: string): Thunk<SummarySource> =>
         ? { records: [currentDebt(job, debtId)], unreadable: 0 }
         : job.getState().records.debts,
       planLines: await repository.read('planLines'),
-      ...(await readTables(repository, HISTORY_TABLES, filter)),
+      ...(await readGradually(repository, HISTORY_TABLES, progress, filter)),
     };
   });
 
-/** Shares the very summary that the user was shown. Not queued: no save waits for a share sheet. */
-export const shareSummary =
-  (summary: Summary, format: Format, wording: Wording): Thunk =>
+/** Makes a file of the very summary that the user was shown. Not queued, since it reads nothing. */
+export const writeSummary =
+  (
+    summary: Summary,
+    format: Format,
+    wording: Wording,
+    progress: Progress,
+  ): Thunk<SharedFile> =>
   async (_dispatch, getState, { services }) => {
     const { files, printer } = services;
     const { extension, mimeType, content } = FORMATS[format];
@@ -44,12 +77,18 @@ export const shareSummary =
     const path = files.path('outbox', `${name}.${extension}`);
 
     try {
-      const text = content(summary, wording);
+      const text = await inSlices(
+        content(summary, wording),
+        partOfProgress(progress, 0, 0.8),
+      );
+      progress.onProgress?.(0.8);
       await (format === 'pdf'
         ? printer.toPdf(text, path, paperFor(selectRegion(getState())))
         : files.writeText(path, text));
+      stopIfCancelled(progress);
     } catch (error) {
       await files.remove(path).catch(logFailure('export.removeFile'));
+      stopIfCancelled(progress);
       throw new Refusal(
         ({ t }) =>
           t(
@@ -60,9 +99,12 @@ export const shareSummary =
         error,
       );
     }
+    return { path, mimeType, title: wording.t('export.subject') };
+  };
 
-    const title = wording.t('export.subject');
-    await shareFile(services, { path, mimeType, title }).catch(error => {
+export const shareSummary =
+  (file: SharedFile): Thunk =>
+  (_dispatch, _getState, { services }) =>
+    shareFile(services, file).catch(error => {
       throw new Refusal(({ t }) => t('export.screen.shareFailed'), error);
     });
-  };

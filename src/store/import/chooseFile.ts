@@ -8,6 +8,7 @@ import {
 } from '@/domain/import/limits';
 import { logFailure } from '@/helper/log';
 import { loadEveryLanguage } from '@/i18n';
+import { stopIfCancelled, type Progress } from '@/helper/progress';
 import type { Thunk } from '../job';
 import { Refusal } from '../refusal';
 import { selectFormatter } from '../selectors';
@@ -23,13 +24,14 @@ const refuseUnopened = (error: unknown): never => refuse('notOpened', error);
 
 /** Asks for a file and splits it into sheets and rows. Resolves with null if the user cancels. */
 export const chooseFile =
-  (): Thunk<ImportFile | null> =>
+  (progress: Progress): Thunk<ImportFile | null> =>
   async (_dispatch, getState, { services: { files }, i18n }) => {
     const picked = await files.pick(OWN_EXPORT_BYTES).catch(refuseUnopened);
     if (picked.type !== 'picked') {
       return picked.type === 'cancelled' ? null : refuse('fileSize');
     }
     try {
+      progress.onProgress?.(0);
       const [{ readFile, startsOwnExport }, languages] = await Promise.all([
         import('@/domain/import/file'),
         loadEveryLanguage(i18n),
@@ -45,8 +47,11 @@ export const chooseFile =
       const { rules } = selectFormatter(getState()).amounts;
       const file = await files
         .readBytes(picked.path)
-        .then(bytes => readFile(bytes, rules, languages))
-        .catch(refuseUnopened);
+        .then(bytes => readFile(bytes, rules, languages, progress))
+        .catch(error => {
+          stopIfCancelled(progress);
+          return refuseUnopened(error);
+        });
       return typeof file === 'string' ? refuse(file) : file;
     } finally {
       // A copy that is left over is swept at the next start.

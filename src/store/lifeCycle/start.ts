@@ -14,6 +14,7 @@ import { queued, readTables, type Job, type Thunk } from '../job';
 import {
   preferencesCleared,
   startEnded,
+  upgradeProgressed,
   type StartResult,
 } from '../reducers/app';
 import { incomingFolder } from '../safety/folders';
@@ -43,7 +44,12 @@ async function finishReset({ services, dispatch }: Job): Promise<void> {
 /** Opens the database, and reads what Home needs into the store. */
 async function load(job: Job): Promise<'blank' | 'filled'> {
   const { repository } = job.services;
-  await repository.open();
+  await repository.open({
+    onProgress(done) {
+      job.dispatch(applyLanguage()).catch(logFailure('language.load'));
+      job.dispatch(upgradeProgressed(done));
+    },
+  });
   const held = await readTables(repository, HELD_TABLES);
   const { remembered } = job.getState().app;
   const filled = [held.settings, held.debts].some(

@@ -23,6 +23,8 @@ export interface Surroundings {
 
 export interface AppState extends Surroundings {
   phase: 'starting' | 'ready' | StartFailure;
+  /** How far the start has got with a slow upgrade of the database. */
+  upgradePercent?: number;
   /** What the latest start found. It does not follow Setup or a restore. */
   lastStart: StartResult;
   /** The preferences' copy of the settings: theme and language before the database opens. */
@@ -43,6 +45,9 @@ const slice = createSlice({
       state.phase = isOpen(payload.state) ? 'ready' : payload.state;
       state.lastStart = payload;
     },
+    upgradeProgressed(state, { payload: done }: PayloadAction<number>) {
+      state.upgradePercent = Math.round(done * 100);
+    },
     surroundingsChanged(state, { payload }: PayloadAction<Surroundings>) {
       Object.assign(state, payload);
     },
@@ -59,6 +64,7 @@ const slice = createSlice({
   extraReducers: builder =>
     builder.addCase(closed, state => {
       state.phase = 'starting';
+      state.upgradePercent = undefined;
       state.paid = NOTHING_PAID;
     }),
 });
@@ -70,4 +76,5 @@ export const {
   preferencesCleared,
   startEnded,
   surroundingsChanged,
+  upgradeProgressed,
 } = slice.actions;

@@ -10,8 +10,9 @@ import {
   type MoneyUnit,
   type Settings,
 } from '@/domain/records';
+import { inSlices, partOfProgress, type Progress } from '@/helper/progress';
 import { markingDrafts } from '../drafts';
-import { queued, readTables, type Job, type Thunk } from '../job';
+import { queued, readGradually, type Job, type Thunk } from '../job';
 import { Refusal } from '../refusal';
 import { selectDebt, selectSettings } from '../selectors';
 
@@ -52,12 +53,20 @@ function refusalFor(job: Job, obstacle: Obstacle, unit: MoneyUnit): Refusal {
   });
 }
 
-async function rescaling(job: Job, unit: MoneyUnit): Promise<Change[]> {
+async function rescaling(
+  job: Job,
+  unit: MoneyUnit,
+  progress: Progress,
+): Promise<Change[]> {
   const settings = selectSettings(job.getState());
   if (unit.exponent === settings.exponent) {
     return [];
   }
-  const tables = await readTables(job.services.repository, MONEY_TABLES);
+  const tables = await readGradually(
+    job.services.repository,
+    MONEY_TABLES,
+    partOfProgress(progress, 0, 0.7),
+  );
   tables.settings = { records: [settings], unreadable: 0 };
   // Such a row would be left behind, out by a power of ten.
   if (Object.values(tables).some(rows => rows.unreadable > 0)) {
@@ -65,7 +74,10 @@ async function rescaling(job: Job, unit: MoneyUnit): Promise<Change[]> {
       t('settings.currency.unreadable', { currency: unit.currency }),
     );
   }
-  const result = rescaleAll(tables, settings.exponent, unit.exponent);
+  const result = await inSlices(
+    rescaleAll(tables, settings.exponent, unit.exponent),
+    partOfProgress(progress, 0.7, 1),
+  );
   if (!Array.isArray(result)) {
     throw refusalFor(job, result, unit);
   }
@@ -73,11 +85,17 @@ async function rescaling(job: Job, unit: MoneyUnit): Promise<Change[]> {
 }
 
 /** Relabels every amount and converts none. */
-export const changeCurrency = (unit: MoneyUnit): Thunk =>
+export const changeCurrency = (
+  unit: MoneyUnit,
+  progress: Progress = {},
+): Thunk =>
   queued(async job =>
-    job.write([
-      settingsWith(job, unit),
-      ...(await rescaling(job, unit)),
-      ...markingDrafts(job.getState()),
-    ]),
+    job.write(
+      [
+        settingsWith(job, unit),
+        ...(await rescaling(job, unit, partOfProgress(progress, 0, 0.6))),
+        ...markingDrafts(job.getState()),
+      ],
+      partOfProgress(progress, 0.6, 1),
+    ),
   );

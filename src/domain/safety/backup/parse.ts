@@ -1,4 +1,5 @@
 // Checks structure only. Nothing is held against the clock, which may be wrong on either phone.
+import { eachInTurn, mapping, partOfWork, type Work } from '@/helper/progress';
 import {
   faultIn,
   reasonShapes,
@@ -27,11 +28,11 @@ import { BACKUP_TABLES_1 } from '../../upgrade/version1';
 type Fields = Record<string, unknown>;
 
 function knownFields<T extends object>(shape: object, value: T): T {
-  const entries = Object.keys(shape).map(name => [
-    name,
-    value[name as keyof T],
-  ]);
-  return Object.fromEntries(entries);
+  const known = { ...shape } as T;
+  for (const name in known) {
+    known[name] = value[name];
+  }
+  return known;
 }
 
 function knownCheck({ key, result, reason }: Check): Check {
@@ -51,16 +52,17 @@ function recordOf(table: UserTable, row: object): object {
     : record;
 }
 
-function recordsOf(tables: unknown): UserRecords {
+function* recordsOf(tables: unknown): Work<UserRecords> {
   const unchecked = byTable(table => {
     const rows = (tables as Fields | null)?.[table];
     refuseUnless(Array.isArray(rows), 'badRecord');
     return rows;
   });
   refuseUnless(unchecked.debts.length <= LIMITS.debts, 'tooManyDebts');
-  const records = byTable(table =>
-    unchecked[table].map(row => recordOf(table, row)),
+  const checked = yield* eachInTurn(USER_TABLES, table =>
+    mapping(unchecked[table] as object[], row => recordOf(table, row)),
   );
+  const records = byTable(table => checked[USER_TABLES.indexOf(table)]);
 
   const hasItsDebt = hasItsDebtIn(records.debts);
   for (const rows of USER_TABLES.map(table => records[table])) {
@@ -76,7 +78,7 @@ function recordsOf(tables: unknown): UserRecords {
 }
 
 /** An older backup's rows as today's. They are checked afterwards, like any others. */
-function upgraded(tables: unknown, version: number): LooseTables {
+function upgraded(tables: unknown, version: number): Work<LooseTables> {
   const isRow = (row: unknown): boolean => typeof row === 'object' && !!row;
   for (const table of BACKUP_TABLES_1) {
     const rows = (tables as Fields | null)?.[table];
@@ -95,7 +97,7 @@ function fieldsOf(json: string): Fields {
 }
 
 /** Returns valid records with no unknown fields, or throws a BackupFault. */
-export function parseContents(json: string): Contents {
+export function* parseContents(json: string): Work<Contents> {
   const { format, version, createdAt, leftOut, records } = fieldsOf(json);
   refuseUnless(format === FORMAT && is.count.accepts(version), 'notABackup');
   refuseUnless(version <= VERSION, 'newer');
@@ -103,6 +105,10 @@ export function parseContents(json: string): Contents {
     version > 0 && is.instant.accepts(createdAt) && is.count.accepts(leftOut),
     'badRecord',
   );
-  const current = version < VERSION ? upgraded(records, version) : records;
-  return { format, version, createdAt, leftOut, records: recordsOf(current) };
+  const current =
+    version < VERSION
+      ? yield* partOfWork(upgraded(records, version), 0, 0.2)
+      : records;
+  const checked = yield* partOfWork(recordsOf(current), 0.2, 1);
+  return { format, version, createdAt, leftOut, records: checked };
 }

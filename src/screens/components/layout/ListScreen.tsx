@@ -15,6 +15,7 @@ interface Props<T> extends FrameProps {
   extraData?: unknown;
   /** No gap between the items. */
   joined?: boolean;
+  onEndReached?: () => void;
 }
 
 const HEADER_AND_CARD = 260;
@@ -27,6 +28,7 @@ export function ListScreen<T>({
   rowHeight,
   extraData,
   joined,
+  onEndReached,
   ...frame
 }: Props<T>): ReactNode {
   const { scale } = useTheme();
@@ -43,6 +45,7 @@ export function ListScreen<T>({
           )}
           estimatedItemSize={rowHeight * scale + SPACE.sm}
           estimatedHeaderSize={HEADER_AND_CARD * scale}
+          onEndReached={onEndReached}
           ListHeaderComponent={top}
           ListFooterComponent={bottom}
         />

@@ -9,7 +9,7 @@ import { createBackup } from '@/store/safety/backup/create';
 import { ZIP_TYPE } from '@/store/safety/saveZip';
 import { useDialog } from '../../components/overlay/useDialog';
 import { gapsText } from './gapsText';
-import { useProgress } from './useProgress';
+import { useProgress } from '../../components/overlay/useProgress';
 
 interface BackingUp {
   /** Makes and saves a backup under a code, and says how that went. Rejects with a Refusal. */
@@ -45,11 +45,7 @@ export function useBackUp(): BackingUp {
 
   async function backUp(code: string): Promise<void> {
     const result = await withProgress(
-      {
-        title: t('backup.working'),
-        whenFull: t('saving.waiting'),
-        cancellable: true,
-      },
+      { title: t('backup.working'), whenFull: t('saving.waiting') },
       progress => dispatch(createBackup(code, progress)),
     );
     if (result.outcome !== 'saved') {

@@ -1,4 +1,11 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import {
   GRACE_MS,
@@ -14,12 +21,15 @@ import { accessLapsed } from '@/store/reducers/lock';
 import { selectDevice } from '@/store/selectors';
 import { themedStyles } from '@/theme';
 import { CrashGuard } from '../../components/CrashGuard';
-import { lazyScreen } from '../../components/lazyScreen';
 import { Layer } from '../../components/overlay/Layer';
 import { OverlayHost } from '../../components/overlay/OverlayHost';
 import { mutedWhile } from './mutedWhile';
 
-const LockScreen = lazyScreen(() => import('./LockScreen'));
+/** Its code runs only on a phone that has the lock on. */
+function LockScreen(): ReactNode {
+  const Screen: ComponentType = require('./LockScreen').default;
+  return <Screen />;
+}
 
 /** The cover goes up on leaving, because a phone shows the last frame again before any code runs. */
 const isCovered = (state: State, away: boolean): boolean =>

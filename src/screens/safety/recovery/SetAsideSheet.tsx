@@ -17,7 +17,7 @@ import { useDialog } from '../../components/overlay/useDialog';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useCode } from '../backup/useCode';
-import { useProgress } from '../backup/useProgress';
+import { useProgress } from '../../components/overlay/useProgress';
 
 interface Props {
   item: SetAside;
@@ -38,11 +38,7 @@ export function SetAsideSheet({ item, onClose }: Props): ReactNode {
     const code = await getCode();
     if (code) {
       const outcome = await withProgress(
-        {
-          title: t('setAside.working'),
-          whenFull: t('saving.waiting'),
-          cancellable: true,
-        },
+        { title: t('setAside.working'), whenFull: t('saving.waiting') },
         progress => dispatch(saveSetAside(item, code, progress)),
       );
       toast(t(`saving.${outcome}`), outcome === 'saved' ? 'success' : 'info');

@@ -14,7 +14,7 @@ import {
   type CheckedBackup,
 } from '@/store/safety/backup/check';
 import { CodeField } from '../backup/CodeField';
-import { useProgress } from '../backup/useProgress';
+import { useProgress } from '../../components/overlay/useProgress';
 import { ViewCodeRow } from '../backup/ViewCodeRow';
 import { sizeText } from '../sizeText';
 import { Button } from '../../components/Button';
@@ -59,7 +59,7 @@ export function ChooseBackup({
         throw new Refusal(() => t('restore.noFile'));
       }
       const backup = await withProgress(
-        { title: t('restore.checking'), cancellable: true },
+        { title: t('restore.checking') },
         progress => dispatch(checkBackup(file, typed.code, progress)),
       );
       if (!backup) {

@@ -5,11 +5,15 @@ import { refuseUnless } from '@/domain/safety/backup/fault';
 import { tallyOf, type Tally } from '@/domain/safety/backup/tally';
 import { logFailure } from '@/helper/log';
 import { USER_TABLES } from '@/domain/records';
-import { queued, readTables, type Thunk } from '../../job';
+import { queued, readGradually, type Thunk } from '../../job';
 import type { PickedFile } from '@/services/files';
 import { restoreRefusal } from './refusals';
 import { unpackAndVerify, type Unpacked } from './unpack';
-import { stopIfCancelled, type Progress } from '@/helper/progress';
+import {
+  partOfProgress,
+  stopIfCancelled,
+  type Progress,
+} from '@/helper/progress';
 
 export interface CheckedBackup extends Unpacked {
   /** The file's own name, and the code that opened it. */
@@ -38,14 +42,19 @@ export const discard = (path: string): Thunk =>
     services.files.remove(path).catch(logFailure('restore.removeFiles')),
   );
 
-const describeCurrent = (): Thunk<CheckedBackup['replaces']> =>
+const describeCurrent = (
+  progress: Progress,
+): Thunk<CheckedBackup['replaces']> =>
   queued(async job => {
     const { repository } = job.services;
-    const failed = logFailure('restore.readCurrent');
+    const failed = (error: unknown): undefined => {
+      stopIfCancelled(progress);
+      logFailure('restore.readCurrent')(error);
+    };
     const snapshot =
       job.getState().app.phase === 'ready' &&
       (await repository.isSound().catch(failed)) &&
-      (await readTables(repository, USER_TABLES).catch(failed));
+      (await readGradually(repository, USER_TABLES, progress).catch(failed));
     if (!snapshot) {
       return 'unreadable';
     }
@@ -67,8 +76,14 @@ export const checkBackup =
     const folder = services.files.path('scratch', uuid());
     try {
       const source = { zipPath, code, folder };
-      const unpacked = await unpackAndVerify(services, source, progress);
-      const replaces = await dispatch(describeCurrent());
+      const unpacked = await unpackAndVerify(
+        services,
+        source,
+        partOfProgress(progress, 0, 0.85),
+      );
+      const replaces = await dispatch(
+        describeCurrent(partOfProgress(progress, 0.85, 1)),
+      );
       stopIfCancelled(progress);
       return { ...unpacked, name, code, replaces };
     } catch (error) {

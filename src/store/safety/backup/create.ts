@@ -17,7 +17,7 @@ import type { Instant } from '@/domain/time/days';
 import { sumsText } from '@/domain/safety/backup/sums';
 import { logFailure } from '@/helper/log';
 import { USER_TABLES } from '@/domain/records';
-import { queued, readTables, type Thunk } from '../../job';
+import { queued, readGradually, type Thunk } from '../../job';
 import { selectIsSetUp, selectSettings } from '../../selectors';
 import { noteOnDevice } from '../device';
 import { storeCode } from '../lock/code';
@@ -48,7 +48,11 @@ const pack = (
 ): Thunk<{ zipPath: string; revision: number }> =>
   queued(async ({ services, getState, now }) => {
     const { archive, files, repository } = services;
-    const snapshot = await readTables(repository, USER_TABLES);
+    const snapshot = await readGradually(
+      repository,
+      USER_TABLES,
+      partOfProgress(progress, 0, 0.2),
+    );
     // The settings in use, which stand in for a row that cannot be read.
     const settings = { records: [selectSettings(getState())], unreadable: 0 };
     const contents = contentsOf({ ...snapshot, settings }, now);
@@ -67,11 +71,15 @@ const pack = (
       ...photos.map(({ name }) => keptPath(files, name)),
     ];
     await files.writeText(dataPath, json);
-    const sums = await hashAll(files, paths, partOfProgress(progress, 0, 0.2));
+    const sums = await hashAll(
+      files,
+      paths,
+      partOfProgress(progress, 0.2, 0.4),
+    );
     await files.writeText(sumsPath, sumsText(sums));
     await archive.pack([...paths, sumsPath], zipPath, {
       password: code,
-      ...partOfProgress(progress, 0.2, 1),
+      ...partOfProgress(progress, 0.4, 1),
     });
     return { zipPath, revision: getState().device.revision };
   });

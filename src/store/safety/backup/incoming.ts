@@ -7,7 +7,7 @@ import { replaceAllWith } from '@/domain/safety/backup/replacement';
 import type { Job } from '../../job';
 import { asideFolder, incomingFolder } from '../folders';
 import type { Unpacked } from './unpack';
-import type { Progress } from '@/helper/progress';
+import { inSlices, type Progress } from '@/helper/progress';
 import { keptPath } from '../../keptFiles';
 
 /** The data file is moved last, so a start that finds it knows that the whole backup is there. */
@@ -33,7 +33,7 @@ export async function takeInWaiting(job: Job): Promise<void> {
   const incoming = incomingFolder(job);
   const waiting = new Set((await files.list(incoming)).map(({ name }) => name));
   const json = await files.readText(`${incoming}/${DATA_FILE}`);
-  const { records } = parseContents(json);
+  const { records } = await inSlices(parseContents(json), {});
 
   await repository.moveAsideTo(asideFolder(job));
   const named = photosNamedIn(records);

@@ -22,7 +22,12 @@ import {
 import type { CheckedBackup } from './check';
 import { putInWaiting } from './incoming';
 import type { Unpacked } from './unpack';
-import { partOfProgress, type Progress } from '@/helper/progress';
+import {
+  commitTo,
+  partOfProgress,
+  stopIfCancelled,
+  type Progress,
+} from '@/helper/progress';
 
 async function deviceAfter(
   job: Job,
@@ -58,14 +63,18 @@ async function replaceInPlace(
   const placed = new Map<string, string>();
   try {
     for (const [index, [name, hash]] of [...photos].entries()) {
+      stopIfCancelled(progress);
       const file = { path: `${folder}/${name}`, name, hash };
       placed.set(name, await restoreFile(files, file, taken.has(name)));
-      progress.onProgress?.((index + 1) / photos.size);
+      progress.onProgress?.((index + 1) / photos.size / 2);
     }
-    await job.write([
-      ...replaceAllWith(withPhotosRenamed(contents.records, placed)),
-      deviceChange(job, device),
-    ]);
+    await job.write(
+      [
+        ...replaceAllWith(withPhotosRenamed(contents.records, placed)),
+        deviceChange(job, device),
+      ],
+      partOfProgress(progress, 0.5, 1),
+    );
   } catch (error) {
     await removeUnused(job, [...placed.values()]).catch(
       logFailure('restore.removeFiles'),
@@ -86,6 +95,7 @@ async function replaceDatabase(
   const { files, repository } = job.services;
   try {
     await putInWaiting(job, backup, progress);
+    commitTo(progress);
     await repository.setAside();
   } catch (error) {
     await files
@@ -104,7 +114,7 @@ async function replaceDatabase(
 }
 
 /**
- * Replaces everything, or rejects with nothing changed. Resolves with false if the
+ * Replaces everything, or rejects with nothing changed, as after a cancel. Resolves with false if the
  * new database could not be written yet, which leaves the restore to the next start.
  */
 export const restoreBackup = (
@@ -116,7 +126,7 @@ export const restoreBackup = (
       backup.replaces === 'unreadable' ? replaceDatabase : replaceInPlace;
     try {
       const device = await deviceAfter(job, backup);
-      await replace(job, backup, device, partOfProgress(progress, 0, 0.8));
+      await replace(job, backup, device, partOfProgress(progress, 0, 0.9));
       await storeCode(job, backup.code);
       return job.getState().app.phase === 'ready';
     } finally {

@@ -17,6 +17,7 @@ import type { Services } from '@/services';
 import { ArchiveError, type ArchiveFailure } from '@/services/archive';
 import { nameInPath, type Files } from '@/services/files';
 import {
+  inSlices,
   stopIfCancelled,
   partOfProgress,
   type Progress,
@@ -85,7 +86,7 @@ export async function unpackAndVerify(
   await archive
     .unpack(zipPath, folder, {
       password: code,
-      ...partOfProgress(progress, 0, 0.8),
+      ...partOfProgress(progress, 0, 0.5),
     })
     .catch(throwAsFault({ wrongPassword: 'wrongCode', damaged: 'altered' }));
 
@@ -99,7 +100,10 @@ export async function unpackAndVerify(
 
   // Read before the hashes, so that a newer format is called newer and not altered.
   const pathOf = (name: string): string => `${folder}/${name}`;
-  const contents = parseContents(await files.readText(pathOf(DATA_FILE)));
+  const contents = await inSlices(
+    parseContents(await files.readText(pathOf(DATA_FILE))),
+    partOfProgress(progress, 0.5, 0.8),
+  );
 
   const names = [...sizes.keys()].filter(isPhoto);
   const paths = [DATA_FILE, ...names].map(pathOf);
