@@ -75,7 +75,7 @@ export const moveEvidence = (evidence: Evidence, to: string): Thunk =>
     ]);
   });
 
-/** Unsaved entries follow too, unless the other debt has one of its own in the same form. */
+/** Unsaved entries follow too. A debt holds one draft for each form, so two of a kind stop the move. */
 function movingDrafts(
   { getState }: Job,
   from: string,
@@ -83,11 +83,16 @@ function movingDrafts(
 ): Change[] {
   return getState().records.drafts.records.flatMap(draft => {
     const key = { ...draftKeyOf(draft), debtId };
-    const follows =
-      draft.debtId === from &&
-      MOVABLE_TABLES.some(table => table === key.form) &&
-      !selectDraft(getState(), key);
-    return follows ? put('drafts', { ...draft, id: draftId(key), debtId }) : [];
+    const follows = key.entryId
+      ? MOVABLE_TABLES.some(table => table === key.form)
+      : key.form !== 'debt';
+    if (draft.debtId !== from || !follows) {
+      return [];
+    }
+    if (selectDraft(getState(), key)) {
+      throw new Refusal(({ t }) => t('move.debt.twoDrafts'));
+    }
+    return put('drafts', { ...draft, id: draftId(key), debtId });
   });
 }
 
