@@ -85,6 +85,20 @@ test('an unreadable debt is counted with its history, and the rest can be restor
   });
 });
 
+test('the files of an unreadable item get a new one, so that a restore can show them', async () => {
+  const { phone, backUp, check } = await open();
+  const [lost, sound] = RECORD.evidence;
+  await phone.sql("UPDATE evidence SET type = '' WHERE id = ?", [lost.id]);
+  await phone.sql('UPDATE debts SET lastEvidenceNumber = 7');
+  expect((await backUp()).gaps).toEqual({ leftOut: 1, missingPhotos: 0 });
+  const { contents } = await check(phone.saved[0].bytes);
+  expect(contents.records).toMatchObject({
+    debts: [{ lastEvidenceNumber: 8 }],
+    evidence: [sound, { id: lost.id, number: 8, title: '?' }],
+    attachments: RECORD.attachments,
+  });
+});
+
 test('a cancelled save deletes the file and is not counted as a backup', async () => {
   const { phone, backUp } = await open();
   phone.nextSave({ type: 'cancelled' });

@@ -11,6 +11,7 @@ import {
   type UserTable,
 } from '../../records';
 import { VERSION } from '../../upgrade/upgrade';
+import { withFilesInReach } from './strandedFiles';
 
 export const FORMAT = 'fernfold-backup';
 
@@ -53,14 +54,18 @@ export function contentsOf(snapshot: Snapshot, now: Instant): Contents {
   const lacksMoney = [...LEDGER_TABLES, 'agreements' as const].some(
     table => snapshot[table].unreadable > 0,
   );
+  const addingUp = lacksMoney
+    ? withSchedulesReplayed(withFiguresRestated(records, now))
+    : records;
   return {
     format: FORMAT,
     version: VERSION,
     createdAt: now,
     leftOut,
-    records: lacksMoney
-      ? withSchedulesReplayed(withFiguresRestated(records, now))
-      : records,
+    records:
+      snapshot.evidence.unreadable > 0
+        ? withFilesInReach(addingUp, now)
+        : addingUp,
   };
 }
 
