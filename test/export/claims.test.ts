@@ -2,6 +2,7 @@
 import { FORMATS } from '@/domain/export/formats';
 import { summarize } from '@/domain/export/summary';
 import { BLANK_CONTACT } from '@/domain/records';
+import { atOnce } from '@/helper/progress';
 import { addContact, dismissWait } from '@/store/contacts/contacts';
 import { setSettled } from '@/store/debtState';
 import { readSummarySource } from '@/store/export/summary';
@@ -13,9 +14,9 @@ import { wording } from '../support/summary';
 
 /** The words of the report on one debt. */
 async function reportOn({ run, debt }, ticks = {}) {
-  const source = await run(readSummarySource(debt().id));
-  const summary = await summarize(source, ticks, '2027-06-01');
-  return (await FORMATS.pdf.content(summary, wording))
+  const source = await run(readSummarySource(debt().id, {}));
+  const summary = summarize(source, ticks, '2027-06-01');
+  return atOnce(FORMATS.pdf.content(summary, wording))
     .replace(/<style>[^]*<\/style>/, '')
     .replace(/(<[^>]*>|\s)+/g, ' ');
 }
