@@ -371,3 +371,19 @@ test('a change of currency keeps every face value, and what was given up', async
     paid: 400,
   });
 });
+
+test('cents that were edited out of a balance do not stand in the way of yen', async () => {
+  const account = await openAccount({
+    confirmedBalance: 500.5,
+    disputedAmount: 200,
+  });
+  const [opening] = account.ledger().items;
+  await account.pay(400, '03-05', { stillDisputed: 0 });
+  await account.edit(opening, { amount: 500 });
+  await account.store.run(changeCurrency({ currency: 'JPY', exponent: 0 }));
+  await account.retype({ notes: 'Replayed' });
+  expect(account.debt()).toMatchObject({
+    confirmedBalance: 100,
+    disputedAmount: 0,
+  });
+});

@@ -32,6 +32,20 @@ export interface Obstacle {
   amount: Minor;
 }
 
+/**
+ * `reached` is no figure of the user's, and may keep the cents of a balance that has since been edited.
+ * Whole amounts compare with it as they do with the next whole one, so it is rounded up and never refused.
+ */
+function amountIn(
+  record: object,
+  name: string,
+  decimalsLost: number,
+): Minor | null {
+  const amount: Minor | null = Reflect.get(record, name);
+  const unit = name === 'reached' ? 10 ** Math.max(0, decimalsLost) : 1;
+  return amount && Math.ceil(amount / unit) * unit;
+}
+
 /** The writes that keep every face value when the number of decimals changes. */
 export function* rescaleAll(
   tables: RowsByTable<UserTable>,
@@ -45,7 +59,7 @@ export function* rescaleAll(
     return mapping(tables[table].records, (record: Tables[UserTable]) => {
       const fields: Record<string, Minor> = {};
       for (const name of names) {
-        const amount: Minor | null = Reflect.get(record, name);
+        const amount = amountIn(record, name, fromExponent - toExponent);
         if (amount) {
           const result = rescale(amount, fromExponent, toExponent);
           if (result.ok) {
