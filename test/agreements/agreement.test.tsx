@@ -123,11 +123,11 @@ test('what a single payment hides does not block it, and a draft comes back', as
 
 test('a routine payment takes two taps, and its receipt stays on offer', async () => {
   const phone = await launchWith({ debts: [debt], ...running() });
-  see('Since Mar 5 · 2 of 12');
+  see('Overdue since Mar 5 · 2 of 12');
   see('Mar 12 · 3 of 12');
   await press('I paid: Mar 5');
   await press('Save payment');
-  expect(screen.queryByText('Overdue')).toBeNull();
+  expect(screen.queryByText(/Overdue/)).toBeNull();
   see('$20.00 Alder Energy');
   await press('Add receipt as evidence');
   await press('Save evidence');
@@ -242,18 +242,18 @@ test('the quorum starts with the agreed amount of whichever debt is chosen, and 
 
 test('reminders are offered once, at the first due date', async () => {
   const phone = await openDetail();
-  expect(button('Switch reminders on')).toBeNull();
+  expect(button('Switch on: Reminders')).toBeNull();
   await press('Edit');
   await pickDate('Due date', '2027-03-20');
   await press('Save debt');
-  await press('Switch reminders on');
+  await press('Switch on: Reminders');
   expect(await phone.reminders()).toHaveLength(1);
 
   await openDetail(running());
-  expect(button('Switch reminders on')).toBeVisible();
+  expect(button('Switch on: Reminders')).toBeVisible();
   await press('Back');
   await press(/Alder Energy/);
-  expect(button('Switch reminders on')).toBeNull();
+  expect(button('Switch on: Reminders')).toBeNull();
 });
 
 test('the detail says why a date that is today has no reminder', async () => {

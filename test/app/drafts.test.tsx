@@ -112,7 +112,7 @@ describe('the quorum', () => {
       await press(/Harbor Dental/);
       await type('Proposed payment', '50');
       await wait(500);
-      await press(/^Debt/);
+      await press(/^Change debt/);
       await press(/Alder Energy/);
       await press(answer);
       await killAndResume(phone, 'running the quorum');

@@ -1,15 +1,18 @@
 // What each screen must show before anything is scrolled.
+import { sampleRecord } from '../../dev/sample/sampleRecord';
+import { REVIEW_FIELDS } from '../../src/domain/records';
 import {
   aContact,
   aDebt,
   insertsOf,
+  NOW,
   someEvidence,
   someSettings,
   withOpenings,
 } from '../support/records';
 import { expect, openApp, test } from './support';
 import { atRest, userOf } from './support/user';
-import { LOCALES } from './support/words';
+import { LOCALES, wordsOf } from './support/words';
 
 test.use({ viewport: { width: 390, height: 844 } });
 
@@ -29,6 +32,97 @@ async function expectInFirstView(page, locators) {
   for (const locator of locators) {
     await expect(locator).toBeInViewport({ ratio: 0.99, timeout: 2000 });
   }
+}
+
+for (const [language, locale] of Object.entries(LOCALES)) {
+  test.describe(`The sample record in ${language}`, () => {
+    test.use({ locale });
+    let user;
+    test.beforeEach(async ({ page }) => {
+      await openApp(page, { record: sampleRecord(NOW) });
+      user = userOf(page, language);
+    });
+
+    test('Home', async ({ page }) => {
+      const iPaid = page.getByRole('button', {
+        name: wordsOf(language).get('schedule.iPaid'),
+      });
+      await expect(iPaid).toHaveCount(3);
+      await user.see('290');
+      await expectInFirstView(page, [
+        ...[
+          'terms.field.confirmedBalance',
+          'home.disputed',
+          'terms.needsReview',
+        ].map(user.text),
+        ...(await iPaid.all()),
+        ...[
+          'Northgate Recovery',
+          'actions.addDebt',
+          'actions.runQuorum',
+          'actions.monthlyPlan',
+        ].map(user.control),
+      ]);
+    });
+
+    test('Debt detail', async ({ page }) => {
+      await user.press('Harbor Dental');
+      await user.see('detail.list.contacts');
+      const [confirmed, toReview] = ['confirmed', 'needsReview'].map(key =>
+        page.getByRole('group', {
+          name: wordsOf(language).get(`terms.${key}`),
+        }),
+      );
+      await expectInFirstView(page, [
+        confirmed,
+        toReview,
+        user.text('schedule.next.afterAmount'),
+        user.text('detail.list.contacts'),
+        ...[
+          'common.edit',
+          'actions.addContact',
+          'actions.addEvidence',
+          'actions.recordPayment',
+          'actions.markSettled',
+          'actions.runQuorum',
+        ].map(user.control),
+      ]);
+      const widthOf = async column => (await column.boundingBox()).width;
+      expect(await widthOf(toReview)).toBeLessThan(
+        (await widthOf(confirmed)) / 2,
+      );
+    });
+
+    test('a new Debt form, and all of the new debt', async ({ page }) => {
+      await user.press('actions.addDebt');
+      await expectInFirstView(page, [
+        ...['creditor', ...REVIEW_FIELDS].map(name =>
+          user.field(`terms.field.${name}`),
+        ),
+        ...[...REVIEW_FIELDS, 'priority'].map(name =>
+          user.control(`terms.field.${name}`),
+        ),
+        user.control('debtForm.save'),
+      ]);
+      await user.type('terms.field.creditor', 'Kestrel Water');
+      await user.type('terms.field.confirmedBalance', '310');
+      await user.press('debtForm.save');
+      await user.see('detail.list.payments');
+      await expectInFirstView(page, [user.control('actions.exportSummary')]);
+    });
+
+    test('Monthly plan', async ({ page }) => {
+      await user.press('actions.monthlyPlan');
+      await user.see('plan.left');
+      await expectInFirstView(page, [
+        ...['plan.left', 'plan.part.income', 'plan.part.essentials'].map(
+          user.text,
+        ),
+        ...['common.edit', 'Pine Lettings', 'Harbor Dental'].map(user.control),
+      ]);
+      await expect(page.locator('#app input')).toHaveCount(0);
+    });
+  });
 }
 
 test.describe('Payment quorum', () => {

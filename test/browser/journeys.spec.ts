@@ -127,7 +127,7 @@ test.describe('after a decision', () => {
     const taps = await countTaps(page);
     await press('Record payment', 'Save payment');
     await expect(text('$61.00 remaining')).toBeVisible();
-    await expect(text('Add receipt as evidence')).toBeVisible();
+    await expect(text('Add receipt')).toBeVisible();
     await expect(page.getByRole('dialog')).toHaveCount(0);
     expect(await taps()).toBe(2);
   });

@@ -81,6 +81,12 @@ test('a year of weekly arrears, an agreement with a missed and a double payment,
     await press(...ticks, 'Save agreement');
   }
 
+  async function unfold() {
+    if (await control('home.attention.more').isVisible()) {
+      await press('home.attention.more');
+    }
+  }
+
   async function expectNextDatesAndReminders() {
     for (const [creditor, dates] of Object.entries(unpaid)) {
       const next = dates.find(({ on }) => on >= today);
@@ -107,7 +113,7 @@ test('a year of weekly arrears, an agreement with a missed and a double payment,
     'First payment': '2027-03-10',
     'Number of payments': '12',
   });
-  await press('Switch reminders on', 'Back');
+  await press('Switch on: Reminders', 'Back');
   await agree(
     'Northgate',
     { 'Each payment': '426.67', 'First payment': '2027-03-15', Total: '1280' },
@@ -126,7 +132,12 @@ test('a year of weekly arrears, an agreement with a missed and a double payment,
         if (overdue.length === 0) {
           continue;
         }
-        const row = rowOf(creditor, overdue, `Since ${inWords(overdue[0].on)}`);
+        const row = rowOf(
+          creditor,
+          overdue,
+          `Overdue since ${inWords(overdue[0].on)}`,
+        );
+        await unfold();
         await expect(row).toBeVisible();
         // June's is missed, so July's is double.
         if (creditor !== 'Orbit' || month !== 3) {
@@ -134,8 +145,10 @@ test('a year of weekly arrears, an agreement with a missed and a double payment,
             row.locator('../..').getByRole('button', { name: /^I paid/ }),
           );
           await press('Save payment');
+          await expect(control('Save payment')).toBeHidden();
+          await unfold();
           await expect(row).toBeHidden();
-          await expect(text('Add receipt as evidence')).toBeVisible();
+          await expect(control('Add receipt as evidence')).toBeVisible();
           dates.splice(0, overdue.length);
         }
       }

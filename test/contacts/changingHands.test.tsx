@@ -72,7 +72,7 @@ test('an earlier collector stays, and search and the caller picker find it', asy
 test('a correction leaves no earlier collector', async () => {
   const phone = await typeOverCollector();
   await pressEach('Keep the earlier collector', 'Save debt');
-  sees('Kestrel');
+  sees(/^Kestrel/);
   expect(await phone.read('collectors')).toEqual([]);
 });
 

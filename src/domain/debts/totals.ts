@@ -1,4 +1,4 @@
-import { isFlagged, trustedBalance, undisputed } from '../records/debtState';
+import { trustedBalance, undisputed } from '../records/debtState';
 import type { Debt, Minor } from '../records';
 
 /** Sums over unsettled debts. 2,000 debts at the amount limit stay below 2^53. */
@@ -9,8 +9,6 @@ export interface Totals {
   undisputed: Minor;
   /** Every disputed portion, whether or not it or its balance needs review. */
   disputed: Minor;
-  /** The part of `disputed` that needs review, or whose balance is not confirmed. */
-  disputedUnconfirmed: Minor;
   /** Balances marked "Needs review". */
   unconfirmed: Minor;
   reviewCount: number;
@@ -21,7 +19,6 @@ export function totalsOf(debts: readonly Debt[]): Totals {
     confirmed: 0,
     undisputed: 0,
     disputed: 0,
-    disputedUnconfirmed: 0,
     unconfirmed: 0,
     reviewCount: 0,
   };
@@ -37,9 +34,6 @@ export function totalsOf(debts: readonly Debt[]): Totals {
       totals.undisputed += undisputed(debt);
     }
     totals.disputed += debt.disputedAmount;
-    if (balance === null || isFlagged(debt, 'disputedAmount')) {
-      totals.disputedUnconfirmed += debt.disputedAmount;
-    }
     if (debt.reviewFlags.length > 0) {
       totals.reviewCount += 1;
     }

@@ -27,7 +27,6 @@ test('totals keep doubtful and settled figures out, and stop at 0 per debt', () 
     confirmed: 600,
     undisputed: 300,
     disputed: 380,
-    disputedUnconfirmed: 30,
     unconfirmed: 70,
     reviewCount: 1,
   });

@@ -1,5 +1,6 @@
 // What screens and exports both say about a schedule.
 import type { Debt, Frequency, Minor, Period } from '../records';
+import type { Day } from '../time/days';
 import type { Wording } from '../wording';
 import type { Due } from './due';
 
@@ -10,6 +11,16 @@ export function rateText(
   { t, format }: Wording,
 ): string {
   return t(`schedule.rate.${every}`, { amount: format.money(amount) });
+}
+
+export function respondByText(
+  day: Day,
+  today: Day,
+  { t, format }: Wording,
+): string {
+  return t(`schedule.respondBy.${day < today ? 'passed' : 'ahead'}`, {
+    date: format.shortDay(day, today),
+  });
 }
 
 /** What an amount due stands for: "4 of 12", "2 payments" or "whole balance". */

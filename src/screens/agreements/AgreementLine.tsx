@@ -26,9 +26,10 @@ export function AgreementLine({ debt }: { debt: Debt }): ReactNode {
     return null;
   }
   return (
-    <View style={styles.lines}>
+    <View style={total !== null && styles.withBar}>
       {agreed && (
         <Row
+          tight
           chevron
           icon={Handshake}
           title={progressText(debt, agreed, wording)}
@@ -56,5 +57,4 @@ export function AgreementLine({ debt }: { debt: Debt }): ReactNode {
   );
 }
 
-// A row brings its own padding, which the card's gap would double.
-const styles = StyleSheet.create({ lines: { marginTop: -SPACE.sm } });
+const styles = StyleSheet.create({ withBar: { paddingBottom: SPACE.sm } });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE, themedStyles, useTheme } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -29,6 +30,8 @@ export interface ButtonAction {
 
 interface Props extends ButtonAction {
   kind?: ButtonKind;
+  /** A second, smaller line. */
+  detail?: string;
   /** Read out after its name. */
   hint?: string;
   disabled?: boolean;
@@ -41,7 +44,8 @@ export function Button({
   onPress,
   icon,
   name,
-  hint,
+  detail,
+  hint = detail,
   repeats,
   kind = 'primary',
   disabled,
@@ -50,9 +54,19 @@ export function Button({
   const styles = useStyles();
   const { stacked } = useTheme();
   const small = ['pill', 'link', 'compact', 'outline'].includes(kind);
+  const words = (
+    <Text
+      bold
+      center={kind !== 'link'}
+      size={small ? 'small' : 'body'}
+      ink={INKS[kind]}
+    >
+      {label}
+    </Text>
+  );
   return (
     <Touchable
-      aria-label={name}
+      aria-label={name ?? (detail && label)}
       accessibilityHint={hint}
       disabled={disabled}
       repeats={repeats}
@@ -65,14 +79,18 @@ export function Button({
       ]}
     >
       {icon && !stacked && <Icon of={icon} ink={INKS[kind]} />}
-      <Text
-        bold
-        center={kind !== 'link'}
-        size={small ? 'small' : 'body'}
-        ink={INKS[kind]}
-      >
-        {label}
-      </Text>
+      {detail || kind === 'outline' ? (
+        <View style={[styles.words, kind === 'outline' && styles.ring]}>
+          {words}
+          {!!detail && (
+            <Text center size="caption" ink={INKS[kind]}>
+              {detail}
+            </Text>
+          )}
+        </View>
+      ) : (
+        words
+      )}
     </Touchable>
   );
 }
@@ -81,6 +99,7 @@ interface IconButtonProps extends Omit<ButtonAction, 'name'> {
   icon: Glyph;
   /** On a white disc, for the blue band. */
   round?: boolean;
+  ink?: 'brand' | 'neutral';
   disabled?: boolean;
 }
 
@@ -90,6 +109,7 @@ export function IconButton({
   onPress,
   repeats,
   round,
+  ink = round ? 'brand' : 'neutral',
   disabled,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
@@ -101,7 +121,7 @@ export function IconButton({
       onPress={onPress}
       style={[styles.button, round && styles.disc]}
     >
-      <Icon of={icon} ink={round ? 'brand' : 'neutral'} size={22} />
+      <Icon of={icon} ink={ink} size={22} />
     </Touchable>
   );
 }
@@ -139,7 +159,11 @@ const useStyles = themedStyles(({ colors, stacked }) => ({
     paddingHorizontal: SPACE.md,
     gap: 7,
   },
-  outline: {
+  words: { flexShrink: 1 },
+  // The ring is drawn inside the touch target, and so is lighter than it.
+  outline: { paddingVertical: SPACE.xs },
+  ring: {
+    paddingVertical: 7,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.ink.brand,

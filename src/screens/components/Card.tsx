@@ -12,19 +12,21 @@ export function Card({ children, style }: Props): ReactNode {
   return <View style={[styles.card, style]}>{children}</View>;
 }
 
-/** A card of rows with a line between each two. */
+/** A card of rows with a line between each two. With no rows it draws nothing. */
 export function RowCard({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const rows = Children.toArray(children) as ReactElement[];
   return (
-    <Card style={styles.rows}>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <View style={styles.divider} />}
-          {row}
-        </Fragment>
-      ))}
-    </Card>
+    rows.length > 0 && (
+      <Card style={styles.rows}>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <View style={styles.divider} />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    )
   );
 }
 

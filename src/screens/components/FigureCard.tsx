@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, useTheme } from '@/theme';
+import { SPACE, useTheme, type Tone } from '@/theme';
 import { Card } from './Card';
 import { IconTile, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -8,8 +8,9 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
-  figure: string;
+  figure?: string;
   note?: string;
+  noteInk?: Tone;
   icon: Glyph;
   onPress?: () => void;
 }
@@ -19,6 +20,7 @@ export function FigureCard({
   label,
   figure,
   note,
+  noteInk = 'caution',
   icon,
   onPress,
 }: Props): ReactNode {
@@ -30,20 +32,22 @@ export function FigureCard({
         <Text size="caption" ink="neutral">
           {label}
         </Text>
-        <IconTile of={icon} solid />
+        <IconTile solid small of={icon} />
       </View>
-      <Text bold size="large" room={width - 2 * SPACE.md}>
-        {figure}
-      </Text>
+      {!!figure && (
+        <Text bold size="large" room={width - 2 * SPACE.md}>
+          {figure}
+        </Text>
+      )}
       {!!note && (
-        <Text size="caption" ink="caution">
+        <Text size="caption" ink={noteInk}>
           {note}
         </Text>
       )}
     </Card>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.card}>
+    <Touchable onPress={onPress} style={styles.fills}>
       {card}
     </Touchable>
   ) : (
@@ -52,7 +56,8 @@ export function FigureCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACE.xs },
+  fills: { flexGrow: 1 },
+  card: { flexGrow: 1, gap: 0, paddingVertical: SPACE.sm },
   top: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -27,14 +27,20 @@ interface TileProps {
   of: Glyph;
   tone?: Tone;
   solid?: boolean;
+  small?: boolean;
 }
 
-export function IconTile({ of, tone = 'brand', solid }: TileProps): ReactNode {
+export function IconTile({
+  of,
+  tone = 'brand',
+  solid,
+  small,
+}: TileProps): ReactNode {
   const { ink, tint } = useTheme().colors;
   const backgroundColor = solid ? ink[tone] : tint[tone];
   return (
-    <View style={[styles.tile, { backgroundColor }]}>
-      <Icon of={of} ink={solid ? 'onSolid' : tone} />
+    <View style={[styles.tile, small && styles.small, { backgroundColor }]}>
+      <Icon of={of} ink={solid ? 'onSolid' : tone} size={small ? 16 : 20} />
     </View>
   );
 }
@@ -48,4 +54,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  small: { width: 28, height: 28, borderRadius: 8 },
 });

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SPACE, themedStyles, useTheme, type Tone } from '@/theme';
+import { emsOf, SPACE, themedStyles, useTheme, type Tone } from '@/theme';
 import { Icon, IconTile, type Glyph } from './Icon';
 import { atLeast, Spread } from './layout/Spread';
 import { Text } from './Text';
@@ -28,6 +28,8 @@ interface Props {
   onPress?: () => void;
   /** For rows of several lines: the right side joins the title, and the rest has the whole width. */
   wordy?: boolean;
+  /** Less padding, where several rows must share the first view. */
+  tight?: boolean;
   /** More lines under the title. */
   children?: ReactNode;
 }
@@ -37,6 +39,9 @@ export const RowFootnote = createContext('');
 
 /** The same, for something that the user should put right. */
 export const RowWarning = createContext('');
+
+/** Whether an amount is too wide to share its line. */
+export const isWide = (amount = ''): boolean => emsOf(amount) > 6.5;
 
 /** A list row. With large text the right side moves below and the icon makes way. */
 export function Row({
@@ -52,6 +57,7 @@ export function Row({
   current,
   onPress,
   wordy,
+  tight,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -65,12 +71,15 @@ export function Row({
     </>
   );
 
-  const look = [styles.row, wordy && styles.wordy];
+  // On a line of its own an amount can shrink to fit, which inside other text it can't.
+  const leadApart = stacked && isWide(lead);
+  const look = [styles.row, wordy && styles.wordy, tight && styles.tight];
   const content = (
     <>
       {!stacked && (picture || (icon && <IconTile of={icon} tone={tone} />))}
       <View style={styles.body}>
         <View style={styles.words}>
+          {leadApart && <Text bold>{lead}</Text>}
           {wordy ? (
             <Spread>
               <Text style={styles.words}>{title}</Text>
@@ -79,7 +88,7 @@ export function Row({
           ) : (
             // Without its chevron, the colour says that the row leads on.
             <Text ink={chevron && stacked ? 'brand' : 'text'}>
-              {lead ? (
+              {lead && !leadApart ? (
                 <>
                   <Text bold>{lead}</Text> {title}
                 </>
@@ -140,5 +149,6 @@ const useStyles = themedStyles(({ stacked }) => ({
     rowGap: SPACE.xs,
   },
   words: atLeast(stacked ? '100%' : '55%'),
+  tight: { minHeight: 54, paddingVertical: SPACE.xs },
   wordy: { alignItems: 'flex-start', paddingVertical: 7 },
 }));

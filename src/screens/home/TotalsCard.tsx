@@ -1,79 +1,128 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Totals } from '@/domain/debts/totals';
+import { useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
-import { FILL, SPACE, themedStyles, useTheme } from '@/theme';
+import { selectTotals } from '@/store/selectors';
+import { FILL, SPACE, themedStyles, useTheme, type Tone } from '@/theme';
 import { Card } from '../components/Card';
-import { Spread } from '../components/layout/Spread';
 import { Text } from '../components/Text';
-import { Doughnut, type Slice } from './Doughnut';
+import { Touchable } from '../components/Touchable';
+import { Doughnut } from './Doughnut';
+import { useOpenDoubtful } from './useOpenDoubtful';
 
-export function TotalsCard({ totals }: { totals: Totals }): ReactNode {
+interface LineProps {
+  label: string;
+  figure?: string;
+  /** Its colour in the doughnut. */
+  tone?: Tone;
+  /** Draws the figure as a link. */
+  leadsOn?: boolean;
+}
+
+function Line({ label, figure, tone, leadsOn }: LineProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <View style={styles.name}>
+        <View style={[styles.dot, tone && { backgroundColor: FILL[tone] }]} />
+        <Text size="caption" ink="neutral">
+          {label}
+        </Text>
+      </View>
+      {!!figure && (
+        <Text size="caption" bold={leadsOn} ink={leadsOn ? 'brand' : 'text'}>
+          {figure}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function TotalsCard(): ReactNode {
   const { t, format } = useWording();
   const { stacked, cardRoom } = useTheme();
   const styles = useStyles();
-  const chart = Math.min(110, Math.round(cardRoom / 3));
+  const openDoubtful = useOpenDoubtful();
+  const { confirmed, undisputed, disputed, unconfirmed, reviewCount } =
+    useAppSelector(selectTotals);
+  const chart = Math.min(100, Math.round(cardRoom * 0.3));
 
-  const slices: (Slice & { label: string })[] = [
-    { label: t('home.undisputed'), tone: 'brand', amount: totals.undisputed },
-    {
-      label: t('home.disputed'),
-      tone: 'danger',
-      amount: totals.confirmed - totals.undisputed,
-    },
-    {
-      label: t('home.unconfirmed'),
-      tone: 'caution',
-      amount: totals.unconfirmed,
-    },
-  ];
+  const doubts = (
+    <>
+      <Line
+        tone="danger"
+        label={t('home.disputed')}
+        figure={format.money(disputed)}
+      />
+      {unconfirmed > 0 && (
+        <Line
+          tone="caution"
+          label={t('home.unconfirmed')}
+          figure={format.money(unconfirmed)}
+        />
+      )}
+      <Line
+        label={t('terms.needsReview')}
+        figure={t('common.debtCount', { count: reviewCount })}
+        leadsOn={reviewCount > 0}
+      />
+    </>
+  );
 
   return (
     <Card style={styles.card}>
-      <Doughnut slices={slices} size={chart} />
+      <Doughnut
+        size={chart}
+        slices={[
+          { tone: 'brand', amount: undisputed },
+          { tone: 'danger', amount: confirmed - undisputed },
+          { tone: 'caution', amount: unconfirmed },
+        ]}
+      />
       <View style={styles.figures}>
         <View accessible>
-          <Text size="caption" ink="neutral">
-            {t('terms.field.confirmedBalance')}
-          </Text>
+          <Line tone="brand" label={t('terms.field.confirmedBalance')} />
           <Text
             bold
             size="title"
             room={stacked ? cardRoom : cardRoom - chart - SPACE.md}
           >
-            {format.money(totals.confirmed)}
+            {format.money(confirmed)}
           </Text>
         </View>
-        {slices.map(({ label, tone, amount }) => (
-          <View
-            accessible
-            key={tone}
-            // The line sets apart what the confirmed total leaves out.
-            style={[styles.entry, tone === 'caution' && styles.apart]}
-          >
-            <View style={[styles.dot, { backgroundColor: FILL[tone] }]} />
-            <Spread style={styles.words}>
-              <Text size="caption" ink="neutral">
-                {label}
-              </Text>
-              <Text size="caption">{format.money(amount)}</Text>
-            </Spread>
+        {disputed + reviewCount > 0 ? (
+          <Touchable onPress={openDoubtful} style={styles.doubts}>
+            {doubts}
+          </Touchable>
+        ) : (
+          <View accessible style={styles.doubts}>
+            {doubts}
           </View>
-        ))}
+        )}
       </View>
     </Card>
   );
 }
 
-const useStyles = themedStyles(({ stacked, colors }) => ({
+const useStyles = themedStyles(({ stacked }) => ({
   card: {
     flexDirection: stacked ? 'column' : 'row',
     alignItems: 'center',
     gap: SPACE.md,
   },
-  figures: { gap: 4, ...(stacked ? { alignSelf: 'stretch' } : { flex: 1 }) },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 7 },
-  apart: { paddingTop: 4, borderTopWidth: 1, borderTopColor: colors.divider },
+  figures: { gap: 3, ...(stacked ? { alignSelf: 'stretch' } : { flex: 1 }) },
+  doubts: { gap: 3, justifyContent: 'center' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.xs,
+  },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    maxWidth: '100%',
+  },
   dot: { width: 10, height: 10, borderRadius: 5 },
-  words: { flex: 1 },
 }));

@@ -1,28 +1,27 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import type { Payment } from '@/domain/records';
+import { useAppDispatch, useToday } from '@/hooks/store';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useWording } from '@/hooks/useWording';
 import { linkEvidence } from '@/store/evidence/evidence';
-import { selectPaymentJustMade } from '@/store/ledger/receipt';
-import { Notice } from '../components/Notice';
+import { ActionRow } from '../components/ActionRow';
 import { useEvidenceSheet } from '../evidence/useEvidenceSheet';
 
 interface Props {
-  debtId: string;
-  title?: string;
+  payment: Payment;
+  /** The creditor, where the page does not name one. */
+  to?: string;
 }
 
 /** Stays in the page after a payment, so there is nothing to dismiss. Later, the payment's own sheet takes a receipt. */
-export function ReceiptOffer({ debtId, title }: Props): ReactNode {
+export function ReceiptOffer({ payment, to }: Props): ReactNode {
   const { t, format } = useWording();
   const dispatch = useAppDispatch();
+  const today = useToday();
   const attempt = useAttempt();
   const addEvidence = useEvidenceSheet();
-  const payment = useAppSelector(selectPaymentJustMade);
-  if (payment?.debtId !== debtId || payment.evidenceId) {
-    return null;
-  }
-  const { id, amount, paidOn } = payment;
+  const { id, debtId, amount, paidOn } = payment;
   const facts = { amount: format.money(amount), date: format.day(paidOn) };
 
   async function addReceipt(): Promise<void> {
@@ -36,17 +35,21 @@ export function ReceiptOffer({ debtId, title }: Props): ReactNode {
     }
   }
 
+  const paid = t('payment.next.paid', {
+    ...facts,
+    date: format.shortDay(paidOn, today),
+  });
   return (
-    <Notice
+    <ActionRow
+      icon={HandCoins}
       tone="good"
-      title={title}
-      text={t('payment.next.paid', facts)}
-      actions={[
-        {
-          label: t('payment.next.receipt'),
-          onPress: () => attempt(addReceipt),
-        },
-      ]}
+      title={to ?? paid}
+      detail={to && paid}
+      action={{
+        label: t('payment.next.addReceipt'),
+        name: t('payment.next.receipt'),
+        onPress: () => attempt(addReceipt),
+      }}
     />
   );
 }

@@ -1,22 +1,22 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { inOneLine } from '@/helper/text';
 import { useDebt } from '@/hooks/store';
+import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
-import { ClosingStep } from '../../agreements/ClosingStep';
-import { DueCard } from '../../agreements/DueCard';
 import { Button } from '../../components/Button';
+import { MissingDebtScreen } from '../../components/debt/MissingDebtScreen';
+import { PausedNotice } from '../../components/debt/PausedNotice';
 import { Later } from '../../components/layout/Later';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../components/screenProps';
-import { WaitNotices } from '../../contacts/WaitNotices';
-import { ReceiptOffer } from '../../ledger/ReceiptOffer';
-import { ReminderOffer } from '../../schedule/ReminderOffer';
-import { ClosingActions } from './ClosingActions';
 import { FactsCard } from './FactsCard';
 import { FiguresCard } from './FiguresCard';
 import { HistorySections } from './HistorySections';
-import { MissingDebtScreen } from '../../components/debt/MissingDebtScreen';
+import { MainActions } from './MainActions';
+import { NextSteps } from './NextSteps';
+import { OtherActions } from './OtherActions';
 import { ResumeDraft } from './ResumeDraft';
 
 export default function DebtDetailScreen({
@@ -25,6 +25,7 @@ export default function DebtDetailScreen({
 }: ScreenProps<'DebtDetail'>): ReactNode {
   const { debtId, resume } = route.params;
   const { t } = useWording();
+  const toast = useToast();
   const debt = useDebt(debtId);
   if (!debt) {
     return <MissingDebtScreen />;
@@ -33,6 +34,7 @@ export default function DebtDetailScreen({
   return (
     <Screen
       title={debt.creditor}
+      subtitle={inOneLine([debt.collector, debt.reference])}
       action={{
         icon: Pencil,
         label: t('common.edit'),
@@ -48,14 +50,15 @@ export default function DebtDetailScreen({
     >
       <FiguresCard debt={debt} />
       <Later>
-        <WaitNotices debt={debt} />
-        <DueCard debt={debt} />
-        <ClosingStep debt={debt} />
-        <ReceiptOffer debtId={debtId} />
-        <ReminderOffer debt={debt} />
-        <FactsCard debt={debt} />
+        <MainActions debt={debt} />
+        <PausedNotice
+          debt={debt}
+          onResumed={() => toast(t('detail.resumed'))}
+        />
+        <NextSteps debt={debt} />
         <HistorySections debt={debt} />
-        <ClosingActions debt={debt} />
+        <FactsCard debt={debt} />
+        <OtherActions debt={debt} />
       </Later>
       {resume && <ResumeDraft debtId={debtId} {...resume} />}
     </Screen>

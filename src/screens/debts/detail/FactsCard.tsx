@@ -6,34 +6,32 @@ import {
   periodText,
 } from '@/domain/contacts/collectors';
 import type { Debt } from '@/domain/records';
+import { asShown } from '@/domain/records/debtState';
 import { useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { selectHistory } from '@/store/selectors';
 import { SPACE, themedStyles } from '@/theme';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { useContactSheet } from '../../contacts/useContactSheet';
 import { useReminderFacts } from './useReminderFacts';
 
 /** The debt's optional details, two to a line where they fit. Draws nothing when it has none. */
 export function FactsCard({ debt }: { debt: Debt }): ReactNode {
   const wording = useWording();
-  const { t, format } = wording;
+  const { t } = wording;
   const styles = useStyles();
-  const openContact = useContactSheet();
   const earlier = useAppSelector(
     state => selectHistory(state, debt.id)?.collectors.records,
   );
-  const { respondBy, repeat, collector, reference, notes } = debt;
+  const { repeat, notes } = debt;
   const facts = [
-    [t('terms.field.respondBy'), respondBy && format.day(respondBy)],
     [
       t('terms.field.repeat'),
-      !debt.agreed && repeat !== 'none' && t(`terms.repeat.${repeat}`),
+      !debt.agreed &&
+        !!asShown(debt).dueDate &&
+        repeat !== 'none' &&
+        t(`terms.repeat.${repeat}`),
     ],
-    [t('terms.field.collector'), collector],
-    [t('terms.field.reference'), reference],
     [t('collector.phone'), debt.phone],
     ...oldestFirst(earlier ?? [])
       .reverse()
@@ -59,18 +57,6 @@ export function FactsCard({ debt }: { debt: Debt }): ReactNode {
             </View>
           ))}
         </View>
-        {respondBy !== null && (
-          <Button
-            kind="link"
-            label={t('contact.replied')}
-            onPress={() =>
-              openContact({
-                debtId: debt.id,
-                start: { direction: 'sent', channel: 'letter', respondBy },
-              })
-            }
-          />
-        )}
       </Card>
     )
   );

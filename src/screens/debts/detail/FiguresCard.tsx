@@ -4,37 +4,31 @@ import { dayOf } from '@/domain/time/days';
 import { asShown, statusOf } from '@/domain/records/debtState';
 import type { Debt } from '@/domain/records';
 import { useAppSelector, useToday } from '@/hooks/store';
-import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
 import { balanceDay } from '@/domain/ledger/overTime';
 import { settledText } from '@/domain/ledger/words';
 import { selectHistory } from '@/store/selectors';
 import { AgreementLine } from '../../agreements/AgreementLine';
+import { DueLines } from '../../agreements/DueLines';
 import { Card } from '../../components/Card';
 import { Chip, StatusChip } from '../../components/Chip';
-import { Columns } from '../../components/layout/Columns';
+import { Later } from '../../components/layout/Later';
 import { Spread } from '../../components/layout/Spread';
 import { Text } from '../../components/Text';
-import { PausedNotice } from '../../components/debt/PausedNotice';
-import { FieldColumn } from './FieldColumn';
+import { FieldColumns } from './FieldColumns';
 import { Notice } from '../../components/Notice';
 
-/** The debt's status, with what is confirmed kept apart from what needs review. */
+/** The debt's status, its figures and its next payment. */
 export function FiguresCard({ debt }: { debt: Debt }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const toast = useToast();
   const today = useToday();
   const history = useAppSelector(state => selectHistory(state, debt.id));
-  const column = {
-    debt: asShown(debt),
-    balanceOn: history && balanceDay(history),
-  };
 
   return (
-    <Card>
-      <Spread style={styles.top}>
+    <Card style={styles.card}>
+      <Spread style={[styles.part, styles.top]}>
         <View style={styles.chips}>
           <StatusChip status={statusOf(debt, today)} />
           {debt.priority && (
@@ -47,18 +41,32 @@ export function FiguresCard({ debt }: { debt: Debt }): ReactNode {
           })}
         </Text>
       </Spread>
-      {debt.settled && <Notice tone="good" text={settledText(debt, wording)} />}
-      <Columns>
-        <FieldColumn {...column} kind="confirmed" />
-        <FieldColumn {...column} kind="needsReview" />
-      </Columns>
-      <AgreementLine debt={debt} />
-      <PausedNotice debt={debt} onResumed={() => toast(t('detail.resumed'))} />
+      {debt.settled && (
+        <Notice
+          tone="good"
+          title={settledText(debt, wording)}
+          text={t('detail.settledMeaning')}
+          style={styles.part}
+        />
+      )}
+      <View style={styles.part}>
+        <FieldColumns
+          debt={asShown(debt)}
+          balanceOn={history && balanceDay(history)}
+        />
+      </View>
+      <Later>
+        <DueLines debt={debt} />
+        <AgreementLine debt={debt} />
+      </Later>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  // The rows at the foot bring their own padding.
+  card: { gap: 0, paddingBottom: SPACE.xs },
+  part: { marginBottom: SPACE.sm },
   top: { rowGap: SPACE.xs },
   chips: {
     flexDirection: 'row',

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { joinMissedCalls, timelineOf } from '@/domain/history/timeline';
+import {
+  joinMissedCalls,
+  timelineOf,
+  type DatedEntry,
+} from '@/domain/history/timeline';
 import type { Debt } from '@/domain/records';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
-import type { ButtonAction } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { Loading } from '../../components/Loading';
 import { Section } from '../../components/Section';
@@ -13,26 +16,24 @@ import { hasFilesToShare, ShareAllFiles } from '../../evidence/ShareFiles';
 import { EntryRow } from '../../history/EntryRow';
 import { UnreadableEntries } from '../../history/UnreadableEntries';
 import { tablesOf, type ListProps } from '../../history/views';
-import { LedgerSummary } from '../../ledger/LedgerSummary';
+import { hasLedgerSummary, LedgerSummary } from '../../ledger/LedgerSummary';
 import type { Account } from '../../ledger/Result';
-import { useLedgerSheet } from '../../ledger/useLedgerSheet';
-import { AddActions } from './AddActions';
 
 const SHOWN = 2;
+
+/** A debt's first balance and disputed portion would only repeat the figures above. */
+const onlyOpens = (entries: DatedEntry[]): boolean =>
+  entries.length ===
+  ['statedBalances', 'statedDisputes'].filter(opening =>
+    entries.some(({ table }) => table === opening),
+  ).length;
 
 interface Props extends ListProps {
   /** Ends the card. */
   foot?: ReactNode;
-  /** In place of "None yet". */
-  whenEmpty?: ButtonAction;
 }
 
-function HistorySection({
-  list,
-  foot,
-  whenEmpty,
-  ...account
-}: Props): ReactNode {
+function HistorySection({ list, foot, ...account }: Props): ReactNode {
   const { debt, history } = account;
   const { t, format } = useWording();
   const navigation = useNavigation();
@@ -48,13 +49,7 @@ function HistorySection({
     rows.length === 0 &&
     tables.every(table => history[table].unreadable === 0)
   ) {
-    return (
-      <Section
-        title={title}
-        action={whenEmpty}
-        note={whenEmpty ? undefined : t('timeline.noneYet')}
-      />
-    );
+    return <Section title={title} note={t('timeline.noneYet')} />;
   }
 
   // With nothing more of its own to show, a section leads to every kind of entry.
@@ -74,7 +69,7 @@ function HistorySection({
       action={{ label, name: `${label}: ${title}`, onPress: openTimeline }}
     >
       <UnreadableEntries {...account} tables={tables} />
-      {(rows.length > 0 || !!foot) && (
+      {(!!foot || !onlyOpens(all)) && (
         <RowCard>
           {rows
             .slice(-SHOWN)
@@ -90,9 +85,7 @@ function HistorySection({
 }
 
 function Sections(account: Account): ReactNode {
-  const { debt, history } = account;
-  const { t } = useWording();
-  const openLedger = useLedgerSheet();
+  const { history } = account;
   const counts = useCallCounts(history.contacts.records);
   return (
     <>
@@ -110,11 +103,7 @@ function Sections(account: Account): ReactNode {
       <HistorySection
         {...account}
         list="payments"
-        foot={<LedgerSummary {...account} />}
-        whenEmpty={{
-          label: t('ledger.charges.add'),
-          onPress: () => openLedger({ form: 'charges', debtId: debt.id }),
-        }}
+        foot={hasLedgerSummary(account) && <LedgerSummary {...account} />}
       />
     </>
   );
@@ -124,10 +113,7 @@ function Sections(account: Account): ReactNode {
 export function HistorySections({ debt }: { debt: Debt }): ReactNode {
   const { history, ...loading } = useHistory(debt.id);
   return history ? (
-    <>
-      <AddActions debtId={debt.id} />
-      <Sections debt={debt} history={history} />
-    </>
+    <Sections debt={debt} history={history} />
   ) : (
     <Loading {...loading} />
   );

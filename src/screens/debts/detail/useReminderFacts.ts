@@ -24,7 +24,7 @@ function useHasBeenTried(missing: string): boolean {
   return tried === missing;
 }
 
-/** Which reminders are set for a debt, or why not. None while reminders are off. */
+/** Which reminders are set for a debt, or why not. None while reminders are off, or with no date to remind of. */
 export function useReminderFacts(debt: Debt): [label: string, text: string][] {
   const { t, format } = useWording();
   const { clock } = useServices();
@@ -41,10 +41,6 @@ export function useReminderFacts(debt: Debt): [label: string, text: string][] {
       .join(),
   );
 
-  if (remindersOn && states.length === 0) {
-    const why = debt.settled ? 'settled' : 'noDate';
-    return [[t('detail.reminder.any'), t(`detail.reminder.${why}`)]];
-  }
   if (tried && permission !== 'granted') {
     return [[t('detail.reminder.any'), t('detail.reminder.notAllowed')]];
   }

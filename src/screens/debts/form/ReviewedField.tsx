@@ -13,7 +13,7 @@ import { ReviewToggle, useToggleWidth } from './ReviewToggle';
 export type DebtControl = Control<DebtValues, unknown, DebtAnswers>;
 
 /** With less room than this for the value, the toggle moves below its field. */
-const VALUE_ROOM = 140;
+const VALUE_ROOM = { amount: 115, date: 140 };
 
 interface Props {
   control: DebtControl;
@@ -52,7 +52,9 @@ export function ReviewedField({ setElsewhere, ...props }: Props): ReactNode {
   const toggleWidth = useToggleWidth();
   const { name, hint } = props;
   const toggle = <FieldToggle {...props} setElsewhere={setElsewhere} />;
-  const inside = cardRoom - toggleWidth >= VALUE_ROOM * scale;
+  const kind =
+    name === 'dueDate' || name === 'receivedDate' ? 'date' : 'amount';
+  const inside = cardRoom - toggleWidth >= VALUE_ROOM[kind] * scale;
   const taken = inside ? toggleWidth : 0;
   const box = { label: t(`terms.field.${name}`), children: inside && toggle };
 
@@ -60,7 +62,7 @@ export function ReviewedField({ setElsewhere, ...props }: Props): ReactNode {
     <View>
       {setElsewhere ? (
         <PickField {...box} {...setElsewhere} hint={hint} />
-      ) : name === 'dueDate' || name === 'receivedDate' ? (
+      ) : kind === 'date' ? (
         <DateField {...props} {...box} optional brief childrenWidth={taken} />
       ) : (
         <AmountField {...props} {...box} room={cardRoom - taken} />

@@ -18,7 +18,7 @@ export const agreements = {
     [
       'DebtDetail: after a payment',
       press('ledger.payments.save'),
-      see('payment.next.receipt'),
+      see('payment.next.addReceipt'),
     ],
     [
       'AgreementSheet: in force',

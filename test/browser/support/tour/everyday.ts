@@ -6,8 +6,18 @@ const back = press('common.back');
 export const debts = {
   ...FULL,
   stops: [
-    ['Home: full', see('home.overdue')],
-    ['Debts: full', press('tabs.Debts'), see('debts.all')],
+    ['Home: full', see('home.nextDueDates')],
+    [
+      'Home: all that needs attention',
+      press('home.attention.more'),
+      see('schedule.overdue.alone'),
+    ],
+    [
+      'PickerSheet: doubtful debts',
+      press('home.disputed'),
+      see('home.doubtful'),
+    ],
+    ['Debts: full', press('common.close', 'tabs.Debts'), see('debts.all')],
     ['PickerSheet: sort', press('debts.sortBy'), see('debts.sort.name')],
     [
       'Debts: no match',

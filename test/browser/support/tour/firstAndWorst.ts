@@ -146,6 +146,7 @@ export const faults = {
       'Home: drafts and notices',
       damageRows,
       see('common.unreadable.debts_one'),
+      press('home.attention.more'),
       see('home.backup.text'),
     ],
     ['DebtDetail: gone', press('common.continue'), see('detail.missing.title')],

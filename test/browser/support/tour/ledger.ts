@@ -55,7 +55,7 @@ export const ledger = {
     [
       'DebtDetail: a cleared balance',
       press('ledger.payments.save'),
-      see('payment.next.receipt'),
+      see('payment.next.addReceipt'),
     ],
     [
       'DebtDetail: settled after a payment',

@@ -1,5 +1,4 @@
-import Bell from 'lucide-react-native/icons/bell';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState } from 'react';
 import type { Debt } from '@/domain/records';
 import { nextDueFrom } from '@/domain/schedule/due';
 import { useAppDispatch, useSettings, useToday } from '@/hooks/store';
@@ -7,10 +6,10 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
 import { switchReminders } from '@/store/schedule/reminders';
-import { Notice } from '../components/Notice';
+import type { ButtonAction } from '../components/Button';
 
-/** Shown on one visit only: the first to a debt that has a due date ahead. */
-export function ReminderOffer({ debt }: { debt: Debt }): ReactNode {
+/** The action that switches reminders on. It is offered on one visit only: the first to a debt that has a due date ahead. */
+export function useReminderOffer(debt: Debt): ButtonAction | null {
   const { t } = useWording();
   const { preferences } = useServices();
   const { remindersOn } = useSettings();
@@ -26,13 +25,8 @@ export function ReminderOffer({ debt }: { debt: Debt }): ReactNode {
 
   const action = {
     label: t('reminders.switchOn'),
+    name: `${t('reminders.switchOn')}: ${t('reminders.channel')}`,
     onPress: () => attempt(() => dispatch(switchReminders(true))),
   };
-  return (
-    isFirst &&
-    hasDate &&
-    !remindersOn && (
-      <Notice icon={Bell} text={t('reminders.offer')} actions={[action]} />
-    )
-  );
+  return isFirst && hasDate && !remindersOn ? action : null;
 }
