@@ -14,6 +14,7 @@ interface Figures extends Pick<
 > {
   /** The debt as it stood at the time. */
   payable: Minor;
+  disputed?: Minor;
   dueDate: Day;
   fromHousing: boolean;
 }
@@ -23,7 +24,7 @@ const SPARE: Minor = 42000;
 /** A decision whose five checks passed. Housing money turns it into a pause. */
 export function madeUpDecision(
   { currency, exponent, minBasicBalance: minimum }: Settings,
-  { payable, dueDate, fromHousing, ...fields }: Figures,
+  { payable, disputed = 0, dueDate, fromHousing, ...fields }: Figures,
 ): Decision {
   const left = minimum + SPARE;
   const days = daysBetween(dayOf(fields.createdAt), dueDate);
@@ -32,7 +33,7 @@ export function madeUpDecision(
     confirmedBalance: {
       code: 'withinBalance',
       payable,
-      disputed: 0,
+      disputed,
       disputedFlagged: false,
     },
     dueDate: { code: 'dueLater', day: dueDate, days },

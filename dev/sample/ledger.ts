@@ -85,12 +85,17 @@ export function ledgerIn(record: UserRecords) {
       const items = itemsByDebt(record);
       const agreements = groupedBy(record.agreements, row => row.debtId);
       const payments = groupedBy(record.payments, row => row.debtId);
-      record.debts = record.debts.map(debt =>
-        withSchedule(withFigures(debt, replay(items.get(debt.id) ?? [])), {
+      record.debts = record.debts.map(debt => {
+        const own = items.get(debt.id) ?? [];
+        const updatedAt = Math.max(
+          debt.updatedAt,
+          ...own.map(item => item.entry.createdAt),
+        );
+        return withSchedule(withFigures({ ...debt, updatedAt }, replay(own)), {
           agreements: { records: agreements.get(debt.id) ?? [] },
           payments: { records: payments.get(debt.id) ?? [] },
-        }),
-      );
+        });
+      });
     },
   };
 }

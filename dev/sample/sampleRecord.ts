@@ -1,4 +1,6 @@
-// A made-up person's record, dated from `now`.
+// A made-up person's first two months, dated from `now`. They dispute part of an energy bill, pay
+// a dentist by agreement and their rent arrears weekly, have paused a card after a hostile call,
+// and await an answer about a debt that they do not recognise. One small debt is settled.
 import { insertAll } from '@/domain/safety/backup/replacement';
 import {
   atHour,
@@ -183,6 +185,11 @@ export function sampleRecord(now: Instant): Change[] {
     theirWords: 'Pay in full within 14 days',
   });
   const nobodySpoke = { tone: null, pressure: null };
+  evidence(northgate, -39, {
+    type: 'letter',
+    title: 'My letter to Heron Agency',
+    body: 'Sent by recorded post. The slip is in the blue folder.',
+  });
   contact(northgate, -39, {
     ...nobodySpoke,
     direction: 'sent',
@@ -190,6 +197,7 @@ export function sampleRecord(now: Instant): Change[] {
     confirmedResponse: 'I dispute this. Please send me a copy of the contract.',
     respondBy: day(-34),
     checkOn: day(-9),
+    evidenceId: record.evidence.at(-1)?.id,
   });
   record.collectors.push({
     ...entryOf(northgate),
@@ -229,10 +237,10 @@ export function sampleRecord(now: Instant): Change[] {
   record.decisions.push(
     madeUpDecision(settings, {
       ...entryOf(harbor),
-      createdAt: at(-6),
+      createdAt: at(-10),
       proposedAmount: 2500,
       payable: 11100,
-      dueDate: day(25),
+      dueDate: dayInMonth(day(25), -1, dayOfMonth),
       fromHousing: false,
     }),
     madeUpDecision(settings, {
@@ -247,7 +255,8 @@ export function sampleRecord(now: Instant): Change[] {
       ...entryOf(alder),
       createdAt: at(-8),
       proposedAmount: 10000,
-      payable: 124050,
+      payable: 74050,
+      disputed: 50000,
       dueDate: day(17),
       fromHousing: true,
     }),

@@ -1,10 +1,15 @@
-// Remakes the README's pictures in docs/images from the sample record: npm run screenshots
+// Remakes the pictures in docs/images from the sample record: npm run screenshots
 import { test } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 import { sampleRecord } from '../../dev/sample/sampleRecord';
 import { openApp } from '../../test/browser/support';
 import { PHONE } from '../../test/browser/support/chromium';
-import { press, see, type } from '../../test/browser/support/tour/steps';
+import {
+  openDebt,
+  press,
+  see,
+  type,
+} from '../../test/browser/support/tour/steps';
 import { atRest, userOf } from '../../test/browser/support/user';
 import { LOCALES } from '../../test/browser/support/words';
 import { NOW } from '../../test/support/records';
@@ -13,7 +18,7 @@ const PIXELS_PER_POINT = 1.5;
 
 const home = [see('home.nextDueDates')];
 const debts = [press('tabs.Debts'), see('Orbit Card')];
-const detail = [press('Alder Energy'), see('detail.list.contacts')];
+const detail = [press('Harbor Dental'), see('detail.list.contacts')];
 const call = [
   press('actions.onACall'),
   see('home.whoIsCalling'),
@@ -26,6 +31,26 @@ const quorum = [
   type('quorum.availableFunds', '320'),
   press('terms.source.general'),
   see('terms.outcome.pause'),
+];
+const form = [
+  press('actions.addDebt'),
+  type('terms.field.creditor', 'Alder Energy'),
+  type('terms.field.confirmedBalance', '1240.50'),
+  type('terms.field.disputedAmount', '500'),
+  press('terms.field.disputedAmount', 'terms.field.priority'),
+];
+const agreement = [
+  openDebt('Orbit Card'),
+  press('agreement.add', 'agreement.standing.inWriting'),
+  type('agreement.field.amount', '50'),
+  type('agreement.field.firstDate', '2027-04-10'),
+  type('agreement.field.count', '20'),
+  see('agreement.plan.leaves'),
+];
+const timeline = [
+  openDebt('Orbit Card'),
+  press('timeline.title'),
+  see('Late fee'),
 ];
 
 const PICTURES = {
@@ -41,6 +66,11 @@ const PICTURES = {
     { steps: debts, language: 'es' },
     { steps: detail, language: 'pt', colorScheme: 'dark' },
   ],
+  'guide-debt': [{ steps: form }],
+  'guide-call': [{ steps: call }],
+  'guide-quorum': [{ steps: quorum }],
+  'guide-agreement': [{ steps: agreement }],
+  'guide-timeline': [{ steps: timeline }],
 };
 
 async function shoot(

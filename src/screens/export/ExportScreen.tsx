@@ -148,7 +148,7 @@ export default function ExportScreen({
       {cramped && share}
       <Section title={t('export.screen.preview')}>
         <Text size="caption" ink="neutral">
-          {t(`export.screen.shown.${format}`)}
+          {t('export.screen.noPhotos')}
         </Text>
         {!summary && <Loading {...reading} />}
       </Section>

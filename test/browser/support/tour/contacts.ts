@@ -6,7 +6,7 @@ const back = press('common.back');
 export const dispute = {
   ...FULL,
   stops: [
-    ['Home: no answer', see('wait.noAnswer')],
+    ['Home: no answer', press('home.attention.more'), see('wait.noAnswer')],
     [
       'DebtDetail: a dispute',
       press('Northgate Recovery'),
