@@ -60,6 +60,13 @@ export function createSqlJsDriver(
     return connection;
   }
 
+  async function copyAside(): Promise<void> {
+    const bytes = await disk.get(DATABASE_FILE);
+    if (bytes) {
+      await disk.set(asideName(DATABASE_FILE, await disk.names()), bytes);
+    }
+  }
+
   return {
     async open(pragmas) {
       const [sql, saved = new Uint8Array()] = await Promise.all([
@@ -99,10 +106,18 @@ export function createSqlJsDriver(
     },
 
     async setAside() {
-      const bytes = await disk.get(DATABASE_FILE);
-      if (bytes) {
-        await disk.set(asideName(DATABASE_FILE, await disk.names()), bytes);
-        await disk.remove(DATABASE_FILE);
+      await copyAside();
+      await disk.remove(DATABASE_FILE);
+    },
+
+    async replace(pragmas, statements) {
+      const database = new (await loadSql()).Database();
+      try {
+        runAll(database.run(pragmas.join(';')), statements);
+        await copyAside();
+        await disk.set(DATABASE_FILE, database.export());
+      } finally {
+        database.close();
       }
     },
 

@@ -112,13 +112,45 @@ test.each(['contactsByDebt', 'paymentsByDay', 'sqlite_autoindex_debts_1'])(
   },
 );
 
-test('rows beside a damaged page come through, and leave no copy behind', async () => {
+/** With twelve more items of evidence, each on a page of its own. */
+function withLongRows() {
   const rows = Array.from(
     { length: 12 },
     (_, n) =>
       `('long-${n}', 'pine', 'other', NULL, 0, 'Title ${n}.', '', '${'x'.repeat(3000)}', '')`,
   );
-  const bytes = await version1File(`INSERT INTO evidence VALUES ${rows}`);
+  return version1File(`INSERT INTO evidence VALUES ${rows}`);
+}
+
+test('a page that was written over another costs only that one’s rows', async () => {
+  const bytes = await withLongRows();
+  const [from, to] = ['Title 10.', 'Title 11.'].map(text => {
+    const at = Buffer.from(bytes).indexOf(text);
+    return at - (at % 4096);
+  });
+  const { evidence } = await upgraded(bytes.copyWithin(to, from, from + 4096));
+  expect(evidence.records).toHaveLength(RECORDS_1.evidence.length + 11);
+});
+
+test('damage that an older SQLite calls a full disk does not stop it', async () => {
+  const disk = await diskWith(
+    await withRootSpoiled(await version1File(), 'contacts'),
+  );
+  const driver = await connect(disk);
+  const query = statement =>
+    driver.query(statement).catch(error => {
+      throw /^SELECT/.test(statement.sql)
+        ? new Error('database or disk is full')
+        : error;
+    });
+  await migrate({ ...driver, query });
+  expect(unreadableIn(await withRepository(disk, contentOf))).toEqual({
+    contacts: RECORDS_1.contacts.length,
+  });
+});
+
+test('rows beside a damaged page come through, and leave no copy behind', async () => {
+  const bytes = await withLongRows();
   const disk = await diskWith(
     withPageSpoiled(bytes, Buffer.from(bytes).indexOf('Title 11.')),
   );
@@ -135,6 +167,19 @@ test('rows beside a damaged page come through, and leave no copy behind', async 
   expect(
     Buffer.from(await disk.get(DATABASE_FILE)).includes('Latest statement'),
   ).toBe(false);
+});
+
+test('with the list of free pages damaged, nothing is lost and the old file is set aside', async () => {
+  const bytes = await version1File(
+    'CREATE TABLE spare AS SELECT zeroblob(20000); DROP TABLE spare',
+  );
+  const firstFreePage = Buffer.from(bytes).readUInt32BE(32);
+  const spoiled = withPageSpoiled(bytes, firstFreePage * 4096 - 1);
+  const disk = await diskWith(spoiled.slice());
+  expect(await withRepository(disk, contentOf)).toEqual(await upgraded(bytes));
+  expect(await withRepository(disk, ({ isSound }) => isSound())).toBe(true);
+  const aside = await disk.get(`${DATABASE_FILE}.1.aside`);
+  expect(Buffer.compare(aside, spoiled)).toBe(0);
 });
 
 test('a draft that removed its photo still does', async () => {

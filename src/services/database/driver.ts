@@ -8,6 +8,14 @@ export interface Statement {
   params?: SqlValue[];
 }
 
+/** SQLite forgets these when a connection closes. */
+export const PRAGMAS = [
+  'PRAGMA foreign_keys = ON',
+  'PRAGMA secure_delete = ON',
+  // Without it iOS may reorder writes, and a flat battery could damage the file.
+  'PRAGMA fullfsync = ON',
+];
+
 /**
  * One SQLite file and its connection. The Repository makes one call at a time.
  * Every failure rejects with an Error that holds SQLite's own message.
@@ -24,6 +32,11 @@ export interface SqlDriver {
   size(): Promise<number>;
   /** Renames the closed file, if there is one. */
   setAside(): Promise<void>;
+  /** Builds a new file with `statements`, and sets the closed one aside for it. A stop leaves one or the other. */
+  replace(
+    pragmas: readonly string[],
+    statements: readonly Statement[],
+  ): Promise<void>;
   /** Moves the files that were set aside, with their journals, into `folder`. */
   moveAsideTo(folder: string): Promise<void>;
   /** Deletes the closed file and all that were set aside. */

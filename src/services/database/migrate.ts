@@ -4,7 +4,6 @@ import {
   VERSION,
   type LooseTables,
 } from '@/domain/upgrade/upgrade';
-import { logFailure } from '@/helper/log';
 import {
   eachInTurn,
   inSlices,
@@ -14,10 +13,10 @@ import {
   type Work,
 } from '@/helper/progress';
 import { DatabaseOpenError } from '../repository';
-import type { SqlDriver, Statement } from './driver';
+import { PRAGMAS, type SqlDriver, type Statement } from './driver';
 import { VERSION_1 } from './migrations';
-import { discardTable, readOldRows, toColumnsUnchecked } from './oldRows';
-import { ifDamaged } from './salvage';
+import { readOldRows, toColumnsUnchecked } from './oldRows';
+import { isSound, queryOf } from './salvage';
 import { schemaStatements } from './schema';
 import { Statements } from './writes';
 
@@ -72,6 +71,9 @@ function* insertsFor(old: LooseTables, from: number): Work<Statement[]> {
   return inserts.all;
 }
 
+/** With them on, dropping `debts` would delete its history row by row, and a row whose debt was lost would be refused. */
+const NO_FOREIGN_KEYS = 'PRAGMA foreign_keys = OFF';
+
 /** Rebuilds every table, since SQLite 3.9 can neither drop nor rename a column. */
 async function upgrade(
   driver: SqlDriver,
@@ -81,31 +83,25 @@ async function upgrade(
   const names = VERSION_1.flatMap(
     sql => sql.match(/^CREATE TABLE (\w+)/)?.[1] ?? [],
   );
+  const query = queryOf(driver);
   const old: LooseTables = {};
   for (const name of names) {
-    old[name] = await readOldRows(driver, name);
+    old[name] = await readOldRows(query, name);
   }
   const inserts = await inSlices(insertsFor(old, from), progress);
-  const replace = (clearWay: (name: string) => string): Promise<void> =>
-    driver.transact([
-      ...names.map(clearWay).map(plain),
-      ...creation(),
-      ...inserts,
-    ]);
+  const filling = [...creation(), ...inserts];
 
-  // Otherwise dropping `debts` would first delete its history row by row, and meet any damage there.
-  await driver.query(plain('PRAGMA foreign_keys = OFF'));
-  await replace(name => `DROP TABLE ${name}`).catch(
-    ifDamaged(async () => {
-      await replace(name => `ALTER TABLE ${name} RENAME TO ${name}${from}`);
-      for (const name of names) {
-        await discardTable(driver, name + from).catch(
-          logFailure('database.discardOld'),
-        );
-      }
-    }),
-  );
-  await driver.query(plain('PRAGMA foreign_keys = ON'));
+  if (await isSound(query)) {
+    const drops = names.map(name => plain(`DROP TABLE ${name}`));
+    await query(plain(NO_FOREIGN_KEYS));
+    await driver.transact([...drops, ...filling]);
+    await query(plain('PRAGMA foreign_keys = ON'));
+  } else {
+    // A damaged file may take no write at all, and other tools may yet read more of it.
+    await driver.close();
+    await driver.replace([...PRAGMAS, NO_FOREIGN_KEYS], filling);
+    await driver.open(PRAGMAS);
+  }
 }
 
 /** Brings the open database to today's version in one transaction, or leaves it as it is. */

@@ -4,22 +4,19 @@ import { withCleanText } from '@/domain/records/cleanRow';
 import type { LooseRow } from '@/domain/upgrade/step';
 import { FLAG_COLUMNS_1, JSON_COLUMNS_1 } from '@/domain/upgrade/version1';
 import { compare } from '@/helper/order';
-import type { SqlDriver, SqlRow, SqlValue } from './driver';
+import type { SqlRow, SqlValue } from './driver';
 import { decode, encode, foldedColumn, foldedText, SEARCHED } from './rows';
-import { ifDamaged } from './salvage';
+import { ifDamaged, type Query } from './salvage';
 import type { Columns } from './writes';
 
-async function columnsOf(
-  query: SqlDriver['query'],
-  table: string,
-): Promise<string[]> {
+async function columnsOf(query: Query, table: string): Promise<string[]> {
   const columns = await query({ sql: `PRAGMA table_info(${table})` });
   return columns.map(({ name }) => String(name));
 }
 
 /** A row on a damaged page is lost, but the indexes still give its id and its debt. */
 async function readAroundDamage(
-  { query }: SqlDriver,
+  query: Query,
   table: string,
 ): Promise<SqlRow[]> {
   const orNull = (sql: string) => query({ sql }).catch(ifDamaged(() => null));
@@ -59,22 +56,24 @@ function storageOf(column: string): Storage {
 
 /** Every row of an old table, with its values as a backup would hold them. */
 export async function readOldRows(
-  driver: SqlDriver,
+  query: Query,
   table: string,
 ): Promise<LooseRow[]> {
   // The folded twins are made afresh, and reading them would double the text in memory.
-  const columns = (await columnsOf(driver.query, table)).filter(
+  const columns = (await columnsOf(query, table)).filter(
     name => !name.endsWith(foldedColumn('')),
   );
-  const rows = await driver
-    .query({ sql: `SELECT ${columns} FROM ${table} ORDER BY rowid` })
-    .catch(ifDamaged(() => readAroundDamage(driver, table)));
+  const rows = await query({
+    sql: `SELECT ${columns} FROM ${table} ORDER BY rowid`,
+  }).catch(ifDamaged(() => readAroundDamage(query, table)));
   for (const row of rows) {
     for (const name in row) {
       row[name] = decode(storageOf(name), row[name]) ?? row[name];
     }
   }
-  return rows;
+  // A page that was written in another's place repeats its rows, which the new table would refuse.
+  const seen = new Set<string>();
+  return rows.filter(({ id }) => !seen.has(String(id)) && seen.add(String(id)));
 }
 
 /** Unlike `toColumns`, this keeps a value that its field does not accept. */
@@ -93,46 +92,4 @@ export function toColumnsUnchecked(table: Table, old: LooseRow): Columns {
     columns[foldedColumn(name)] = foldedText(String(row[name] ?? ''));
   }
   return columns;
-}
-
-/** Changing one of these would touch an index, which may be the damaged part. */
-const INDEXED = ['id', 'debtId', 'paidOn', 'amount'];
-
-/** Overwrites each row that can be reached. Deleting would merge pages, and so meet the damage. */
-async function blankRows(
-  { query, transact }: SqlDriver,
-  table: string,
-): Promise<void> {
-  const blanks = (await columnsOf(query, table))
-    .filter(name => !INDEXED.includes(name))
-    .map(name => `${name} = 0`);
-  const blank = (first: number, last: number): Promise<void> =>
-    transact([
-      {
-        sql: `UPDATE ${table} SET ${blanks} WHERE rowid BETWEEN ${first} AND ${last}`,
-      },
-    ]).catch(
-      ifDamaged(async () => {
-        if (first < last) {
-          const middle = Math.floor((first + last) / 2);
-          await blank(first, middle);
-          await blank(middle + 1, last);
-        }
-      }),
-    );
-  // Either the table or its index can say which rows there are.
-  const list = (order: string) =>
-    query({ sql: `SELECT rowid AS place FROM ${table} ORDER BY ${order}` });
-  const places = await list('id').catch(ifDamaged(() => list('rowid')));
-  await blank(
-    1,
-    places.reduce((last, { place }) => Math.max(last, Number(place)), 1),
-  );
-}
-
-/** A damaged table cannot be dropped, but it must not keep a copy of text that the user later deletes. */
-export function discardTable(driver: SqlDriver, table: string): Promise<void> {
-  return driver
-    .transact([{ sql: `DROP TABLE ${table}` }])
-    .catch(ifDamaged(() => blankRows(driver, table)));
 }

@@ -1,3 +1,4 @@
+import { isDiskFull } from '@/helper/errors';
 import { compare } from '@/helper/order';
 import type { Rows, Table, Tables } from '@/domain/records';
 import type { RowFilter } from '../repository';
@@ -19,9 +20,27 @@ export function ifDamaged<T>(instead: () => T): (error: unknown) => T {
   };
 }
 
+export type Query = SqlDriver['query'];
+
+/** Reads the whole file, and says whether every page of it is undamaged. */
+export const isSound = (query: Query): Promise<boolean> =>
+  query({ sql: 'PRAGMA quick_check(1)' }).then(
+    ([row]) => Object.values(row)[0] === 'ok',
+    ifDamaged(() => false),
+  );
+
+/** The driver's `query`. An older SQLite reports a full disk when a damaged page points past any file's end. */
+export const queryOf =
+  (driver: SqlDriver): Query =>
+  statement =>
+    driver.query(statement).catch(async error => {
+      const damaged = isDiskFull(error) && !(await isSound(driver.query));
+      throw damaged ? new Error('database disk image is malformed') : error;
+    });
+
 /** One damaged page fails a whole query, so this reads row by row. */
 export async function salvage<T extends Table>(
-  query: SqlDriver['query'],
+  query: Query,
   table: T,
   filter?: RowFilter,
 ): Promise<Rows<Tables[T]>> {

@@ -19,7 +19,6 @@ function columnsOf(table: Table): string[] {
   return [...fields, ...twins];
 }
 
-/** No index has a name from version 1, where a damaged one may have had to stay. */
 export function schemaStatements(): string[] {
   return [
     ...TABLES.map(

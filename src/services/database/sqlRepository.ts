@@ -20,7 +20,7 @@ import {
   type Repository,
   type RowFilter,
 } from '../repository';
-import type { SqlDriver, SqlRow, Statement } from './driver';
+import { PRAGMAS, type SqlDriver, type SqlRow, type Statement } from './driver';
 import { migrate } from './migrate';
 import {
   ROWS_AT_ONCE,
@@ -31,16 +31,8 @@ import {
   selectSize,
 } from './queries';
 import { toRecords } from './rows';
-import { ifDamaged, isDamage, salvage } from './salvage';
+import { ifDamaged, isDamage, isSound, queryOf, salvage } from './salvage';
 import { statementsFor } from './writes';
-
-/** SQLite forgets these when a connection closes. */
-const PRAGMAS = [
-  'PRAGMA foreign_keys = ON',
-  'PRAGMA secure_delete = ON',
-  // Without it iOS may reorder writes, and a flat battery could damage the file.
-  'PRAGMA fullfsync = ON',
-];
 
 /** A journal that outlives its write would keep deleted text. Changing it can write to the file. */
 const JOURNAL_MODE = 'PRAGMA journal_mode = DELETE';
@@ -61,7 +53,7 @@ export function createSqlRepository(driver: SqlDriver): Repository {
     inTurn(() => driver.close().then(job));
 
   const query = (statement: Statement): Promise<SqlRow[]> =>
-    inTurn(() => driver.query(statement));
+    inTurn(() => queryOf(driver)(statement));
 
   async function connect(upgrading?: Progress): Promise<void> {
     try {
@@ -154,11 +146,7 @@ export function createSqlRepository(driver: SqlDriver): Repository {
       return { entries: sumOf('entries'), textBytes: sumOf('textBytes') };
     },
 
-    isSound: () =>
-      query({ sql: 'PRAGMA quick_check(1)' }).then(
-        ([row]) => Object.values(row)[0] === 'ok',
-        ifDamaged(() => false),
-      ),
+    isSound: () => isSound(query),
 
     setAside: () => onceClosed(() => driver.setAside()),
 

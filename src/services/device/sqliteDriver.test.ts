@@ -1,4 +1,5 @@
 import { newPhone } from '../../../test/doubles/sqlitePhone';
+import { NativeModules } from 'react-native';
 import { clear, insert, put } from '@/domain/records';
 import { repositoryContract } from '../../../test/repository/contract';
 import { fileContract } from '../../../test/repository/contract/files';
@@ -9,6 +10,11 @@ import {
   oneOfEach,
 } from '../../../test/repository/fixtures';
 import { aRule } from '../../../test/support/records';
+import {
+  RECORDS_1,
+  version1File,
+  withRootSpoiled,
+} from '../../../test/upgrade/support';
 import { createSqlRepository } from '../database';
 import { createSqliteDriver } from './sqliteDriver';
 
@@ -28,6 +34,38 @@ describe.each(['android', 'ios'])('on %s', os => {
       all: () => [...files.values()],
     };
   });
+
+  it.each([1, 2, 3])(
+    'upgrades a damaged file though the app stops before move %i',
+    async step => {
+      const bytes = await withRootSpoiled(await version1File(), 'contacts');
+      const { files, folder } = await newPhone(os);
+      files.set(`${folder}/fernfold.db`, bytes.slice());
+      const { moveFile } = NativeModules.ReactNativeFs;
+      const moving = jest.spyOn(NativeModules.ReactNativeFs, 'moveFile');
+      await new Promise(stopped => {
+        moving.mockImplementation((...paths) =>
+          moving.mock.calls.length < step
+            ? moveFile(...paths)
+            : new Promise(() => stopped()),
+        );
+        createSqlRepository(createSqliteDriver()).open();
+      });
+      moving.mockRestore();
+
+      const repository = createSqlRepository(createSqliteDriver());
+      await repository.open();
+      const { debts, contacts } = await contentOf(repository);
+      expect(debts.records).toHaveLength(RECORDS_1.debts.length);
+      expect(contacts.unreadable).toBe(RECORDS_1.contacts.length);
+      const aside = `${folder}/fernfold.db.1.aside`;
+      expect([...files.keys()].sort()).toEqual([
+        `${folder}/fernfold.db`,
+        aside,
+      ]);
+      expect(Buffer.compare(files.get(aside), bytes)).toBe(0);
+    },
+  );
 
   describe('the native library', () => {
     const records = oneOfEach();

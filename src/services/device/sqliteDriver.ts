@@ -24,6 +24,10 @@ import { writeAnew } from './sandbox';
 
 const FILE = 'fernfold.db';
 
+/** A file that is to replace it, while it is written and once it is whole. */
+const UNFINISHED = `${FILE}.unfinished`;
+const FINISHED = `${FILE}.finished`;
+
 /**
  * The database goes first: SQLite ignores a journal with no database, but a
  * database without its journal may be half written.
@@ -44,6 +48,32 @@ async function fileNames(): Promise<string[]> {
   const folder = databaseFolder();
   const names = (await exists(folder)) ? await readdir(folder) : [];
   return names.filter(name => name.startsWith(FILE)).sort();
+}
+
+async function removeAll(start: string): Promise<void> {
+  for (const name of await fileNames()) {
+    if (name.startsWith(start)) {
+      await unlink(pathOf(name));
+    }
+  }
+}
+
+async function setAside(): Promise<void> {
+  const names = await fileNames();
+  const aside = asideName(FILE, names);
+  for (const suffix of SUFFIXES) {
+    if (names.includes(FILE + suffix)) {
+      await moveFile(pathOf(FILE + suffix), pathOf(aside + suffix));
+    }
+  }
+}
+
+/** The app may have stopped between these two moves, so whatever needs the file comes here first. */
+async function finishReplacing(): Promise<void> {
+  if (await exists(pathOf(FINISHED))) {
+    await setAside();
+    await moveFile(pathOf(FINISHED), pathOf(FILE));
+  }
 }
 
 /** The library's own promises report a failed open as a success. */
@@ -110,48 +140,59 @@ export function createSqliteDriver(): SqlDriver {
     return rows;
   }
 
+  async function connect(
+    name: string,
+    pragmas: readonly string[],
+  ): Promise<void> {
+    database = await answerOf<SQLiteDatabase>((done, failed) =>
+      SQLite.openDatabase({ name, location: 'default' }, done, failed),
+    );
+    for (const sql of pragmas) {
+      await query({ sql });
+    }
+  }
+
+  async function close(): Promise<void> {
+    const closing = database;
+    database = undefined;
+    if (closing) {
+      await answerOf((done, failed) => closing.close(done, failed));
+    }
+  }
+
+  const transact: SqlDriver['transact'] = async statements => {
+    await answerOf<unknown>((done, failed) =>
+      connected().transaction(
+        writing => sendInBatches(writing, statements),
+        failed,
+        done,
+      ),
+    );
+  };
+
   return {
-    async open(pragmas) {
-      database = await answerOf<SQLiteDatabase>((done, failed) =>
-        SQLite.openDatabase({ name: FILE, location: 'default' }, done, failed),
-      );
-      for (const sql of pragmas) {
-        await query({ sql });
-      }
-    },
-
-    async close() {
-      const closing = database;
-      database = undefined;
-      if (closing) {
-        await answerOf((done, failed) => closing.close(done, failed));
-      }
-    },
-
+    open: pragmas => finishReplacing().then(() => connect(FILE, pragmas)),
+    close,
     query,
-
-    async transact(statements) {
-      await answerOf<unknown>((done, failed) =>
-        connected().transaction(
-          writing => sendInBatches(writing, statements),
-          failed,
-          done,
-        ),
-      );
-    },
+    transact,
 
     async size() {
       return (await stat(pathOf(FILE))).size;
     },
 
-    async setAside() {
-      const names = await fileNames();
-      const aside = asideName(FILE, names);
-      for (const suffix of SUFFIXES) {
-        if (names.includes(FILE + suffix)) {
-          await moveFile(pathOf(FILE + suffix), pathOf(aside + suffix));
-        }
+    setAside: () => finishReplacing().then(setAside),
+
+    async replace(pragmas, statements) {
+      await removeAll(UNFINISHED);
+      try {
+        await connect(UNFINISHED, pragmas)
+          .then(() => transact(statements))
+          .finally(close);
+        await moveFile(pathOf(UNFINISHED), pathOf(FINISHED));
+      } finally {
+        await removeAll(UNFINISHED);
       }
+      await finishReplacing();
     },
 
     async moveAsideTo(folder) {
@@ -161,10 +202,6 @@ export function createSqliteDriver(): SqlDriver {
       }
     },
 
-    async destroy() {
-      for (const name of await fileNames()) {
-        await unlink(pathOf(name));
-      }
-    },
+    destroy: () => removeAll(FILE),
   };
 }
