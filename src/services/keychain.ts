@@ -1,5 +1,11 @@
-/** `backupCode` is the last backup's code, kept only while that is not the recovery code. */
-export type Secret = 'pin' | 'recoveryCode' | 'backupCode';
+export type Secret =
+  | 'pin'
+  | 'recoveryCode'
+  /** The last backup's code, kept only while that is not the recovery code. */
+  | 'backupCode'
+  /** The code that was typed for a restore, kept only until that has ended. */
+  | 'restoreCode';
+
 export type Biometry = 'fingerprint' | 'face';
 
 /** `lost` means that the shortcut must be set up again, as after a finger or face is added. */

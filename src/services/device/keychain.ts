@@ -27,6 +27,7 @@ const SERVICES: Record<Item, string> = {
   pin: 'fernfold.pin',
   recoveryCode: 'fernfold.recoveryCode',
   backupCode: 'fernfold.backupCode',
+  restoreCode: 'fernfold.restoreCode',
   biometrics: 'fernfold.biometrics',
 };
 

@@ -1,6 +1,7 @@
 import { hasNoOwner, isOpen, type OpenState } from '@/domain/safety/lifeCycle';
 import { logFailure } from '@/helper/log';
 import { queued, type Job, type Thunk } from '../job';
+import { endRestore } from '../safety/backup/underWay';
 import { asideFolder, incomingFolder } from '../safety/folders';
 import { keptPath, sweepFiles } from '../keptFiles';
 
@@ -13,7 +14,7 @@ async function tidyFiles(job: Job, state: OpenState): Promise<void> {
     // Their database was lost, and they may be the only proof left.
     await files.move(keptPath(files), asideFolder(job));
   }
-  // Version 1 left a database that it had set aside beside the one in use.
+  // An upgrade leaves a damaged database beside the one in use, and so did a restore in version 1.
   await repository.moveAsideTo(asideFolder(job));
 }
 
@@ -33,6 +34,7 @@ export const tidyUp = (): Thunk =>
       return;
     }
     await tidyFiles(job, state).catch(logFailure('files.sweep'));
+    await endRestore(job);
     const { records } = job.getState().records.device;
     if (hasNoOwner(state)) {
       await keychain.clear();

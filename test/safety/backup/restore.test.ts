@@ -1,4 +1,5 @@
 import { restoreBackup } from '@/store/safety/backup/restore';
+import { readCodes } from '@/store/safety/lock/code';
 import { selectDevice } from '@/store/selectors';
 import { CODE } from '../../../dev/sample/secrets';
 import { DATABASE_FILE } from '../../../dev/standIns/sqlJsDriver';
@@ -108,6 +109,45 @@ test.each([
       expect(await Promise.all(kept)).toEqual(Object.values(OLD.photos));
       expect(restored ? await recordOn(phone) : NEW).toEqual(NEW);
       expect(selectDevice(state).lockOn).toBe(true);
+    }),
+);
+
+const OTHER_CODE = 'ZZZZ-ZZZZ-ZZZZ-ZZZZ-ZZZZ-ZZZZ';
+
+test.each([
+  ['a readable', null],
+  ['an unreadable', null],
+  ['an unreadable', OTHER_CODE],
+])(
+  'wherever a restore over %s database with code %s stops, the codes and the file’s name are kept',
+  (kind, own) =>
+    atEveryStep(async (withFault, how) => {
+      const phone = createPhone();
+      await phone.seed(OLD);
+      if (own) {
+        await phone.services.keychain.write('recoveryCode', own);
+      }
+      if (kind === 'an unreadable') {
+        expectLogged('start');
+        await phone.disk.set(DATABASE_FILE, bytesOf('x'.repeat(999)));
+      }
+      let hit;
+      const { restored } = await restoreWith(async (...change) => {
+        hit = await withFault(...change);
+      }, phone);
+
+      const { run, getState } = await startStore(phone);
+      const refused = how === 'fail' && hit === 'keychain.write';
+      const typed = restored && !refused ? CODE : null;
+      expect(await run(readCodes())).toEqual({
+        current: own ?? typed,
+        ofLastBackup: typed,
+      });
+      expect(selectDevice(getState()).backupName).toBe(
+        restored ? 'chosen.zip' : null,
+      );
+      const waiting = await phone.services.keychain.read('restoreCode');
+      expect(restored && waiting).toBeFalsy();
     }),
 );
 

@@ -1,5 +1,6 @@
 // No transaction spans two database files. So a backup that replaces an unreadable database first
 // waits in a kept folder, and any start that finds it beside an empty database takes it in.
+import { put, type DeviceState } from '@/domain/records';
 import { photosNamedIn } from '@/domain/safety/backup/contents';
 import { DATA_FILE, isPhoto } from '@/domain/safety/backup/directory';
 import { parseContents } from '@/domain/safety/backup/parse';
@@ -7,19 +8,25 @@ import { replaceAllWith } from '@/domain/safety/backup/replacement';
 import type { Job } from '../../job';
 import { asideFolder, incomingFolder } from '../folders';
 import type { Unpacked } from './unpack';
+import { logFailure } from '@/helper/log';
 import { inSlices, type Progress } from '@/helper/progress';
 import { keptPath } from '../../keptFiles';
+
+/** The new database's device row: the lock, and the backup's name. Version 1 left none. */
+const DEVICE_FILE = 'DEVICE';
 
 /** The data file is moved last, so a start that finds it knows that the whole backup is there. */
 export async function putInWaiting(
   job: Job,
   { folder, photos }: Unpacked,
+  device: DeviceState,
   progress: Progress,
 ): Promise<void> {
   const { files } = job.services;
   const incoming = incomingFolder(job);
   await files.remove(`${incoming}/${DATA_FILE}`);
   await files.remove(incoming);
+  await files.writeText(`${incoming}/${DEVICE_FILE}`, JSON.stringify(device));
   const names = [...photos.keys(), DATA_FILE];
   for (const [index, name] of names.entries()) {
     await files.move(`${folder}/${name}`, `${incoming}/${name}`);
@@ -47,5 +54,14 @@ export async function takeInWaiting(job: Job): Promise<void> {
   for (const name of [...waiting].filter(isPhoto)) {
     await files.move(`${incoming}/${name}`, keptPath(files, name));
   }
-  await repository.write(replaceAllWith(records));
+  const device = waiting.has(DEVICE_FILE)
+    ? await files
+        .readText(`${incoming}/${DEVICE_FILE}`)
+        .then(JSON.parse)
+        .catch(logFailure('restore.readDevice'))
+    : undefined;
+  await repository.write([
+    ...replaceAllWith(records),
+    ...(device ? [put('device', device)] : []),
+  ]);
 }

@@ -8,9 +8,9 @@ import {
 import { logFailure } from '@/helper/log';
 import { queued, type Job, type Thunk } from '../../job';
 import { selectDevice } from '../../selectors';
-import { deviceChange, noteOnDevice } from '../device';
+import { deviceChange } from '../device';
 import { incomingFolder } from '../folders';
-import { codesOn, storeCode } from '../lock/code';
+import { codesOn } from '../lock/code';
 import { openAfresh } from '../../lifeCycle/start';
 import { applyLanguage } from '../../surroundings';
 import {
@@ -21,6 +21,7 @@ import {
 } from '../../keptFiles';
 import type { CheckedBackup } from './check';
 import { putInWaiting } from './incoming';
+import { beginRestore, endRestore } from './underWay';
 import type { Unpacked } from './unpack';
 import {
   commitTo,
@@ -56,8 +57,7 @@ async function replaceInPlace(
   device: DeviceState,
   progress: Progress,
 ): Promise<void> {
-  const { files, preferences } = job.services;
-  preferences.set('restoreBegun', 'yes');
+  const { files } = job.services;
   const present = await files.list(keptPath(files));
   const taken = new Set(present.map(({ name }) => name));
   const placed = new Map<string, string>();
@@ -94,7 +94,7 @@ async function replaceDatabase(
 ): Promise<void> {
   const { files, repository } = job.services;
   try {
-    await putInWaiting(job, backup, progress);
+    await putInWaiting(job, backup, device, progress);
     commitTo(progress);
     await repository.setAside();
   } catch (error) {
@@ -108,9 +108,6 @@ async function replaceDatabase(
     throw error;
   }
   await openAfresh(job, 'restore');
-  if (job.getState().app.phase === 'ready') {
-    await noteOnDevice(job, device);
-  }
 }
 
 /**
@@ -126,10 +123,11 @@ export const restoreBackup = (
       backup.replaces === 'unreadable' ? replaceDatabase : replaceInPlace;
     try {
       const device = await deviceAfter(job, backup);
+      await beginRestore(job, backup.code);
       await replace(job, backup, device, partOfProgress(progress, 0, 0.9));
-      await storeCode(job, backup.code);
       return job.getState().app.phase === 'ready';
     } finally {
+      await endRestore(job);
       await job.services.files
         .remove(backup.folder)
         .catch(logFailure('restore.removeFiles'));
