@@ -112,3 +112,6 @@ export function selectDraft(state: State, key: DraftKey): Draft | undefined {
 /** Until the first unlock there is no half-done work to keep, so no screen need exist. */
 export const selectNeverUnlocked = (state: State): boolean =>
   selectDevice(state).lockOn && state.lock === 'unproved';
+
+export const selectIsLocked = (state: State): boolean =>
+  selectDevice(state).lockOn && state.lock !== 'granted';

@@ -10,7 +10,7 @@ import {
   type Copies,
   type ItemFiles,
 } from '@/store/evidence/shareFiles';
-import { selectDevice } from '@/store/selectors';
+import { selectIsLocked } from '@/store/selectors';
 import { Button, type ButtonKind } from '../components/Button';
 import { useDialog } from '../components/overlay/useDialog';
 
@@ -33,10 +33,8 @@ export function ShareFiles({ kind, items }: Props): ReactNode {
 
   async function mayShare({ paths, leftOut }: Copies): Promise<boolean> {
     setCopying(false);
-    const state = store.getState();
-    const locked = selectDevice(state).lockOn && state.lock !== 'granted';
     // Copying takes a while, and the share sheet must not open over another screen or the lock.
-    if (!navigation.isFocused() || locked) {
+    if (!navigation.isFocused() || selectIsLocked(store.getState())) {
       return false;
     }
     if (leftOut.length === 0) {

@@ -21,8 +21,8 @@ import {
 } from '@/helper/progress';
 import { currentDebt, queued, readGradually, type Thunk } from '../job';
 import { Refusal } from '../refusal';
-import { selectRegion, selectSettings } from '../selectors';
-import { shareFile } from '../share';
+import { selectIsLocked, selectRegion, selectSettings } from '../selectors';
+import { removeShared, shareFile } from '../share';
 
 const LETTER_COUNTRIES = /-(BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)\b/;
 
@@ -104,7 +104,12 @@ export const writeSummary =
 
 export const shareSummary =
   (file: SharedFile): Thunk =>
-  (_dispatch, _getState, { services }) =>
-    shareFile(services, file).catch(error => {
+  async (_dispatch, getState, { services }) => {
+    // The app may have locked while the file was made, and a share sheet would show it above the lock.
+    if (selectIsLocked(getState())) {
+      return removeShared(services.files, file.path);
+    }
+    await shareFile(services, file).catch(error => {
       throw new Refusal(({ t }) => t('export.screen.shareFailed'), error);
     });
+  };

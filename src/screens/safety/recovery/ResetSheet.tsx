@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { resetEverything } from '@/store/lifeCycle/start';
 import { readCodes } from '@/store/safety/lock/code';
-import { selectDevice } from '@/store/selectors';
+import { selectDevice, selectIsLocked } from '@/store/selectors';
 import { ViewCodeRow } from '../backup/ViewCodeRow';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
@@ -17,8 +17,8 @@ import { Text } from '../../components/Text';
 function CodeWarning(): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
-  const { lockOn, lastBackupAt } = useAppSelector(selectDevice);
-  const locked = useAppSelector(state => lockOn && state.lock !== 'granted');
+  const { lastBackupAt } = useAppSelector(selectDevice);
+  const locked = useAppSelector(selectIsLocked);
   // Without the device's row, a code in the keychain is the only sign of a backup.
   const hasRow = useAppSelector(
     state => state.records.device.records.length > 0,
