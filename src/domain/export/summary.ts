@@ -1,4 +1,5 @@
 // The one model behind text, CSV and PDF. What is not ticked never enters it.
+import { groupedBy } from '@/helper/order';
 import type { Day } from '../time/days';
 import { sortDebts } from '../records/debtList';
 import { asShown, pauseEnd, statusOf, type Status } from '../records/debtState';
@@ -87,15 +88,19 @@ export function overallOf(
 
 /** Each debt's own rows. Unreadable ones are counted once, for the whole summary. */
 function historiesByDebt(source: SummarySource): Map<string, History> {
+  // Most of a debt's tables are empty, and they all share these.
+  const none = emptyTables(HISTORY_TABLES);
   const histories = new Map<string, History>(
-    source.debts.records.map(({ id }) => [id, emptyTables(HISTORY_TABLES)]),
+    source.debts.records.map(({ id }) => [id, { ...none }]),
   );
   for (const table of HISTORY_TABLES) {
-    for (const record of source[table].records) {
-      const own: object[] | undefined = histories.get(record.debtId)?.[table]
-        .records;
-      own?.push(record);
-    }
+    const rows: { debtId: string }[] = source[table].records;
+    groupedBy(rows, row => row.debtId).forEach((records, debtId) => {
+      const history: Record<string, object> | undefined = histories.get(debtId);
+      if (history) {
+        history[table] = { records, unreadable: 0 };
+      }
+    });
   }
   return histories;
 }
@@ -113,7 +118,7 @@ function summarizeDebts(
     const lacksEntry =
       lacking && (source.oneDebt || !explains(ledgerOf(history), stored));
     if (lacksEntry) {
-      history[lacking].unreadable = 1;
+      Object.assign(history, { [lacking]: { ...history[lacking], unreadable: 1 } });
     }
     const debt = asShown(lacksEntry ? inDoubt(stored) : stored);
     return {

@@ -59,14 +59,16 @@ export function linesOf(block: Block, previous: Block | undefined): Line[] {
   }
 }
 
-const LINE_START = /^(?=.)/gm;
+function indented({ text, depth }: Line): string {
+  const indent = INDENT.repeat(depth);
+  // Nearly all are one line, and a pattern is slow.
+  return text.includes('\n') ? text.replace(/^(?=.)/gm, indent) : text && indent + text;
+}
 
 function sectionText(blocks: Block[]): string {
   const lines: string[] = [];
   blocks.forEach((block, index) => {
-    for (const { text, depth } of linesOf(block, blocks[index - 1])) {
-      lines.push(depth ? text.replace(LINE_START, INDENT.repeat(depth)) : text);
-    }
+    lines.push(...linesOf(block, blocks[index - 1]).map(indented));
   });
   return lines.join('\n');
 }

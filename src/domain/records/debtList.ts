@@ -43,10 +43,10 @@ const SORT_KEYS: Record<Sort, (debt: Debt) => string | number> = {
 /** Earliest, largest or A first, with settled debts after the rest. */
 export function sortDebts(debts: readonly Debt[], sort: Sort): Debt[] {
   const keyOf = SORT_KEYS[sort];
-  return [...debts].sort(
-    (a, b) =>
-      Number(a.settled) - Number(b.settled) || compare(keyOf(a), keyOf(b)),
-  );
+  return debts
+    .map(debt => ({ debt, last: Number(debt.settled), key: keyOf(debt) }))
+    .sort((a, b) => a.last - b.last || compare(a.key, b.key))
+    .map(({ debt }) => debt);
 }
 
 /** Whether the debt's own fields hold `word`, which comes from `searchWords`. */

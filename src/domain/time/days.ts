@@ -1,4 +1,3 @@
-import { formatISO } from 'date-fns/formatISO';
 import { LIMITS } from '../records/limits';
 
 /** A calendar day as `YYYY-MM-DD`. It has no time zone, and compares as a string. */
@@ -44,9 +43,13 @@ export function isWithinDayLimits(day: Day): boolean {
   return day >= FIRST_DAY && day <= LAST_DAY;
 }
 
-/** The day on the phone's calendar at that moment. */
+const twoDigits = (part: number): string => (part < 10 ? `0${part}` : `${part}`);
+
+/** The day on the phone's calendar at that moment. A report asks for one per entry, and date-fns is slow without a JIT. */
 export function dayOf(instant: Instant | Date): Day {
-  return formatISO(instant, { representation: 'date' });
+  const date = new Date(instant);
+  const year = String(date.getFullYear()).padStart(4, '0');
+  return `${year}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 }
 
 /** The moment at which the phone's clock shows `hour` on `day`. */
