@@ -8,10 +8,15 @@ import { DATABASE_FILE } from '../../../dev/standIns/sqlJsDriver';
 import { NOW } from '../../support/records';
 import { withRepository } from '../../support/sqlJs';
 
+const written = new WeakMap();
+
 async function databaseChunks(record) {
-  const disk = createMemoryDisk();
-  await withRepository(disk, repository => repository.write(record));
-  return chunksOf(await disk.get(DATABASE_FILE));
+  if (!written.has(record)) {
+    const disk = createMemoryDisk();
+    await withRepository(disk, repository => repository.write(record));
+    written.set(record, await disk.get(DATABASE_FILE));
+  }
+  return chunksOf(written.get(record));
 }
 
 /** Runs in the page. */
