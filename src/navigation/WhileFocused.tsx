@@ -8,7 +8,11 @@ interface Props {
   children: ReactNode;
 }
 
-/** Shows a screen the store only while it is in front, so that covered ones do not redraw on a save. */
+/**
+ * Shows a screen the store only while it is in front, so that covered ones do not redraw on a save.
+ * `freezeOnBlur` spares the screen just below the top, which is the one that matters. `Activity` would
+ * blank that screen during a swipe back, and lay it out again on each return.
+ */
 function WhileFocused({ children }: Props): ReactNode {
   const store = useAppStore();
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useAppStore } from '@/hooks/store';
 import { loadPicker } from '@/screens/components/overlay/usePicker';
 import { selectDebts } from '@/store/selectors';
@@ -16,7 +16,12 @@ const SCREENFUL = 7;
 export function usePreload(): void {
   const tabs = useNavigation<BottomTabNavigationProp<TabRoutes>>();
   const store = useAppStore();
+  // True once the lower part of Home has been drawn too.
+  const homeIsUp = useDeferredValue(true, false);
   useEffect(() => {
+    if (!homeIsUp) {
+      return;
+    }
     const longList = selectDebts(store.getState()).length >= SCREENFUL;
     const steps = [
       Debts,
@@ -25,8 +30,8 @@ export function usePreload(): void {
       ...EVERYDAY_SCREENS,
     ];
     const timers = steps.map((step, index) =>
-      setTimeout(step, (index + 2) * GAP_MS),
+      setTimeout(step, (index + 1) * GAP_MS),
     );
     return () => timers.forEach(timer => clearTimeout(timer));
-  }, [store, tabs]);
+  }, [homeIsUp, store, tabs]);
 }

@@ -27,7 +27,8 @@ const entityFor = (sign: string): string => ENTITIES[sign];
 
 /** The only way that words enter the page. None goes into an attribute. */
 function element(tag: string, text: string, attributes = ''): string {
-  const escaped = text.search(SIGNS) < 0 ? text : text.replace(SIGNS, entityFor);
+  const escaped =
+    text.search(SIGNS) < 0 ? text : text.replace(SIGNS, entityFor);
   return `<${tag}${attributes}>${escaped}</${tag}>`;
 }
 

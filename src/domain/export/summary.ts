@@ -118,7 +118,9 @@ function summarizeDebts(
     const lacksEntry =
       lacking && (source.oneDebt || !explains(ledgerOf(history), stored));
     if (lacksEntry) {
-      Object.assign(history, { [lacking]: { ...history[lacking], unreadable: 1 } });
+      Object.assign(history, {
+        [lacking]: { ...history[lacking], unreadable: 1 },
+      });
     }
     const debt = asShown(lacksEntry ? inDoubt(stored) : stored);
     return {

@@ -62,7 +62,9 @@ export function linesOf(block: Block, previous: Block | undefined): Line[] {
 function indented({ text, depth }: Line): string {
   const indent = INDENT.repeat(depth);
   // Nearly all are one line, and a pattern is slow.
-  return text.includes('\n') ? text.replace(/^(?=.)/gm, indent) : text && indent + text;
+  return text.includes('\n')
+    ? text.replace(/^(?=.)/gm, indent)
+    : text && indent + text;
 }
 
 function sectionText(blocks: Block[]): string {

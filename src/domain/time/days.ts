@@ -43,7 +43,8 @@ export function isWithinDayLimits(day: Day): boolean {
   return day >= FIRST_DAY && day <= LAST_DAY;
 }
 
-const twoDigits = (part: number): string => (part < 10 ? `0${part}` : `${part}`);
+const twoDigits = (part: number): string =>
+  part < 10 ? `0${part}` : `${part}`;
 
 /** The day on the phone's calendar at that moment. A report asks for one per entry, and date-fns is slow without a JIT. */
 export function dayOf(instant: Instant | Date): Day {

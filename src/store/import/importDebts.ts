@@ -12,6 +12,7 @@ export const importDebts = (
 ): Thunk =>
   queued(async job => {
     requireRoomForDebts(job, debts.length);
+    progress.onProgress?.(0);
     const changes = await inSlices(
       addingImported(debts, { now: job.now, newId: uuid }),
       partOfProgress(progress, 0, 0.4),

@@ -17,6 +17,7 @@ import {
   upgradeProgressed,
   type StartResult,
 } from '../reducers/app';
+import { takeInWaiting } from '../safety/backup/incoming';
 import { incomingFolder } from '../safety/folders';
 import { recallLock } from '../safety/lock/recall';
 import { readPaid } from '../ledger/paid';
@@ -139,7 +140,6 @@ async function finishInterrupted(
       return await look(job, 'reset');
     }
     if (found.state === 'restoreUnfinished') {
-      const { takeInWaiting } = await import('../safety/backup/incoming');
       // The first look may have failed to open it. Only a blank database takes the backup in.
       if ((await load(job)) === 'blank') {
         await takeInWaiting(job);

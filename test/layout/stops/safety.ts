@@ -1,6 +1,7 @@
 import { NEW_DEVICE } from '@/domain/records';
 import { PIN } from '../../../dev/sample/secrets';
 import { shownCode } from '../../safety/backup/screens';
+import { restart, settle } from '../../support/app';
 import { open, press, see, type } from '../steps';
 
 const typeCodeBack = () => type('backup.code.label', shownCode())();
@@ -75,4 +76,15 @@ export const setAside = {
       see('setAside.delete.title'),
     ],
   ],
+};
+
+async function upgradeSlowly(phone) {
+  phone.holdNext('repository.open');
+  await restart(phone);
+  const [progress] = phone.callsTo('repository.open').at(-1);
+  await settle(() => progress.onProgress(0.4));
+}
+
+export const upgrade = {
+  stops: [['Upgrading: under way', upgradeSlowly, see('progress.upgrade')]],
 };

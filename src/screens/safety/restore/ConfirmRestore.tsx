@@ -11,7 +11,7 @@ import { useWording } from '@/hooks/useWording';
 import type { CheckedBackup } from '@/store/safety/backup/check';
 import { restoreBackup } from '@/store/safety/backup/restore';
 import { gapsText } from '../backup/gapsText';
-import { useProgress } from '../backup/useProgress';
+import { useProgress } from '../../components/overlay/useProgress';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/layout/Columns';
@@ -61,10 +61,9 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
   const withProgress = useProgress();
   const dialog = useDialog();
   const toast = useToast();
-  const attempt = useAttempt(text => {
-    onDropped();
-    dialog.tell({ title: t('restore.failed'), text });
-  });
+  const attempt = useAttempt(text =>
+    dialog.tell({ title: t('restore.failed'), text }),
+  );
   useAnnouncement(t('restore.sound'));
 
   // Coming from Setup or Recovery, this screen has already given way to Home.
@@ -77,9 +76,13 @@ export function ConfirmRestore({ backup, onDropped }: Props): ReactNode {
 
   async function restore(): Promise<void> {
     const finished = await withProgress(
-      { title: t('restore.working'), cancellable: false },
+      { title: t('restore.working') },
       progress => dispatch(restoreBackup(backup, progress)),
-    );
+    ).catch(error => {
+      // Failed or cancelled, the unpacked backup is gone.
+      onDropped();
+      throw error;
+    });
     // Otherwise the recovery screen has taken over, and explains.
     if (finished) {
       setRestored(true);
