@@ -81,9 +81,14 @@ test('optional details show as they were typed', async () => {
   ].forEach(sees);
 });
 
-test('a settled debt is not said to repeat', async () => {
-  await openDebt({ dueDate: '2027-03-25', repeat: 'monthly', settled: true });
-  expect(screen.queryByText('Repeats')).toBeNull();
+test('a settled debt is not said to repeat, or to need a reply', async () => {
+  await openDebt({
+    dueDate: '2027-03-25',
+    respondBy: '2027-03-20',
+    repeat: 'monthly',
+    settled: true,
+  });
+  expect(screen.queryByText(/Repeats|Respond by/)).toBeNull();
 });
 
 test('the opening figures are not listed twice, and the Timeline has them', async () => {

@@ -17,7 +17,7 @@ export function ActionRow({ action, otherwise, ...row }: Props): ReactNode {
   const alone = stacked || !!otherwise || isWide(row.lead);
   return (
     <View style={styles.line}>
-      <View style={atLeast(alone ? '100%' : '55%')}>
+      <View style={atLeast(alone ? '100%' : '50%')}>
         <Row tight {...row} />
       </View>
       {otherwise && (

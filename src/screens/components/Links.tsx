@@ -26,5 +26,5 @@ export function Links({ actions }: Props): ReactNode {
 
 const useStyles = themedStyles(({ stacked }) => ({
   links: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  link: { width: stacked ? '100%' : '49.9%', paddingRight: SPACE.xs },
+  link: { width: stacked ? '100%' : '49.9%', paddingRight: SPACE.md },
 }));

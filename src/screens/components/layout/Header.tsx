@@ -63,7 +63,7 @@ export function Header({
             {title}
           </Text>
           {!!subtitle && (
-            <Text size="caption" ink="onBand">
+            <Text selectable size="caption" ink="onBand">
               {subtitle}
             </Text>
           )}

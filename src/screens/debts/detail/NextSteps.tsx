@@ -27,7 +27,7 @@ export function NextSteps({ debt }: { debt: Debt }): ReactNode {
 
   return (
     <RowCard>
-      {respondBy !== null && (
+      {respondBy !== null && !debt.settled && (
         <ActionRow
           icon={Mail}
           tone="caution"
