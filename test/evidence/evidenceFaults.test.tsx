@@ -8,11 +8,13 @@ import {
   aCredit,
   aDebt,
   aDecision,
+  anAgreement,
+  anEarlierCollector,
   aPayment,
   evidenceWithFiles,
   someSettings,
 } from '../support/records';
-import { choose, openStored, savedFiles } from './support';
+import { choose, open, openStored, savedFiles } from './support';
 
 const PHOTO = aPng(30, 40);
 
@@ -27,12 +29,14 @@ async function openDebt() {
     payments: [aPayment(debt)],
     charges: [aCharge(debt)],
     credits: [aCredit(debt)],
+    collectors: [anEarlierCollector(debt)],
+    agreements: [anAgreement(debt, { standing: 'offered', scheduleNumber: 0 })],
     drafts: [
       { id: `payments:${debt.id}:`, debtId: debt.id, fields: { note: 'x' } },
     ],
     photos: { 'old.jpg': PHOTO },
   });
-  await press(/Mar 25/);
+  await open();
   return phone;
 }
 

@@ -71,16 +71,14 @@ describe.each(PLATFORMS)('the keychain on %s', os => {
   });
 
   test.each([
-    ['a cancelled prompt', () => (phone.recognises = false)],
-    ['leaving the app', () => (phone.leaves = true)],
-    ['a new finger or face', () => phone.enrolSomeoneElse()],
-    ['switching it off', () => keychain.disableBiometrics()],
-  ])('the shortcut does not confirm after %s', async (cause, change) => {
+    ['a cancelled prompt', () => (phone.recognises = false), 'declined'],
+    ['leaving the app', () => (phone.leaves = true), 'declined'],
+    ['a new finger or face', () => phone.enrolSomeoneElse(), 'lost'],
+    ['switching it off', () => keychain.disableBiometrics(), 'lost'],
+  ])('the shortcut does not confirm after %s', async (_, change, result) => {
     await keychain.enableBiometrics(PROMPT);
     await change();
-    expect(await keychain.confirmBiometrics(PROMPT)).toBe(
-      cause === 'a cancelled prompt' ? 'declined' : 'lost',
-    );
+    expect(await keychain.confirmBiometrics(PROMPT)).toBe(result);
   });
 });
 
