@@ -134,7 +134,9 @@ test('errors and each new outcome reach the live region', async ({ page }) => {
   const said = () =>
     expect.poll(() => page.evaluate(() => window.lastSaid ?? ''));
 
-  await press('Harbor Dental', 'Run quorum', 'Save decision');
+  await press('Harbor Dental', 'Run quorum');
+  await type('Proposed payment', '');
+  await press('Save decision');
   await said().toContain('Enter an amount above 0');
   await type('Proposed payment', '50');
   await press('General');
