@@ -1,4 +1,4 @@
-// The one place where a debt's figures are worked out. docs/guide.md has the rules.
+// The one place where a debt's figures are worked out. docs/rules.md has the rules.
 import type { Minor, MovementTable, StatedBalance } from '../records';
 import { disputeOf, type Dispute } from './dispute';
 import {

@@ -1,4 +1,4 @@
-// Which dates the payments cover. docs/guide.md has the rules.
+// Which dates the payments cover. docs/rules.md has the rules.
 import { compare } from '@/helper/order';
 import type { Debt, Payment } from '../records';
 import { daysBetween, LAST_DAY, plusDays, type Day } from '../time/days';
