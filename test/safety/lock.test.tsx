@@ -126,6 +126,37 @@ test('the PIN opens at once while a backup is packing', async () => {
   expect(screen.getByRole('progressbar')).toBeVisible();
 });
 
+describe('a backup that is finished behind the lock', () => {
+  async function finishBehindTheLock() {
+    const phone = await launchLocked();
+    await enterPins(PIN);
+    await openSetting(/^Backup/);
+    const release = phone.holdNext('archive.pack');
+    await press('Create backup');
+    await stayAway(30_000);
+    await settle(release);
+    expect(phone.callsTo('archive.unpack')).toHaveLength(1);
+    return phone;
+  }
+
+  test('opens the save dialog only after the PIN', async () => {
+    const phone = await finishBehindTheLock();
+    expect(phone.callsTo('files.save')).toEqual([]);
+    await enterPins(PIN);
+    expect(phone.saved).toHaveLength(1);
+  });
+
+  test('is not offered to whoever resets the app', async () => {
+    const phone = await finishBehindTheLock();
+    await press('Forgot PIN?');
+    await press('Reset data');
+    await type(/RESET/, 'RESET');
+    await press('Delete everything');
+    expect(phone.callsTo('files.save')).toEqual([]);
+    expect(await phone.fileNames()).toEqual([]);
+  });
+});
+
 describe('wrong PINs', () => {
   test('bring a growing delay that outlasts a restart, and wipe nothing', async () => {
     const phone = await launchLocked({ wrongTries: 3 });

@@ -46,7 +46,7 @@ export const saveSetAside =
     code: string,
     progress: Progress,
   ): Thunk<SaveOutcome> =>
-  async (_dispatch, _getState, { services: { archive, files } }) => {
+  async (dispatch, _getState, { services: { archive, files } }) => {
     const path = files.path('outbox', `${uuid()}/set-aside-${stampOf(at)}.zip`);
     const paths = (await files.list(folder)).map(
       ({ name }) => `${folder}/${name}`,
@@ -59,8 +59,10 @@ export const saveSetAside =
       }
       throw error;
     }
-    return saveZip(files, path, progress, () =>
-      files.remove(path).catch(logFailure('files.remove')),
+    return dispatch(
+      saveZip(path, progress, () =>
+        files.remove(path).catch(logFailure('files.remove')),
+      ),
     );
   };
 

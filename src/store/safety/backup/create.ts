@@ -146,8 +146,8 @@ export const createBackup =
       return { outcome: 'cancelled' };
     }
     const { path, gaps } = made;
-    const outcome = await saveZip(services.files, path, progress, name =>
-      dispatch(noteSaved(made, name, code)),
+    const outcome = await dispatch(
+      saveZip(path, progress, name => dispatch(noteSaved(made, name, code))),
     );
     return outcome === 'saved' ? { outcome, path, gaps } : { outcome };
   };
