@@ -1,4 +1,4 @@
-// The one owner of the user's files. A file is kept while an attachment or a draft names it.
+// The one owner of the user's files. A file is kept while an attachment, a draft or an open form names it.
 // It arrives before the row that names it and goes after that row, so no row names a missing file.
 import { v4 as uuid } from 'uuid';
 import { filesInDraft } from '@/domain/forms/drafts';
@@ -64,12 +64,28 @@ export async function restoreFile(
   return hashNow === hash ? name : keepFile(files, path, name.split('.')[1]);
 }
 
+const openForms = new Set<() => string[]>();
+
+/**
+ * Keeps the files that a form shows, until the function that it returns is called.
+ * The form's draft is not enough: a second copy of the form shares that draft, and can discard it.
+ */
+export function keepWhileShown(shown: () => string[]): () => void {
+  openForms.add(shown);
+  return () => openForms.delete(shown);
+}
+
 async function namesInUse({
   services,
   getState,
 }: Context): Promise<Set<string>> {
   const drafted = getState().records.drafts.records.flatMap(filesInDraft);
-  return new Set([...drafted, ...(await services.repository.fileNames())]);
+  const shown = [...openForms].flatMap(names => names());
+  return new Set([
+    ...drafted,
+    ...shown,
+    ...(await services.repository.fileNames()),
+  ]);
 }
 
 async function unusedOf(

@@ -1,5 +1,12 @@
-import { screen } from '@testing-library/react-native';
-import { launchWith, pickDate, press, shown, type } from '../support/app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  launchWith,
+  pickDate,
+  press,
+  settle,
+  shown,
+  type,
+} from '../support/app';
 import { aPng } from '../support/documents';
 import { aContact, aDebt, aPayment } from '../support/records';
 import { button, open, recordWith, savedFiles } from './support';
@@ -62,6 +69,21 @@ test.each([
     { amount: 5000, evidenceId: item.id },
   ]);
   expect(button('Add receipt as evidence')).toBeNull();
+});
+
+test('a form that is open twice keeps its photo when the other copy discards the draft', async () => {
+  const phone = await launchWith({ debts: [aDebt()] });
+  await open('Record payment');
+  await type('Amount paid', '50');
+  await press('Save payment');
+  const addReceipt = button('Add receipt as evidence');
+  await press('Add evidence');
+  await press('Add photo');
+  await settle(() => fireEvent.press(addReceipt));
+  for (const name of ['Discard', 'Close', 'Save evidence']) {
+    await press(name);
+  }
+  expect(await savedFiles(phone)).toHaveLength(1);
 });
 
 test('deleting an item clears the links to it, in a waiting draft too', async () => {

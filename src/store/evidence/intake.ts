@@ -123,6 +123,6 @@ export const takePhoto: FileSource =
     }
   };
 
-/** For a file that arrived after its form had closed. */
-export const discardFile = (name: string): Thunk =>
-  queued(job => removeUnused(job, [name]));
+/** Removes those of a closed form's files that were neither saved nor left in its draft. */
+export const discardFiles = (names: readonly string[]): Thunk =>
+  queued(job => removeUnused(job, names).catch(logFailure('files.remove')));

@@ -1,16 +1,18 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { EvidenceDetails } from '@/domain/evidence/form';
 import { LIMITS } from '@/domain/records/limits';
 import { useAppDispatch } from '@/hooks/store';
 import {
-  discardFile,
+  discardFiles,
   failureReason,
   type FileSource,
   type IntakeProblem,
   type Receiver,
   type WaitingForm,
 } from '@/store/evidence/intake';
+import { keepWhileShown } from '@/store/keptFiles';
+import { untilUnlocked } from '@/store/untilUnlocked';
 import type { EntryForm } from '../../components/form/useEntryForm';
 
 export interface Pages {
@@ -34,14 +36,19 @@ export function usePages(
   const [busy, setBusy] = useState(false);
   const open = useRef(false);
 
+  const { getValues } = form;
+  const current = useCallback(() => getValues('files'), [getValues]);
+
   useEffect(() => {
     open.current = true;
+    const stopKeeping = keepWhileShown(current);
     return () => {
       open.current = false;
+      stopKeeping();
+      dispatch(discardFiles(current()));
     };
-  }, []);
+  }, [current, dispatch]);
 
-  const current = (): string[] => form.getValues('files');
   const without = (name: string) => current().filter(one => one !== name);
 
   // It is the draft that keeps a new file, so it is written at once.
@@ -53,7 +60,7 @@ export function usePages(
   const receiver: Receiver = {
     room: () => (open.current ? LIMITS.entryFiles - current().length : 0),
     add: name =>
-      open.current ? set([...current(), name]) : dispatch(discardFile(name)),
+      open.current ? set([...current(), name]) : dispatch(discardFiles([name])),
     describe() {
       const { type, datedOn, files } = form.getValues();
       return { key, fields: { type, datedOn, files } };
@@ -64,11 +71,13 @@ export function usePages(
     setProblems([]);
     setBusy(true);
     await form.keepDraft();
-    setProblems(
-      await dispatch(source(receiver)).catch(error => [
-        { type: failureReason(error) },
-      ]),
-    );
+    if (await dispatch(untilUnlocked())) {
+      setProblems(
+        await dispatch(source(receiver)).catch(error => [
+          { type: failureReason(error) },
+        ]),
+      );
+    }
     setBusy(false);
   }
 
