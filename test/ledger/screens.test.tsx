@@ -70,6 +70,26 @@ test('a changed balance asks for its day, shows the result, and says what is une
   expect((await debtOn(phone)).confirmedBalance).toBe(55000);
 });
 
+test('a statement whose figure equals today’s balance is recorded once it is ticked', async () => {
+  const phone = await open({ confirmedBalance: 55000 }, debt => ({
+    payments: [aPayment(debt, { paidOn: '2027-03-07' })],
+  }));
+  await press('Edit');
+  await press('Save debt');
+  expect(await phone.read('statedBalances')).toHaveLength(1);
+
+  await press('Edit');
+  await press('A new statement shows the same');
+  await pickDate('As of', '2027-03-05');
+  sees('The balance will be $500.00.');
+  await press('Save debt');
+  expect(await phone.read('statedBalances')).toMatchObject([
+    { amount: 60000 },
+    { amount: 55000, day: '2027-03-05' },
+  ]);
+  expect((await debtOn(phone)).confirmedBalance).toBe(50000);
+});
+
 test('adding a debt asks for no day', async () => {
   const phone = await launchWith({});
   await press('Add debt');

@@ -1,4 +1,4 @@
-import { array, boolean, object, type ObjectSchema } from 'yup';
+import { array, boolean, number, object, type ObjectSchema } from 'yup';
 import type { Formatter } from '../wording/formatter';
 import { LIMITS } from '../records/limits';
 import {
@@ -25,6 +25,8 @@ import type { Day } from '../time/days';
 export interface DebtAnswers extends DebtDetails {
   /** The day of a changed balance. */
   asOf: Day;
+  /** The present balance, once the user has said that a statement shows that very figure. */
+  restatedBalance: Minor | null;
   /** The day on which a new collector took over. Null when the old one is only corrected. */
   changedOn: Day | null;
 }
@@ -36,7 +38,7 @@ export type DebtValues = {
     : DebtAnswers[K];
 };
 
-export function debtSchema(wording: Wording): ObjectSchema<DebtDetails> {
+function debtSchema(wording: Wording): ObjectSchema<DebtDetails> {
   const { t } = wording;
   return object({
     creditor: text(wording, LIMITS.name).required(t('fields.creditorRequired')),
@@ -73,12 +75,20 @@ export function debtFormSchema(
 ): ObjectSchema<DebtAnswers> {
   return debtSchema(context).shape({
     asOf: pastDay(context).required(context.t('fields.dayRequired')),
+    restatedBalance: number().defined().nullable(),
     changedOn: pastDay(context).test({
       message: context.t('fields.dayRequired'),
       test: (_day, { originalValue }) => originalValue !== '',
     }),
   });
 }
+
+/** Whether the balance is to be recorded as a statement, although it was not changed. */
+export const isRestated = ({
+  restatedBalance,
+  confirmedBalance,
+}: Pick<DebtAnswers, 'restatedBalance' | 'confirmedBalance'>): boolean =>
+  restatedBalance !== null && restatedBalance === confirmedBalance;
 
 /** The disputed portion is the stated one alone, since only that is held to the original amount. */
 export function debtValues(
@@ -92,6 +102,7 @@ export function debtValues(
     : debt.disputedAmount - (stored?.disputedCharges ?? 0);
   return {
     asOf: today,
+    restatedBalance: null,
     changedOn: today,
     creditor: debt.creditor,
     receivedDate: debt.receivedDate ?? '',

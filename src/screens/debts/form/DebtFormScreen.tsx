@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactNode } from 'react';
-import { debtFormSchema, debtValues } from '@/domain/debts/form';
+import { debtFormSchema, debtValues, isRestated } from '@/domain/debts/form';
 import type { Debt } from '@/domain/records';
 import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
@@ -38,10 +38,18 @@ export default function DebtFormScreen({
       debtId,
       alsoKeep: debtId ? ['asOf', 'changedOn'] : [],
     },
-    save: async ({ asOf, changedOn, ...details }, changed) =>
-      debtId
-        ? dispatch(editDebt(debtId, { ...changed, asOf, changedOn }))
-        : dispatch(addDebt(details)),
+    async save({ asOf, changedOn, restatedBalance, ...details }, changed) {
+      if (!debtId) {
+        return dispatch(addDebt(details));
+      }
+      const { confirmedBalance } = details;
+      const edit = { ...changed, asOf, changedOn };
+      delete edit.restatedBalance;
+      if (isRestated({ restatedBalance, confirmedBalance })) {
+        edit.confirmedBalance = confirmedBalance;
+      }
+      return dispatch(editDebt(debtId, edit));
+    },
     onSaved(newId) {
       toast(t('debtForm.saved'));
       if (newId) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { editing } from '@/domain/debts/edit';
-import { debtFormSchema } from '@/domain/debts/form';
+import { debtFormSchema, isRestated } from '@/domain/debts/form';
 import { settledText } from '@/domain/ledger/words';
 import type { Debt } from '@/domain/records';
 import { isDay } from '@/domain/time/days';
@@ -10,6 +10,7 @@ import { useWording } from '@/hooks/useWording';
 import { DateField } from '../../components/form/DateField';
 import { useTyped } from '../../components/form/useTyped';
 import { Notice } from '../../components/Notice';
+import { Toggle } from '../../components/Toggle';
 import { Result } from '../../ledger/Result';
 import { usePreviewRecorder } from '../../ledger/usePreviewRecorder';
 import { ReviewedField, type DebtControl } from './ReviewedField';
@@ -19,29 +20,45 @@ interface Props {
   debt?: Debt;
 }
 
-/** Once the balance is changed: its day, and the balance that the later entries then leave. */
+/** Once the balance is changed or stated again: its day, and the balance that the later entries then leave. */
 function NewBalance({ control, debt }: Required<Props>): ReactNode {
   const { t } = useWording();
   const { history } = useHistory(debt.id);
   const recorder = usePreviewRecorder();
-  const { confirmedBalance, reviewFlags, asOf } = useTyped(
-    control,
-    debtFormSchema,
-  );
-  if (confirmedBalance === debt.confirmedBalance) {
-    return null;
-  }
+  const { field } = useController({ control, name: 'restatedBalance' });
+  const answers = useTyped(control, debtFormSchema);
+  const { confirmedBalance, reviewFlags, asOf } = answers;
+  const isChanged = confirmedBalance !== debt.confirmedBalance;
+  const isStated = isChanged || isRestated(answers);
   const typed = { confirmedBalance, reviewFlags, asOf };
   return (
     <>
-      <DateField past control={control} name="asOf" label={t('ledger.asOf')} />
-      {history && !Number.isNaN(confirmedBalance) && isDay(asOf) && (
-        <Result
-          debt={debt}
-          history={history}
-          changes={editing(debt, history, typed, recorder)}
+      {!isChanged && confirmedBalance !== null && (
+        <Toggle
+          kind="checkbox"
+          label={t('debtForm.sameBalance')}
+          value={isStated}
+          onChange={on => field.onChange(on ? confirmedBalance : null)}
         />
       )}
+      {isStated && (
+        <DateField
+          past
+          control={control}
+          name="asOf"
+          label={t('ledger.asOf')}
+        />
+      )}
+      {isStated &&
+        history &&
+        !Number.isNaN(confirmedBalance) &&
+        isDay(asOf) && (
+          <Result
+            debt={debt}
+            history={history}
+            changes={editing(debt, history, typed, recorder)}
+          />
+        )}
     </>
   );
 }
