@@ -136,7 +136,7 @@ export type BackupResult =
 /** Makes a backup and opens the save dialog. It counts only once the system has written it. */
 export const createBackup =
   (code: string, progress: Progress): Thunk<BackupResult> =>
-  async (dispatch, _getState, { services }) => {
+  async dispatch => {
     const made = await dispatch(makeFile(code, progress)).catch(error => {
       if (!progress.signal?.aborted) {
         throw backupRefusal(error);
