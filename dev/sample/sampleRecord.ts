@@ -20,7 +20,7 @@ import {
   type Minor,
   type UsualCost,
 } from '@/domain/records';
-import { planLinesOf, type Line } from '@/domain/plan/budget';
+import { planLinesOf, type BudgetLine } from '@/domain/plan/budget';
 import { contactFactsOf } from '@/domain/contacts/facts';
 import { madeUpDecision } from './decision';
 import { ledgerIn } from './ledger';
@@ -269,7 +269,7 @@ export function sampleRecord(now: Instant): Change[] {
     enabled: true,
     createdAt: at(-30),
   });
-  const line = (amount: Minor, usual: UsualCost | null = null): Line => ({
+  const line = (amount: Minor, usual: UsualCost | null = null): BudgetLine => ({
     label: '',
     usual,
     amount,

@@ -12,7 +12,7 @@ export class ArchiveError extends Error {
   }
 }
 
-export interface ArchiveEntry {
+interface ArchiveEntry {
   name: string;
   /** Bytes once unpacked. */
   size: number;

@@ -29,7 +29,7 @@ export class DamagedFileError extends Error {
 
 export type RowFilter = { id: string } | { debtId: string };
 
-export interface UnreadableRow {
+interface UnreadableRow {
   /** Where it is in its table. */
   place: number;
   id: string | null;

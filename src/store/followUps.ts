@@ -51,6 +51,9 @@ export function createFollowUps(extra: Extra): Middleware {
     actionCreator: written,
     effect: ({ payload }, { dispatch }) => run(afterWrite(payload), dispatch),
   });
-  listener.startListening({ actionCreator: closed, effect: extra.room.forget });
+  listener.startListening({
+    actionCreator: closed,
+    effect: extra.sizeGuard.forget,
+  });
   return listener.middleware;
 }

@@ -8,7 +8,7 @@ import type { Dispatch, Extra } from './job';
 import { recallSettings } from './preferences';
 import { reducer, type State } from './reducers';
 import { NOTHING_PAID, type AppState } from './reducers/app';
-import { createRoom } from './room';
+import { createSizeGuard } from './sizeGuard';
 import { readSurroundings } from './surroundings';
 
 export type Store = ReduxStore<State> & { dispatch: Dispatch };
@@ -20,7 +20,7 @@ export function createStore(services: Services, i18n: I18n): Store {
     i18n,
     databaseQueue: createQueue(),
     reminderQueue: createQueue(),
-    room: createRoom(services),
+    sizeGuard: createSizeGuard(services),
   };
   const app: AppState = {
     ...readSurroundings(services),

@@ -18,7 +18,7 @@ import { written } from './actions';
 import { touches } from './applyChanges';
 import type { State } from './reducers';
 import { heldInMemory } from './reducers/device';
-import type { Room } from './room';
+import type { SizeGuard } from './sizeGuard';
 import { selectDebt, selectDevice } from './selectors';
 import { filesAtStake, removeUnused } from './keptFiles';
 
@@ -28,7 +28,7 @@ export interface Extra {
   databaseQueue: Queue;
   /** Separate, so that a slow scheduler never holds up a save. */
   reminderQueue: Queue;
-  room: Room;
+  sizeGuard: SizeGuard;
 }
 
 export type Dispatch = ThunkDispatch<State, Extra, Action>;
@@ -81,13 +81,13 @@ async function writeAll(
 
 /** Runs a read, its computation and its write with no other job in between. */
 export function queued<R>(run: (job: Job) => Promise<R>): Thunk<R> {
-  return (dispatch, getState, { services, databaseQueue, room }) =>
+  return (dispatch, getState, { services, databaseQueue, sizeGuard }) =>
     databaseQueue(() => {
       const now = services.clock.now();
       const job = { services, dispatch, getState, now, today: dayOf(now) };
       const write: Job['write'] = async (changes, progress) => {
         if (changes.length > 0) {
-          await room.require(changes);
+          await sizeGuard.require(changes);
           await writeAll(job, changes, progress);
         }
       };

@@ -1,7 +1,7 @@
 // Entries that were put on the wrong debt. Each move is one write: a file's place is only its attachment's row.
 import { unlinking } from '@/domain/evidence/links';
 import { draftId, draftKeyOf, dropDraft } from '@/domain/forms/drafts';
-import { canHandOver, MOVABLE_TABLES } from '@/domain/history/handOver';
+import { canMerge, MOVABLE_TABLES } from '@/domain/history/merge';
 import {
   put,
   remove,
@@ -111,7 +111,7 @@ function joined(from: Debt, to: Debt): Partial<Debt> {
 }
 
 /** A debt that was made by mistake gives all its entries to the real one, and goes. */
-export const handOverDebt = (
+export const mergeDebt = (
   fromId: string,
   debtId: string,
   collectsNow: boolean,
@@ -119,7 +119,7 @@ export const handOverDebt = (
   queued(async job => {
     const history = await historyOf(job, fromId);
     const [from, to] = [currentDebt(job, fromId), currentDebt(job, debtId)];
-    if (!canHandOver(from, history)) {
+    if (!canMerge(from, history)) {
       throw new Error('The debt has figures of its own');
     }
     const caller = { ...from, collector: from.collector || from.creditor };

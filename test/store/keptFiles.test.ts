@@ -1,4 +1,4 @@
-import { handOverDebt } from '@/store/moves';
+import { mergeDebt } from '@/store/moves';
 import { listSetAside } from '@/store/safety/setAside';
 import { DATABASE_FILE } from '../../dev/standIns/sqlJsDriver';
 import {
@@ -76,9 +76,7 @@ describe('merging a debt that has unfinished entries', () => {
       photos: { 'letter.jpg': bytesOf('a letter') },
     });
     const { run, refusalOf } = await startStore(phone);
-    const refusal = await refusalOf(
-      run(handOverDebt('mistake', 'real', false)),
-    );
+    const refusal = await refusalOf(run(mergeDebt('mistake', 'real', false)));
     expect(await phone.fileNames()).toEqual(['photos/letter.jpg']);
     return { refusal, ids: (await phone.read('drafts')).map(({ id }) => id) };
   }

@@ -25,7 +25,7 @@ export type AgreementDetails = Pick<
   | 'note'
 >;
 
-export interface Subject {
+export interface AgreementSubject {
   debt: Debt;
   history: ScheduleRows;
   /** Absent while the agreement is new. */
@@ -50,7 +50,7 @@ export function stageOf(agreement: Agreement, debt: Debt): Stage {
 /** Whether a later agreement or a typed due date has taken its place, so that it cannot be taken up again. */
 export function isReplaced(
   { id, standing }: Agreement,
-  { debt, history }: Subject,
+  { debt, history }: AgreementSubject,
 ): boolean {
   return (
     standing !== 'offered' &&
@@ -65,7 +65,10 @@ export function openOffer({ agreements }: ScheduleRows): Agreement | undefined {
 }
 
 /** Monthly terms that take over on a date which a short month moved keep their day. */
-function dayOfMonthFor({ debt, stored }: Subject, firstDate: Day): number {
+function dayOfMonthFor(
+  { debt, stored }: AgreementSubject,
+  firstDate: Day,
+): number {
   if (stored?.firstDate === firstDate) {
     return stored.dayOfMonth;
   }
@@ -78,7 +81,7 @@ function dayOfMonthFor({ debt, stored }: Subject, firstDate: Day): number {
 
 /** The row to save. One that has just been agreed takes over from any other schedule. */
 export function agreementFrom(
-  subject: Subject,
+  subject: AgreementSubject,
   details: AgreementDetails,
   { now, newId }: Recorder,
 ): Agreement {
@@ -108,7 +111,7 @@ export function agreementFrom(
 }
 
 function rowsIfAgreed(
-  subject: Subject,
+  subject: AgreementSubject,
   details: AgreementDetails,
   recorder: Recorder,
 ): ScheduleRows {
@@ -121,7 +124,7 @@ function rowsIfAgreed(
 
 /** The debt as it would stand with these terms agreed, so that an offer can be tried before it is answered. */
 export function debtIfAgreed(
-  subject: Subject,
+  subject: AgreementSubject,
   details: AgreementDetails,
   recorder: Recorder,
 ): Debt {
@@ -130,7 +133,7 @@ export function debtIfAgreed(
 
 /** The agreement in force, carried on from its next date. New terms start from this, and so make no past arrears. */
 export function termsFromNextDate(
-  { debt, history }: Subject,
+  { debt, history }: AgreementSubject,
   recorder: Recorder,
 ): AgreementDetails | undefined {
   const terms = termsInForce(debt);

@@ -1,5 +1,5 @@
 import type { Debt } from '../records';
-import { bare } from './collectors';
+import { lettersAndDigits } from './collectors';
 
 const SHORTEST = 3;
 const MOST = 4;
@@ -18,7 +18,7 @@ function namesOf(debt: Debt): string[] {
       phone,
       ...earlierCollectors.split(/[·\n]/),
     ]
-      .map(bare)
+      .map(lettersAndDigits)
       .filter(Boolean);
     known.set(debt, names);
   }
@@ -27,7 +27,7 @@ function namesOf(debt: Debt): string[] {
 
 /** The debts that a caller who gave this name may be calling about. Exact matches come first. */
 export function debtsKnownAs(debts: readonly Debt[], name: string): Debt[] {
-  const typed = bare(name);
+  const typed = lettersAndDigits(name);
   const holds = (whole: string, part: string): boolean =>
     part.length >= SHORTEST && whole.includes(part);
   const exact = (debt: Debt): boolean => namesOf(debt).includes(typed);

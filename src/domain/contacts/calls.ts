@@ -1,10 +1,14 @@
 // Counts only. Whether they are too many, too early or too late is for the reader to say.
 import type { Contact } from '../records';
-import { dayOf, type Day, type Instant } from '../time/days';
+import {
+  MINUTE_MS,
+  UTC_DAY_MS,
+  dayOf,
+  type Day,
+  type Instant,
+} from '../time/days';
 import type { Wording } from '../wording';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const WEEK_DAYS = 7;
 
 export interface CallCounts {
@@ -22,8 +26,8 @@ export interface CallCounts {
 /** Days since 1970 and time of day, both by the phone's clock. */
 function onTheClock(at: Instant): { at: Instant; day: number; time: number } {
   const local = at - new Date(at).getTimezoneOffset() * MINUTE_MS;
-  const day = Math.floor(local / DAY_MS);
-  return { at, day, time: local - day * DAY_MS };
+  const day = Math.floor(local / UTC_DAY_MS);
+  return { at, day, time: local - day * UTC_DAY_MS };
 }
 
 /** Null without any calls. Those that the user made are left out. */

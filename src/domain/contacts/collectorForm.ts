@@ -1,6 +1,5 @@
 import { object, type ObjectSchema } from 'yup';
-import { day, text, type FormContext } from '../forms/fields';
-import { pastDay } from '../ledger/form';
+import { day, pastDay, text, type FormContext } from '../forms/fields';
 import type { EarlierCollector } from '../records';
 import { LIMITS } from '../records/limits';
 

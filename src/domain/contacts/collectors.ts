@@ -60,15 +60,15 @@ export function periodText(
 type Naming = Pick<Debt, 'collector' | 'reference'>;
 
 /** As it is compared: "HA 7741" is "ha-7741". */
-export const bare = (text: string): string =>
+export const lettersAndDigits = (text: string): string =>
   fold(text).replace(/[^\p{L}\p{N}]/gu, '');
 
 /** Whether the name or the reference would be lost. Filling one in or making it longer loses nothing. */
 export function replacesCollector(debt: Debt, typed: Partial<Naming>): boolean {
   const { collector, reference } = { ...debt, ...typed };
   return (
-    !bare(collector).includes(bare(debt.collector)) ||
-    !bare(reference).includes(bare(debt.reference))
+    !lettersAndDigits(collector).includes(lettersAndDigits(debt.collector)) ||
+    !lettersAndDigits(reference).includes(lettersAndDigits(debt.reference))
   );
 }
 

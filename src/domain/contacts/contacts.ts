@@ -1,10 +1,15 @@
-import { atHour, plusDays, type Day, type Instant } from '../time/days';
+import {
+  MINUTE_MS,
+  atHour,
+  plusDays,
+  type Day,
+  type Instant,
+} from '../time/days';
 import { asShown, trustedBalance } from '../records/debtState';
 import type { Channel, Contact, Debt, Minor } from '../records';
 
 export type ContactDetails = Omit<Contact, 'id' | 'debtId' | 'waitDismissed'>;
 
-const MINUTE_MS = 60_000;
 const WEEKS = 8;
 
 /** A picked time has no seconds, so within a minute the order of entry decides. */

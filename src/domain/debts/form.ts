@@ -15,10 +15,10 @@ import {
   amountText,
   choice,
   day,
+  pastDay,
   text,
   type FormContext,
 } from '../forms/fields';
-import { pastDay } from '../ledger/form';
 import { BLANK_DEBT } from '../records/debtState';
 import type { Day } from '../time/days';
 

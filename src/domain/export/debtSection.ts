@@ -1,7 +1,7 @@
 import { agreementText } from '../agreements/words';
 import { settledText } from '../ledger/words';
 import { sumOf } from '../money/sum';
-import { isFlagged } from '../records/debtState';
+import { isBlank, isFlagged } from '../records/debtState';
 import {
   REVIEW_FIELDS,
   type Debt,
@@ -12,10 +12,9 @@ import { valueText, type Wording } from '../wording';
 import { known, type Block, type Fact, type Section } from './blocks';
 import type { DebtSummary } from './summary';
 
-/** Whether there is anything to say of a field. A disputed portion of 0 is no dispute. */
+/** Whether there is anything to say of a field. */
 function isTold(debt: Debt, field: ReviewField): boolean {
-  const nothing = field === 'disputedAmount' ? 0 : null;
-  return isFlagged(debt, field) || debt[field] !== nothing;
+  return isFlagged(debt, field) || !isBlank(debt, field);
 }
 
 /** For a column that holds confirmed and doubtful values alike. */

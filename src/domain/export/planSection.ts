@@ -1,5 +1,5 @@
 import { undisputed } from '../records/debtState';
-import { monthly, monthlySum, type Line } from '../plan/budget';
+import { monthly, monthlySum, type BudgetLine } from '../plan/budget';
 import {
   belowDesired,
   PLAN_GROUPS,
@@ -104,7 +104,7 @@ export function planSection(
       sums.push([t(`plan.part.${name}`), format.money(amount)]);
     }
   }
-  const factOf = (line: Line): Fact => [
+  const factOf = (line: BudgetLine): Fact => [
     inOneLine([
       lineName(line, wording),
       line.period !== 'monthly' && rateText(line.amount, line.period, wording),

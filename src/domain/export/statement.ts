@@ -2,7 +2,7 @@
 import { inOneLine } from '@/helper/text';
 import { hasUnreadable } from '../ledger/figures';
 import { dateOf } from '../ledger/items';
-import type { Line } from '../ledger/lines';
+import type { LedgerLine } from '../ledger/lines';
 import { ledgerOf } from '../ledger/replay';
 import { remarksOn, signedText } from '../ledger/words';
 import type { Wording } from '../wording';
@@ -10,7 +10,7 @@ import type { Column, Piece, TableHead } from './blocks';
 import type { DebtSummary } from './summary';
 
 function balanceCell(
-  { balance, stated }: Line,
+  { balance, stated }: LedgerLine,
   { t, format }: Wording,
 ): string {
   if (balance === null) {

@@ -15,18 +15,18 @@ import type { Summary } from './summary';
 const INDENT = '  ';
 
 /** `depth` is how far the line is set in, under the one that it belongs to. */
-interface Line {
+interface TextLine {
   text: string;
   depth: number;
 }
 
 const at =
   (depth: number) =>
-  (text: string): Line => ({ text, depth });
+  (text: string): TextLine => ({ text, depth });
 
 const factText = ([label, value]: Fact): string => `${label}: ${value}`;
 
-function rowLines({ head, cells, more = [] }: RowBlock): Line[] {
+function rowLines({ head, cells, more = [] }: RowBlock): TextLine[] {
   const named = head.columns.map(({ heading, holds }, index) => {
     const cell = cells[index];
     return holds && cell ? factText([heading, cell]) : cell;
@@ -35,7 +35,7 @@ function rowLines({ head, cells, more = [] }: RowBlock): Line[] {
 }
 
 /** A block as lines of text, for the text file and for the preview of every format. */
-export function linesOf(block: Block, previous: Block | undefined): Line[] {
+export function linesOf(block: Block, previous: Block | undefined): TextLine[] {
   switch (block.kind) {
     case 'details':
       return block.title
@@ -59,7 +59,7 @@ export function linesOf(block: Block, previous: Block | undefined): Line[] {
   }
 }
 
-function indented({ text, depth }: Line): string {
+function indented({ text, depth }: TextLine): string {
   const indent = INDENT.repeat(depth);
   // Nearly all are one line, and a pattern is slow.
   return text.includes('\n')

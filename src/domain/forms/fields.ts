@@ -1,6 +1,12 @@
 // Rules for the text that a form holds. Each turns it into the value that is stored.
 import { mixed, string, type MixedSchema, type StringSchema } from 'yup';
-import { isDay, isWithinDayLimits, type Day, type Instant } from '../time/days';
+import {
+  dayOf,
+  isDay,
+  isWithinDayLimits,
+  type Day,
+  type Instant,
+} from '../time/days';
 import type { Formatter } from '../wording/formatter';
 import { LIMITS } from '../records/limits';
 import { parseAmount, type AmountProblem } from '../money/parse';
@@ -92,6 +98,17 @@ export function day({ t }: Wording): StringSchema<Day | null> {
 
 export function requiredDay(wording: Wording): StringSchema<Day> {
   return day(wording).required(wording.t('fields.dayRequired'));
+}
+
+/** `saved` is never refused: after a flight west it can lie ahead of today. */
+export function pastDay(
+  context: FormContext,
+  saved?: Day | null,
+): StringSchema<Day | null> {
+  return day(context).test({
+    message: context.t('ledger.inFuture'),
+    test: typed => !typed || typed === saved || typed <= dayOf(context.now()),
+  });
 }
 
 /** Read by the amount parser, so that digits of any script count. Blank is null. */

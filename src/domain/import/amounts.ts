@@ -64,7 +64,7 @@ function parse(cell: string, mark: Mark, rules: AmountRules): Amount {
   const fraction = rest.join(mark);
   const isMarked = /[.,]/.test(figure) && !/\D/.test(fraction);
   const extra = isMarked ? fraction.slice(rules.exponent) : '';
-  // The parser never rounds, and doubts any mark before three digits. Zeros it ignores.
+  // Padded with zeros, because the parser could take a mark before three digits for grouping.
   const kept = fraction.slice(0, rules.exponent).padEnd(5, '0');
   const read = parseAmount(
     isMarked ? text.replace(figure, () => whole + mark + kept) : text,

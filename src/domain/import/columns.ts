@@ -29,7 +29,7 @@ export function readingsOf(
   const holding = (...wanted: Kind[]): number[] =>
     all.filter(at => share(at, ...wanted) >= 0.5);
 
-  /** The cells decide about a heading with several meanings, such as "Due". A plain one they can only overrule. */
+  /** The cells decide about a heading with several meanings, such as "Due". They can also rule out a heading with one meaning. */
   function fits(at: number, field: Field, key: string, isPlain: boolean) {
     if (FIELD_TYPES[field] === 'text') {
       return (

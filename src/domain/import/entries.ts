@@ -1,6 +1,7 @@
 // What the preview says about each row of a file.
 import type { AgreementDetails } from '../agreements/agreement';
 import { REVIEW_FIELDS, type Debt, type DebtDetails } from '../records';
+import { isBlank } from '../records/debtState';
 import type { Day } from '../time/days';
 import type { Field } from './fields';
 import type { SheetRow } from './sheet';
@@ -48,9 +49,7 @@ export const totalOf = (rows: readonly ImportRow[]): number =>
 export function debtOf(row: ImportRow, confirmed: boolean): ImportedDebt {
   const { debt, own } = row;
   const reviewFlags = REVIEW_FIELDS.filter(
-    field =>
-      debt.reviewFlags.includes(field) ||
-      (field === 'disputedAmount' ? debt[field] > 0 : debt[field] !== null),
+    field => debt.reviewFlags.includes(field) || !isBlank(debt, field),
   );
   return own || confirmed ? debt : { ...debt, reviewFlags };
 }

@@ -1,7 +1,7 @@
 // Works out the disputed portion. It follows the order of recording, not the dates, because each
 // answer about it was given for the figures that the user saw at the time.
 import type { DisputeAnswer, Minor, StatedDispute } from '../records';
-import type { Line } from './lines';
+import type { LedgerLine } from './lines';
 
 /** What one payment or credit does to the disputed portion. */
 export interface Reach {
@@ -26,7 +26,12 @@ export interface Dispute {
 const owed = (balance: number | null): Minor => Math.max(0, balance ?? 0);
 
 /** A credit may be for any part of the debt. A payment covers the undisputed part first. */
-function reachOf(line: Line, amount: Minor, disputed: Minor, end: Line): Minor {
+function reachOf(
+  line: LedgerLine,
+  amount: Minor,
+  disputed: Minor,
+  end: LedgerLine,
+): Minor {
   if (line.item.table === 'credits') {
     return Math.min(amount, disputed);
   }
@@ -49,7 +54,7 @@ function givenUpBy(
   );
 }
 
-export function disputeOf(lines: readonly Line[]): Dispute {
+export function disputeOf(lines: readonly LedgerLine[]): Dispute {
   const dispute: Dispute = {
     stated: undefined,
     portion: 0,

@@ -13,12 +13,13 @@ import {
   amountText,
   day,
   positiveAmount,
+  pastDay,
   text,
   type FormContext,
 } from '../forms/fields';
 import type { Minor, StatedTable } from '../records';
 import { LIMITS } from '../records/limits';
-import { dayOf, isDay, type Day } from '../time/days';
+import { isDay, type Day } from '../time/days';
 import type { Formatter } from '../wording/formatter';
 import { dateOf, type Item } from './items';
 import {
@@ -27,7 +28,7 @@ import {
   propose,
   type Answer,
   type MovementDetails,
-  type Subject,
+  type MovementSubject,
 } from './movement';
 
 /** A form as it is typed: amounts and days are text, and blank when absent. */
@@ -38,17 +39,6 @@ type Typed<Details> = {
 };
 
 export type MovementValues = Typed<MovementDetails>;
-
-/** `saved` is never refused: after a flight west it can lie ahead of today. */
-export function pastDay(
-  context: FormContext,
-  saved?: Day | null,
-): StringSchema<Day | null> {
-  return day(context).test({
-    message: context.t('ledger.inFuture'),
-    test: typed => !typed || typed === saved || typed <= dayOf(context.now()),
-  });
-}
 
 const optionalId = (): StringSchema<string | null> =>
   string().defined().nullable();
@@ -89,7 +79,7 @@ export function movementFields(
 /** The fields, and an answer to each question that they raise. */
 export function movementSchema(
   context: FormContext,
-  subject: Subject,
+  subject: MovementSubject,
 ): ObjectSchema<MovementDetails> {
   const { t, format } = context;
   const fields = movementFields(context, dateOf(subject.item));
@@ -111,7 +101,7 @@ export function movementSchema(
 }
 
 export function movementValues(
-  subject: Subject,
+  subject: MovementSubject,
   format: Formatter,
 ): MovementValues {
   const { item } = subject;

@@ -11,7 +11,7 @@ interface Place {
   sequence: number;
 }
 
-export interface Line extends Place {
+export interface LedgerLine extends Place {
   item: Item;
   /** The balance before and after the entry. Null is unknown, and below 0 is overpaid. */
   before: number | null;
@@ -41,7 +41,7 @@ function placeOf(item: Item, balances: Map<string, StatedBalance>): Place {
   return place;
 }
 
-export function linesOf(items: readonly Item[]): Line[] {
+export function linesOf(items: readonly Item[]): LedgerLine[] {
   const balances = new Map<string, StatedBalance>();
   for (const { table, entry } of items) {
     if (table === 'statedBalances') {
@@ -71,14 +71,14 @@ export function linesOf(items: readonly Item[]): Line[] {
 }
 
 /** How far a stated balance is above what the entries before it come to. Below them it is negative. */
-export function unexplained({ item, before, balance }: Line): number {
+export function unexplained({ item, before, balance }: LedgerLine): number {
   return item.table === 'statedBalances' && before !== null && balance !== null
     ? balance - before
     : 0;
 }
 
 /** The last day on which the balance rose from 0. A 0 that was put right on its own day was only a slip. */
-export function owedAgainOn(lines: readonly Line[]): Day | null {
+export function owedAgainOn(lines: readonly LedgerLine[]): Day | null {
   let clearedOn: Day | null = null;
   let owedAgain: Day | null = null;
   for (const { day, balance } of lines) {

@@ -45,13 +45,13 @@ export interface Questions {
   stillDisputed?: Reach & { answered: boolean };
 }
 
-export interface Proposal {
+export interface ProposedMovement {
   item: MovementItem;
   questions: Questions;
 }
 
 /** The entry that a form starts from. */
-export interface Subject {
+export interface MovementSubject {
   ledger: Ledger;
   /** As it is stored, or from `blankMovement`. */
   item: MovementItem;
@@ -108,7 +108,7 @@ function disputeCovering(
 export function answersOf({
   ledger,
   item,
-}: Subject): Pick<MovementDetails, 'inBalance' | 'inDispute'> {
+}: MovementSubject): Pick<MovementDetails, 'inBalance' | 'inDispute'> {
   const { stated, lineOf } = ledger;
   const line = lineOf.get(item.entry.id);
   if (!line) {
@@ -136,7 +136,7 @@ interface Inclusion<Asked> {
 }
 
 function balanceInclusion(
-  subject: Subject,
+  subject: MovementSubject,
   { day, inBalance, decisionId }: MovementDetails,
 ): Inclusion<StatedBalance> {
   const { ledger, item, decisions } = subject;
@@ -166,7 +166,7 @@ function balanceInclusion(
 }
 
 function disputeInclusion(
-  subject: Subject,
+  subject: MovementSubject,
   { day, disputed, inDispute }: MovementDetails,
 ): Inclusion<StatedDispute> {
   const { ledger, item } = subject;
@@ -178,7 +178,7 @@ function disputeInclusion(
   return { asked, yes, no: [] };
 }
 
-/** An earlier answer is kept as what it now comes to, so that it holds no figure that is gone. */
+/** With no new answer, the earlier one is restated from today's figures, which an edit may have changed. */
 function disputeAnswer(
   { disputed, reach, givenUp }: Reach,
   still: Minor | null,
@@ -188,7 +188,10 @@ function disputeAnswer(
 }
 
 /** The entry that `details` make. It is ready to save once `openQuestions` finds none. */
-export function propose(subject: Subject, details: MovementDetails): Proposal {
+export function propose(
+  subject: MovementSubject,
+  details: MovementDetails,
+): ProposedMovement {
   const { table, entry: stored } = subject.item;
   const { amount, day, note, evidenceId, decisionId, disputed } = details;
   const balance = balanceInclusion(subject, details);

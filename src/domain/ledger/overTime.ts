@@ -4,7 +4,7 @@ import { isSettledBy } from '../records/debtState';
 import { dayOf, type Day, type Instant } from '../time/days';
 import { hasUnreadable } from './figures';
 import { changeBy, dateOf, isMovement } from './items';
-import type { Line } from './lines';
+import type { LedgerLine } from './lines';
 import { ledgerOf, type Ledger } from './replay';
 
 /** The day of the last entry that set or changed the balance. */
@@ -17,7 +17,7 @@ export function balanceDay(history: History): Day | undefined {
 }
 
 /** How many lines count from before `day`. */
-function countBefore(lines: readonly Line[], day: Day): number {
+function countBefore(lines: readonly LedgerLine[], day: Day): number {
   let [low, high] = [0, lines.length];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
@@ -27,9 +27,9 @@ function countBefore(lines: readonly Line[], day: Day): number {
 }
 
 /** The last line that counts at that moment. A figure was not too high because of a payment later that day. */
-function lineAt({ lines }: Ledger, at: Instant): Line | undefined {
+function lineAt({ lines }: Ledger, at: Instant): LedgerLine | undefined {
   const day = dayOf(at);
-  const loweredSince = ({ item }: Line): boolean =>
+  const loweredSince = ({ item }: LedgerLine): boolean =>
     isMovement(item) && changeBy(item) < 0 && item.entry.createdAt > at;
   let count = countBefore(lines, day);
   while (lines[count]?.day === day && !loweredSince(lines[count])) {

@@ -8,15 +8,15 @@ import {
   type Item,
   type LedgerRows,
 } from './items';
-import { linesOf, type Line } from './lines';
+import { linesOf, type LedgerLine } from './lines';
 
 export interface Ledger {
   items: readonly Item[];
   /** In the order in which they count. */
-  lines: Line[];
-  lineOf: Map<string, Line>;
+  lines: LedgerLine[];
+  lineOf: Map<string, LedgerLine>;
   /** Lines that count from after their own date, because a stated balance did not include them. */
-  late: Line[];
+  late: LedgerLine[];
   /** After every entry. Null is unknown, and below 0 is overpaid. */
   balance: number | null;
   /** The latest stated balance. */

@@ -5,13 +5,16 @@ import {
   type PlanLine,
 } from '../records';
 
-export type Line = Pick<PlanLine, 'label' | 'usual' | 'amount' | 'period'>;
+export type BudgetLine = Pick<
+  PlanLine,
+  'label' | 'usual' | 'amount' | 'period'
+>;
 export type LineKind = PlanLine['kind'];
 
 export const LINE_KINDS: readonly LineKind[] = ['income', 'cost'];
 
 /** What the user enters. The rest of the plan is worked out, never stored. */
-export type Budget = Record<LineKind, Line[]>;
+export type Budget = Record<LineKind, BudgetLine[]>;
 
 /** As debt advisers do it: times the number in a year, divided by 12, rounded half up. */
 export function monthly(amount: Minor, period: Period): Minor {
@@ -20,14 +23,14 @@ export function monthly(amount: Minor, period: Period): Minor {
 }
 
 /** Each line is rounded first, so that the lines add up on the page. Null if there are none. */
-export function monthlySum(lines: readonly Line[]): Minor | null {
+export function monthlySum(lines: readonly BudgetLine[]): Minor | null {
   return lines.length > 0
     ? lines.reduce((sum, line) => sum + monthly(line.amount, line.period), 0)
     : null;
 }
 
 export function budgetOf(lines: readonly PlanLine[]): Budget {
-  const of = (wanted: LineKind): Line[] =>
+  const of = (wanted: LineKind): BudgetLine[] =>
     lines
       .filter(({ kind }) => kind === wanted)
       .sort((a, b) => a.position - b.position)

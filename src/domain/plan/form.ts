@@ -4,9 +4,9 @@ import { PERIODS, USUAL_COSTS, type Minor, type UsualCost } from '../records';
 import { LIMITS } from '../records/limits';
 import type { Wording } from '../wording';
 import type { Formatter } from '../wording/formatter';
-import type { Budget, Line, LineKind } from './budget';
+import type { Budget, BudgetLine, LineKind } from './budget';
 
-type LineWith<Amount> = Omit<Line, 'amount'> & { amount: Amount };
+type LineWith<Amount> = Omit<BudgetLine, 'amount'> & { amount: Amount };
 
 export type LineValues = LineWith<string>;
 export type PlanValues = Record<LineKind, LineValues[]>;
@@ -35,7 +35,7 @@ export function planSchema(wording: Wording): ObjectSchema<PlanAnswers> {
   return object({ income: lines, cost: lines });
 }
 
-export function lineSchema(wording: Wording): ObjectSchema<Line> {
+export function lineSchema(wording: Wording): ObjectSchema<BudgetLine> {
   return object({
     ...lineFields(),
     label: text(wording, LIMITS.name).required(wording.t('plan.nameRequired')),
@@ -43,13 +43,13 @@ export function lineSchema(wording: Wording): ObjectSchema<Line> {
   });
 }
 
-export function lineValues(line: Line, format: Formatter): LineValues {
+export function lineValues(line: BudgetLine, format: Formatter): LineValues {
   return { ...BLANK_LINE, ...line, amount: format.money(line.amount) };
 }
 
 /** With no lines yet, one income and the usual costs are offered blank. */
 export function planValues(budget: Budget, format: Formatter): PlanValues {
-  const shown = (lines: Line[], blank: LineValues[]): LineValues[] =>
+  const shown = (lines: BudgetLine[], blank: LineValues[]): LineValues[] =>
     lines.length > 0 ? lines.map(line => lineValues(line, format)) : blank;
   return {
     income: shown(budget.income, [{ ...BLANK_LINE }]),
@@ -62,7 +62,7 @@ export function planValues(budget: Budget, format: Formatter): PlanValues {
 
 /** A line that is left blank is no line. */
 export function answeredBudget(answers: PlanAnswers): Budget {
-  const filled = (kind: LineKind): Line[] =>
+  const filled = (kind: LineKind): BudgetLine[] =>
     answers[kind].flatMap(({ label, usual, amount: typed, period }) =>
       typed === null ? [] : { label, usual, amount: typed, period },
     );

@@ -5,7 +5,7 @@ import { isFlagged, undisputed } from '../records/debtState';
 import { lastDue, termsInForce } from '../schedule/due';
 import { rateText } from '../schedule/words';
 import type { Wording } from '../wording';
-import type { Line } from './budget';
+import type { BudgetLine } from './budget';
 import {
   belowDesired,
   hasPayment,
@@ -17,7 +17,7 @@ import {
 
 /** Only the first income has no name at all. */
 export function lineName(
-  { label, usual }: Pick<Line, 'label' | 'usual'>,
+  { label, usual }: Pick<BudgetLine, 'label' | 'usual'>,
   { t }: Wording,
 ): string {
   return label || t(usual ? `plan.usual.${usual}` : 'plan.part.income');

@@ -4,7 +4,7 @@ import * as is from './shape';
 import type { Minor, Shape } from './shape';
 
 export const STANDINGS = ['offered', 'byPhone', 'inWriting'] as const;
-export type Standing = (typeof STANDINGS)[number];
+type Standing = (typeof STANDINGS)[number];
 
 export const FREQUENCIES = [
   'once',

@@ -16,7 +16,7 @@ export const TONES = ['calm', 'neutral', 'insistent', 'hostile'] as const;
 export type ContactTone = (typeof TONES)[number];
 
 export const DIRECTIONS = ['received', 'sent'] as const;
-export type Direction = (typeof DIRECTIONS)[number];
+type Direction = (typeof DIRECTIONS)[number];
 
 export interface Contact {
   id: string;

@@ -16,7 +16,7 @@ export const REVIEW_FIELDS = [
 export type ReviewField = (typeof REVIEW_FIELDS)[number];
 
 export const REPEATS = ['none', 'weekly', 'fortnightly', 'monthly'] as const;
-export type Repeat = (typeof REPEATS)[number];
+type Repeat = (typeof REPEATS)[number];
 
 /** What the user says about a debt, in the form or in an imported row. */
 export interface DebtDetails {

@@ -33,6 +33,11 @@ export function isFlagged(debt: DebtDetails, name: ReviewField): boolean {
   return debt.reviewFlags.includes(name);
 }
 
+/** A blank disputed portion is stored as 0. */
+export function isBlank(debt: DebtDetails, name: ReviewField): boolean {
+  return debt[name] === (name === 'disputedAmount' ? 0 : null);
+}
+
 export function statusOf(
   debt: Pick<Debt, 'settled' | 'pausedUntil' | 'reviewFlags'>,
   today: Day,

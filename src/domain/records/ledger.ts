@@ -29,7 +29,7 @@ export interface StatedBalance extends LedgerEntry {
   needsReview: boolean;
 }
 
-export const statedBalanceShape: Shape<StatedBalance> = {
+const statedBalanceShape: Shape<StatedBalance> = {
   ...entryShape,
   amount: is.optional(is.money),
   day: is.day,
@@ -44,7 +44,7 @@ export interface StatedDispute extends LedgerEntry {
   needsReview: boolean;
 }
 
-export const statedDisputeShape: Shape<StatedDispute> = {
+const statedDisputeShape: Shape<StatedDispute> = {
   ...entryShape,
   amount: is.money,
   day: is.optional(is.day),
@@ -67,12 +67,12 @@ const movementShape: Shape<Movement> = {
   notIncludedIn: is.listOf(is.id),
 };
 
-export interface Charge extends Movement {
+interface Charge extends Movement {
   day: Day;
   disputed: boolean;
 }
 
-export const chargeShape: Shape<Charge> = {
+const chargeShape: Shape<Charge> = {
   ...movementShape,
   day: is.day,
   disputed: is.flag,
@@ -101,13 +101,13 @@ const answerShape: Shape<DisputeAnswer> = {
 export interface Payment extends Movement, DisputeAnswer {
   paidOn: Day;
   decisionId: string | null;
-  /** That of the debt's latest schedule when it was recorded. */
+  /** The number of the debt's latest schedule at the time that the payment was recorded. */
   scheduleNumber: number;
   /** The last date that the user said it counts toward. Null leaves that to the usual rule. */
   countsUntil: Day | null;
 }
 
-export const paymentShape: Shape<Payment> = {
+const paymentShape: Shape<Payment> = {
   ...movementShape,
   ...answerShape,
   paidOn: is.day,
@@ -117,11 +117,11 @@ export const paymentShape: Shape<Payment> = {
 };
 
 /** A refund or a write-off. */
-export interface Credit extends Movement, DisputeAnswer {
+interface Credit extends Movement, DisputeAnswer {
   day: Day;
 }
 
-export const creditShape: Shape<Credit> = {
+const creditShape: Shape<Credit> = {
   ...movementShape,
   ...answerShape,
   day: is.day,

@@ -2,7 +2,7 @@
 
 export type OpenFailure = 'damaged' | 'newer' | 'unavailable';
 
-export interface Findings {
+export interface StartFindings {
   /** `asked` until everything is deleted, and `done` for the rest of that start. */
   reset: 'none' | 'asked' | 'done';
   /** `blank` has neither settings nor debts. It stays `unopened` until a reset has finished. */
@@ -43,7 +43,7 @@ export const hasNoOwner = (state: LifeState): boolean =>
   state === 'resetUnfinished' ||
   state === 'noDatabaseAfterReset';
 
-export function lifeStateOf(found: Findings): LifeState {
+export function lifeStateOf(found: StartFindings): LifeState {
   const { reset, database } = found;
   if (reset === 'asked' || database === 'unopened') {
     return 'resetUnfinished';

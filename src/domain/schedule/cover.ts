@@ -11,7 +11,7 @@ const DAYS_AHEAD = 14;
 const DAYS_EARLY = 7;
 
 /** What one payment does. Each figure is a number of dates, counted from the schedule's first. */
-export interface Share {
+interface Share {
   /** Covered before it. */
   before: number;
   /** Covered before it, or fallen by its day. Any other date is a later one. */
@@ -111,7 +111,7 @@ function wasMadeForEarlier(
   { id, paidOn }: Payment,
   { firstDate, enteredOn }: Schedule,
 ): boolean {
-  // Each schedule takes a payment over from those before it, so the last that holds it has it.
+  // A payment belongs to the latest schedule that counted it.
   const holder = earlier.filter(({ shares }) => shares.has(id)).at(-1);
   const share = holder?.shares.get(id);
   if (!holder || !share?.counts) {

@@ -7,7 +7,8 @@ export type Day = string;
 export type Instant = number;
 
 const DAY_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const UTC_DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const UTC_DAY_MS = 86_400_000;
 
 export const FIRST_DAY: Day = `${LIMITS.firstYear}-01-01`;
 export const LAST_DAY: Day = `${LIMITS.lastYear}-12-31`;

@@ -1,6 +1,6 @@
-import { atHour, dayOf, type Day, type Instant } from './days';
+import { UTC_DAY_MS, atHour, dayOf, type Day, type Instant } from './days';
 
-const TWO_DAYS_MS = 2 * 86_400_000;
+const TWO_DAYS_MS = 2 * UTC_DAY_MS;
 
 /** Where an entry of that day stands in time. One that was recorded on another day has no time, so it opens its day. */
 export function momentOn(day: Day, recordedAt: Instant): Instant {

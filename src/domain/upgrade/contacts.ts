@@ -1,6 +1,6 @@
 import type { LooseRow, Step } from './step';
 
-/** Version 1 did not ask who spoke, so its contacts get no direction. Spelled out, as it may never change. */
+/** Version 1 did not ask who spoke, so its contacts get no direction. Not taken from `BLANK_CONTACT`, which a later version may change. */
 const NOT_ASKED = {
   direction: null,
   missed: false,

@@ -86,7 +86,7 @@ function typedBalances(
     typed.unshift({ id: idOf('opening'), amount, createdAt: debt.createdAt });
   }
 
-  // The debt's own row decides the last one, since a change or a payment may be unreadable.
+  // The last balance is worked back from the debt's own row, since a change or a payment may be unreadable.
   const left = debt.confirmedBalance;
   const last = beforePayments(left, lowering(debt.balanceRevision));
   if (typed.at(-1)?.amount !== (last ?? left)) {

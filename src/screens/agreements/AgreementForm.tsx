@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import {
   stageOf,
   termsFromNextDate,
-  type Subject,
+  type AgreementSubject,
 } from '@/domain/agreements/agreement';
 import {
   agreementSchema,
@@ -33,7 +33,7 @@ import { TermFields } from './TermFields';
 export type Outcome = 'changeTerms';
 
 interface Props {
-  subject: Subject;
+  subject: AgreementSubject;
   onClose: (outcome?: Outcome) => void;
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import {
   isReplaced,
   stageOf,
-  type Subject,
+  type AgreementSubject,
 } from '@/domain/agreements/agreement';
 import type { Agreement } from '@/domain/records';
 import { useAppDispatch } from '@/hooks/store';
@@ -22,7 +22,7 @@ import { useDialog } from '../components/overlay/useDialog';
 interface Props {
   form: FormControls;
   agreement: Agreement;
-  subject: Subject;
+  subject: AgreementSubject;
   onDone: () => void;
 }
 

@@ -1,6 +1,9 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
-import { debtIfAgreed, type Subject } from '@/domain/agreements/agreement';
+import {
+  debtIfAgreed,
+  type AgreementSubject,
+} from '@/domain/agreements/agreement';
 import {
   agreementFields,
   contradictionIn,
@@ -17,7 +20,7 @@ import { usePlanText } from './usePlanText';
 
 interface Props {
   control: AgreementControl;
-  subject: Subject;
+  subject: AgreementSubject;
 }
 
 /** Where the terms lead, as they are typed. An amount is enough to see whether it fits the plan. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { sumOf } from '@/domain/money/sum';
 import { useTheme } from '@/theme';
 
 interface Props {
@@ -13,7 +14,7 @@ const HEIGHT = 10;
 /** Parts of a whole, side by side. The words beside it must say the same. */
 export function Bar({ parts, whole }: Props): ReactNode {
   const { colors } = useTheme();
-  const sum = parts.reduce((total, { amount }) => total + amount, 0);
+  const sum = sumOf(parts);
   const most = Math.max(sum, whole, 1);
   const all = [...parts, { amount: most - sum, color: colors.divider }];
   return (

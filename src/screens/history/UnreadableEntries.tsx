@@ -10,9 +10,9 @@ import { useWording } from '@/hooks/useWording';
 import { removeUnreadableEntry } from '@/store/history/unreadable';
 import { UnreadableNotice } from '../components/Notice';
 import { useDialog } from '../components/overlay/useDialog';
-import { forecastText, type Account } from '../ledger/Result';
+import { forecastText, type DebtWithHistory } from '../ledger/Result';
 
-interface Props extends Account {
+interface Props extends DebtWithHistory {
   table: EntryTable;
 }
 
@@ -61,7 +61,7 @@ function UnreadableKind({ table, ...account }: Props): ReactNode {
 export function UnreadableEntries({
   tables,
   ...account
-}: Account & { tables: readonly EntryTable[] }): ReactNode {
+}: DebtWithHistory & { tables: readonly EntryTable[] }): ReactNode {
   return tables
     .filter(table => account.history[table].unreadable > 0)
     .map(table => <UnreadableKind key={table} {...account} table={table} />);

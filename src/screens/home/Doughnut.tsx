@@ -3,7 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { sumOf } from '@/domain/money/sum';
 import { FILL, useTheme, type Tone } from '@/theme';
 
-export interface Slice {
+interface Slice {
   tone: Tone;
   amount: number;
 }

@@ -13,7 +13,7 @@ import { useWording } from '@/hooks/useWording';
 import { FILL, SPACE, useTheme } from '@/theme';
 import { Spread } from '../components/layout/Spread';
 import { Text } from '../components/Text';
-import type { Account } from './Result';
+import type { DebtWithHistory } from './Result';
 
 const HEIGHT = 64;
 const STROKE = 2.5;
@@ -61,72 +61,74 @@ function pathsOf(
 }
 
 /** The balance over time, drawn and in words. Draws nothing until it has changed. */
-export const BalanceChart = memo(({ debt, history }: Account): ReactNode => {
-  const wording = useWording();
-  const { t, format } = wording;
-  const { colors, cardRoom: width } = useTheme();
-  const today = useToday();
-  const steps = stepsOf(debt, ledgerOf(history));
-  if (steps.length < 2 || hasUnreadable(history)) {
-    return null;
-  }
+export const BalanceChart = memo(
+  ({ debt, history }: DebtWithHistory): ReactNode => {
+    const wording = useWording();
+    const { t, format } = wording;
+    const { colors, cardRoom: width } = useTheme();
+    const today = useToday();
+    const steps = stepsOf(debt, ledgerOf(history));
+    if (steps.length < 2 || hasUnreadable(history)) {
+      return null;
+    }
 
-  const [first, last] = [steps[0], steps[steps.length - 1]];
-  const lastDay = last.day > today ? last.day : today;
-  const known = steps.flatMap(({ balance }) => balance ?? []);
-  const [low, high] = [Math.min(...known), Math.max(...known)];
-  const { line, area } = pathsOf(steps, { width, lastDay, low, high });
-  const flagged = !debt.settled && isFlagged(debt, 'confirmedBalance');
-  const tone = flagged ? 'caution' : 'brand';
-  const words = {
-    title: t(flagged ? 'export.toReview.confirmedBalance' : 'detail.balance'),
-    period: t(`ledger.chart.${lastDay === today ? 'toToday' : 'period'}`, {
-      from: format.shortDay(first.day, today),
-      to: format.shortDay(lastDay, today),
-    }),
-    first: valueText(first.balance, wording),
-    last: debt.settled
-      ? t('terms.status.settled')
-      : valueText(last.balance, wording),
-    highest: format.money(high),
-  };
+    const [first, last] = [steps[0], steps[steps.length - 1]];
+    const lastDay = last.day > today ? last.day : today;
+    const known = steps.flatMap(({ balance }) => balance ?? []);
+    const [low, high] = [Math.min(...known), Math.max(...known)];
+    const { line, area } = pathsOf(steps, { width, lastDay, low, high });
+    const flagged = !debt.settled && isFlagged(debt, 'confirmedBalance');
+    const tone = flagged ? 'caution' : 'brand';
+    const words = {
+      title: t(flagged ? 'export.toReview.confirmedBalance' : 'detail.balance'),
+      period: t(`ledger.chart.${lastDay === today ? 'toToday' : 'period'}`, {
+        from: format.shortDay(first.day, today),
+        to: format.shortDay(lastDay, today),
+      }),
+      first: valueText(first.balance, wording),
+      last: debt.settled
+        ? t('terms.status.settled')
+        : valueText(last.balance, wording),
+      highest: format.money(high),
+    };
 
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('ledger.chart.inWords', words)}
-      style={styles.chart}
-    >
-      <Spread>
-        <Text size="caption" ink="neutral">
-          {words.title}
-        </Text>
-        <Text size="caption" ink="neutral">
-          {words.period}
-        </Text>
-      </Spread>
-      <Spread>
-        <Text size="caption" ink="neutral">
-          {words.first}
-        </Text>
-        <Text bold size="caption">
-          {words.last}
-        </Text>
-      </Spread>
-      <Svg aria-hidden width={width} height={HEIGHT}>
-        <Path d={area} fill={colors.tint[tone]} />
-        <Path
-          d={line}
-          fill="none"
-          stroke={FILL[tone]}
-          strokeWidth={STROKE}
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
-  );
-});
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={t('ledger.chart.inWords', words)}
+        style={styles.chart}
+      >
+        <Spread>
+          <Text size="caption" ink="neutral">
+            {words.title}
+          </Text>
+          <Text size="caption" ink="neutral">
+            {words.period}
+          </Text>
+        </Spread>
+        <Spread>
+          <Text size="caption" ink="neutral">
+            {words.first}
+          </Text>
+          <Text bold size="caption">
+            {words.last}
+          </Text>
+        </Spread>
+        <Svg aria-hidden width={width} height={HEIGHT}>
+          <Path d={area} fill={colors.tint[tone]} />
+          <Path
+            d={line}
+            fill="none"
+            stroke={FILL[tone]}
+            strokeWidth={STROKE}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.xs },

@@ -8,9 +8,9 @@ import { useWording } from '@/hooks/useWording';
 import { deleteLedgerEntry } from '@/store/ledger/entries';
 import { Button } from '../components/Button';
 import type { FormControls } from '../components/form/useEntryForm';
-import { forecastText, type Account } from './Result';
+import { forecastText, type DebtWithHistory } from './Result';
 
-interface Props extends Account {
+interface Props extends DebtWithHistory {
   form: FormControls;
   item: Item;
   onDeleted: () => void;

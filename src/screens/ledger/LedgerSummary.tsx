@@ -7,17 +7,17 @@ import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
 import { Text } from '../components/Text';
 import { PaidBar } from './PaidBar';
-import type { Account } from './Result';
+import type { DebtWithHistory } from './Result';
 
 const OTHERS = ['charges', 'credits'] as const;
 
-export const hasLedgerSummary = ({ debt, history }: Account): boolean =>
+export const hasLedgerSummary = ({ debt, history }: DebtWithHistory): boolean =>
   debt.paid > 0 ||
   OTHERS.some(table => history[table].records.length > 0) ||
   hasUnreadable(history);
 
 /** A ledger's totals. They go on a `RowCard`. */
-export function LedgerSummary({ debt, history }: Account): ReactNode {
+export function LedgerSummary({ debt, history }: DebtWithHistory): ReactNode {
   const { t, format } = useWording();
   const { totals } = ledgerOf(history);
   const sums = inOneLine(

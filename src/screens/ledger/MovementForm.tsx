@@ -4,7 +4,7 @@ import { movementSchema, movementValues } from '@/domain/ledger/form';
 import {
   blankMovement,
   type MovementItem,
-  type Subject,
+  type MovementSubject,
 } from '@/domain/ledger/movement';
 import { ledgerOf } from '@/domain/ledger/replay';
 import type { Minor, MovementTable } from '@/domain/records';
@@ -23,7 +23,7 @@ import { Text } from '../components/Text';
 import { EvidenceField } from '../evidence/EvidenceField';
 import { DeleteEntry } from './DeleteEntry';
 import { MovementQuestions } from './MovementQuestions';
-import type { Account } from './Result';
+import type { DebtWithHistory } from './Result';
 import { usePreviewRecorder } from './usePreviewRecorder';
 
 /** Fills in a new payment. */
@@ -35,7 +35,7 @@ export interface Suggestion {
 
 const SUGGESTED = ['amount', 'day', 'decisionId', 'paidFor'] as const;
 
-interface Props extends Account, Suggestion {
+interface Props extends DebtWithHistory, Suggestion {
   title: string;
   table: MovementTable;
   stored?: MovementItem;
@@ -52,7 +52,7 @@ export function MovementForm(props: Props): ReactNode {
   // Held, so that the closing form does not count the saved entry a second time.
   const [account] = useState({ debt: props.debt, history: props.history });
   const { debt, history } = account;
-  const [subject] = useState((): Subject => {
+  const [subject] = useState((): MovementSubject => {
     const ledger = ledgerOf(history);
     const item = stored ?? blankMovement(ledger, table, debt.id, recorder);
     return { ledger, item, decisions: history.decisions.records };

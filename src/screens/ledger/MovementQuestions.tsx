@@ -9,7 +9,7 @@ import {
   openQuestions,
   propose,
   type MovementDetails,
-  type Subject,
+  type MovementSubject,
 } from '@/domain/ledger/movement';
 import { saving } from '@/domain/ledger/stating';
 import { useWording } from '@/hooks/useWording';
@@ -19,11 +19,11 @@ import { AmountField } from '../components/form/AmountField';
 import { ChoiceField } from '../components/form/ChoiceField';
 import { useTyped } from '../components/form/useTyped';
 import { AheadField } from './AheadField';
-import { Result, type Account } from './Result';
+import { Result, type DebtWithHistory } from './Result';
 
-interface Props extends Account {
+interface Props extends DebtWithHistory {
   control: Control<MovementValues, unknown, MovementDetails>;
-  subject: Subject;
+  subject: MovementSubject;
 }
 
 /** Asks only what the amount and date leave open, and then shows the balance that will result. */

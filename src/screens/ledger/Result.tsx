@@ -9,14 +9,14 @@ import { applyChanges } from '@/store/applyChanges';
 import { debtAfter } from '@/store/ledger/writeToDebt';
 import { Notice } from '../components/Notice';
 
-export interface Account {
+export interface DebtWithHistory {
   debt: Debt;
   history: History;
 }
 
 /** The figures that writing `changes` would leave. */
 export function forecastText(
-  { debt, history }: Account,
+  { debt, history }: DebtWithHistory,
   changes: readonly Change[],
   wording: Wording,
 ): string {
@@ -28,7 +28,7 @@ export function forecastText(
 export function Result({
   changes,
   ...account
-}: Account & { changes: readonly Change[] }): ReactNode {
+}: DebtWithHistory & { changes: readonly Change[] }): ReactNode {
   const wording = useWording();
   return <Notice icon={Scale} text={forecastText(account, changes, wording)} />;
 }

@@ -17,9 +17,9 @@ import { useEntryForm } from '../components/form/useEntryForm';
 import { useTyped } from '../components/form/useTyped';
 import { EvidenceField } from '../evidence/EvidenceField';
 import { DeleteEntry } from './DeleteEntry';
-import { Result, type Account } from './Result';
+import { Result, type DebtWithHistory } from './Result';
 
-interface Props extends Account {
+interface Props extends DebtWithHistory {
   title: string;
   stored: Item<StatedTable>;
   onClose: (saved?: boolean) => void;

@@ -9,7 +9,7 @@ import {
   type Control,
 } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { monthly, type Line, type LineKind } from '@/domain/plan/budget';
+import { monthly, type BudgetLine, type LineKind } from '@/domain/plan/budget';
 import {
   lineValues,
   type PlanAnswers,
@@ -95,7 +95,7 @@ export function LineFields({ control, kind, addAtOnce }: Props): ReactNode {
       const limit = LIMITS.planLines;
       return toast(t(`plan.lines.${kind}.limit`, { limit }), 'error');
     }
-    const line = await present<Line>(close => (
+    const line = await present<BudgetLine>(close => (
       <LineSheet kind={kind} onClose={close} />
     ));
     if (line) {

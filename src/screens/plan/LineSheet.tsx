@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Line, LineKind } from '@/domain/plan/budget';
+import type { BudgetLine, LineKind } from '@/domain/plan/budget';
 import { BLANK_LINE, lineSchema } from '@/domain/plan/form';
 import { useWording } from '@/hooks/useWording';
 import { AmountField } from '../components/form/AmountField';
@@ -11,7 +11,7 @@ import { periodOptions } from './periodOptions';
 
 interface Props {
   kind: LineKind;
-  onClose: (line?: Line) => void;
+  onClose: (line?: BudgetLine) => void;
 }
 
 /** Hands a new income or cost to the plan's form, which saves it with the rest. */

@@ -1,7 +1,7 @@
 import {
   hasNoOwner,
   lifeStateOf,
-  type Findings,
+  type StartFindings,
   type LifeState,
   type OpenFailure,
 } from '@/domain/safety/lifeCycle';
@@ -93,7 +93,7 @@ async function isBackupWaiting(job: Job): Promise<boolean> {
 /** Gathers what is on the phone, and has `lifeStateOf` name it. */
 async function look(job: Job, after: After): Promise<StartResult> {
   const { preferences } = job.services;
-  const found: Findings = {
+  const found: StartFindings = {
     reset: after === 'reset' ? 'done' : 'none',
     database: 'unopened',
     backupWaiting: false,

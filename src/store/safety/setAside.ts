@@ -1,6 +1,6 @@
 // What a restore or a lost database left outside the record. The user can save it or delete it.
 import { v4 as uuid } from 'uuid';
-import { isPhoto, totalSize } from '@/domain/safety/backup/directory';
+import { isEvidenceFile, totalSize } from '@/domain/safety/backup/directory';
 import { stampOf } from '@/domain/safety/backup/last';
 import type { Instant } from '@/domain/time/days';
 import { logFailure } from '@/helper/log';
@@ -25,7 +25,7 @@ export const listSetAside = (): Thunk<SetAside[]> =>
       const at = Number(name.match(/-(\d+)$/)?.[1]);
       const folder = files.path('setAside', name);
       const entries = Number.isNaN(at) ? [] : await files.list(folder);
-      const count = entries.filter(entry => isPhoto(entry.name)).length;
+      const count = entries.filter(entry => isEvidenceFile(entry.name)).length;
       if (entries.length > 0) {
         found.push({
           folder,

@@ -17,7 +17,7 @@ interface Sized {
   size: number;
 }
 
-export const isPhoto = (name: string): boolean =>
+export const isEvidenceFile = (name: string): boolean =>
   name !== DATA_FILE && fileName.accepts(name);
 
 export const totalSize = (entries: readonly Sized[]): number =>
@@ -44,7 +44,7 @@ export function checkDirectory(
   const names = new Set(entries.map(({ name }) => name));
   refuseUnless(names.has(DATA_FILE), 'notABackup');
   checkSizes(entries, freeSpace);
-  const others = [...names].filter(name => !isPhoto(name));
+  const others = [...names].filter(name => !isEvidenceFile(name));
   refuseUnless(names.has(SUMS_FILE) && others.length === 2, 'notABackup');
   refuseUnless(
     entries.every(({ encrypted }) => encrypted),

@@ -20,7 +20,7 @@ import {
   type Contents,
   type UserRecords,
 } from './contents';
-import { isPhoto } from './directory';
+import { isEvidenceFile } from './directory';
 import { BackupFault, refuseUnless } from './fault';
 import { upgradeRows, VERSION, type LooseTables } from '../../upgrade/upgrade';
 import { BACKUP_TABLES_1 } from '../../upgrade/version1';
@@ -73,7 +73,7 @@ function* recordsOf(tables: unknown): Work<UserRecords> {
     );
   }
   refuseUnless(records.settings.length === 1, 'badRecord');
-  refuseUnless([...photosNamedIn(records)].every(isPhoto), 'badRecord');
+  refuseUnless([...photosNamedIn(records)].every(isEvidenceFile), 'badRecord');
   return records;
 }
 

@@ -16,7 +16,7 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { AnyObject, AnyObjectSchema, ObjectSchema } from 'yup';
+import type { AnyObject, ObjectSchema } from 'yup';
 import { draftId } from '@/domain/forms/drafts';
 import { valuesOfDraft } from '@/domain/forms/draftValues';
 import type { FormContext } from '@/domain/forms/fields';
@@ -30,6 +30,7 @@ import { selectDraft } from '@/store/selectors';
 import { useDialog } from '../overlay/useDialog';
 import { useDraft, type DraftOptions } from './useDraft';
 import { useDraftOffer } from './useDraftOffer';
+import { useSchema } from './useSchema';
 
 interface Options<Values, Output extends AnyObject, Result> {
   /** Keep it stable: the schema is rebuilt when this function changes. */
@@ -100,7 +101,7 @@ export function useEntryForm<
   const { schema: makeSchema, draft, save, onSaved, staysOpen } = options;
   const wording = useWording();
   const { t } = wording;
-  const { clock, screenReader } = useServices();
+  const { screenReader } = useServices();
   const store = useAppStore();
   const dialog = useDialog();
 
@@ -112,10 +113,7 @@ export function useEntryForm<
   // False while a save runs and after the form has ended.
   const editing = useRef(true);
 
-  const schema = useMemo(
-    () => makeSchema({ ...wording, now: () => clock.now() }) as AnyObjectSchema,
-    [makeSchema, wording, clock],
-  );
+  const schema = useSchema(makeSchema);
   const valuesOf = (waiting?: Draft): Draft['fields'] | undefined =>
     waiting && valuesOfDraft(waiting, schema, wording.format.amounts);
   const [opening] = useState(() => ({ ...initial, ...valuesOf(kept) }));

@@ -6,22 +6,22 @@ import { Card } from '../Card';
 import { ProgressBar } from '../ProgressBar';
 import { Modal, ModalTitle } from './Modal';
 
-export interface Standing {
+export interface ProgressState {
   percent: number;
   /** It is too late to cancel. */
   committed: boolean;
 }
 
-export type ShowStanding = (standing: Standing) => void;
+export type ShowProgress = (standing: ProgressState) => void;
 
 interface Props {
   title: string;
   whenFull?: string;
   onCancel: () => void;
-  ref: Ref<ShowStanding>;
+  ref: Ref<ShowProgress>;
 }
 
-export const NOT_BEGUN: Standing = { percent: 0, committed: false };
+export const NOT_BEGUN: ProgressState = { percent: 0, committed: false };
 
 /** Only its button cancels: a stray tap beside it should not undo a long wait. */
 export function ProgressDialog({

@@ -2,8 +2,8 @@ import type { Progress } from '@/helper/progress';
 import {
   NOT_BEGUN,
   ProgressDialog,
-  type ShowStanding,
-  type Standing,
+  type ShowProgress,
+  type ProgressState,
 } from './ProgressDialog';
 import { useOverlay } from './useOverlay';
 
@@ -27,19 +27,19 @@ export function useProgress(): RunWithProgress {
 
   return async ({ onlyIfSlow, ...words }, work) => {
     const stop = new AbortController();
-    let standing = NOT_BEGUN;
-    let show: ShowStanding | null = null;
+    let state = NOT_BEGUN;
+    let show: ShowProgress | null = null;
     let closeDialog: (() => void) | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     // The work may have got far before the dialog is drawn.
-    function attach(drawn: ShowStanding | null): void {
+    function attach(drawn: ShowProgress | null): void {
       show = drawn;
-      show?.(standing);
+      show?.(state);
     }
 
     function cancel(): void {
-      if (!standing.committed) {
+      if (!state.committed) {
         stop.abort();
         closeDialog?.();
       }
@@ -52,9 +52,9 @@ export function useProgress(): RunWithProgress {
       });
     }
 
-    function report(change: Partial<Standing>): void {
-      standing = { ...standing, ...change };
-      show?.(standing);
+    function report(change: Partial<ProgressState>): void {
+      state = { ...state, ...change };
+      show?.(state);
       if (onlyIfSlow) {
         timer ??= setTimeout(openDialog, SLOW_MS);
       }

@@ -6,9 +6,8 @@ import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/theme';
 import { CheckField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
-import { PickField } from '../../components/form/PickField';
+import { SelectField } from '../../components/form/SelectField';
 import { Columns } from '../../components/layout/Columns';
-import { usePicker } from '../../components/overlay/usePicker';
 import { Segments } from '../../components/Segments';
 import { CHANNEL_ICONS } from '../looks';
 import { useHas, type ContactControl } from './control';
@@ -24,26 +23,11 @@ export function KindFields({
 }): ReactNode {
   const { t } = useWording();
   const { column, scale } = useTheme();
-  const pick = usePicker();
   const direction = useController({ control, name: 'direction' }).field;
-  const channel = useController({ control, name: 'channel' }).field;
   const canBeMissed = useHas(control, 'missed');
   // An iPhone's date picker opens inside its field, and needs the whole width.
   const paired = Platform.OS !== 'ios' && column / scale >= PAIR_ROOM;
   const Pair = paired ? Columns : Fragment;
-
-  async function chooseChannel(): Promise<void> {
-    const chosen = await pick({
-      title: t('contact.channel'),
-      chosen: channel.value,
-      options: CHANNELS.map(value => ({
-        value,
-        label: t(`terms.channel.${value}`),
-        icon: CHANNEL_ICONS[value],
-      })),
-    });
-    channel.onChange(chosen ?? channel.value);
-  }
 
   return (
     <>
@@ -58,10 +42,15 @@ export function KindFields({
         onChange={direction.onChange}
       />
       <Pair>
-        <PickField
+        <SelectField
+          control={control}
+          name="channel"
           label={t('contact.channel')}
-          text={t(`terms.channel.${channel.value}`)}
-          onPress={chooseChannel}
+          options={CHANNELS.map(value => ({
+            value,
+            label: t(`terms.channel.${value}`),
+            icon: CHANNEL_ICONS[value],
+          }))}
         />
         <DateField
           withTime

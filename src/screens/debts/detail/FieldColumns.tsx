@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { REVIEW_FIELDS, type Debt, type ReviewField } from '@/domain/records';
-import { isFlagged } from '@/domain/records/debtState';
+import { isBlank, isFlagged } from '@/domain/records/debtState';
 import type { Day } from '@/domain/time/days';
 import { valueText } from '@/domain/wording';
 import { useToday } from '@/hooks/store';
@@ -19,10 +19,6 @@ const LOOKS = {
 
 /** The share of the card that an empty column keeps. */
 const EMPTY_SHARE = 0.3;
-
-/** A blank disputed portion is stored as 0. */
-const isBlank = (debt: Debt, name: ReviewField): boolean =>
-  debt[name] === (name === 'disputedAmount' ? 0 : null);
 
 interface Props {
   debt: Debt;

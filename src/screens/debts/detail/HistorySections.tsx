@@ -17,7 +17,7 @@ import { EntryRow } from '../../history/EntryRow';
 import { UnreadableEntries } from '../../history/UnreadableEntries';
 import { tablesOf, type ListProps } from '../../history/views';
 import { hasLedgerSummary, LedgerSummary } from '../../ledger/LedgerSummary';
-import type { Account } from '../../ledger/Result';
+import type { DebtWithHistory } from '../../ledger/Result';
 
 const SHOWN = 2;
 
@@ -84,7 +84,7 @@ function HistorySection({ list, foot, ...account }: Props): ReactNode {
   );
 }
 
-function Sections(account: Account): ReactNode {
+function Sections(account: DebtWithHistory): ReactNode {
   const { history } = account;
   const counts = useCallCounts(history.contacts.records);
   return (

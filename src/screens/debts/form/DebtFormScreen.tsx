@@ -16,7 +16,7 @@ import { Later } from '../../components/layout/Later';
 import type { ScreenProps } from '../../components/screenProps';
 import { DueFields, MinimumField } from './DueFields';
 import { FigureFields } from './FigureFields';
-import { HandOver } from './HandOver';
+import { MergeDebt } from './MergeDebt';
 import { ReviewedField } from './ReviewedField';
 import { MORE_FIELDS, MoreFields } from './MoreFields';
 
@@ -138,7 +138,7 @@ export default function DebtFormScreen({
           startOpen={form.getValues(MORE_FIELDS).some(Boolean)}
         />
         {debt && (
-          <HandOver
+          <MergeDebt
             debt={debt}
             form={form}
             onMoved={({ id }) => {

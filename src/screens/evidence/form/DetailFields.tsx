@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { Platform } from 'react-native';
 import type { EvidenceDetails } from '@/domain/evidence/form';
 import { suggestedTitle } from '@/domain/evidence/words';
@@ -8,10 +8,9 @@ import { isDay } from '@/domain/time/days';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/theme';
 import { DateField } from '../../components/form/DateField';
-import { PickField } from '../../components/form/PickField';
+import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { Columns } from '../../components/layout/Columns';
-import { usePicker } from '../../components/overlay/usePicker';
 import { TYPE_ICONS } from '../icons';
 
 /** The width at which the type and the date fit side by side. */
@@ -25,34 +24,23 @@ export function DetailFields({ control }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { cardRoom, scale } = useTheme();
-  const pick = usePicker();
-  const { field } = useController({ control, name: 'type' });
-  const type = field.value;
-  const datedOn = useWatch({ control, name: 'datedOn' });
+  const [type, datedOn] = useWatch({ control, name: ['type', 'datedOn'] });
   // An iPhone's date picker opens inside its field, and needs the whole width.
   const paired = Platform.OS !== 'ios' && cardRoom / scale >= PAIR_ROOM;
   const Pair = paired ? Columns : Fragment;
 
-  async function chooseType(): Promise<void> {
-    const chosen = await pick({
-      title: t('evidence.type'),
-      chosen: type,
-      options: EVIDENCE_TYPES.map(value => ({
-        value,
-        label: t(`terms.evidenceType.${value}`),
-        icon: TYPE_ICONS[value],
-      })),
-    });
-    field.onChange(chosen ?? type);
-  }
-
   return (
     <>
       <Pair>
-        <PickField
+        <SelectField
+          control={control}
+          name="type"
           label={t('evidence.type')}
-          text={t(`terms.evidenceType.${type}`)}
-          onPress={chooseType}
+          options={EVIDENCE_TYPES.map(value => ({
+            value,
+            label: t(`terms.evidenceType.${value}`),
+            icon: TYPE_ICONS[value],
+          }))}
         />
         <DateField
           brief={paired}

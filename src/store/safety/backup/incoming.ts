@@ -2,7 +2,7 @@
 // waits in a kept folder, and any start that finds it beside an empty database takes it in.
 import { put, type DeviceState } from '@/domain/records';
 import { photosNamedIn } from '@/domain/safety/backup/contents';
-import { DATA_FILE, isPhoto } from '@/domain/safety/backup/directory';
+import { DATA_FILE, isEvidenceFile } from '@/domain/safety/backup/directory';
 import { parseContents } from '@/domain/safety/backup/parse';
 import { replaceAllWith } from '@/domain/safety/backup/replacement';
 import type { Job } from '../../job';
@@ -51,7 +51,7 @@ export async function takeInWaiting(job: Job): Promise<void> {
       await files.move(keptPath(files, name), aside);
     }
   }
-  for (const name of [...waiting].filter(isPhoto)) {
+  for (const name of [...waiting].filter(isEvidenceFile)) {
     await files.move(`${incoming}/${name}`, keptPath(files, name));
   }
   const device = waiting.has(DEVICE_FILE)

@@ -3,7 +3,7 @@ import { photosNamedIn, type Contents } from '@/domain/safety/backup/contents';
 import {
   checkDirectory,
   DATA_FILE,
-  isPhoto,
+  isEvidenceFile,
   SUMS_FILE,
 } from '@/domain/safety/backup/directory';
 import {
@@ -105,7 +105,7 @@ export async function unpackAndVerify(
     partOfProgress(progress, 0.5, 0.8),
   );
 
-  const names = [...sizes.keys()].filter(isPhoto);
+  const names = [...sizes.keys()].filter(isEvidenceFile);
   const paths = [DATA_FILE, ...names].map(pathOf);
   const sums = await hashAll(files, paths, partOfProgress(progress, 0.8, 1));
   const listed = await files.readText(pathOf(SUMS_FILE));

@@ -15,7 +15,7 @@ import { touches } from './applyChanges';
 import { keptPath } from './keptFiles';
 import { Refusal } from './refusal';
 
-export interface Room {
+export interface SizeGuard {
   /** Rejects with a Refusal if the changes would take the record past a limit. */
   require(changes: readonly Change[]): Promise<void>;
   /** To be called when another database takes the place of the one that was measured. */
@@ -111,7 +111,7 @@ async function requireFilesToFit(
 const fits = ({ entries, textBytes }: RecordSize): boolean =>
   entries <= LIMITS.recordEntries && textBytes <= LIMITS.recordTextBytes;
 
-export function createRoom(services: Services): Room {
+export function createSizeGuard(services: Services): SizeGuard {
   // Never below the true size, because nothing is subtracted. So only the first write and those near a limit measure.
   let atMost: RecordSize | null = null;
 

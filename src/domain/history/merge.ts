@@ -22,7 +22,7 @@ const holdsFigure = (entry: object): boolean =>
   !('needsReview' in entry && 'amount' in entry && !entry.amount);
 
 /** Whether the debt can give its entries to another and go, with no figure and no unreadable entry lost. */
-export function canHandOver(debt: Debt, history: History): boolean {
+export function canMerge(debt: Debt, history: History): boolean {
   const { confirmedBalance, originalAmount, desiredMinPayment } = debt;
   return (
     [confirmedBalance, originalAmount, desiredMinPayment].every(

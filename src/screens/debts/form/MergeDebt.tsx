@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { debtsKnownAs } from '@/domain/contacts/callers';
-import { canHandOver, countMovable } from '@/domain/history/handOver';
+import { canMerge, countMovable } from '@/domain/history/merge';
 import type { Debt } from '@/domain/records';
 import { useHistory } from '@/hooks/useHistory';
 import { useWording } from '@/hooks/useWording';
-import { handOverDebt } from '@/store/moves';
+import { mergeDebt } from '@/store/moves';
 import { MoveButton, type Move } from '../../components/debt/MoveButton';
 import type { FormControls } from '../../components/form/useEntryForm';
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** For a debt that was made by mistake, as when a new agency's call was logged under its own name. */
-export function HandOver({ debt, ...rest }: Props): ReactNode {
+export function MergeDebt({ debt, ...rest }: Props): ReactNode {
   const { t } = useWording();
   const { history } = useHistory(debt.id);
   const { id, creditor, collector } = debt;
@@ -24,11 +24,11 @@ export function HandOver({ debt, ...rest }: Props): ReactNode {
     const isStranger = debtsKnownAs([to], collector || creditor).length === 0;
     return {
       effects: [t('move.debt.text', { creditor })],
-      thunk: handOverDebt(id, to.id, false),
+      thunk: mergeDebt(id, to.id, false),
       variant: isStranger
         ? {
             label: t('move.debt.asCollector'),
-            value: handOverDebt(id, to.id, true),
+            value: mergeDebt(id, to.id, true),
           }
         : undefined,
     };
@@ -37,7 +37,7 @@ export function HandOver({ debt, ...rest }: Props): ReactNode {
   return (
     history &&
     countMovable(history) > 0 &&
-    canHandOver(debt, history) && (
+    canMerge(debt, history) && (
       <MoveButton
         {...rest}
         from={id}
