@@ -1,3 +1,5 @@
+import { draftId } from '@/domain/forms/drafts';
+import { put } from '@/domain/records';
 import { expect, openApp, test } from './support';
 import { tapTwice, watchTaps } from './support/doubleTap';
 import { TOUR, walk } from './support/tour';
@@ -26,6 +28,20 @@ test.describe('a double tap acts once', () => {
     const before = await costs.count();
     await press('plan.remove');
     await expect(costs).toHaveCount(before - 1);
+  });
+
+  test('on "Add evidence" while a draft waits, whose question stays', async ({
+    page,
+  }) => {
+    const draft = put('drafts', {
+      id: draftId({ form: 'evidence', debtId: 'alder' }),
+      debtId: 'alder',
+      fields: { title: 'Final notice' },
+    });
+    await openApp(page, { ...FULL, record: [...FULL.record, draft] });
+    const { press, text } = userOf(page, 'en', tapTwice);
+    await press('tabs.Debts', 'Alder Energy', 'actions.addEvidence');
+    await expect(text('fields.draftOffer.title')).toBeVisible();
   });
 
   test('on "Save decision" at 200% text, where Pause moves under it', async ({
