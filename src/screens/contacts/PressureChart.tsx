@@ -12,6 +12,7 @@ import { useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
 import { FILL, SPACE, useTheme } from '@/theme';
 import { Spread } from '../components/layout/Spread';
+import { Dot } from '../components/Dot';
 import { Text } from '../components/Text';
 import { BAND_TONES } from './looks';
 
@@ -112,9 +113,7 @@ export const PressureChart = memo(({ contacts }: Props): ReactNode => {
       <View style={styles.legend}>
         {bandsIn(whole).map(band => (
           <View key={band} style={styles.entry}>
-            <View
-              style={[styles.dot, { backgroundColor: FILL[BAND_TONES[band]] }]}
-            />
+            <Dot color={FILL[BAND_TONES[band]]} />
             <Text size="caption">{bandText(whole, band)}</Text>
           </View>
         ))}
@@ -132,5 +131,4 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     maxWidth: '100%',
   },
-  dot: { width: 10, height: 10, borderRadius: 5 },
 });

@@ -5,6 +5,7 @@ import { useWording } from '@/hooks/useWording';
 import { selectTotals } from '@/store/selectors';
 import { FILL, SPACE, themedStyles, useTheme, type Tone } from '@/theme';
 import { Card } from '../components/Card';
+import { Dot } from '../components/Dot';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { Doughnut } from './Doughnut';
@@ -24,7 +25,7 @@ function Line({ label, figure, tone, leadsOn }: LineProps): ReactNode {
   return (
     <View style={styles.line}>
       <View style={styles.name}>
-        <View style={[styles.dot, tone && { backgroundColor: FILL[tone] }]} />
+        <Dot color={tone && FILL[tone]} />
         <Text size="caption" ink="neutral">
           {label}
         </Text>
@@ -124,5 +125,4 @@ const useStyles = themedStyles(({ stacked }) => ({
     gap: 7,
     maxWidth: '100%',
   },
-  dot: { width: 10, height: 10, borderRadius: 5 },
 }));

@@ -11,6 +11,7 @@ import { Card } from '../components/Card';
 import { useAddDebt } from '../components/debt/useAddDebt';
 import { Spread } from '../components/layout/Spread';
 import { Notice, UnreadableNotice } from '../components/Notice';
+import { Dot } from '../components/Dot';
 import { Text } from '../components/Text';
 import { DebtGroup } from './DebtGroup';
 
@@ -20,13 +21,13 @@ interface SumProps {
   color?: string;
 }
 
-function Sum({ name, amount, color: backgroundColor }: SumProps): ReactNode {
+function Sum({ name, amount, color }: SumProps): ReactNode {
   const { t, format } = useWording();
   return (
     <View accessible>
       <Spread>
         <View style={styles.name}>
-          <View style={[styles.dot, { backgroundColor }]} />
+          <Dot color={color} />
           <Text ink="neutral">{t(`plan.part.${name}`)}</Text>
         </View>
         <Text>{format.money(amount)}</Text>
@@ -106,5 +107,4 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     maxWidth: '100%',
   },
-  dot: { width: 10, height: 10, borderRadius: 5 },
 });
