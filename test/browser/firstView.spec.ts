@@ -137,6 +137,7 @@ test('Home with six weekly debts, four of them overdue', async ({ page }) => {
   await user.see('Show 3 more');
   await expectInFirstView(page, [
     user.text('schedule.overdue.alone'),
+    user.text('actions.addDebt'),
     user.control('actions.runQuorum'),
     user.control('actions.monthlyPlan'),
   ]);

@@ -1,16 +1,16 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/theme';
 import { Button, IconButton, type ButtonAction } from './Button';
-import type { Glyph } from './Icon';
 import { Spread } from './layout/Spread';
 import { Text } from './Text';
 
 interface Props {
   title: string;
   action?: ButtonAction;
-  /** A second action, shown as its icon alone. */
-  shortcut?: ButtonAction & { icon: Glyph };
+  /** Leads to the whole list, as an arrow after the title. */
+  more?: ButtonAction;
   /** Muted words in place of an action. */
   note?: string;
   children?: ReactNode;
@@ -19,7 +19,7 @@ interface Props {
 export function Section({
   title,
   action,
-  shortcut,
+  more,
   note,
   children,
 }: Props): ReactNode {
@@ -29,12 +29,12 @@ export function Section({
         <Text heading={2} size="body">
           {title}
         </Text>
-        {action && (
-          <View style={styles.actions}>
-            <Button kind="link" {...action} />
-            {shortcut && <IconButton ink="brand" {...shortcut} />}
+        {more && (
+          <View style={styles.more}>
+            <IconButton {...more} icon={ChevronRight} ink="brand" />
           </View>
         )}
+        {action && <Button kind="link" {...action} />}
         {!!note && (
           <Text size="caption" ink="neutral">
             {note}
@@ -48,7 +48,7 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: SPACE.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
+  more: { flexGrow: 1, alignItems: 'flex-start', marginHorizontal: -SPACE.sm },
   // The link's touch target is taller than its words, and may reach into the gaps.
   withAction: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useAppSelector, useToday } from '@/hooks/store';
 import { useWording } from '@/hooks/useWording';
@@ -37,16 +36,13 @@ export function NextDates(): ReactNode {
   }
 
   const label = t('common.seeAll', { total: format.count(upcoming.length) });
-  // The line holds one link, so beside "See all" the other shrinks to its icon.
-  const actions =
-    upcoming.length > DATES_SHOWN
-      ? {
-          action: { label, name: `${label}: ${title}`, onPress: showAll },
-          shortcut: { ...addDebt, icon: Plus },
-        }
-      : { action: addDebt };
+  const more = { label: `${label}: ${title}`, onPress: showAll };
   return (
-    <Section title={title} {...actions}>
+    <Section
+      title={title}
+      more={upcoming.length > DATES_SHOWN ? more : undefined}
+      action={{ ...addDebt, icon: undefined }}
+    >
       {upcoming.length === 0 ? (
         <Text ink="neutral">{t('home.noDueDates')}</Text>
       ) : (
