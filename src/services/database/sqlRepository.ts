@@ -136,9 +136,14 @@ export function createSqlRepository(driver: SqlDriver): Repository {
     },
 
     async measure() {
-      const tables = await Promise.all(
-        USER_TABLES.map(table =>
-          query(selectSize(table)).catch(ifDamaged(() => [])),
+      // One trip to SQLite, since the first save after a start waits for it.
+      const sizes = USER_TABLES.map(selectSize);
+      const together = sizes.map(({ sql }) => sql).join(' UNION ALL ');
+      const tables = await query({ sql: together }).catch(
+        ifDamaged(() =>
+          Promise.all(
+            sizes.map(size => query(size).catch(ifDamaged(() => []))),
+          ),
         ),
       );
       const sumOf = (name: string): number =>
