@@ -21,7 +21,7 @@ describe('the app on the test phone', () => {
     await press('Get started');
     await press('Add debt');
     await type('Creditor', 'Alder Energy');
-    await pickDate('Due date', '2027-03-25');
+    await pickDate('Due date', '2027-03-10');
     await press('Save debt');
 
     expect(screen.getByText('Debt saved')).toBeOnTheScreen();
@@ -29,9 +29,9 @@ describe('the app on the test phone', () => {
     expect(screen.queryByText('Debt saved')).toBeNull();
 
     await restart(phone);
-    expect(screen.getByText(/Mar 25/)).toBeOnTheScreen();
+    expect(screen.getByText(/Mar 10/)).toBeOnTheScreen();
     await wait(24 * 60 * 60 * 1000);
-    expect(screen.getByText(/in 16 days/)).toBeOnTheScreen();
+    expect(screen.getByText(/Tomorrow/)).toBeOnTheScreen();
   });
 
   it('leaves Home for a tapped reminder, and returns by the back button', async () => {
