@@ -36,9 +36,9 @@ async function describe(source) {
 async function readEachPage({ page, press }) {
   await press('Debts', 'Northgate Recovery');
   await expect(
-    page.getByRole('button', { name: /^E1 March letter/ }).locator('img'),
+    page.getByRole('button', { name: /^E2 March letter/ }).locator('img'),
   ).toHaveCount(2);
-  await press('E1 March letter', 'View page 1');
+  await press('E2 March letter', 'View page 1');
   for (const words of ['Statement for February', 'Late fee: 35.00']) {
     await expect(page.locator('canvas')).toHaveText(words);
     await press('Next page');
