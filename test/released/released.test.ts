@@ -1,7 +1,7 @@
 // Each folder holds what a release wrote, and what people still have. Never edit or remake
 // one: a new schema or backup version adds a folder, and the earlier ones must keep passing.
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { USER_TABLES } from '@/domain/records';
 import { searchable } from '@/helper/search';
 import { restoreBackup } from '@/store/safety/backup/restore';
@@ -16,11 +16,36 @@ import { factsOf1 } from './facts1';
 /** When the files were made. On a later day the app would drop their reminders. */
 const now = Date.parse('2027-03-08T12:00:00Z');
 
-describe.each([['1', factsOf1]])('version %s', (version, factsOf) => {
+const bytesAt = (...path) => bytesOf(readFileSync(join(__dirname, ...path)));
+
+const RELEASES = [
+  { version: '1', factsOf: factsOf1, paths: ['letter.jpg'] },
+  {
+    version: '2',
+    factsOf: records => records,
+    paths: readdirSync(join(__dirname, '2/files')).map(name => `files/${name}`),
+  },
+];
+
+// The tables follow from the shapes, so a changed shape would not open a released file.
+test('a change to the tables comes with a new version', async () => {
+  const schemaOf = async bytes => {
+    const phone = createPhone({ now });
+    await phone.disk.set(DATABASE_FILE, bytes);
+    await phone.services.repository.open();
+    return phone.sql('SELECT sql FROM sqlite_master ORDER BY name');
+  };
+  const released = bytesAt(RELEASES.at(-1).version, 'fernfold.db');
+  expect(await schemaOf(released)).toEqual(await schemaOf(new Uint8Array()));
+});
+
+describe.each(RELEASES)('version $version', ({ version, factsOf, paths }) => {
   const read = name => readFileSync(join(__dirname, version, name));
   const expected = factsOf(JSON.parse(read('records.json')));
   const tables = Object.keys(expected);
-  const photo = bytesOf(read('letter.jpg'));
+  const files = new Map(
+    paths.map(path => [basename(path), bytesAt(version, path)]),
+  );
 
   async function expectWhole(phone, store, names) {
     expect(store.getState().app.phase).toBe('ready');
@@ -31,7 +56,15 @@ describe.each([['1', factsOf1]])('version %s', (version, factsOf) => {
     // The app has since scheduled the later dates of each schedule too.
     content.reminders.records.splice(expected.reminders.length);
     expect(content).toMatchObject(Object.fromEntries(names.map(rows)));
-    expect((await recordOn(phone)).photos).toEqual({ 'letter.jpg': photo });
+    const named = [
+      ...expected.attachments.map(({ name }) => name),
+      ...(names.includes('drafts') ? expected.drafts : []).flatMap(
+        ({ fields }) => fields.files ?? [],
+      ),
+    ];
+    expect((await recordOn(phone)).photos).toEqual(
+      Object.fromEntries(named.map(name => [name, files.get(name)])),
+    );
 
     const { debtId, body } = expected.evidence.find(
       ({ id }) => id === expected.attachments[0].entryId,
@@ -42,7 +75,9 @@ describe.each([['1', factsOf1]])('version %s', (version, factsOf) => {
   test('its database opens whole, and still knows the recovery code', async () => {
     const phone = createPhone({ now });
     await phone.disk.set(DATABASE_FILE, read('fernfold.db'));
-    await phone.disk.set('files/photos/letter.jpg', photo);
+    for (const [name, bytes] of files) {
+      await phone.disk.set(`files/photos/${name}`, bytes);
+    }
     const store = await startStore(phone);
 
     await expectWhole(phone, store, tables);
