@@ -103,10 +103,9 @@ test('a cancelled import can be started again', async () => {
 });
 
 test('once the record has been written, Cancel is out of use', async () => {
-  const { phone, finish } = await startSlowly({
-    ...JOBS['a restore'],
-    slowCall: 'keychain.write',
-  });
+  const { phone, finish: write } = await startSlowly(JOBS['a restore']);
+  const finish = phone.holdNext('files.remove');
+  await settle(write);
   expect(await phone.read('debts')).toMatchObject([
     { creditor: 'Harbor Dental' },
   ]);
