@@ -3,7 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useWording } from '@/hooks/useWording';
 import { Icon, type Glyph } from '@/screens/components/Icon';
@@ -22,6 +22,34 @@ const ICONS: Record<keyof TabRoutes, Glyph> = {
 // iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+interface ButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabRoutes;
+  label: string;
+  room: number;
+  selected: boolean;
+}
+
+// The bar is drawn again on every move between screens, and few of those change a button.
+const TabButton = memo(
+  ({ name, label, room, selected, navigation }: ButtonProps): ReactNode => {
+    const styles = useStyles();
+    const ink = selected ? 'brand' : 'neutral';
+    return (
+      <Touchable
+        role={TAB_ROLE}
+        aria-selected={selected}
+        onPress={() => navigation.navigate(name)}
+        style={styles.tab}
+      >
+        <Icon of={ICONS[name]} ink={ink} size={24} />
+        <Text size="caption" bold={selected} ink={ink} room={room}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  },
+);
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useWording();
   const { column } = useTheme();
@@ -34,30 +62,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <View style={styles.bar}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabRoutes;
-          const selected = index === state.index;
-          const ink = selected ? 'brand' : 'neutral';
-          return (
-            <Touchable
-              key={route.key}
-              role={TAB_ROLE}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <Icon of={ICONS[name]} ink={ink} size={24} />
-              <Text
-                size="caption"
-                bold={selected}
-                ink={ink}
-                room={roomPerEm * emsOf(labels[index])}
-              >
-                {labels[index]}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabRoutes}
+            label={labels[index]}
+            room={roomPerEm * emsOf(labels[index])}
+            selected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -9,6 +9,8 @@ const LONGEST_WORD = 26;
 /** Lines break at spaces and hyphens, and anywhere in Thai, Chinese, Japanese and Korean. */
 const BREAKS = /[- \t\r\n\u0e01-\u0e2e\u3000-\ud7af]/;
 
+const WIDEST = 1.17;
+
 /** Widths in Montserrat Bold, in ems and rounded up. */
 const WIDTHS: [characters: string, ems: number][] = [
   [" \u00a0.,:'’ijlí", 0.3],
@@ -23,7 +25,7 @@ const WIDTHS: [characters: string, ems: number][] = [
   ['CPRKVXBAG', 0.77],
   ['wM', 0.96],
   ['m', 1.05],
-  ['W', 1.17],
+  ['W', WIDEST],
 ];
 const ANY_OTHER = 0.84;
 
@@ -46,6 +48,10 @@ export function fittedSize(
   room: number,
   { scale, textScale }: Theme,
 ): number {
+  // Short text fits even in the widest letter, and need not be measured.
+  if (text.length * WIDEST * Math.ceil(TEXT_SIZE[size] * scale) <= room) {
+    return TEXT_SIZE[size] * textScale;
+  }
   const widest = text
     .split(BREAKS)
     .filter(word => word.length <= LONGEST_WORD)

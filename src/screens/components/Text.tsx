@@ -45,10 +45,11 @@ export function Text({
   const styles = useStyles();
   // At large text sizes an ordinary word can outgrow a card too.
   const width = room ?? (theme.stacked ? theme.cardRoom : undefined);
-  const fitted =
-    width !== undefined &&
-    typeof rest.children === 'string' &&
-    sized(fittedSize(rest.children, size, width, theme));
+  const fitting =
+    width !== undefined && typeof rest.children === 'string'
+      ? fittedSize(rest.children, size, width, theme)
+      : Infinity;
+  const fitted = fitting < TEXT_SIZE[size] * theme.textScale && sized(fitting);
 
   return (
     <NativeText
