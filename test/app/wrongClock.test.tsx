@@ -1,6 +1,6 @@
 // The phone's clock was three years ahead while these were saved, and has been put right.
 import { screen } from '@testing-library/react-native';
-import { launchWith, pickDate, press } from '../support/app';
+import { launchWith, pickDate, press, type } from '../support/app';
 import {
   aContact,
   aDebt,
@@ -61,4 +61,21 @@ test('such a decision can be deleted, and no other', async () => {
   await press('Delete');
   expect(screen.getByText('Contact log')).toBeVisible();
   expect(await phone.read('decisions')).toEqual([sound]);
+});
+
+test('a debt saves if the clock is put right while its form is open', async () => {
+  const phone = await launchWith({ debts: [debt] }, { now: AHEAD });
+  await press('Debts');
+  await press(/Alder Energy/);
+  await press('Edit');
+  await type('Confirmed balance', '400');
+  await type('Notes', 'Rang them');
+  phone.set({ now: NOW });
+  await press('Save debt');
+  expect(await phone.read('debts')).toMatchObject([{ notes: '' }]);
+
+  // With the balance as it was, "As of" is hidden and must not stand in the way.
+  await type('Confirmed balance', '500');
+  await press('Save debt');
+  expect(await phone.read('debts')).toMatchObject([{ notes: 'Rang them' }]);
 });

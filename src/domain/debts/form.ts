@@ -15,12 +15,12 @@ import {
   amountText,
   choice,
   day,
-  pastDay,
   text,
   type FormContext,
 } from '../forms/fields';
 import { BLANK_DEBT } from '../records/debtState';
-import type { Day } from '../time/days';
+import { dayOf, type Day } from '../time/days';
+import { replacesCollector } from '../contacts/collectors';
 
 export interface DebtAnswers extends DebtDetails {
   /** The day of a changed balance. */
@@ -70,18 +70,35 @@ function debtSchema(wording: Wording): ObjectSchema<DebtDetails> {
   });
 }
 
+/** `stored` is the debt that is being edited. */
 export function debtFormSchema(
   context: FormContext,
+  stored?: Debt,
 ): ObjectSchema<DebtAnswers> {
+  // A day that the form hides is not used, and its error could not be seen.
+  const pastIfShown = (
+    isShown: (debt: Debt, answers: DebtAnswers) => boolean,
+  ) =>
+    day(context).test({
+      message: context.t('ledger.inFuture'),
+      test: (typed, { parent }) =>
+        !typed ||
+        !stored ||
+        !isShown(stored, parent) ||
+        typed <= dayOf(context.now()),
+    });
   return debtSchema(context).shape({
-    asOf: pastDay(context).required(context.t('fields.dayRequired')),
+    asOf: pastIfShown(statesBalance).required(context.t('fields.dayRequired')),
     restatedBalance: number().defined().nullable(),
-    changedOn: pastDay(context).test({
+    changedOn: pastIfShown(replacesCollector).test({
       message: context.t('fields.dayRequired'),
       test: (_day, { originalValue }) => originalValue !== '',
     }),
   });
 }
+
+export const statesBalance = (debt: Debt, answers: DebtAnswers): boolean =>
+  answers.confirmedBalance !== debt.confirmedBalance || isRestated(answers);
 
 /** Whether the balance is to be recorded as a statement, although it was not changed. */
 export const isRestated = ({

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { debtFormSchema, debtValues, isRestated } from '@/domain/debts/form';
+import type { FormContext } from '@/domain/forms/fields';
 import type { Debt } from '@/domain/records';
 import { useAppDispatch, useDebt, useToday } from '@/hooks/store';
 import { useToast } from '@/hooks/useToast';
@@ -31,7 +32,10 @@ export default function DebtFormScreen({
   const debt = useDebt(debtId);
 
   const form = useEntryForm({
-    schema: debtFormSchema,
+    schema: useCallback(
+      (context: FormContext) => debtFormSchema(context, debt),
+      [debt],
+    ),
     initial: debtValues(debt, useToday(), format),
     draft: {
       form: 'debt',

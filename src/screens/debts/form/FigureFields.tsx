@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { editing } from '@/domain/debts/edit';
-import { debtFormSchema, isRestated } from '@/domain/debts/form';
+import { debtFormSchema, statesBalance } from '@/domain/debts/form';
 import { settledText } from '@/domain/ledger/words';
 import type { Debt } from '@/domain/records';
 import { isDay } from '@/domain/time/days';
@@ -29,7 +29,7 @@ function NewBalance({ control, debt }: Required<Props>): ReactNode {
   const answers = useTyped(control, debtFormSchema);
   const { confirmedBalance, reviewFlags, asOf } = answers;
   const isChanged = confirmedBalance !== debt.confirmedBalance;
-  const isStated = isChanged || isRestated(answers);
+  const isStated = statesBalance(debt, answers);
   const typed = { confirmedBalance, reviewFlags, asOf };
   return (
     <>
