@@ -18,11 +18,9 @@ function lineOf<T extends EntryTable>(
   { table, entry, missedCalls }: DatedEntry<T>,
   context: ExportContext,
 ): ExportLine {
-  const line = missedCalls
+  return missedCalls
     ? missedCallsLine(missedCalls, context.wording)
     : ENTRY_KINDS[table].exportLine(entry, context);
-  const cited = citation(entry, context.history, context.wording);
-  return { ...line, details: [...line.details, cited] };
 }
 
 function rowsOf(
@@ -32,11 +30,12 @@ function rowsOf(
 ): Piece[] {
   const { t } = context.wording;
   let head: TableHead | undefined;
-  return entries.map(entry => () => {
-    const { date, kind, details } = lineOf(entry, context);
-    const [first = '', ...more] = details.filter(
-      (line): line is string => !!line,
-    );
+  return entries.map(item => () => {
+    const { date, kind, details } = lineOf(item, context);
+    const more = details
+      .concat(citation(item.entry, context.history, context.wording))
+      .filter(Boolean) as string[];
+    const first = more.shift() ?? '';
     head ??= {
       caption: caption(),
       columns: [

@@ -22,20 +22,19 @@ const ENTITIES: Record<string, string> = {
   '>': '&gt;',
 };
 
-const SIGNS = /[&<>]/g;
+const SIGN = /[&<>]/;
+const SIGNS = new RegExp(SIGN, 'g');
 const entityFor = (sign: string): string => ENTITIES[sign];
 
 /** The only way that words enter the page. None goes into an attribute. */
 function element(tag: string, text: string, attributes = ''): string {
-  const escaped =
-    text.search(SIGNS) < 0 ? text : text.replace(SIGNS, entityFor);
+  const escaped = SIGN.test(text) ? text.replace(SIGNS, entityFor) : text;
   return `<${tag}${attributes}>${escaped}</${tag}>`;
 }
 
 function factList(facts: Fact[], attributes = ''): string {
   const pairs = facts.map(
-    ([label, value]) =>
-      `<div>${element('dt', label)}${element('dd', value)}</div>`,
+    fact => `<div>${element('dt', fact[0])}${element('dd', fact[1])}</div>`,
   );
   return `<dl${attributes}>${pairs.join('')}</dl>`;
 }
@@ -52,13 +51,15 @@ function tableStart({ caption, columns }: TableHead): string {
   return `<table><thead><tr class="caption">${title}</tr><tr class="columns">${headings.join('')}</tr></thead><tbody>`;
 }
 
-function tableRow({ head, cells, more = [] }: RowBlock): string {
-  const last = head.columns.length - 1;
-  const row = head.columns.map((column, index) => {
-    const lines = index === last ? [cells[index], ...more] : [cells[index]];
-    return element('td', lines.join('\n'), classOf(column));
-  });
-  return `<tr>${row.join('')}</tr>`;
+function tableRow({ head: { columns }, cells, more }: RowBlock): string {
+  const last = columns.length - 1;
+  const below = more?.length ? `\n${more.join('\n')}` : '';
+  let row = '';
+  for (let at = 0; at <= last; at++) {
+    const text = at === last ? cells[at] + below : cells[at];
+    row += element('td', text, classOf(columns[at]));
+  }
+  return `<tr>${row}</tr>`;
 }
 
 function blockHtml(block: Block, index: number, blocks: Block[]): string {

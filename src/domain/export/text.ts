@@ -24,14 +24,14 @@ const at =
   (depth: number) =>
   (text: string): TextLine => ({ text, depth });
 
-const factText = ([label, value]: Fact): string => `${label}: ${value}`;
+const factText = (fact: Fact): string => `${fact[0]}: ${fact[1]}`;
 
 function rowLines({ head, cells, more = [] }: RowBlock): TextLine[] {
   const named = head.columns.map(({ heading, holds }, index) => {
     const cell = cells[index];
     return holds && cell ? factText([heading, cell]) : cell;
   });
-  return [at(1)(inOneLine(named)), ...more.map(at(2))];
+  return [{ text: inOneLine(named), depth: 1 }].concat(more.map(at(2)));
 }
 
 /** A block as lines of text, for the text file and for the preview of every format. */
@@ -70,7 +70,9 @@ function indented({ text, depth }: TextLine): string {
 function sectionText(blocks: Block[]): string {
   const lines: string[] = [];
   blocks.forEach((block, index) => {
-    lines.push(...linesOf(block, blocks[index - 1]).map(indented));
+    linesOf(block, blocks[index - 1]).forEach(line =>
+      lines.push(indented(line)),
+    );
   });
   return lines.join('\n');
 }

@@ -34,9 +34,11 @@ export function timelineOf(
   history: EntryRows,
   tables: readonly EntryTable[] = ENTRY_TABLES,
 ): DatedEntry[] {
-  return tables
-    .flatMap(table => history[table].records.map(entry => dated(table, entry)))
-    .sort((a, b) => a.at - b.at || sequenceOf(a) - sequenceOf(b));
+  const entries: DatedEntry[] = [];
+  tables.forEach(table =>
+    history[table].records.forEach(entry => entries.push(dated(table, entry))),
+  );
+  return entries.sort((a, b) => a.at - b.at || sequenceOf(a) - sequenceOf(b));
 }
 
 const missedCallIn = (item: DatedEntry | undefined): Contact | null =>

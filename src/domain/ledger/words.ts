@@ -9,6 +9,11 @@ import { unexplained } from './lines';
 import type { Excess } from './overTime';
 import { ledgerOf } from './replay';
 
+function statesWhatIsLeft({ entry }: Item, history: History): boolean {
+  const { stated, balance } = ledgerOf(history);
+  return entry === stated && !!balance && entry.amount === balance;
+}
+
 /** An entry's amount. A stated balance that a settlement left unpaid gives none, since it would read as still owed. */
 export function entryAmountText(
   item: Item,
@@ -16,12 +21,9 @@ export function entryAmountText(
   history: History,
   wording: Wording,
 ): string {
-  const { stated, balance } = ledgerOf(history);
-  const { entry } = item;
-  const isRemainder = entry === stated && !!balance && entry.amount === balance;
-  return debt.settled && debt.paid > 0 && isRemainder
+  return debt.settled && debt.paid > 0 && statesWhatIsLeft(item, history)
     ? wording.t('terms.status.settled')
-    : valueText(entry.amount, wording);
+    : valueText(item.entry.amount, wording);
 }
 
 /** The same, with the sign of a payment, charge or credit. */
@@ -41,6 +43,15 @@ export function remarksOn(
   history: History,
   { t, format }: Wording,
 ): (string | false)[] {
+  const disputed =
+    item.table === 'charges' && item.entry.disputed && t('home.disputed');
+  // Most entries count from their own date, so an export need not replay the ledger for them.
+  if (
+    isMovement(item) &&
+    item.entry.includedIn.length + item.entry.notIncludedIn.length === 0
+  ) {
+    return [disputed];
+  }
   const { lineOf } = ledgerOf(history);
   const line = lineOf.get(item.entry.id);
   if (!isMovement(item)) {
@@ -58,7 +69,7 @@ export function remarksOn(
     .map(id => lineOf.get(id))
     .find(other => other?.item.table === 'statedBalances');
   return [
-    item.table === 'charges' && item.entry.disputed && t('home.disputed'),
+    disputed,
     !!including &&
       including.balance !== null &&
       t('ledger.included.already', { date: format.day(including.day) }),

@@ -39,11 +39,13 @@ export function createFormatter(
       currency,
       exponent,
     }));
+  const amounts = moneyIn(chosen);
 
-  // Intl is slow, and the same days and minutes come up again and again.
+  // Intl is slow, and the same days, minutes and counts come up again and again.
   const years: Record<Day, string> = {};
   const longDays: Record<Day, string> = {};
   const times: Record<number, string> = {};
+  const counts: Record<number, string> = {};
 
   // The region's calendar may not start its year in January.
   const yearOf = (value: Day): string =>
@@ -57,9 +59,9 @@ export function createFormatter(
   };
 
   return {
-    amounts: moneyIn(chosen),
-    money: (amount, unit = chosen) => moneyIn(unit).format(amount),
-    count: value => unbroken(numbers().format(value)),
+    amounts,
+    money: (amount, unit) => (unit ? moneyIn(unit) : amounts).format(amount),
+    count: value => (counts[value] ??= unbroken(numbers().format(value))),
     day,
     shortDay: (value, today) =>
       yearOf(value) === yearOf(today)
