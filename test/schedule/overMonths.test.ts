@@ -1,6 +1,7 @@
 // What is due when the ledger, a typed due date and an agreement meet.
 import { isReplaced } from '@/domain/agreements/agreement';
 import { setAgreementEnded } from '@/store/agreements/agreements';
+import { exported } from '../support/summary';
 import { openSchedule } from './schedule';
 
 const MONTHLY = { dueDate: '03-10', repeat: 'monthly', desiredMinPayment: 25 };
@@ -142,4 +143,68 @@ test('an ended agreement can be taken up again only until a date is typed', asyn
   expect(replaced()).toBe(false);
   await owed.retype({ dueDate: '04-01' });
   expect(replaced()).toBe(true);
+});
+
+test.each([
+  ['02-23', {}],
+  ['02-10', { paidFor: '03-05' }],
+])(
+  'skipping the first date keeps a payment of %s, %j, in the total',
+  async (day, said) => {
+    const owed = await openSchedule();
+    await owed.agree({ amount: 20, firstDate: '03-05', count: 3 });
+    await owed.pay(15, day, { inBalance: false, ...said });
+    expect(owed.debt().agreedLeft).toBe(4500);
+    await owed.skip('03-05');
+    expect(owed.debt().agreedLeft).toBe(4500);
+    expect(owed.all()).toEqual([
+      [20, '03-12'],
+      [20, '03-19'],
+      [5, '03-26'],
+    ]);
+  },
+);
+
+describe('a finished agreement that loses a payment after a new date was typed', () => {
+  async function reopened() {
+    const owed = await openSchedule();
+    const agreement = await owed.agree({
+      amount: 20,
+      firstDate: '03-05',
+      count: 2,
+    });
+    await owed.paid(20, '03-05');
+    const last = await owed.paid(20, '03-12');
+    await owed.retype({ ...MONTHLY, dueDate: '04-10' });
+    owed.on('03-15');
+    expect(standing(owed)).toEqual([null, [25, '04-10']]);
+    await owed.remove(last);
+    return { owed, agreement };
+  }
+
+  test('is in force again, and no export calls it paid', async () => {
+    const { owed, agreement } = await reopened();
+    const [debt, history] = [owed.debt(), owed.history()];
+    expect(standing(owed)).toEqual([[20, '03-12'], null]);
+    expect(isReplaced(agreement, { debt, history })).toBe(false);
+    const text = exported('text', {
+      debts: [debt],
+      agreements: history.agreements.records,
+      payments: history.payments.records,
+    });
+    expect(text).toContain('1 of 2 paid');
+    expect(text).not.toContain('Paid in full');
+  });
+
+  test('gives way to that date once it is paid, and counts no payment twice', async () => {
+    const { owed } = await reopened();
+    await owed.paid(20, '03-15');
+    expect(standing(owed)).toEqual([null, [25, '04-10']]);
+  });
+
+  test('gives way to that date once it is ended', async () => {
+    const { owed, agreement } = await reopened();
+    await owed.run(setAgreementEnded(agreement, true));
+    expect(standing(owed)).toEqual([null, [25, '04-10']]);
+  });
 });

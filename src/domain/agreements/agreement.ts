@@ -4,11 +4,7 @@ import { skipsThatFit } from '../schedule/calendar';
 import { withSchedule } from '../schedule/copy';
 import { coverOf } from '../schedule/cover';
 import { nextDueFrom, termsInForce } from '../schedule/due';
-import {
-  lastScheduleNumber,
-  schedulesOf,
-  type ScheduleRows,
-} from '../schedule/schedules';
+import { lastScheduleNumber, type ScheduleRows } from '../schedule/schedules';
 import { dayInMonth, dayOf, partsOf, type Day } from '../time/days';
 
 /** What the user says of an agreement. */
@@ -54,7 +50,7 @@ export function isReplaced(
 ): boolean {
   return (
     standing !== 'offered' &&
-    schedulesOf(debt, history).at(-1)?.agreement?.id !== id
+    coverOf(debt, history)?.schedule.agreement?.id !== id
   );
 }
 

@@ -24,6 +24,8 @@ interface Share {
   furthest: number;
   /** Whether any of it goes toward a date. */
   counts: boolean;
+  /** Whether any of it goes toward what was left of the total. */
+  needed: boolean;
 }
 
 export interface Cover {
@@ -72,6 +74,11 @@ function cover(
   const last = Math.min(schedule.count, dateCount(schedule));
   const early = plusDays(firstDate, -DAYS_EARLY);
   const shares = new Map<string, Share>();
+  // Skipping a date takes no payment out of the total.
+  const unskipped =
+    schedule.skipped.length > 0
+      ? cover(debt, { ...schedule, skipped: [] }, payments)
+      : null;
   // Toward dates. It is less than `paid` where a payment was more than its dates needed.
   let counted = 0;
   let paid = 0;
@@ -92,9 +99,23 @@ function cover(
     const furthest = Math.min(last, Math.ceil((counted + useful) / each));
     const room = Math.max(0, neededFor(schedule, allowed) - counted);
     const counts = room > 0 && useful > 0;
-    shares.set(id, { before, fallen, usual, allowed, furthest, counts });
+    const inTotal =
+      counts ||
+      !!unskipped?.shares.get(id)?.counts ||
+      paidOn >= enteredOn ||
+      paidOn >= early;
+    const needed = inTotal && useful > 0;
+    shares.set(id, {
+      before,
+      fallen,
+      usual,
+      allowed,
+      furthest,
+      counts,
+      needed,
+    });
     counted += Math.min(useful, room);
-    paid += counts || paidOn >= enteredOn || paidOn >= early ? worth : 0;
+    paid += inTotal ? worth : 0;
   }
   counted = Math.max(counted, countedOnRestart(schedule, debt, LAST_DAY));
   const datesCovered = coveredBy(schedule, counted);
@@ -130,6 +151,12 @@ function wasMadeForEarlier(
   return daysBetween(lastDate, paidOn) <= daysBetween(paidOn, firstDate);
 }
 
+/** An agreement with a total holds until that is paid or the user ends it, even against a date typed after it. */
+const holdsUntilPaid = ({ schedule }: Cover): boolean =>
+  !!schedule.agreement &&
+  !schedule.agreement.endedOn &&
+  schedule.total < Infinity;
+
 /** The payments that count toward a schedule, given how the earlier schedules stand. */
 function paymentsToward(
   schedule: Schedule,
@@ -138,11 +165,12 @@ function paymentsToward(
 ): Payment[] {
   const { agreement, firstDate, enteredOn } = schedule;
   const early = plusDays(firstDate, -DAYS_EARLY);
+  const holding = earlier.slice(-1).find(holdsUntilPaid);
   return payments.filter(payment => {
     const { paidOn, scheduleNumber } = payment;
     const recordedSince = scheduleNumber >= schedule.scheduleNumber;
     if (!agreement) {
-      return recordedSince;
+      return recordedSince && !holding?.shares.get(payment.id)?.needed;
     }
     return (
       paidOn >= firstDate ||
@@ -164,5 +192,8 @@ export function coverOf(debt: Debt, rows: ScheduleRows): Cover | undefined {
       cover(debt, schedule, paymentsToward(schedule, payments, covers)),
     );
   }
-  return covers.at(-1);
+  const last = covers.pop();
+  const holding = covers.slice(-1).find(holdsUntilPaid);
+  const isShort = !!holding && holding.paid < holding.schedule.total;
+  return isShort && !last?.schedule.agreement ? holding : last;
 }

@@ -87,7 +87,7 @@ function ofDueDate(debt: Debt, firstDate: Day): Schedule {
   return { ...dates, each, total: each, count: 1, worth: amount => amount };
 }
 
-/** In the order in which they began. The last one applies. */
+/** In the order in which they began. `coverOf` says which one applies. */
 export function schedulesOf(debt: Debt, rows: ScheduleRows): Schedule[] {
   return rows.agreements.records
     .filter(({ standing }) => standing !== 'offered')
