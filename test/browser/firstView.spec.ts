@@ -125,23 +125,28 @@ for (const [language, locale] of Object.entries(LOCALES)) {
   });
 }
 
-test('Home with six weekly debts, four of them overdue', async ({ page }) => {
-  const debts = [3, 4, 5, 6, 8, 9].map(day =>
-    aDebt({
-      dueDate: `2027-03-0${day}`,
-      repeat: 'weekly',
-      desiredMinPayment: 2000,
-    }),
-  );
-  const user = await start(page, { debts });
-  await user.see('Show 3 more');
-  await expectInFirstView(page, [
-    user.text('schedule.overdue.alone'),
-    user.text('actions.addDebt'),
-    user.control('actions.runQuorum'),
-    user.control('actions.monthlyPlan'),
-  ]);
-});
+for (const respondBy of [null, '2027-03-15']) {
+  test(`Home with six weekly debts, four of them overdue, and ${respondBy ? 'a' : 'no'} reply due`, async ({
+    page,
+  }) => {
+    const debts = [3, 4, 5, 6, 8, 9].map(day =>
+      aDebt({
+        dueDate: `2027-03-0${day}`,
+        repeat: 'weekly',
+        desiredMinPayment: 2000,
+        respondBy: day === 9 ? respondBy : null,
+      }),
+    );
+    const user = await start(page, { debts });
+    await user.see('Show 3 more');
+    await expectInFirstView(page, [
+      user.text('schedule.overdue.alone'),
+      user.text('actions.addDebt'),
+      user.control('actions.runQuorum'),
+      user.control('actions.monthlyPlan'),
+    ]);
+  });
+}
 
 test.describe('Payment quorum', () => {
   async function propose(user, funds = '1000') {

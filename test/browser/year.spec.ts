@@ -82,7 +82,7 @@ test('a year of weekly arrears, an agreement with a missed and a double payment,
   }
 
   async function unfold() {
-    if (await control('home.attention.more').isVisible()) {
+    while (await control('home.attention.more').isVisible()) {
       await press('home.attention.more');
     }
   }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { launch, launchWith, press, restart, type, wait } from '../support/app';
 import { createPhone } from '../support/phone';
 import { aContact, aDebt, aPayment, someEvidence } from '../support/records';
@@ -142,7 +142,7 @@ test.each([
   );
 });
 
-test('what needs attention shares five rows with the dates, and names the rest', async () => {
+test('overdue dates keep a group of their own, whatever else needs attention', async () => {
   await launchWith({
     debts: [
       debt('A', { respondBy: '2027-03-15' }),
@@ -151,10 +151,27 @@ test('what needs attention shares five rows with the dates, and names the rest',
       ...['D', 'E', 'F'].map(name => debt(name, { dueDate: '2027-04-01' })),
     ],
   });
-  expect(names().join('')).toBe('ADEF');
-  expect(screen.getByText('Overdue')).toBeVisible();
-  await press('Show 2 more');
+  expect(names().join('')).toBe('ACDEF');
+  const group = within(screen.getByLabelText('Overdue'));
+  expect(group.getByRole('heading', { name: 'Overdue' })).toBeVisible();
+  await press('Show 1 more: Overdue');
   expect(names().join('')).toBe('ACBDEF');
+  expect(group.getAllByText(/Debt \w$/)).toHaveLength(2);
+});
+
+test('what needs attention shares five rows with the dates, and names the rest', async () => {
+  await launchWith({
+    debts: [
+      ...['A', 'B', 'C'].map((name, at) =>
+        debt(name, { respondBy: `2027-03-1${at}` }),
+      ),
+      ...['D', 'E', 'F'].map(name => debt(name, { dueDate: '2027-04-01' })),
+    ],
+  });
+  expect(names().join('')).toBe('ADEF');
+  expect(screen.getByText('Reply due')).toBeVisible();
+  await press('Show 2 more');
+  expect(names().join('')).toBe('ABCDEF');
 });
 
 test('Home says nothing about what one new debt does not have', async () => {

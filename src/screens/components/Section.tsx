@@ -13,6 +13,8 @@ interface Props {
   more?: ButtonAction;
   /** Muted words in place of an action. */
   note?: string;
+  /** Closer to its card, where several sections must share the first view. */
+  tight?: boolean;
   children?: ReactNode;
 }
 
@@ -21,10 +23,11 @@ export function Section({
   action,
   more,
   note,
+  tight,
   children,
 }: Props): ReactNode {
   return (
-    <View style={styles.section}>
+    <View style={tight ? styles.tight : styles.section}>
       <Spread style={action && styles.withAction}>
         <Text heading={2} size="body">
           {title}
@@ -48,7 +51,8 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: SPACE.sm },
+  tight: { gap: SPACE.xs },
   more: { flexGrow: 1, alignItems: 'flex-start', marginHorizontal: -SPACE.sm },
   // The link's touch target is taller than its words, and may reach into the gaps.
-  withAction: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm },
+  withAction: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm, zIndex: 1 },
 });

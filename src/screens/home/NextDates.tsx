@@ -39,6 +39,7 @@ export function NextDates(): ReactNode {
   const more = { label: `${label}: ${title}`, onPress: showAll };
   return (
     <Section
+      tight
       title={title}
       more={upcoming.length > DATES_SHOWN ? more : undefined}
       action={{ ...addDebt, icon: undefined }}

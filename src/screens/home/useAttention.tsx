@@ -24,7 +24,6 @@ import { UnfinishedEntry } from './UnfinishedEntry';
 export const ATTENTION_KINDS = [
   'drafts',
   'respondBy',
-  'overdue',
   'closing',
   'receipt',
   'unanswered',
@@ -69,9 +68,6 @@ function draftRows(drafts: Draft[]): ReactElement[] {
     ));
 }
 
-const priorityFirst = (a: Deadline, b: Deadline): number =>
-  Number(b.debt.priority) - Number(a.debt.priority);
-
 const deadlineRow = (deadline: Deadline): ReactElement => (
   <DeadlineRow key={deadline.kind + deadline.debt.id} deadline={deadline} />
 );
@@ -81,7 +77,7 @@ export function useAttention(): Record<Kind, ReactElement[]> {
   const today = useToday();
   const debts = useAppSelector(selectDebts);
   const drafts = useAppSelector(state => state.records.drafts.records);
-  const { respondBy, overdue } = useAppSelector(selectAgenda);
+  const { respondBy } = useAppSelector(selectAgenda);
   const payment = useAppSelector(selectPaymentJustMade);
   const needsBackup = useAppSelector(
     state => debts.length > 0 && isBackupOverdue(selectDevice(state), today),
@@ -91,7 +87,6 @@ export function useAttention(): Record<Kind, ReactElement[]> {
   return {
     drafts: draftRows(drafts),
     respondBy: respondBy.map(deadlineRow),
-    overdue: [...overdue].sort(priorityFirst).map(deadlineRow),
     closing: debts
       .filter(debt => debt === paid || debt.agreedLeft === 0)
       .filter(closingStep)
