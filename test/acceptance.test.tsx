@@ -24,7 +24,6 @@ async function addDebt({ creditor = 'Alder Energy', due } = {}) {
 
 async function addEvidence() {
   await press('Add evidence');
-  await press('Type: Letter');
   await press('Receipt');
   await type('Title', 'January statement');
   await press('Save evidence');
@@ -149,7 +148,6 @@ test('8. With the camera refused, a notice shows and text evidence saves', async
   phone.nextPhoto({ type: 'refused', permanent: false });
   await press('Add photo');
   see('Camera not allowed — you can keep using text');
-  await press('Type: Letter');
   await press('Handwritten');
   await type('Title', 'Meter reading');
   await type('Text', '40418 on 1 March');

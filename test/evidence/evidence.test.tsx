@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { EVIDENCE_TYPES } from '@/domain/records';
 import {
   pickDate,
   press,
@@ -40,6 +41,20 @@ test('three pages take five taps from the debt, and keep their order', async () 
   expect(button(/E1 March letter/)).toHaveTextContent(/Mar 8 · 3 pages/);
 });
 
+test('any other type takes one tap more', async () => {
+  const phone = await startNew();
+  expect(screen.getAllByRole('radio')).toHaveLength(EVIDENCE_TYPES.length);
+  for (const name of [
+    ...Array(3).fill('Add photo'),
+    'Other',
+    'Save evidence',
+  ]) {
+    await press(name);
+  }
+  expect(await phone.read('evidence')).toMatchObject([{ type: 'other' }]);
+  expect(await savedFiles(phone)).toHaveLength(3);
+});
+
 test('a suggested title follows the type and date, and a typed one stays', async () => {
   const phone = await startNew();
   const titleOn = async day => {
@@ -48,7 +63,6 @@ test('a suggested title follows the type and date, and a typed one stays', async
     await press(/E1 /);
     return (await phone.read('evidence'))[0].title;
   };
-  await press('Type: Letter');
   await press('Statement');
   expect(await titleOn('2027-02-20')).toBe('February statement');
   expect(await titleOn('2027-01-20')).toBe('January statement');

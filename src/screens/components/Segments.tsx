@@ -30,6 +30,8 @@ interface Props<T> {
   onChange: (value: T) => void;
   /** The width on offer, if it is not a card's. */
   room?: number;
+  /** For many options: each pill is as wide as its words, which takes fewer lines than a grid. */
+  flowing?: boolean;
 }
 
 /** The track shows around the chosen pill. */
@@ -62,18 +64,17 @@ export function Segments<T>({
   value,
   onChange,
   room,
+  flowing,
 }: Props<T>): ReactNode {
   const styles = useStyles();
   const { colors, cardRoom, scale } = useTheme();
-  const columns = columnsFor(
-    options.map(
-      option =>
-        Math.max(emsOf(option.label), emsOf(option.detail ?? '')) *
-        TEXT_SIZE.caption *
-        scale,
-    ),
-    (room ?? cardRoom) - 2 * INSET,
+  const widths = options.map(
+    option =>
+      Math.max(emsOf(option.label), emsOf(option.detail ?? '')) *
+      TEXT_SIZE.caption *
+      scale,
   );
+  const columns = columnsFor(widths, (room ?? cardRoom) - 2 * INSET);
   // Just under the full share, so that rounding never pushes a pill down.
   const share = columns
     ? { width: `${99.9 / columns}%` as const }
@@ -81,7 +82,7 @@ export function Segments<T>({
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map(({ tone, ...option }) => {
+      {options.map(({ tone, ...option }, index) => {
         const chosen = option.value === value;
         return (
           <Touchable
@@ -90,7 +91,15 @@ export function Segments<T>({
             aria-checked={chosen}
             accessibilityHint={label}
             onPress={() => onChange(option.value)}
-            style={[styles.target, share]}
+            style={[
+              styles.target,
+              flowing
+                ? [
+                    styles.grows,
+                    { minWidth: Math.max(SIZE.touch, widths[index] + MARGINS) },
+                  ]
+                : share,
+            ]}
           >
             <View
               style={[

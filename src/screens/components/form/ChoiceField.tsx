@@ -13,12 +13,14 @@ export function ChoiceField<Values extends FieldValues, Output>({
   label,
   options,
   room,
+  flowing,
   children,
   ...binding
 }: FieldProps<Values, Output> & {
   label: string;
   options: readonly Option<unknown>[];
   room?: number;
+  flowing?: boolean;
   /** Goes between the pills and the error. */
   children?: ReactNode;
 }): ReactNode {
@@ -39,6 +41,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
         value={field.value}
         onChange={field.onChange}
         room={room}
+        flowing={flowing}
       />
       {children}
       <FieldMessage error={error} />
