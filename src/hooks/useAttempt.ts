@@ -1,14 +1,13 @@
 import { useRef, useState } from 'react';
 import { Cancelled } from '@/helper/progress';
-import { failureText } from '@/store/refusal';
+import { useFailureText } from './useFailureText';
 import { useToast } from './useToast';
-import { useWording } from './useWording';
 
 type Attempt = (action: () => Promise<unknown>) => Promise<void>;
 
 /** Runs a button's action: it cannot start again while it runs, and a failure is shown. */
 export function useAttempt(showFailure?: (message: string) => void): Attempt {
-  const wording = useWording();
+  const failureText = useFailureText();
   const toast = useToast();
   const running = useRef(false);
   const show = showFailure ?? (message => toast(message, 'error'));
@@ -22,7 +21,7 @@ export function useAttempt(showFailure?: (message: string) => void): Attempt {
       await action();
     } catch (error) {
       if (!(error instanceof Cancelled)) {
-        show(failureText(error, wording));
+        show(failureText(error));
       }
     } finally {
       running.current = false;

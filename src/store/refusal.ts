@@ -15,10 +15,14 @@ export class Refusal extends Error {
 }
 
 /** Logs why a change did not happen, and says what to tell the user. */
-export function failureText(error: unknown, wording: Wording): string {
+export function failureText(
+  error: unknown,
+  wording: Wording,
+  label: string,
+): string {
   const failure = error instanceof Refusal ? error.cause : error;
   if (failure) {
-    logFailure('action')(failure);
+    logFailure(label)(failure);
   }
   if (error instanceof Refusal) {
     return error.explain(wording);

@@ -38,10 +38,10 @@ test('Settings shows and shares the log without the user’s text, and Reset cle
   await restart(phone);
   await press('Settings');
   await press('Error log');
-  expect(screen.getByText('action · TypeError')).toBeVisible();
+  expect(screen.getByText('form.debt · TypeError')).toBeVisible();
   await press('Share log');
   expect(phone.shared[0].text).toBe(
-    'Fernfold · Error log\n\n2027-03-08T12:00:00.500Z  action  TypeError\n',
+    'Fernfold · Error log\n\n2027-03-08T12:00:00.500Z  form.debt  TypeError\n',
   );
   phone.failNext('files.writeText');
   await press('Share log');
@@ -93,7 +93,11 @@ test('a search, an export and the rating window each log their failure', async (
   await press('Export summary');
   phone.failNext('files.writeText');
   await press('Share');
-  expect(labelsOn(phone)).toEqual(['search', 'review.request', 'action']);
+  expect(labelsOn(phone)).toEqual([
+    'search',
+    'review.request',
+    'action.Export',
+  ]);
   expect(screen.queryByText(/space/)).toBeNull();
 
   phone.failNext('files.writeText', new Error('ENOSPC'));

@@ -230,7 +230,7 @@ test('our own export keeps its flags and statuses', async () => {
 });
 
 test('a refused file says why, leaves no copy, and another can be chosen', async () => {
-  expectLogged('action');
+  expectLogged('action.Import');
   const phone = await openImport();
   for (const [file, reason] of [
     ['%PDF-1.7', /pick Excel/],

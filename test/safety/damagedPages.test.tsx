@@ -51,7 +51,7 @@ test('the debts on other pages are read, and the rest are counted', async () => 
 
 test('a save that meets the damage says so, and names the way out', async () => {
   await launch(await phoneWithDamaged('debts'));
-  expectLogged('action');
+  expectLogged('form.debt');
   await press('Add debt');
   await type('Creditor', 'Harbor Dental');
   await press('Save debt');

@@ -156,7 +156,7 @@ test.each([
   ],
 ])('a backup is refused with %s (%#)', async (message, arrange) => {
   const { phone, backUp, refusalOf } = await open();
-  expectLogged('action');
+  expectLogged('action.Backup');
   arrange(phone);
   expect(await refusalOf(backUp())).toMatch(message);
   await expectNoBackup(phone);
@@ -165,7 +165,7 @@ test.each([
 test('a file that restore would refuse is never handed over', async () => {
   const { phone, backUp, refusalOf } = await open();
   const release = phone.holdNext('archive.pack');
-  expectLogged('action');
+  expectLogged('action.Backup');
   const refusal = refusalOf(backUp());
   await phone.idle();
   await phone.disk.set('files/photos/a.jpg', bytesOf('read back wrongly'));

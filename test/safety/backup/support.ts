@@ -135,10 +135,14 @@ export async function startStore(phone) {
       work.then(
         () => 'It was not refused',
         error =>
-          failureText(error, {
-            t: i18n.t,
-            format: selectFormatter(store.getState()),
-          }),
+          failureText(
+            error,
+            {
+              t: i18n.t,
+              format: selectFormatter(store.getState()),
+            },
+            'action.Backup',
+          ),
       ),
   };
 }

@@ -23,9 +23,9 @@ import type { FormContext } from '@/domain/forms/fields';
 import { changedFields, differ, type Draft } from '@/domain/records';
 import { logFailure } from '@/helper/log';
 import { useAppStore } from '@/hooks/store';
+import { useFailureText } from '@/hooks/useFailureText';
 import { useServices } from '@/hooks/useServices';
 import { useWording } from '@/hooks/useWording';
-import { failureText } from '@/store/refusal';
 import { selectDraft } from '@/store/selectors';
 import { useDialog } from '../overlay/useDialog';
 import { useDraft, type DraftOptions } from './useDraft';
@@ -104,6 +104,7 @@ export function useEntryForm<
   const { screenReader } = useServices();
   const store = useAppStore();
   const dialog = useDialog();
+  const failureText = useFailureText();
 
   const [initial, setInitial] = useState(options.initial);
   const [kept, setKept] = useState(() =>
@@ -150,7 +151,7 @@ export function useEntryForm<
       setFailure(null);
       await new Promise<R>(resolve => resolve(change())).then(then, error => {
         editing.current = true;
-        setFailure(failureText(error, wording));
+        setFailure(failureText(error, draft?.form));
         drafting.keep();
       });
     }
