@@ -15,7 +15,8 @@ export const screenReader: ScreenReader = {
     if (view instanceof HTMLElement) {
       // A heading takes focus only once it has the attribute.
       view.setAttribute('tabindex', String(view.tabIndex));
-      view.focus();
+      // On a phone with no screen reader, this call scrolls nothing.
+      view.focus({ preventScroll: true });
     }
   },
   setCovered(view, covered) {

@@ -30,7 +30,7 @@ import { EndOrDelete } from './EndOrDelete';
 import { Outlook } from './Outlook';
 import { TermFields } from './TermFields';
 
-export type Outcome = 'changeTerms';
+export type Outcome = 'saved' | 'changeTerms';
 
 interface Props {
   subject: AgreementSubject;
@@ -62,7 +62,7 @@ export function AgreementForm({ onClose, ...props }: Props): ReactNode {
     save: details => dispatch(saveAgreement(key, details)),
     onSaved() {
       toast(t('agreement.saved'));
-      onClose();
+      onClose('saved');
     },
   });
   const { control } = form;

@@ -4,12 +4,15 @@ import { useWording } from '@/hooks/useWording';
 import type { ButtonAction } from '../components/Button';
 import { useAgreementSheet } from './useAgreementSheet';
 
-export function useAddAgreement({ id: debtId }: Debt): ButtonAction {
+export function useAddAgreement(
+  { id: debtId }: Debt,
+  onSaved?: () => void,
+): ButtonAction {
   const { t } = useWording();
   const open = useAgreementSheet();
   return {
     icon: Handshake,
     label: t('agreement.add'),
-    onPress: () => open({ debtId }),
+    onPress: async () => (await open({ debtId })) && onSaved?.(),
   };
 }

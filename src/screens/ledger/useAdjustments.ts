@@ -10,12 +10,15 @@ const KINDS = [
 ] as const;
 
 /** "Add charge" and "Add credit". */
-export function useAdjustments(debtId: string): ButtonAction[] {
+export function useAdjustments(
+  debtId: string,
+  onSaved?: () => void,
+): ButtonAction[] {
   const { t } = useWording();
   const open = useLedgerSheet();
   return KINDS.map(({ form, icon }) => ({
     icon,
     label: t(`ledger.${form}.add`),
-    onPress: () => open({ form, debtId }),
+    onPress: async () => (await open({ form, debtId })) && onSaved?.(),
   }));
 }

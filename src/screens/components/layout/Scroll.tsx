@@ -20,6 +20,7 @@ import { SPACE } from '@/theme';
 interface Scroller {
   /** Scrolls just far enough to show a view. */
   reveal: (view: View | null) => void;
+  toTop: () => void;
   /** The field being typed in, which stays in sight when the keyboard takes the room. */
   typingIn: RefObject<View | null>;
 }
@@ -60,6 +61,7 @@ export function Scroll({
     };
     return {
       typingIn,
+      toTop: () => scrollView.current?.scrollTo({ y: 0, animated: false }),
       reveal: view =>
         content.current && view?.measureLayout(content.current, scrollTo),
     };

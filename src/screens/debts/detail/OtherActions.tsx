@@ -5,6 +5,7 @@ import type { Debt } from '@/domain/records';
 import { useWording } from '@/hooks/useWording';
 import { useAddAgreement } from '../../agreements/useAddAgreement';
 import { useSkipDate } from '../../agreements/useSkipDate';
+import { useScroller } from '../../components/layout/Scroll';
 import { Links } from '../../components/Links';
 import { useAdjustments } from '../../ledger/useAdjustments';
 
@@ -12,11 +13,13 @@ import { useAdjustments } from '../../ledger/useAdjustments';
 export function OtherActions({ debt }: { debt: Debt }): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
-  const addAgreement = useAddAgreement(debt);
+  // What these save shows in the figures, at the top of the page.
+  const showResult = useScroller()?.toTop;
+  const addAgreement = useAddAgreement(debt, showResult);
   return (
     <Links
       actions={[
-        ...useAdjustments(debt.id),
+        ...useAdjustments(debt.id, showResult),
         !debt.settled && addAgreement,
         useSkipDate(debt),
         {
