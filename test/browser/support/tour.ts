@@ -11,6 +11,7 @@ import { importing } from './tour/import';
 import { ledger } from './tour/ledger';
 import { longPause } from './tour/pause';
 import { backups, lock, lostShortcut } from './tour/safety';
+import { upgrade } from './tour/upgrade';
 import { files, settings } from './tour/upkeep';
 import { wrongClock } from './tour/wrongClock';
 import { atRest, userOf } from './user';
@@ -33,6 +34,7 @@ export const TOUR = {
   'the lock': lock,
   'a lost fingerprint': lostShortcut,
   faults,
+  'an upgrade': upgrade,
   'a wrong clock': wrongClock,
 };
 

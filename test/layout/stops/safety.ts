@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { NEW_DEVICE } from '@/domain/records';
 import { PIN } from '../../../dev/sample/secrets';
 import { shownCode } from '../../safety/backup/screens';
@@ -32,6 +33,20 @@ export const backup = {
       press('common.continue', 'common.notNow', 'backup.code.view'),
       typePin,
       see('backup.code.lastTitle'),
+    ],
+  ],
+};
+
+export const backingUp = {
+  stops: [
+    [
+      'ProgressDialog: a backup',
+      open('Backup'),
+      press('backup.create'),
+      typeCodeBack,
+      phone => phone.holdNext('archive.pack'),
+      press('common.continue'),
+      () => screen.getByRole('progressbar'),
     ],
   ],
 };
