@@ -16,12 +16,9 @@ import { saveMovement } from '@/store/ledger/entries';
 import { AmountField } from '../components/form/AmountField';
 import { CheckField } from '../components/form/ChoiceField';
 import { DateField } from '../components/form/DateField';
-import { FormSheet } from '../components/form/FormSheet';
-import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { Text } from '../components/Text';
-import { EvidenceField } from '../evidence/EvidenceField';
-import { DeleteEntry } from './DeleteEntry';
+import { LedgerFormSheet } from './LedgerFormSheet';
 import { MovementQuestions } from './MovementQuestions';
 import type { DebtWithHistory } from './Result';
 import { usePreviewRecorder } from './usePreviewRecorder';
@@ -80,10 +77,12 @@ export function MovementForm(props: Props): ReactNode {
   const { control } = form;
 
   return (
-    <FormSheet
+    <LedgerFormSheet
+      {...account}
       form={form}
       title={title}
-      saveLabel={t(`ledger.${table}.save`)}
+      table={table}
+      stored={stored}
       onClose={onClose}
     >
       <Text ink="neutral">
@@ -103,29 +102,6 @@ export function MovementForm(props: Props): ReactNode {
         />
       )}
       <MovementQuestions {...account} control={control} subject={subject} />
-      <TextField
-        multiline
-        control={control}
-        name="note"
-        label={t('ledger.note')}
-      />
-      <EvidenceField
-        control={control}
-        name="evidenceId"
-        debtId={debt.id}
-        suggest={({ day }) => ({
-          type: table === 'payments' ? 'receipt' : 'statement',
-          datedOn: day,
-        })}
-      />
-      {stored && (
-        <DeleteEntry
-          {...account}
-          form={form}
-          item={stored}
-          onDeleted={onClose}
-        />
-      )}
-    </FormSheet>
+    </LedgerFormSheet>
   );
 }

@@ -11,12 +11,9 @@ import { editStated } from '@/store/ledger/entries';
 import { AmountField } from '../components/form/AmountField';
 import { CheckField } from '../components/form/ChoiceField';
 import { DateField } from '../components/form/DateField';
-import { FormSheet } from '../components/form/FormSheet';
-import { TextField } from '../components/form/TextField';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { useTyped } from '../components/form/useTyped';
-import { EvidenceField } from '../evidence/EvidenceField';
-import { DeleteEntry } from './DeleteEntry';
+import { LedgerFormSheet } from './LedgerFormSheet';
 import { Result, type DebtWithHistory } from './Result';
 
 interface Props extends DebtWithHistory {
@@ -57,10 +54,12 @@ export function StatedForm({
   const isWhole = !Number.isNaN(typed.amount) && (!!typed.day || !entry.day);
 
   return (
-    <FormSheet
+    <LedgerFormSheet
+      {...account}
       form={form}
       title={title}
-      saveLabel={t(`ledger.${table}.save`)}
+      table={table}
+      stored={stored}
       onClose={onClose}
     >
       <AmountField
@@ -87,22 +86,6 @@ export function StatedForm({
       {isWhole && (
         <Result {...account} changes={[saving(restated(stored, typed))]} />
       )}
-      <TextField
-        multiline
-        control={control}
-        name="note"
-        label={t('ledger.note')}
-      />
-      <EvidenceField
-        control={control}
-        name="evidenceId"
-        debtId={entry.debtId}
-        suggest={({ day }) => ({
-          type: 'statement',
-          ...(day && { datedOn: day }),
-        })}
-      />
-      <DeleteEntry {...account} form={form} item={stored} onDeleted={onClose} />
-    </FormSheet>
+    </LedgerFormSheet>
   );
 }
