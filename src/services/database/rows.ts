@@ -94,18 +94,20 @@ export function toColumns(
   return columns;
 }
 
-function toRecord(shape: Shape<Fields>, row: SqlRow): object | null {
-  // Keys added one by one would make each record a bulky hash table.
-  const record: Fields = { ...shape };
-  for (const name in shape) {
-    const { storage, accepts } = shape[name];
-    const value = decode(storage, row[name]);
-    if (!accepts(value)) {
-      return null;
-    }
-    record[name] = value;
-  }
-  return record;
+function readerOf(shape: Shape<Fields>): (row: SqlRow) => object | null {
+  const fields = Object.entries(shape).map(([name, { storage, accepts }]) => ({
+    name,
+    storage,
+    accepts,
+  }));
+  return row => {
+    // Keys added one by one would make each record a bulky hash table.
+    const record: Fields = { ...shape };
+    const valid = fields.every(({ name, storage, accepts }) =>
+      accepts((record[name] = decode(storage, row[name]))),
+    );
+    return valid ? record : null;
+  };
 }
 
 export function toRecords<T extends Table>(
@@ -113,7 +115,7 @@ export function toRecords<T extends Table>(
   rows: readonly SqlRow[],
 ): Rows<Tables[T]> {
   const records = rows
-    .map(row => toRecord(SHAPES[table], row))
+    .map(readerOf(SHAPES[table]))
     .filter((record): record is Tables[T] => record !== null);
   return { records, unreadable: rows.length - records.length };
 }

@@ -8,6 +8,7 @@ const FIRST_DIGIT = 0xe010;
 
 const PAIR_OR_FRAGILE =
   /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff\ufeff\ue000-\ue01f]/g;
+const ESCAPE_START = /[\ue010-\ue01f]/;
 const ESCAPE = /[\ue010-\ue01f][\ue000-\ue00f]{3}/g;
 
 function escapeUnit(unit: string): string {
@@ -33,5 +34,8 @@ export function toStoredText(text: string): string {
 }
 
 export function fromStoredText(stored: string): string {
-  return stored.replace(ESCAPE, unescapeUnit);
+  // Hardly any text has one, and looking costs far less than replacing.
+  return ESCAPE_START.test(stored)
+    ? stored.replace(ESCAPE, unescapeUnit)
+    : stored;
 }
