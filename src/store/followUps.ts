@@ -25,6 +25,16 @@ const refreshReminders: Thunk = async dispatch => {
   await dispatch(reconcileReminders());
 };
 
+// A draft means that a save is coming, which then need not wait for the record to be measured.
+const prepareToSave: Thunk = (dispatch, _getState, { sizeGuard }) =>
+  dispatch(
+    queued(async ({ getState }) => {
+      if (getState().records.drafts.records.length > 0) {
+        await sizeGuard.prepare();
+      }
+    }),
+  );
+
 function afterWrite(changes: readonly Change[]): Thunk[] {
   const deletions = changes.filter(({ type }) => type === 'remove');
   const paidChanged =
@@ -32,6 +42,7 @@ function afterWrite(changes: readonly Change[]): Thunk[] {
   return [
     touches(changes, 'settings') && copySettings,
     touches(changes, 'settings', 'debts') && refreshReminders,
+    touches(changes, 'drafts') && prepareToSave,
     paidChanged && queued(readPaid),
   ].filter(thunk => thunk !== false);
 }

@@ -18,6 +18,8 @@ import { Refusal } from './refusal';
 export interface SizeGuard {
   /** Rejects with a Refusal if the changes would take the record past a limit. */
   require(changes: readonly Change[]): Promise<void>;
+  /** Measures the record now, if the next write would have to. */
+  prepare(): Promise<void>;
   /** To be called when another database takes the place of the one that was measured. */
   forget(): void;
 }
@@ -119,6 +121,10 @@ export function createSizeGuard(services: Services): SizeGuard {
     atMost = null;
   }
 
+  async function prepare(): Promise<void> {
+    atMost ??= await services.repository.measure();
+  }
+
   async function requireRoom(all: readonly Change[]): Promise<void> {
     // A restore replaces everything, with a record that was accepted before.
     if (all.some(({ type, table }) => type === 'clear' && table === 'debts')) {
@@ -139,5 +145,5 @@ export function createSizeGuard(services: Services): SizeGuard {
     atMost = plusSize(atMost, added);
   }
 
-  return { require: requireRoom, forget };
+  return { require: requireRoom, prepare, forget };
 }

@@ -1,6 +1,7 @@
 // Whatever the app accepts, it can back up.
 import { clear, insert, put, remove, update } from '@/domain/records';
 import { LIMITS } from '@/domain/records/limits';
+import { keepDraft } from '@/store/drafts';
 import { queued } from '@/store/job';
 import { createBackup } from '@/store/safety/backup/create';
 import { restoreBackup } from '@/store/safety/backup/restore';
@@ -95,6 +96,19 @@ test('below the limits the record is measured once, and again after a restore', 
   expect(phone.callsTo('repository.measure')).toHaveLength(before + 1);
   await write(oneMore());
   expect(phone.callsTo('repository.measure')).toHaveLength(before + 2);
+});
+
+test('the record is measured while a form is typed in, so that its save does not wait', async () => {
+  const { phone, size, write, run } = await open();
+  jest.replaceProperty(LIMITS, 'recordEntries', size.entries + 1);
+  const before = phone.callsTo('repository.measure').length;
+  await run(keepDraft({ form: 'debt' }, { creditor: 'Birch' }));
+  await run(queued(async () => {}));
+  expect(phone.callsTo('repository.measure')).toHaveLength(before + 1);
+
+  expect(await write(oneMore())).toBe(ACCEPTED);
+  expect(phone.callsTo('repository.measure')).toHaveLength(before + 1);
+  expect(await write(oneMore())).not.toBe(ACCEPTED);
 });
 
 test('a version 1 record past the limit opens, backs up and restores', async () => {
