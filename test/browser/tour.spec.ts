@@ -41,8 +41,8 @@ test('the tour stops at every route, sheet and dialog', () => {
   const visited = Object.values(TOUR).flatMap(({ stops }) =>
     stops.map(([name]) => name.split(':')[0]),
   );
-  // These two show only as the frame around another.
-  const frames = ['Tabs', 'FormSheet'];
+  // These show only as the frame around another.
+  const frames = ['Tabs', 'FormSheet', 'LedgerFormSheet'];
   const places = [...routeNames(), ...overlayNames()].filter(
     place => !frames.includes(place),
   );
