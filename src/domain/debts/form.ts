@@ -15,11 +15,12 @@ import {
   amountText,
   choice,
   day,
+  pastDayUnless,
   text,
   type FormContext,
 } from '../forms/fields';
 import { BLANK_DEBT } from '../records/debtState';
-import { dayOf, type Day } from '../time/days';
+import type { Day } from '../time/days';
 import { replacesCollector } from '../contacts/collectors';
 
 export interface DebtAnswers extends DebtDetails {
@@ -79,14 +80,10 @@ export function debtFormSchema(
   const pastIfShown = (
     isShown: (debt: Debt, answers: DebtAnswers) => boolean,
   ) =>
-    day(context).test({
-      message: context.t('ledger.inFuture'),
-      test: (typed, { parent }) =>
-        !typed ||
-        !stored ||
-        !isShown(stored, parent) ||
-        typed <= dayOf(context.now()),
-    });
+    pastDayUnless<DebtAnswers>(
+      context,
+      (_day, answers) => !stored || !isShown(stored, answers),
+    );
   return debtSchema(context).shape({
     asOf: pastIfShown(statesBalance).required(context.t('fields.dayRequired')),
     restatedBalance: number().defined().nullable(),

@@ -100,15 +100,24 @@ export function requiredDay(wording: Wording): StringSchema<Day> {
   return day(wording).required(wording.t('fields.dayRequired'));
 }
 
+/** A day that is not after today, unless `isExempt` says that it need not be checked. */
+export function pastDayUnless<Answers>(
+  context: FormContext,
+  isExempt: (typed: Day, answers: Answers) => boolean,
+): StringSchema<Day | null> {
+  return day(context).test({
+    message: context.t('ledger.inFuture'),
+    test: (typed, { parent }) =>
+      !typed || isExempt(typed, parent) || typed <= dayOf(context.now()),
+  });
+}
+
 /** `saved` is never refused: after a flight west it can lie ahead of today. */
 export function pastDay(
   context: FormContext,
   saved?: Day | null,
 ): StringSchema<Day | null> {
-  return day(context).test({
-    message: context.t('ledger.inFuture'),
-    test: typed => !typed || typed === saved || typed <= dayOf(context.now()),
-  });
+  return pastDayUnless(context, typed => typed === saved);
 }
 
 /** Read by the amount parser, so that digits of any script count. Blank is null. */
