@@ -86,7 +86,8 @@ export function readAmounts(
 ): ReadCells<Amount> {
   const all = cells.map(cell => {
     const text = plain(cell);
-    const [figure, mark] = [figureOf(text), markOf(figureOf(text))];
+    const figure = figureOf(text);
+    const mark = markOf(figure);
     return { cell, text, figure, mark, amount: parse(text, mark, rules) };
   });
   const telling = all.filter(

@@ -140,8 +140,9 @@ export function markDuplicates(
   /** Notes a debt, and gives the first line that could be the same one. */
   function meet(debt: DebtDetails, line: number): number | undefined {
     const [name, reference] = [debt.creditor, debt.reference].map(keyOf);
-    const [any, same] = [note(name, line), note(`${name},${reference}`, line)];
-    return reference ? (same ?? lines.get(`${name},`)) : any;
+    const byName = note(name, line);
+    const same = note(`${name},${reference}`, line);
+    return reference ? (same ?? lines.get(`${name},`)) : byName;
   }
 
   saved.forEach(debt => meet(debt, SAVED));
